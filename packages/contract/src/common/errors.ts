@@ -1,0 +1,105 @@
+import { planLimitText } from './plan-limit';
+import { fieldErrors } from './field-errors';
+import type { ErrorTable } from '../error-table';
+
+export const commonErrors = {
+  ...fieldErrors,
+  plan_limit: {
+    status: 402,
+    en: planLimitText('en'),
+    cs: planLimitText('cs'),
+    uk: planLimitText('uk'),
+    ru: planLimitText('ru'),
+  },
+  invalid_input: {
+    status: 400,
+    en: 'Some details need correcting.',
+    cs: 'Některé údaje je potřeba opravit.',
+    uk: 'Деякі дані потрібно виправити.',
+    ru: 'Некоторые данные нужно исправить.',
+  },
+  bad_request: {
+    status: 400,
+    en: 'The request could not be read. Try again.',
+    cs: 'Požadavek se nepodařilo přečíst. Zkuste to znovu.',
+    uk: 'Не вдалося прочитати запит. Спробуйте ще раз.',
+    ru: 'Не удалось прочитать запрос. Попробуйте ещё раз.',
+  },
+  file_missing: {
+    status: 400,
+    en: 'Choose a file to upload.',
+    cs: 'Vyberte soubor k nahrání.',
+    uk: 'Виберіть файл для завантаження.',
+    ru: 'Выберите файл для загрузки.',
+  },
+  signed_out: {
+    status: 401,
+    en: 'Sign in again to continue.',
+    cs: 'Pro pokračování se znovu přihlaste.',
+    uk: 'Увійдіть знову, щоб продовжити.',
+    ru: 'Войдите снова, чтобы продолжить.',
+  },
+  read_only: {
+    status: 403,
+    en: 'You can look at this company but not change it. Ask its owner.',
+    cs: 'Tuto firmu můžete jen prohlížet. O změnu požádejte vlastníka.',
+    uk: 'Цю компанію ви можете лише переглядати. Зверніться до власника.',
+    ru: 'Эту компанию вы можете только просматривать. Обратитесь к владельцу.',
+  },
+  owner_only: {
+    status: 403,
+    en: 'Only the company’s owner can do this.',
+    cs: 'To může udělat jen vlastník firmy.',
+    uk: 'Це може зробити лише власник компанії.',
+    ru: 'Это может сделать только владелец компании.',
+  },
+  not_found: {
+    status: 404,
+    en: 'This no longer exists. Go back and reload the list.',
+    cs: 'Položka už neexistuje. Vraťte se a načtěte seznam znovu.',
+    uk: 'Цього запису вже немає. Поверніться й оновіть список.',
+    ru: 'Этой записи больше нет. Вернитесь и обновите список.',
+  },
+  stale_version: {
+    status: 409,
+    en: 'This was changed elsewhere. Check the newest version and try again.',
+    cs: 'Mezitím došlo ke změně jinde. Zkontrolujte nejnovější verzi a zkuste to znovu.',
+    uk: 'Це вже змінили в іншому місці. Перевірте найновішу версію і повторіть.',
+    ru: 'Это уже изменили в другом месте. Проверьте последнюю версию и повторите.',
+  },
+  conflict: {
+    status: 409,
+    en: 'This clashed with another change. Try again.',
+    cs: 'Došlo ke střetu s jinou změnou. Zkuste to znovu.',
+    uk: 'Стався конфлікт з іншою зміною. Спробуйте ще раз.',
+    ru: 'Произошёл конфликт с другим изменением. Попробуйте ещё раз.',
+  },
+  request_too_large: {
+    status: 413,
+    en: 'This is larger than we accept ({megabytes} MB). Send a smaller one.',
+    cs: 'Překračuje to povolenou velikost ({megabytes} MB). Pošlete menší.',
+    uk: 'Перевищено дозволений розмір ({megabytes} МБ). Надішліть менший файл.',
+    ru: 'Превышен допустимый размер ({megabytes} МБ). Отправьте файл поменьше.',
+  },
+  too_many_files: {
+    status: 413,
+    en: 'Send at most {max} at a time.',
+    cs: 'Pošlete najednou nejvýše {max}.',
+    uk: 'Надсилайте щонайбільше {max} за раз.',
+    ru: 'Отправляйте не больше {max} за раз.',
+  },
+  rate_limited: {
+    status: 429,
+    en: 'That was too many at once. Try again in {seconds} s.',
+    cs: 'Příliš mnoho pokusů. Zkuste to znovu za {seconds} s.',
+    uk: 'Забагато спроб. Повторіть через {seconds} с.',
+    ru: 'Слишком много попыток. Повторите через {seconds} с.',
+  },
+  server_error: {
+    status: 500,
+    en: 'Something went wrong on our side. Try again in a moment.',
+    cs: 'Na naší straně došlo k chybě. Zkuste to za chvíli znovu.',
+    uk: 'З нашого боку сталася помилка. Спробуйте трохи згодом.',
+    ru: 'На нашей стороне произошла ошибка. Попробуйте чуть позже.',
+  },
+} satisfies ErrorTable;
