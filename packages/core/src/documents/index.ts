@@ -1,0 +1,4 @@
+export * from './kinds';
+export * from './qr';
+export * from './totals';
+export * from './types';

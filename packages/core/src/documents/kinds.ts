@@ -1,0 +1,30 @@
+import type { DocumentType, FrozenDocument, VatTreatment } from './types';
+
+/** §30: the most that a simplified tax document may total, with VAT. */
+export const SIMPLIFIED_LIMIT = 1_000_000;
+
+export const chargesVat = (treatment: VatTreatment) => treatment === 'domestic';
+
+/** Under the domestic reverse charge the rate is kept: the customer taxes the supply at it. */
+export const keepsVatRate = (treatment: VatTreatment) =>
+  treatment === 'domestic' || treatment === 'domesticReverse';
+
+/** Quotes and advance invoices never reach VAT or turnover. */
+export const hasTaxableDate = (type: DocumentType) => type !== 'quote' && type !== 'advance';
+
+export const hasDueDate = (type: DocumentType) => type !== 'cashReceipt' && type !== 'paymentTax';
+
+/** Whether the customer is asked to pay it. */
+export const asksForPayment = (type: DocumentType) => type === 'invoice' || type === 'advance';
+
+/** Whether it counts as a sale. An advance and its final invoice are one sale, not two. */
+export const isSale = (type: DocumentType) =>
+  type === 'invoice' || type === 'cashReceipt' || type === 'credit';
+
+/** Whether it prints DUZP and the words "daňový doklad". A non-payer's must not (§108). */
+export const isTaxDocument = ({ type, treatment }: Pick<FrozenDocument, 'type' | 'treatment'>) =>
+  hasTaxableDate(type) && treatment !== 'nonPayer';
+
+/** A payer's cash receipt that names no buyer (§30a). */
+export const isSimplified = (document: Pick<FrozenDocument, 'type' | 'treatment' | 'customer'>) =>
+  document.type === 'cashReceipt' && document.customer === null && isTaxDocument(document);
