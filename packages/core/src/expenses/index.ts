@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './figures';
+export * from './model';
+export * from './warnings';
