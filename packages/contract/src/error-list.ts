@@ -1,9 +1,15 @@
 import { accountErrors } from './account/errors';
 import { commonErrors } from './common/errors';
+import { companiesErrors } from './companies/errors';
+import { customersErrors } from './customers/errors';
 import { expensesErrors } from './expenses/errors';
+import { registerErrors } from './register/errors';
 
 export const ERRORS = {
   ...accountErrors,
   ...commonErrors,
+  ...companiesErrors,
+  ...customersErrors,
   ...expensesErrors,
+  ...registerErrors,
 };
