@@ -4,6 +4,7 @@ import { companiesErrors } from './companies/errors';
 import { customersErrors } from './customers/errors';
 import { expensesErrors } from './expenses/errors';
 import { registerErrors } from './register/errors';
+import { tableErrors } from './table/errors';
 
 export const ERRORS = {
   ...accountErrors,
@@ -12,4 +13,5 @@ export const ERRORS = {
   ...customersErrors,
   ...expensesErrors,
   ...registerErrors,
+  ...tableErrors,
 };

@@ -1,0 +1,81 @@
+import type { ErrorTable } from '../error-table';
+
+export const tableErrors = {
+  table_empty: {
+    status: 422,
+    en: 'The file is empty. Export it again.',
+    cs: 'Soubor je prázdný. Vyexportujte ho znovu.',
+    uk: 'Файл порожній. Експортуйте його ще раз.',
+    ru: 'Файл пуст. Экспортируйте его ещё раз.',
+  },
+  table_too_large: {
+    status: 413,
+    en: 'The file holds more than {megabytes} MB of data. Split it into shorter periods.',
+    cs: 'Soubor obsahuje víc než {megabytes} MB dat. Rozdělte ho na kratší období.',
+    uk: 'Файл містить понад {megabytes} МБ даних. Розділіть його на коротші періоди.',
+    ru: 'Файл содержит более {megabytes} МБ данных. Разделите его на более короткие периоды.',
+  },
+  table_too_many_rows: {
+    status: 413,
+    en: 'The file has more than {rows} rows, or too many columns. Split it into shorter periods.',
+    cs: 'Soubor má víc než {rows} řádků nebo příliš mnoho sloupců. Rozdělte ho na kratší období.',
+    uk: 'У файлі понад {rows} рядків або забагато стовпців. Розділіть його на коротші періоди.',
+    ru: 'В файле более {rows} строк или слишком много столбцов. Разделите его на более короткие периоды.',
+  },
+  table_damaged: {
+    status: 422,
+    en: 'The file is damaged or is not an Excel workbook. Save it again as XLSX or CSV.',
+    cs: 'Soubor je poškozený nebo to není sešit Excelu. Uložte ho znovu jako XLSX nebo CSV.',
+    uk: 'Файл пошкоджений або не є книгою Excel. Збережіть його ще раз як XLSX або CSV.',
+    ru: 'Файл повреждён или не является книгой Excel. Сохраните его заново как XLSX или CSV.',
+  },
+  table_old_excel: {
+    status: 422,
+    en: 'This is an old Excel file (XLS), or it has a password. Save it as XLSX or CSV with no password.',
+    cs: 'Jde o starý soubor Excelu (XLS), nebo má heslo. Uložte ho bez hesla jako XLSX nebo CSV.',
+    uk: 'Це старий файл Excel (XLS) або він захищений паролем. Збережіть його без пароля як XLSX або CSV.',
+    ru: 'Это старый файл Excel (XLS) или он защищён паролем. Сохраните его без пароля как XLSX или CSV.',
+  },
+  table_broken_quote: {
+    status: 422,
+    en: 'Row {line} opens a quotation mark that never closes. Fix it, or export the file again.',
+    cs: 'Na řádku {line} začínají uvozovky, které nekončí. Opravte je, nebo soubor vyexportujte znovu.',
+    uk: 'У рядку {line} відкрито лапки, які не закриваються. Виправте це або експортуйте файл ще раз.',
+    ru: 'В строке {line} открыта кавычка, которая не закрывается. Исправьте это или экспортируйте файл заново.',
+  },
+  table_row_too_wide: {
+    status: 422,
+    en: 'Row {line} has more cells than the header. Put text that holds the separator in quotation marks.',
+    cs: 'Řádek {line} má víc buněk než záhlaví. Text, který obsahuje oddělovač, dejte do uvozovek.',
+    uk: 'У рядку {line} більше клітинок, ніж у заголовку. Візьміть текст із роздільником у лапки.',
+    ru: 'В строке {line} больше ячеек, чем в заголовке. Возьмите текст с разделителем в кавычки.',
+  },
+  table_bad_date: {
+    status: 422,
+    en: 'Row {line}: “{value}” is not a date. Write it like 31.1.2027.',
+    cs: 'Řádek {line}: „{value}“ není datum. Zapište ho jako 31.1.2027.',
+    uk: 'Рядок {line}: «{value}» не є датою. Запишіть її як 31.1.2027.',
+    ru: 'Строка {line}: «{value}» не является датой. Запишите её как 31.1.2027.',
+  },
+  table_ambiguous_date: {
+    status: 422,
+    en: 'Row {line}: in “{value}” it is unclear which is the day and which the month. Save dates like 31.1.2027.',
+    cs: 'Řádek {line}: u „{value}“ není jasné, co je den a co měsíc. Uložte data jako 31.1.2027.',
+    uk: 'Рядок {line}: у «{value}» незрозуміло, де день, а де місяць. Збережіть дати як 31.1.2027.',
+    ru: 'Строка {line}: в «{value}» непонятно, где день, а где месяц. Сохраните даты как 31.1.2027.',
+  },
+  table_bad_number: {
+    status: 422,
+    en: 'Row {line}: “{value}” is not a valid number. Write it like 1234,50.',
+    cs: 'Řádek {line}: „{value}“ není platné číslo. Zapište ho jako 1234,50.',
+    uk: 'Рядок {line}: «{value}» не є коректним числом. Запишіть його як 1234,50.',
+    ru: 'Строка {line}: «{value}» не является корректным числом. Запишите его как 1234,50.',
+  },
+  table_ambiguous_number: {
+    status: 422,
+    en: 'Row {line}: “{value}” could be thousands or a decimal. Save numbers with two decimal places.',
+    cs: 'Řádek {line}: „{value}“ mohou být tisíce i desetinné číslo. Uložte čísla se dvěma desetinnými místy.',
+    uk: 'Рядок {line}: «{value}» може означати тисячі або десятковий дріб. Збережіть числа з двома знаками після коми.',
+    ru: 'Строка {line}: «{value}» может означать тысячи или десятичную дробь. Сохраните числа с двумя знаками после запятой.',
+  },
+} satisfies ErrorTable;

@@ -1,0 +1,4 @@
+export * from './choose';
+export * from './duplicates';
+export * from './entry';
+export * from './suggest';

@@ -1,0 +1,110 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { zipSync } from 'fflate';
+import readExcel from 'read-excel-file/node';
+import { decodeText, oneLine } from '../text';
+import { TableError } from './error';
+import { isZip, unzipLimited } from './zip';
+
+export const MAX_TABLE_BYTES = 10 * 1024 * 1024;
+export const MAX_TABLE_ROWS = 50_000;
+const MAX_CELLS = 5_000_000;
+const SEPARATORS = [';', '\t', ',', '|'];
+
+/** A row that is not empty. `line` is the number that a spreadsheet shows beside it. */
+export interface Row {
+  line: number;
+  cells: string[];
+}
+
+const tooManyRows = () => new TableError('table_too_many_rows', { rows: MAX_TABLE_ROWS });
+
+function numbered(rows: string[][]): Row[] {
+  const filled = rows
+    .map((cells, index) => ({ line: index + 1, cells }))
+    .filter(row => row.cells.some(Boolean));
+  if (filled.length > MAX_TABLE_ROWS) throw tooManyRows();
+  return filled;
+}
+
+function parseWith(text: string, delimiter: string, most: number): string[][] {
+  return parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: delimiter !== '\t',
+    to: most,
+  });
+}
+
+/** How many separators lie in rows of one and the same width: the true one makes a rectangle. */
+function regularity(text: string, separator: string): number {
+  const byWidth = new Map<number, number>();
+  const unquoted = text.slice(0, 50_000).replace(/"[^"]*"/g, '');
+  for (const line of unquoted.split(/[\r\n]+/)) {
+    const count = line.split(separator).length - 1;
+    byWidth.set(count, (byWidth.get(count) ?? 0) + count);
+  }
+  return Math.max(...byWidth.values());
+}
+
+/** The rows of separated text, whichever separator it uses. */
+export function splitText(text: string): Row[] {
+  const scores = SEPARATORS.map(separator => regularity(text, separator));
+  const separator = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ';';
+  // Spreadsheets save empty rows too, so room is left for those.
+  const most = MAX_TABLE_ROWS * 4;
+  try {
+    const rows = parseWith(text, separator, most);
+    if (rows.length === most) throw tooManyRows();
+    return numbered(rows.map(cells => cells.map(oneLine)));
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new TableError('table_broken_quote', { line: Number(error.records ?? 0) + 1 });
+  }
+}
+
+function cellText(cell: unknown): string {
+  if (cell instanceof Date) return Number.isNaN(+cell) ? '?' : cell.toISOString().slice(0, 10);
+  if (typeof cell !== 'number') return oneLine(String(cell ?? ''));
+  // Excel shows 15 digits. A fourth decimal place keeps 1.234 from looking like thousands.
+  return String(Number(cell.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
+}
+
+/** The reader fills every gap with empty cells, so one far-away cell would take all memory. */
+function refuseSparse(sheet: Uint8Array) {
+  let rows = 0;
+  let columns = 0;
+  const xml = Buffer.from(sheet).toString('latin1');
+  for (const [, letters = '', row] of xml.matchAll(/\sr=["']([A-Z]*)(\d+)["']/g)) {
+    rows = Math.max(rows, Number(row));
+    const column = [...letters].reduce((total, one) => total * 26 + parseInt(one, 36) - 9, 0);
+    columns = Math.max(columns, column);
+  }
+  if (rows * columns > MAX_CELLS) throw tooManyRows();
+}
+
+async function readWorkbook(bytes: Uint8Array): Promise<Row[][]> {
+  const parts = unzipLimited(bytes, name => /\.(xml|rels)$/i.test(name));
+  for (const [name, part] of parts) if (name.includes('worksheets/')) refuseSparse(part);
+  // Packed again, so that the reader sees only what was measured.
+  const measured = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
+  const sheets = await readExcel(measured).catch(() => {
+    throw new TableError('table_damaged');
+  });
+  return sheets.map(sheet => numbered(sheet.data.map(cells => cells.map(cellText))));
+}
+
+/** The sheets of an Excel workbook, or the one sheet of a CSV. Dates come as `YYYY-MM-DD`. */
+export async function readSheets(bytes: Uint8Array): Promise<Row[][]> {
+  if (bytes.length > MAX_TABLE_BYTES) {
+    throw new TableError('table_too_large', { megabytes: MAX_TABLE_BYTES / 1024 / 1024 });
+  }
+  if (bytes[0] === 0xd0 && bytes[1] === 0xcf && bytes[2] === 0x11) {
+    throw new TableError('table_old_excel');
+  }
+  const sheets = isZip(bytes) ? await readWorkbook(bytes) : [splitText(decodeText(bytes))];
+  const filled = sheets.filter(rows => rows.length > 0);
+  if (filled.length === 0) throw new TableError('table_empty');
+  return filled;
+}
