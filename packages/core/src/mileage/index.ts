@@ -1,0 +1,4 @@
+export * from './allowance';
+export * from './distance';
+export * from './rates';
+export * from './track';

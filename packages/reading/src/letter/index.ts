@@ -1,0 +1,3 @@
+export { LETTER_KINDS, type LetterKind } from './kinds';
+export * from './read-letter';
+export type { Purpose } from './terms';
