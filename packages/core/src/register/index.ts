@@ -1,0 +1,3 @@
+export * from './legal-forms';
+export * from './query';
+export * from './register-note';
