@@ -1,0 +1,2 @@
+export * from './read-isdoc';
+export * from './types';

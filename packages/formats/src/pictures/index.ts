@@ -1,0 +1,3 @@
+export * from './decode';
+export * from './picture';
+export * from './qr-codes';
