@@ -38,6 +38,7 @@ export class Sheet {
   readonly width: number;
   readonly bottom: number;
   y = MARGIN;
+  page = 1;
   private readonly pdf: PDFKit.PDFDocument;
 
   constructor(private readonly options: SheetOptions) {
@@ -70,6 +71,7 @@ export class Sheet {
 
   newPage() {
     this.pdf.addPage();
+    this.page++;
     this.y = MARGIN;
   }
 
@@ -129,16 +131,21 @@ export class Sheet {
     this.pdf.addContent(runs.join('\n')).fill('#000000').restore();
   }
 
-  /** A JPEG or PNG in sRGB, fitted into the top left of the box. */
+  /** A JPEG or PNG in sRGB, fitted into the top right of the box. */
   image(bytes: Buffer, { x, y, width, height }: Box) {
-    this.pdf.image(bytes, x, y, { fit: [width, height] });
+    this.pdf.image(bytes, x, y, { fit: [width, height], align: 'right' });
+  }
+
+  link(url: string, { x, y, width, height }: Box) {
+    this.pdf.link(x, y, width, height, url);
   }
 
   /** Attaches the same document in a form for machines. */
   attachAlternative(name: string, type: string, bytes: Buffer, description: string) {
     const { createdAt } = this.options;
     const file = { name, type, description, creationDate: createdAt, modifiedDate: createdAt };
-    this.pdf.file(bytes, { ...file, relationship: 'Alternative' });
+    // PDF/A-3 requires the relationship, which pdfkit's typings lack.
+    this.pdf.file(bytes, { ...file, relationship: 'Alternative' } as typeof file);
   }
 
   /** Calls `decorate` on each page, now that their count is known, and gives the file. */
