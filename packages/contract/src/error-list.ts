@@ -2,6 +2,7 @@ import { accountErrors } from './account/errors';
 import { commonErrors } from './common/errors';
 import { companiesErrors } from './companies/errors';
 import { customersErrors } from './customers/errors';
+import { documentsErrors } from './documents/errors';
 import { expensesErrors } from './expenses/errors';
 import { registerErrors } from './register/errors';
 import { tableErrors } from './table/errors';
@@ -11,6 +12,7 @@ export const ERRORS = {
   ...commonErrors,
   ...companiesErrors,
   ...customersErrors,
+  ...documentsErrors,
   ...expensesErrors,
   ...registerErrors,
   ...tableErrors,

@@ -18,8 +18,17 @@ export const hasDueDate = (type: DocumentType) => type !== 'cashReceipt' && type
 export const asksForPayment = (type: DocumentType) => type === 'invoice' || type === 'advance';
 
 /** Whether it counts as a sale. An advance and its final invoice are one sale, not two. */
-export const isSale = (type: DocumentType) =>
-  type === 'invoice' || type === 'cashReceipt' || type === 'credit';
+export const isSale = ({ type, original }: Pick<FrozenDocument, 'type' | 'original'>) =>
+  type === 'invoice' ||
+  type === 'cashReceipt' ||
+  (type === 'credit' && original?.type !== 'paymentTax');
+
+export const canBeCredited = (type: DocumentType) =>
+  type === 'invoice' || type === 'cashReceipt' || type === 'paymentTax';
+
+/** What one tap can turn a document into. */
+export const conversionsOf = (type: DocumentType): ('advance' | 'invoice')[] =>
+  type === 'quote' ? ['advance', 'invoice'] : type === 'advance' ? ['invoice'] : [];
 
 /** Whether it prints DUZP and the words "daňový doklad". A non-payer's must not (§108). */
 export const isTaxDocument = ({ type, treatment }: Pick<FrozenDocument, 'type' | 'treatment'>) =>
