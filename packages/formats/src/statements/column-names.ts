@@ -1,0 +1,87 @@
+// What banks call their columns, as `columnKey` spells it. Earlier names win.
+const CURRENCY = '( v| in)?( (czk|kc|eur|usd|gbp|pln|chf))?';
+const withCurrency = (...names: string[]) => names.map(one => RegExp(`^${one}${CURRENCY}$`));
+
+export const COLUMNS = {
+  bookingDate: [
+    /^datum (za)?uctovani/,
+    /^datum zpracovani/,
+    /^(date completed|completed date|completed on|finished on|completion date)/,
+    /^(booking|posting|posted|booked|accounting) date|^date (booked|posted|of (booking|posting))/,
+    /^(zauctovano|zauctovano dne|zauctovani|den zauctovani|ucetni datum|booked|buchungs(tag|datum))$/,
+  ],
+  otherDate: [
+    /^(datum|date)( utc)?$/,
+    /^datum (transakce|pohybu|platby|operace|uhrady|provedeni|uskutecneni|a cas$)/,
+    /^(transaction|payment|execution|operation) date|^date (of )?(transaction|payment|time)/,
+    /^(datum splatnosti|splatnost|due date|maturity date)$/,
+    /^(datum valuty|valuta|value date|den|provedeno)$/,
+  ],
+  amount: [
+    /^(castka|suma|objem|hodnota) v mene uctu/,
+    /^amount in (the )?account( s)? currency/,
+    ...withCurrency(
+      'zauctovana castka',
+      '(booked|posted|accounted) amount',
+      '(castka|ciastka|objem|amount|betrag)',
+      'castka (transakce|pohybu|operace|a mena)',
+      'transaction amount',
+      '(castka (platby|uhrady)|payment amount)',
+      '(suma|obrat|volume|hodnota)',
+    ),
+  ],
+  credit: withCurrency(
+    '(castka )?(kredit|prijem|prijmy|pripsano|dal|ve prospech|prichozi)( castka)?',
+    '(credit|money in|paid in|incoming|deposits?)( amount)?',
+  ),
+  debit: withCurrency(
+    '(castka )?(debet|vydaj|vydaje|vydej|odepsano|ma dati|na vrub|odchozi)( castka)?',
+    '(debit|money out|paid out|outgoing|withdrawals?)( amount)?',
+  ),
+  direction: [
+    /^(smer|direction)\b|^prichozi odchozi|^(kredit debet|debet kredit|credit debit|debit credit)/,
+    /^(d c|c d|cr dr|dr cr|prijem vydaj|md d)$/,
+  ],
+  kind: [/^(typ|druh|type)( (transakce|pohybu|uhrady|platby|operace))?$/, 'transaction type'],
+  status: [/^(state|status|stav)( (transakce|platby|pohybu))?$/, /^ucetni neucetni/, 'zauctovano'],
+  currency: ['mena uctu', 'account currency', 'mena', 'currency', 'payment currency', 'wahrung'],
+  symbol: [/^(variabilni|variabilny|variable|var|v) ?(symbol|sym|code)/, 'vs', /\bvs$/],
+  reference: [/^(payment )?reference( platby| platce)?$/, /^e2e|^end to end/],
+  id: [
+    /^id (operace|transakce|pohybu|platby)$/,
+    /^(transaction|transferwise) id$/,
+    /^(identifikace|kod|cislo) transakce$/,
+    /^(referencni cislo|bankovni reference|id)$/,
+  ],
+  ownAccount: ['cislo uctu vlastnika', 'vlastni ucet', 'cislo uctu'],
+  counterparty: [
+    /^(nazev|jmeno) (protistrany|protiuctu|uctu protistrany|uctu prijemce|platce)/,
+    /^(platce prijemce|platce|payer name|payer|payee name|payee|nazev obchodnika|merchant)$/,
+    /^(counterparty|counter party|partner|contra account|counter account)( account)? name$/,
+    /^(counterparty|protistrana)$/,
+  ],
+  counterAccount: [
+    /^(cislo )?(protiucet|protiuctu)( a)?( kod banky)?$/,
+    /^(cislo uctu|ucet) (protistrany|platce)/,
+    /^(counterparty|counter|contra|partner) (account( number)?|iban)$/,
+    'protistrana',
+  ],
+  counterPrefix: [/^predcisli (uctu platce|protiuctu)/],
+  counterBank: [/^(bankovni kod|kod banky)/, 'banka protiuctu', 'bank code'],
+  message: [
+    /^(zprava|message)( pro prijemce| prijemci.*| for .*)?$/,
+    /^(popis pro prijemce|av pole \d|informace pro prijemce|remittance information)$/,
+  ],
+  note: [/^(popis|poznamka|description|note|details|text|ucel|komentar|upresneni)\b/],
+} satisfies Record<string, (string | RegExp)[]>;
+
+export type ColumnName = keyof typeof COLUMNS;
+
+export const BOOKED =
+  /^(completed?|booked|book|posted|settled|executed|done|yes|ano|ucetni|ok|(zauctovan|proveden|dokoncen|zpracovan|realizovan|zuctovan)\w*|\d.*)$/;
+export const NOT_BOOKED =
+  /^(pending|pdng|declined|reverted|failed|cancell?ed|rejected|processing|created|scheduled|on hold|hold|no$|ne$|ne(ucetni|zauct|zuct|proved|dokonc|zprac|realiz)|cek|blok|zamitn|zrusen|odmitn|rezerv|vracen|stornov)/;
+export const MONEY_OUT = /^(odchoz|odesl|vydaj|vydej|debet|debit|dbit|out(going)?\b|(d|dr|md)$)/;
+export const MONEY_IN = /^(prichoz|dosl|prijem|prijat|kredit|credit|crdt|in(coming)?\b|(c|cr|k)$)/;
+export const TOTAL =
+  /\b(celkem|celkov\w+|soucet|suma|mezisoucet|zustatek|stav uctu|obrat\w*|(sub)?totals?|sum|balance)\b/;

@@ -1,0 +1,141 @@
+// CSV and Excel of any bank, read by the names of the columns.
+import { negate, type Minor } from '@haler/core';
+import { plainSymbol, symbolInReference, symbolInText, type BankEntry } from '@haler/core/matching';
+import { columnKey, currencyIn, dateReader, amountReader, findTable } from '../table';
+import type { Row, Table } from '../table';
+import { BOOKED, MONEY_IN, MONEY_OUT, NOT_BOOKED, TOTAL, type ColumnName } from './column-names';
+import { StatementError, balancesAgree, combine, joined, plainId } from './statement';
+import type { Statement, StatementErrorCode } from './statement';
+import { headerScore, mapColumns, missingHeader } from './table-columns';
+import { readDetails } from './table-details';
+
+const refusal = (code: StatementErrorCode, row: Row, value: string) =>
+  new StatementError(code, { line: row.line, value: value.slice(0, 40) });
+
+/** A spreadsheet turns a symbol into a number: 2 026 070, 2026070.0 or 2.02607E+06. */
+function symbolInCell(cell: string): string | null {
+  const text = cell.normalize('NFKC').replace(/^['=]"?|"$/g, '');
+  if (/^\d([.,]\d+)?e\+?\d+$/i.test(text)) return plainSymbol(`${Number(text.replace(',', '.'))}`);
+  const digits = text.replace(/[ .,](?=\d{3}(?!\d))/g, '').replace(/[.,]0{1,2}$/, '');
+  return plainSymbol(digits) ?? symbolInText(text);
+}
+
+function readTable(table: Table): Statement {
+  const columns = mapColumns(table);
+  const cells = (row: Row, name: ColumnName) => columns[name].map(index => row.cells[index] ?? '');
+  const cell = (row: Row, name: ColumnName) => row.cells[columns[name][0] ?? -1] ?? '';
+  const filled = (row: Row, name: ColumnName) => joined(cells(row, name).find(Boolean));
+  const dateName = columns.bookingDate.length > 0 ? 'bookingDate' : 'otherDate';
+  const split = columns.amount.length === 0 || columns.credit.length * columns.debit.length > 0;
+  const moneyNames: ColumnName[] = split ? ['credit', 'debit'] : ['amount'];
+  const money = (row: Row) => moneyNames.map(name => cell(row, name));
+  const hasDigit = (text: string) => /\p{Nd}/u.test(text);
+  const looksLikeDate = (text: string) => /\d.*\d{2}/.test(text) && !TOTAL.test(columnKey(text));
+
+  const isRemark = (row: Row) =>
+    !looksLikeDate(cell(row, dateName)) &&
+    !looksLikeDate(cell(row, 'otherDate')) &&
+    (!money(row).some(hasDigit) || row.cells.some(one => TOTAL.test(columnKey(one))));
+  const isFooter = (row: Row) =>
+    row.cells.filter(Boolean).length === 1 && !money(row).some(Boolean);
+  const isBalance = (row: Row) =>
+    row.cells.some(one =>
+      /^((pocatecni|konecny) zustatek|(opening|closing) balance)$/.test(columnKey(one)),
+    );
+  const remarks = new Set(
+    table.rows.filter(row => isRemark(row) || isFooter(row) || isBalance(row)),
+  );
+  const details = readDetails([...table.above, ...remarks]);
+  const all = table.rows.filter(row => !remarks.has(row));
+
+  const booked = all.filter(row => {
+    const status = columnKey(cell(row, 'status'));
+    if (NOT_BOOKED.test(status)) return false;
+    if (status && !BOOKED.test(status)) {
+      throw refusal('statement_unknown_status', row, cell(row, 'status'));
+    }
+    // A card hold has the date of the purchase, and no booking date yet.
+    return Boolean(status || cell(row, dateName) || !cell(row, 'otherDate'));
+  });
+
+  const readAmount = amountReader(booked.flatMap(money));
+  const readDate = dateReader(
+    all.flatMap(row => [...cells(row, 'bookingDate'), ...cells(row, 'otherDate')]),
+    { dayFirst: /^(datum|splatnost|zauct)/.test(table.keys[columns[dateName][0] ?? -1] ?? '') },
+  );
+  const written = booked.map((row): Minor => {
+    const [first = '', debit = ''] = money(row);
+    if (!split || !(first || debit)) return readAmount(first, row.line);
+    const size = (text: string) => (/^-?$/.test(text) ? 0 : readAmount(text, row.line));
+    return size(first) - Math.abs(size(debit));
+  });
+  const unsigned = !split && written.every(amount => amount >= 0);
+  function withSign(row: Row, amount: Minor): Minor {
+    if (!unsigned) return amount;
+    const direction = columnKey(cell(row, 'direction'));
+    if (MONEY_OUT.test(direction || columnKey(cell(row, 'kind')))) return negate(amount);
+    if (!direction || MONEY_IN.test(direction)) return amount;
+    throw refusal('statement_unknown_direction', row, cell(row, 'direction'));
+  }
+
+  const inHeader = currencyIn(
+    money(table.header)
+      .join(' ')
+      .replace(/má dáti|dal/gi, ''),
+  );
+  function currencyOf(row: Row): string | null {
+    const stated = cell(row, 'currency');
+    const currency = currencyIn(stated || money(row).join(' '));
+    if (stated && !currency) throw refusal('statement_unknown_currency', row, stated);
+    return currency ?? inHeader ?? details.currency;
+  }
+
+  // At other banks a bare "Reference" is the bank's own number.
+  const typedReference = table.keys.some(key =>
+    /^(date completed|completed date|transferwise id|payment reference)/.test(key),
+  );
+  function symbolOf(row: Row): string | null {
+    if (columns.symbol.length > 0) return symbolInCell(cell(row, 'symbol'));
+    const references = cells(row, 'reference');
+    const texts = [...cells(row, 'message'), ...cells(row, 'note')];
+    const symbols = references.map(typedReference ? symbolInReference : symbolInText);
+    return [...symbols, ...texts.map(symbolInText)].find(Boolean) ?? null;
+  }
+
+  function counterAccountOf(row: Row): string | null {
+    const number = cell(row, 'counterAccount').replace(/'/g, '');
+    if (!/^[-\d]+$/.test(number)) return joined(number);
+    const [prefix, bank] = [cell(row, 'counterPrefix'), cell(row, 'counterBank')];
+    return joined((prefix && `${prefix}-`) + number + (bank && `/${bank.padStart(4, '0')}`));
+  }
+
+  const entries = booked.map((row, index): BankEntry => ({
+    date: readDate(cell(row, dateName), row.line),
+    amount: withSign(row, written[index] ?? 0),
+    currency: currencyOf(row),
+    variableSymbol: symbolOf(row),
+    // A spreadsheet rounds a long id, after which it tells nothing.
+    bankId: /\de\+\d|^\d{15}0+$|\d[ .,]\d/i.test(cell(row, 'id')) ? null : plainId(cell(row, 'id')),
+    ownAccount: joined(cell(row, 'ownAccount') || details.ownAccount),
+    counterparty: filled(row, 'counterparty'),
+    counterAccount: counterAccountOf(row),
+    message: joined(...cells(row, 'message'), ...cells(row, 'reference')) ?? filled(row, 'note'),
+  }));
+  return {
+    route: `table ${table.keys[columns.id[0] ?? -1] ?? ''}`.trim(),
+    entries,
+    notBooked: all.length - booked.length,
+    tellsSymbols: columns.symbol.length > 0 || (typedReference && columns.reference.length > 0),
+    addsUp: balancesAgree(details.opening, entries, details.closing),
+  };
+}
+
+/** A workbook may hold a cover sheet, and a sheet for each month. */
+export function readTableStatement(sheets: Row[][]): Statement {
+  const parts = sheets.flatMap(rows => {
+    const table = findTable(rows, headerScore);
+    return table ? [readTable(table)] : [];
+  });
+  if (!parts[0]) throw missingHeader(sheets.flat());
+  return { ...combine(parts[0].route, parts), tellsSymbols: parts.every(one => one.tellsSymbols) };
+}
