@@ -7,7 +7,7 @@ const REFERENCE = /(?<![\w.])(?:c\. ?j\b\.?|cj\b\.?|cislo jednaci|c\. ?jednaci|j
 const OUR_MARK = /\bnase (?:znacka|zn\b\.?)/g;
 const FILE_MARK = /(?<![\w.])(?:sp(?:is)?\. ?zn(?:acka|\b\.?)|spisova znacka)/g;
 const NEXT_LABEL =
-  / {2,}|[,;]| (?:vyrizuje|ze dne|datum|dne|sp\. ?zn|spisova|c\. ?j\b|v \w+ dne|tel\b)/;
+  / {2,}|[,;|]| (?:vyrizuje|ze dne|datum|dne|sp\. ?zn|spisova|c\. ?j\b|v \w+ dne|tel\b)/;
 const HEADING_LINES = 40;
 const LONGEST_REFERENCE = 50;
 
@@ -46,7 +46,11 @@ function labelled(lines: readonly Passage[], label: RegExp): string | null {
       const isWrapped =
         previous.length > 55 && /[\p{Ll},]$/u.test(previous) && /^\p{Ll}/u.test(line.text.trim());
       const standsAlone = /^ *(?:nase(?: znacka)? ?[(/]?)? *$/.test(lead) && !isWrapped;
-      if (!standsAlone && line.plain[end] !== ':') continue;
+      const followsDate =
+        lead.length < 50 &&
+        /^ *(?:v[e]? \D{2,30}|datum:? |\w+, )?\d.*20\d\d ?[,;|–-]? *$|[|;] *$/.test(lead) &&
+        !isWrapped;
+      if (!standsAlone && !followsDate && line.plain[end] !== ':') continue;
       const value = valueAt(line, end) ?? valueBelow(lines[row + 1], match.index);
       if (value) return value;
     }
@@ -78,7 +82,7 @@ export function readHeading(text: string, arrived: Day) {
     sender:
       office?.text
         .trim()
-        .split(/ {2,}|,| rozhodl| jako /)[0]
+        .split(/ {2,}|,| [|–] | rozhodl| jako /)[0]
         ?.slice(0, 200) ?? null,
     reference: labelled(lines, REFERENCE) ?? labelled(top, OUR_MARK),
     fileMark: labelled(top, FILE_MARK),
