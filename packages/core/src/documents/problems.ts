@@ -1,4 +1,4 @@
-import { isEuCountry, type Address } from '../address';
+import type { Address } from '../address';
 import { addDays, daysBetween, endOfMonth, type Day } from '../dates';
 import { MAX_AMOUNT } from '../money';
 import { amountsByRate } from './freeze';
@@ -152,10 +152,7 @@ const RULES = {
   ),
   foreign_consumer: warns('treatment', ({ treatment, customer, type }) => {
     if (!customer || customer.address.country === 'CZ' || type === 'credit') return false;
-    const unproven = !customer.dic && !customer.ico;
-    return treatment === 'nonEuService'
-      ? unproven
-      : treatment === 'domestic' && isEuCountry(customer.address.country);
+    return treatment === 'domestic';
   }),
   issue_date_in_future: warns('dates', (d, { today }) => d.issueDate > today),
   taxable_after_issue: warns(

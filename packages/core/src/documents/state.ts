@@ -1,7 +1,9 @@
+import { isEuCountry } from '../address';
 import type { Day } from '../dates';
 import type { Minor } from '../money';
 import { asksForPayment, isSale } from './kinds';
 import { czkSums } from './totals';
+import { isEuBusiness } from './treatment';
 import type { DocumentState, DocumentType, FrozenDocument } from './types';
 
 /**
@@ -78,13 +80,12 @@ export const salesOf = (document: FrozenDocument): Minor =>
 /**
  * §4a counts supplies whose place is in Czechia: not services to foreign businesses, and of the
  * exempt ones only finance, insurance and rent. A non-payer's document does not say whether it
- * sells goods or a service, so one to a foreign customer with a tax number is taken as a service.
+ * sells goods or a service, so one to a foreign business is taken as a service.
  */
 export function turnoverOf(document: FrozenDocument): Minor {
   const { treatment, exemptSection, customer } = document;
   if (treatment === 'euService' || treatment === 'nonEuService') return 0;
   if (treatment === 'exempt' && (exemptSection === '57' || exemptSection === '58')) return 0;
-  const foreignBusiness =
-    customer && customer.address.country !== 'CZ' && (customer.dic || customer.ico);
+  const foreignBusiness = isEuBusiness(customer) || (customer && !customer.consumer && !isEuCountry(customer.address.country));
   return treatment === 'nonPayer' && foreignBusiness ? 0 : salesOf(document);
 }

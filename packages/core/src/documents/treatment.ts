@@ -1,7 +1,8 @@
 import { isEuCountry } from '../address';
+import type { VatStatus } from '../companies';
 import type { Day } from '../dates';
 import { normalizeEuVatNumber } from '../identifiers';
-import { VAT_TREATMENTS, type Party, type VatStatus, type VatTreatment } from './types';
+import { VAT_TREATMENTS, type Party,  type VatTreatment } from './types';
 
 export const TREATMENT_REASONS = [
   'notRegistered',
@@ -9,6 +10,7 @@ export const TREATMENT_REASONS = [
   'czechCustomer',
   'euBusiness',
   'euConsumer',
+'foreignConsumer',
   'outsideEu',
   'chosen',
   'asOriginal',
@@ -20,7 +22,7 @@ export interface TreatmentChoice {
   reason: TreatmentReason;
 }
 
-type Buyer = Pick<Party, 'address' | 'dic'> | null;
+type Buyer = Pick<Party, 'address' | 'dic' | 'consumer'> | null;
 
 /** Whether the customer has a VAT number of another EU state. */
 export function hasForeignEuVatNumber(customer: Buyer): boolean {
@@ -30,7 +32,7 @@ export function hasForeignEuVatNumber(customer: Buyer): boolean {
 
 /** A business seated in another EU state: a service to it is taxed there (§9(1)). */
 export const isEuBusiness = (customer: Buyer) =>
-  customer !== null &&
+  customer !== null && !customer.consumer &&
   customer.address.country !== 'CZ' &&
   isEuCountry(customer.address.country) &&
   hasForeignEuVatNumber(customer);
@@ -47,7 +49,8 @@ function usualTreatment(vatStatus: VatStatus, customer: Buyer): TreatmentChoice 
   if (vatStatus === 'identified') return { treatment: 'nonPayer', reason: 'identifiedAtHome' };
   const country = customer?.address.country ?? 'CZ';
   if (country === 'CZ') return { treatment: 'domestic', reason: 'czechCustomer' };
-  if (isEuCountry(country)) return { treatment: 'domestic', reason: 'euConsumer' };
+  if (customer?.consumer) return { treatment: 'domestic', reason: 'foreignConsumer' };
+if (isEuCountry(country)) return { treatment: 'domestic', reason: 'euConsumer' };
   return { treatment: 'nonEuService', reason: 'outsideEu' };
 }
 

@@ -1,4 +1,5 @@
 import type { Address } from '../address';
+import type { VatStatus } from '../companies';
 import type { Day } from '../dates';
 import type { Decimal } from '../decimal';
 import type { DocumentLanguage } from '../languages';
@@ -25,10 +26,6 @@ export const DOCUMENT_STATES = [
   'cancelled',
 ] as const;
 export type DocumentState = (typeof DOCUMENT_STATES)[number];
-
-/** `identified` is registered for VAT only for cross-border deals (§6g–6i). */
-export const VAT_STATUSES = ['nonPayer', 'identified', 'payer'] as const;
-export type VatStatus = (typeof VAT_STATUSES)[number];
 
 /** Why VAT is or is not charged. Only `domestic` charges it. */
 export const VAT_TREATMENTS = [
@@ -126,6 +123,8 @@ export interface Party {
   /** The Czech DIČ, or a foreign customer's VAT number. */
   dic: string | null;
   email: string | null;
+  /** A private person, not a business. */
+  consumer?: boolean;
 }
 
 export interface Seller extends Party {
