@@ -30,13 +30,27 @@ export function amountsByRate(documents: readonly Pick<Priced, 'lines'>[]): Map<
 export const cancelOut = (documents: readonly Pick<Priced, 'lines'>[]) =>
   [...amountsByRate(documents).values()].every(amount => amount === 0);
 
-function oppositeOf(earlier: readonly Sums[]): Sums {
-  const rates = negateRates(mergeRates(earlier.flatMap(sums => sums.rates)));
-  const opposite = (figure: 'net' | 'vat' | 'gross' | 'rounding') =>
-    negate(sumBy(earlier, sums => sums[figure]));
-  const [gross, rounding] = [opposite('gross'), opposite('rounding')];
-  const figures = { net: opposite('net'), vat: opposite('vat'), gross, rounding };
-  return { rates, dueRates: rates, ...figures, deducted: 0, payable: gross + rounding };
+function takeRemainder(own: Sums, earlier: readonly Sums[], left: Map<number, Minor>): Sums {
+  const remainder = negateRates(mergeRates(earlier.flatMap(sums => sums.rates)));
+  const rates = own.rates.map(
+    one => (left.get(one.rate) === 0 && remainder.find(other => other.rate === one.rate)) || one,
+  );
+  const isLast = [...left.values()].every(amount => amount === 0);
+  const plain = (figure: 'net' | 'rounding') =>
+    isLast ? negate(sumBy(earlier, sums => sums[figure])) : own[figure];
+  const net = rates.length > 0 ? sumBy(rates, one => one.base) : plain('net');
+  const vat = sumBy(rates, one => one.vat);
+  const rounding = plain('rounding');
+  return {
+    ...own,
+    rates,
+    dueRates: rates,
+    net,
+    vat,
+    gross: net + vat,
+    rounding,
+    payable: net + vat + rounding,
+  };
 }
 
 /** Moves a haléř of rounding onto each rate's last line, so that the lines still add up. */
@@ -53,16 +67,27 @@ function fitLines(lines: readonly PricedLine[], { rates }: Totals): PricedLine[]
 }
 
 /**
- * The credit note that cancels what is left takes exactly what is left, so that the roundings of
- * earlier partial ones, and the exchange rates of advances, leave no haléř in the books.
+ * The credit note that cancels what is left of a rate takes exactly what is left, so that the
+ * roundings of earlier ones, and the exchange rates of advances, leave no haléř in the books.
  */
-function closingCredit(lines: readonly PricedLine[], earlier: readonly Priced[]): Priced {
-  const inCzk = earlier.flatMap(({ totals }) => totals.czk ?? []);
+function againstOriginal(credit: Priced, earlier: readonly Priced[]): Priced {
+  const left = amountsByRate([...earlier, credit]);
+  const { czk } = credit.totals;
   const totals = {
-    ...oppositeOf(earlier.map(document => document.totals)),
-    czk: inCzk.length > 0 ? oppositeOf(inCzk) : null,
+    ...takeRemainder(
+      credit.totals,
+      earlier.map(one => one.totals),
+      left,
+    ),
+    czk:
+      czk &&
+      takeRemainder(
+        czk,
+        earlier.flatMap(one => one.totals.czk ?? []),
+        left,
+      ),
   };
-  return { lines: fitLines(lines, totals), totals };
+  return { lines: fitLines(credit.lines, totals), totals };
 }
 
 /** `corrected` is a credit note's original with the credit notes that it already has. */
@@ -77,11 +102,8 @@ export function freezeDocument(
     cash: parts.paymentMethod === 'cash' && parts.currency === 'CZK' && parts.type !== 'paymentTax',
     fxRate: parts.exchangeRate?.rate,
   };
-  const lines = priceLines(pricing);
-  const closes = corrected.length > 0 && lines.length > 0 && cancelOut([...corrected, { lines }]);
-  const priced = closes
-    ? closingCredit(lines, corrected)
-    : { lines, totals: computeTotals(pricing) };
+  const own = { lines: priceLines(pricing), totals: computeTotals(pricing) };
+  const priced = corrected.length > 0 ? againstOriginal(own, corrected) : own;
   const document = { ...parts, ...priced };
   return { ...document, qrPayload: documentQr(document, priced.totals.payable) };
 }
