@@ -21,7 +21,7 @@ export type RegisterQuery =
   | { kind: 'name'; readings: NameQuery[] };
 
 const MIN_LETTERS = 3;
-const LABEL = /^(?:i[čc] ?dph|i[čc]o?|di[čc]|vat(?: id| no\.?)?)[\s:.]*(?=(?:[a-z]{2,3} ?)?\d)/i;
+const LABEL = /^(?:i[čc] ?dph|i[čc]o?|di[čc]|vat(?: id| no\.?)?)[\s:.]*(?=(?:[a-z]{2,4} ?)?\d)/i;
 const LEGAL_ENDING =
   /^(sro|spolsro|as|vos|ks|zs|ops|zu|sp|se|po|spolek|druzstvo|akciovaspolecnost|prispevkovaorganizace|vlikvidaci)+$/;
 
