@@ -8,6 +8,7 @@ import { dayIn, moneyInSentence, readPayment, tellsDirection } from './payment';
 export { isBankAddress } from './senders';
 
 const MAX_ATTACHMENTS = 10;
+const BALANCE = /(?:z[ůu]st|dispo|balance).{0,60}?(\d[\d .]{0,16},\d\d)/gi;
 
 export interface NoticeEntry extends BankEntry {
   /** The balance that the notice states: two copies of one notice agree in it. */
@@ -60,7 +61,7 @@ function readText(text: string, subject: string, sentOn: Day): NoticeEntry[] {
   return blocks.flatMap(block => {
     const entry = readPayment(block, subject, (summary && titled) || sentOn);
     const all = block.map(one => `${one.label} ${one.value}`).join('\n');
-    const balance = /(?:z[ůu]st|dispo|balance).{0,60}?(\d[\d .]*,\d\d)/i.exec(all)?.[1];
+    const balance = [...all.matchAll(BALANCE)].at(-1)?.[1];
     return entry ? [{ ...entry, balance: balance?.replace(/\D/g, '') ?? null }] : [];
   });
 }

@@ -66,7 +66,7 @@ const LABELS = {
     'description',
     'details?',
   ],
-  balance: ['(?:\\w+ )?zustatek[a-z ]{0,40}', '(?:\\w+ )?balance'],
+  balance: ['(?:\\w+ )?zustatek[a-z ]{0,40}(?=:|$)', '(?:\\w+ )?balance'],
   other: [
     '(?:konstantni|specificky|constant|specific) symbol',
     'ks',

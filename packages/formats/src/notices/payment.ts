@@ -48,8 +48,8 @@ const accountIn = (text: string | undefined) => ACCOUNT.exec(text ?? '')?.[0] ??
 export function readPayment(fields: Field[], subject: string, sentOn: Day): BankEntry | null {
   const value = (kind: LabelKind) =>
     fields.filter(one => one.kind === kind && one.value).sort((a, b) => a.rank - b.rank)[0]?.value;
-  const amountAt = fields.findIndex(
-    one => one.kind === 'amount' || (!one.kind && moneyInSentence(one.value)),
+  const amountAt = fields.findLastIndex(
+    one => one.kind === 'amount' || (!value('amount') && !one.kind && moneyInSentence(one.value)),
   );
   // Below the amount come advertisements and small print, whose words mean nothing here.
   const prose = fields

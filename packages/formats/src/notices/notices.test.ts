@@ -1,0 +1,62 @@
+import { expect, it } from 'vitest';
+import { parseMail } from '../mail';
+import { isBankAddress, readNotice } from '.';
+
+const raw = (body, type = 'text/plain') =>
+  `From: a@bank.test\nDate: Mon, 04 Jan 2027 23:30:00 +0000\nContent-Type: ${type}; charset=utf-8\n\n${body}`;
+async function read(body, type) {
+  const entries = await readNotice(await parseMail(Buffer.from(raw(body, type))), new Date());
+  return entries.map(one => [one.date, one.amount, one.currency, one.variableSymbol]);
+}
+
+it.each([
+  [
+    'Přišly peníze\nZůstatek: 9 000,00 Kč\nČástka: 1,234.50 EUR\nPopis: platba VS:0027010',
+    123450,
+    'EUR',
+    '27010',
+  ],
+  ['Odešly peníze\nČástka 500 Kč\nVariabilní symbol 12', -50000, 'CZK', '12'],
+  ['Částka:\n+500,00\nVS:\nKS: 0308', 50000, null, null],
+  ['> Na účet dorazila platba ve výši 500 Kč.\n> *VS:* 12', 50000, 'CZK', '12'],
+  ['Příchozí platba\nZpráva: x - částka: 9 000 - VS: 13\nČástka: 1,00\nVS:', 100, null, null],
+  ['Příchozí platba\nZpráva pro příjemce\nČástka: 9 000\nČástka\n1,00', 100, null, null],
+  [
+    'Příchozí platba\nČástka: 1,00\nVS: 12\nZa odchozí platby a blokace neplatíte.',
+    100,
+    null,
+    '12',
+  ],
+])('reads %j, dated by the header in Prague', async (body, ...rest) =>
+  expect(await read(body)).toEqual([['2027-01-05', ...rest]]),
+);
+
+it.each([
+  'Zůstatek se snížil o částku 289,00 CZK (Blokace).\nčástka: 289,00 CZK',
+  'Platba nebyla provedena.\nČástka: 500 Kč\nVS: 12',
+  'Půjčka ve výši 500 000 Kč na cokoli!',
+  'Zůstatek: 500 Kč',
+])('finds no payment in %j', async body => expect(await read(body)).toEqual([]));
+
+it('reads several payments of one mail', async () => {
+  const one = (amount, symbol) =>
+    `Účet: 19/0300\nDatum: 2.1.2027\nČástka: ${amount}\nVS: ${symbol}\n`;
+  expect(await read(one('+5,00', 1) + one('-7,00', ''))).toEqual([
+    ['2027-01-02', 500, null, '1'],
+    ['2027-01-02', -700, null, null],
+  ]);
+});
+
+it('reads an HTML table, also in a mail forwarded as an attachment', async () => {
+  const html =
+    '<table><tr><td>Částka</td><td>+1.200,50&nbsp;Kč</td></tr><tr><td>VS</td><td>7</td></tr></table>';
+  const forwarded = `--b\nContent-Type: message/rfc822\nContent-Disposition: attachment\n\n${raw(html, 'text/html')}\n--b--`;
+  const expected = [['2027-01-05', 120050, 'CZK', '7']];
+  expect(await read(html, 'text/html')).toEqual(expected);
+  expect(await read(forwarded, 'multipart/mixed; boundary=b')).toEqual(expected);
+});
+
+it('knows a bank by its whole domain', () => {
+  const senders = ['automat@fio.cz', 'a@fio.cz.example.com', 'a@notfio.cz', 'fio.cz@example.com'];
+  expect(senders.map(isBankAddress)).toEqual([true, false, false, false]);
+});
