@@ -20,6 +20,8 @@ export type Term =
       procedure: Procedure;
       /** What starts the period: one of the letter's two days, or the end of another term. */
       from: 'delivery' | 'arrival' | Term;
+      /** A limit in hours, rounded down to days. It does not move off a weekend. */
+      unshifted?: boolean;
     });
 
 export interface LetterDays {
@@ -51,7 +53,7 @@ export function termEnd(term: Term, days: LetterDays): Day {
   const { from } = term;
   const event =
     from === 'delivery' ? days.delivered : from === 'arrival' ? days.arrived : termEnd(from, days);
-  return periodEnd(event, term, term.procedure);
+  return term.unshifted ? addDays(event, term.count) : periodEnd(event, term, term.procedure);
 }
 
 /** A payment must be credited by the deadline, so it should leave two working days before. */

@@ -1,15 +1,19 @@
 import { parseAmount, type Minor } from '@haler/core';
 import { anyOf, type Passage } from './text';
 
-const MONEY =
-  /(?<![\d,./-])(\d{1,3}(?:[ .]\d{3}){1,3}|\d{1,10})(,\d{1,2}|[,.] ?[-–]{1,2})? ?(?:kc|czk|korun)\b/g;
+const FIGURE = '(?<![\\d,./-])(\\d{1,3}(?:[ .]\\d{3}){1,3}|\\d{1,10})(,\\d{1,2}|[,.] ?[-–]{1,2})?';
+// The currency follows the figure, or in older forms comes before it.
+const MONEY = new RegExp(
+  `${FIGURE} ?(?:kc|czk|korun)\\b|\\b(?:kc|czk):? ${FIGURE}(?![\\d./]\\d|\\d|[\\d ,]*kc)`,
+  'g',
+);
 
 const THREAT = anyOf(
   '\\baz\\b(?: do)?(?: vyse| castky)? *$|do vyse *$|\\b(?:od|do|nejmene|nejvyse|nad|pod) *$',
   'lze (?:\\w+ ){0,3}ulozit|muze(?:me)? .{0,60}(?:ulozit|ulozen)|hrozi|vystavujete|\\bne\\w+-li\\b|pokud .{0,30}\\bne[a-z]{4,}|v opacnem pripade|\\bjinak\\b|v pripade ne',
 );
 const NOT_OWED =
-  /(?:preplat|vratk|vrac|odpoc|uhrazeno|zaplaceno|jste (?:\w+ )?(?:uhradil|zaplatil)|zaklad|tvrzen[ao]\b|posledni znam|puvodn|predepsano)[^,;]{0,70}$/;
+  /\b(?:preplat|vratk|vrac|odpoc|uhrazen(?:o|eho|e|ou|ych)\b|zaplacen(?:o|eho|e|ou|ych)\b|jste (?:\w+ )?(?:uhradil|zaplatil)|zaklad|tvrzen[ao]\b|posledni znam|puvodn|predepsano)[^,;]{0,70}$/;
 const TOTAL =
   /celk(?:em|ov)|uhrn|dohromady|k uhrade|k zaplaceni|zbyva (?:uhradit|doplatit|zaplatit)/;
 const ORDER = /uhra[dz]|zapla[tc]|splatn|uklada|domer|vymer|predepis|dopla[tc]/;
@@ -23,7 +27,9 @@ export function findAmount(sentences: readonly Passage[]): { amount: Minor | nul
       const before = plain.slice(Math.max(0, match.index - 300), match.index);
       const lead = plain.slice(Math.max(previousEnd, match.index - 120), match.index);
       previousEnd = match.index + match[0].length;
-      const amount = parseAmount((match[1] ?? '') + (match[2] ?? '').replace(' ', ''));
+      const amount = parseAmount(
+        (match[1] ?? match[3] ?? '') + (match[2] ?? match[4] ?? '').replace(' ', ''),
+      );
       if (
         !amount ||
         THREAT.test(before) ||

@@ -61,7 +61,7 @@ function labelled(lines: readonly Passage[], label: RegExp): string | null {
 const OFFICE =
   /urad|\bsoud\b|sprava\b|pojistovna|magistrat|inspek|ministerstvo|reditelstvi|policie|stanice|exekutor|kancelar/;
 const DATE_LINE =
-  /(?:^ *|  )(?:v[e]? [a-z. \d-]{3,35},? (?:dne:? )?|datum(?: vydani| vyhotoveni)?:? *|dne: *|[a-z]{3,}(?: [a-z]+){0,2}(?: \d)?,? (?:dne )?)$/;
+  /^ *$|, (?:dne|vydan[ao]?) $|(?:^ *|  )(?:v[e]? [a-z. \d-]{3,35},? (?:dne:? )?|datum(?: vydani| vyhotoveni)?:? *|dne: *|[a-z]{3,}(?: [a-z]+){0,2}(?: \d)?,? (?:dne )?)$/;
 
 export function readHeading(text: string, arrived: Day) {
   const lines = text.split('\n').map(passage);
@@ -74,7 +74,7 @@ export function readHeading(text: string, arrived: Day) {
         value <= arrived &&
         DATE_LINE.test(lead) &&
         !/\b(?:ze|ke|do|od)\b/.test(lead.split('  ').at(-1) ?? '') &&
-        /^(?: *$|  )/.test(plain.slice(end))
+        /^(?: *$|  |, c\. ?j)/.test(plain.slice(end))
       );
     }),
   );

@@ -106,11 +106,11 @@ export function findKind(sentences: readonly Passage[], subject: Passage) {
     const kind = match.kind === 'information' && asks ? 'request' : match.kind;
     return { kind, title: heading.text, usual: match.usual };
   }
-  return {
-    kind: asks ? ('request' as const) : ('unknown' as const),
-    title: null,
-    usual: undefined,
-  };
+  const informs = sentences.some(({ plain }) =>
+    /informativni|neni (?:treba|nutne).{0,20}(?:odpov|reagov)/.test(plain),
+  );
+  const kind: LetterKind = asks ? 'request' : informs ? 'information' : 'unknown';
+  return { kind, title: null, usual: undefined };
 }
 
 export const TOPICS = [

@@ -42,7 +42,6 @@ const found = <T>(match: RegExpExecArray, value: T): Found<T> => ({
 });
 
 function toSpan(count: number, unit: string, working: boolean): Span {
-  // Hours are not moved off a weekend, so callers treat these whole days with doubt.
   if (unit === 'hodin') return { count: Math.floor(count / 24), unit: 'days' };
   if (unit.startsWith('tyd')) return { count, unit: 'weeks' };
   if (unit.startsWith('mes')) return { count, unit: 'months' };

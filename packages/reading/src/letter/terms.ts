@@ -66,8 +66,12 @@ function startOf(after: string) {
   return named.sort((a, b) => a.length - b.length)[0]?.start;
 }
 
-function purposeOf(plain: string): Purpose {
-  if (OBJECT.test(plain) && !/vyjadril/.test(plain))
+function purposeOf(sentence: string): Purpose {
+  const plain = sentence.replace(
+    /(?:uplynuti|skonceni) (?:odvolaci )?lhuty(?: \w+){0,3}|(?:pripad, ze|pokud|jestlize) poda\w* \w+|poda\w*-li \w+/g,
+    '',
+  );
+  if (OBJECT.test(plain))
     return PAY.test(plain) && !/^proti/.test(plain) ? 'payOrObject' : 'object';
   return PAY.test(plain) ? 'pay' : APPEAR.test(plain) ? 'appear' : 'act';
 }
@@ -111,22 +115,24 @@ function readSpan(plain: string, span: Found<Span>, setting: Setting): Reading |
   if (isHistory(before) && !ofThisLetter) return null;
 
   const period = { ...span.value, procedure: setting.procedure };
-  const sure = !/hodin$/.test(plain.slice(span.start, span.end));
+  if (plain.endsWith('hodin', span.end))
+    return { term: { ...period, from: 'delivery', unshifted: true }, sure: false };
   const [named] = /^ ode? (?:dne )?\d/.test(after) ? findDates(after, setting.written) : [];
   if (named) return { term: { ...period, from: { date: named.value } }, sure: false };
-  if (start === 'final') return { after: span.value, sure };
+  if (start === 'final') return { after: span.value, sure: true };
   if (start === 'written')
     return { term: { ...period, from: { date: setting.written } }, sure: false };
-  if (start) return { term: { ...period, from: start }, sure };
+  if (start) return { term: { ...period, from: start }, sure: true };
   // "Within 15 days of any change" states a rule, and starts nothing today.
   if (/^,? (?:ode?|po|nasledujici\w*|kalendarniho|mesice|kazdeho)\b/.test(after)) return null;
-  return isDemand || /lhut/.test(plain)
+  const isPast = /\b(?:jste|jsme|byl[aoiy]?)\b/.test(before);
+  return isDemand || (/lhut/.test(plain) && !isPast)
     ? { term: { ...period, from: 'delivery' }, sure: false }
     : null;
 }
 
 const DUE_BEFORE =
-  /(?:\bdo|nejpozdeji|nejdele|splatn\w+(?: \w+){0,3}|termin\w*(?: \w+){0,4}|lhut\w+[^.;]{0,70}(?:konci|uplyne|\bje|\bna|:))[ :]*(?:(?:ke? |ve? )?(?:dne|dni|data|pondeli|utery|stred[uy]|ctvrt[ek]+u?|pat[ek]+u?)[ :,]*){0,2}$/;
+  /(?:\bdo|nejpozdeji|nejdele|splatn\w+(?: \w+){0,3}|termin\w*(?: \w+){0,4}|lhut\w+[^.;]{0,70}(?:konci|uplyne|\bje|\bna|:))[ :]*(?:(?:ke? |ve? )?(?:dne|dni|data|pondeli|utery|stred[uy]|ctvrt[ek]+u?|pat[ek]+u?|sobot[uy]|nedel[ei])[ :,]*){0,2}$/;
 const RANGE_BEFORE = /\bod (?:dne )?\d[\d. ]*(?:[a-z]+ )?(?:\d{4} )?do (?:dne )?$/;
 const VALID_BEFORE =
   /(?:\bplati|platn(?:ost\w*|[eyaou]+)|uzavren\w*|prerusen\w*|pozastaven\w*|obdobi)\b[^,;]{0,40}$/;
@@ -211,5 +217,5 @@ export const hasUnreadLimit = (sentences: readonly Passage[], terms: readonly St
       ) &&
       !OTHER_DELIVERY.test(plain) &&
       !OFFICE_ACTS.test(plain) &&
-      !terms.some(term => term.sentence === text),
+      !terms.some(({ sentence, term }) => sentence === text && !('date' in term)),
   );
