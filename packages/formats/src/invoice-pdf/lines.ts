@@ -6,7 +6,6 @@ import { STYLES, type Print } from './print';
 
 type Figure = [key: LabelKey, print: (line: PricedLine) => string];
 
-const WIDEST_HEAD = 58;
 const NARROWEST_DESCRIPTION = 130;
 
 /** A non-payer's lines show no VAT (§108); a payer's always show the price without it (§29). */
@@ -31,12 +30,15 @@ export function drawLines(print: Print) {
   const { document, sheet, stacked } = print;
   const figures = figuresOf(print).map(([key, text]) => {
     const texts = document.lines.map(text);
-    const heads = labelParts(key, document.language).map(part => widthOf(part, STYLES.label));
+    // "Unit price" over "excl. VAT": a head breaks before its last two words.
+    const head = labelParts(key, document.language)
+      .map(part => part.replace(/ (?=\S+ (DPH|VAT)$|netto$|brutto$)/, '\n'))
+      .join('\n');
     const need = Math.max(
-      Math.min(WIDEST_HEAD, Math.max(...heads)),
+      ...head.split('\n').map(row => widthOf(row, STYLES.label)),
       ...texts.map(one => widthOf(one, STYLES.body)),
     );
-    return { key, texts, need };
+    return { head, texts, need };
   });
   const available = sheet.width - COLUMN_GAP * figures.length;
   const needed = sum(figures.map(figure => figure.need));
@@ -50,7 +52,7 @@ export function drawLines(print: Print) {
     ],
     head: [
       stacked('description', textWidth),
-      ...figures.map(({ key, need }) => stacked(key, need * squeeze)),
+      ...figures.map(({ head, need }) => wrap(head, STYLES.label, need * squeeze)),
     ],
     headRuleColor: print.accent,
     padding: 5,

@@ -43,7 +43,8 @@ export function paymentPanel(print: Print, width: number): Panel {
   const besideWidth = inner - QR_SIDE - PADDING;
   const describe = (room: number) => (fact: Fact) => [
     ...stacked(fact.key, room),
-    ...wrap(fact.value, shrunkToFit(fact.value, { ...STYLES.strong, leading: 16 }, room), room),
+    ...wrap(fact.value, shrunkToFit(fact.value, STYLES.strong, room), room),
+    { text: '', style: { ...STYLES.label, leading: 6 } },
   ];
   const isBeside = (fact: Fact) => qrPayload !== null && fact.key !== 'iban';
   const beside = facts.filter(isBeside).flatMap(describe(besideWidth));
@@ -54,7 +55,7 @@ export function paymentPanel(print: Print, width: number): Panel {
     QR_SIDE + PADDING,
   );
   const upper = qrPayload ? Math.max(QR_SIDE + 8 + heightOf(caption) + 4, heightOf(beside)) : 0;
-  const height = upper + heightOf(below) + 2 * PADDING - 3;
+  const height = upper + heightOf(below) + 2 * PADDING - 7;
   return {
     height,
     draw(top) {

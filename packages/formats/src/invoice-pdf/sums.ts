@@ -28,10 +28,15 @@ function vatTable(
   const width = 60;
   const first = SUMS_WIDTH - 3 * (width + GAP);
   const rows = (rates: RateTotal[], name = '', style: TextStyle = STYLES.small): Cells[] =>
-    rates.map(({ rate, base, vat }) => [
-      [...wrap(name, STYLES.label, first), ...wrap(formatPercent(rate, language), style, first)],
-      ...[base, vat, base + vat].map(one => figure(amount(one), style, width)),
-    ]);
+    rates.map(({ rate, base, vat }) => {
+      // The name runs across the whole table, above its figures.
+      const caption = wrap(name, STYLES.label, SUMS_WIDTH);
+      const blank = caption.map(row => ({ ...row, text: '' }));
+      return [
+        [...caption, ...wrap(formatPercent(rate, language), style, first)],
+        ...[base, vat, base + vat].map(one => [...blank, ...figure(amount(one), style, width)]),
+      ];
+    });
   const advances = document.deductions.flatMap(one =>
     rows(negateRates(taxed(one)), `${label('lessAdvance', language)} ${one.number}`),
   );
@@ -66,7 +71,7 @@ export function sumTables(print: Print): Table[] {
     if (totals.czk) tables.push(vatTable(print, totals.czk, 'CZK', one => one.ratesCzk));
     tables.push(vatTable(print, totals, currency, one => one.rates));
   }
-  const width = 90;
+  const width = 76;
   const labelWidth = SUMS_WIDTH - width - GAP;
   const { steps } = totalSteps(document);
   if (steps.length > 0) {

@@ -90,8 +90,9 @@ export interface Step {
   amount: Minor;
 }
 
-/** The way from the sum of the lines to the last figure. `steps` is empty when they are the same. */
-export function totalSteps({ type, treatment, language, totals, deductions }: FrozenDocument) {
+/** The way from the sum of the lines to the last figure. */
+export function totalSteps(document: FrozenDocument) {
+  const { type, treatment, language, totals, deductions } = document;
   const changes: Step[] = [
     ...deductions.map(one => ({
       label: `${label('lessAdvance', language)} ${one.number}`,
@@ -99,10 +100,16 @@ export function totalSteps({ type, treatment, language, totals, deductions }: Fr
     })),
     ...(totals.rounding ? [{ label: label('rounding', language), amount: totals.rounding }] : []),
   ];
-  const start = label(chargesVat(treatment) ? 'totalGross' : 'total', language);
+  // §29 asks for the tax base also where no VAT table is printed.
+  const namesBase = isTaxDocument(document) && !chargesVat(treatment);
+  const start = label(
+    namesBase ? 'base' : chargesVat(treatment) ? 'totalGross' : 'total',
+    language,
+  );
   const key: LabelKey = asksForPayment(type) ? 'totalDue' : 'total';
   return {
-    steps: changes.length > 0 ? [{ label: start, amount: totals.gross }, ...changes] : [],
+    steps:
+      namesBase || changes.length > 0 ? [{ label: start, amount: totals.gross }, ...changes] : [],
     last: { key, amount: totals.payable },
   };
 }
