@@ -1,0 +1,34 @@
+import {
+  PLAN_TERMS,
+  lowestPlanWith,
+  planAllowsAnother,
+  planHas,
+  roleMay,
+  type Permission,
+  type Plan,
+  type PlanFeature,
+  type PlanLimit,
+} from '@haler/core';
+import { AppError } from '../errors';
+import type { Scope } from './scope';
+
+/** Routes are checked by the gate; use cases that the bot or assistant can reach call this too. */
+export function requirePermission({ actor }: Scope, permission: Permission): void {
+  if (!roleMay(actor.role, permission))
+    throw new AppError(actor.role === 'accountant' ? 'read_only' : 'owner_only');
+}
+
+export function requireFeature({ plan }: { plan: Plan }, feature: PlanFeature): void {
+  if (!planHas(plan, feature))
+    throw new AppError('plan_limit', { feature, plan: lowestPlanWith(feature) });
+}
+
+/** Count `used` under a lock, or calls that race will pass the limit together. */
+export function requireRoomFor({ plan }: { plan: Plan }, limit: PlanLimit, used: number): void {
+  if (!planAllowsAnother(plan, limit, used))
+    throw new AppError('plan_limit', { limit, max: PLAN_TERMS[plan].limits[limit] ?? 0 });
+}
+
+export function requireVersion(row: { version: number }, startedFrom: number): void {
+  if (row.version !== startedFrom) throw new AppError('stale_version');
+}
