@@ -1,0 +1,3 @@
+export { guessCategory } from './circumstances';
+export * from './read-receipt';
+export type * from './types';

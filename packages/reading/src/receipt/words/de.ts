@@ -1,0 +1,38 @@
+import type { ReceiptWords } from './types';
+
+export const de: ReceiptWords = {
+  gross:
+    'brutto*, gesamtbetrag, rechnungsbetrag, endbetrag, gesamtsumme, rechnungssumme, endsumme, inkl. MwSt, inkl. USt',
+  total: 'summe, gesamt, gesamtpreis, saldo Leistungen',
+  toPay: 'zu zahlen*, zahlbetrag, restbetrag, offener Betrag',
+  subtotal: 'zwischensumme, übertrag, punkte, anzahl, posten',
+  net: 'netto*, ohne MwSt, ohne USt, warenwert',
+  vat: 'MwSt, USt, MwSt-Satz, steuer*, umsatzsteuer, mehrwertsteuer',
+  untaxed: 'steuerfrei*, nicht steuerbar',
+  discount: 'rabatt*, nachlass, gespart, skonto, aufschlag',
+  rounding: 'rundung*',
+  card: 'karte, kartenzahlung, kreditkarte, girocard, EC',
+  cash: 'bar, barzahlung',
+  transfer: 'überweisung, lastschrift',
+  paid: 'bezahlt, betrag, zahlung*',
+  tendered: 'gegeben, geg, rückgeld, zurück, wechselgeld',
+  extra: 'trinkgeld, vormonat*, rückstand, auszahlung',
+  advance: 'anzahlung*, abschlag*, abschläge, vorauszahlung*',
+  exchangeRate: 'wechselkurs, umrechnung*',
+  creditNote: 'gutschrift, stornorechnung, retoure, rückgabe, erstattung',
+  correction: 'rechnungskorrektur, korrekturrechnung',
+  proforma: 'proformarechnung, angebot',
+  reverseCharge: 'steuerschuldnerschaft, übergang der Steuerschuld',
+  supplier: 'lieferant, verkäufer, rechnungssteller',
+  buyer: 'kunde, rechnungsempfänger, rechnungsadresse, rechnungsanschrift, empfänger, käufer',
+  documentName: 'rechnung*, beleg*, bon, quittung*, gutschrift*',
+  numberSign: 'nummer, nr',
+  taxableDate: 'leistungsdatum, lieferdatum',
+  issueDate: 'rechnungsdatum, belegdatum, ausstellungsdatum',
+  dueDate: 'fällig*, zahlbar bis, zahlungsziel',
+  paidDate: 'bezahlt am',
+  plainDate: 'datum',
+  otherDate: 'bestell*, anreise, abreise, zeitraum, leistungszeitraum, gültig*, garantie, vom, bis',
+  months:
+    'januar jänner, februar, märz mrz, april, mai, juni, juli, august, september, oktober okt, november, dezember dez',
+};
