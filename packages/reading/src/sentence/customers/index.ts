@@ -1,0 +1,209 @@
+import { hasValidIcoCheckDigit, normalizeIco } from '@haler/core';
+import type { Span } from '../phrases';
+import type { Scan } from '../scan';
+import { WORDS } from '../words';
+import { FIT, type Directory } from './directory';
+import { findMentions, type Mention } from './mentions';
+import { findNameRun, type NameRun } from './new-name';
+import { PLACE, Places } from './places';
+
+export { Directory, type KnownCustomer } from './directory';
+
+export interface CustomerReading {
+  id: string | null;
+  /** Saved customers that may be meant, when none is certain. */
+  candidates: string[];
+  ico: string | null;
+  /** As written, when it is not a saved customer. */
+  name: string | null;
+  doubtful: boolean;
+}
+
+export const NOBODY: CustomerReading = {
+  id: null,
+  candidates: [],
+  ico: null,
+  name: null,
+  doubtful: false,
+};
+const MOST_CANDIDATES = 6;
+
+/** "IČO 270 74 358", or eight bare digits with the right check digit. */
+export function takeIco(scan: Scan): string | null {
+  const [found] = scan.each(start => {
+    const marker = scan.at(WORDS.ico, start);
+    const party = marker ?? scan.at(WORDS.party, start);
+    let end = party ? party.end + (scan.isSign(party.end, ':#№') ? 1 : 0) : start;
+    let digits = '';
+    while (
+      /^\d+$/.test(scan.free(end)?.text ?? '') &&
+      digits.length + (scan.free(end)?.text.length ?? 0) <= 8
+    ) {
+      digits += scan.tokens[end++]?.text;
+      if (!marker) break;
+    }
+    const bare =
+      digits.length === 8 &&
+      (party ??
+        (hasValidIcoCheckDigit(digits) &&
+          !scan.at(WORDS.currency, end) &&
+          !scan.before(WORDS.label, start)));
+    return (marker && digits.length >= 6) || bare ? { start, end, digits } : null;
+  });
+  if (!found) return null;
+  const start = scan.skipBack(
+    found.start,
+    WORDS.party,
+    WORDS.to,
+    WORDS.for,
+    WORDS.link,
+    WORDS.article,
+  );
+  return normalizeIco(scan.take({ ...found, start }).digits);
+}
+
+const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
+
+function rank(scan: Scan, places: Places, mention: Mention): number {
+  const { start, end, said, whole, fit } = mention;
+  const place = places.weigh(start);
+  const capital = scan.tokens[start]?.capital === true && start > 0;
+  const bounded = !places.isPlain(end) && !places.isPlain(start - 1);
+  if (said === 1 && mention.sameLegalForm === null) {
+    // One word is a weak sign: it may as well describe the work.
+    const common = scan.at(WORDS.commonName, start) !== null;
+    const loose = fit < FIT.sound;
+    const length = scan.tokens[start]?.key.length ?? 0;
+    const support = place + (capital ? 1.5 : 0) + (bounded ? 0.5 : 0) + (whole ? 1 : 0);
+    if (support < 1 + (common ? 2.5 : 0) + (loose ? (length < 5 ? 2.5 : 1.5) : 0)) return -Infinity;
+  }
+  return (
+    said * fit * 2 +
+    (whole ? 2 : 0) +
+    place +
+    (capital ? 0.5 : 0) +
+    (mention.sameLegalForm ? 0.5 : 0)
+  );
+}
+
+/** Other customers whom the same words fit about as well. */
+function rivalsOf(scan: Scan, best: Mention, mentions: Mention[]): string[] {
+  const asGood = (other: Mention) => {
+    if (best.sameLegalForm && other.sameLegalForm === false) return false;
+    if (best.whole) return other.whole && other.fit > best.fit - 0.04;
+    return (
+      other.fit === FIT.prefix || other.fit > best.fit - (scan.language === 'en' ? 0.04 : 0.12)
+    );
+  };
+  const rivals = mentions.filter(
+    other => other.start <= best.start && other.end >= best.end && asGood(other),
+  );
+  return [...new Set([best, ...rivals].map(mention => mention.id))].slice(0, MOST_CANDIDATES);
+}
+
+/** "Petr Svoboda" is not Petr Dvořák, though one word fits. */
+function namesSomebodyElse(scan: Scan, run: NameRun, best: Mention): boolean {
+  if (!overlap(run, best)) return run.marked && !best.whole && run.weight > PLACE.named;
+  const extra = scan.tokens.filter(
+    (token, i) =>
+      i >= run.start && i < run.end && (i < best.start || i >= best.end) && token.kind === 'word',
+  );
+  if (best.whole)
+    return (
+      extra.length > 0 &&
+      run.marked &&
+      scan.before(WORDS.legalForm, run.end) !== null &&
+      best.sameLegalForm === null &&
+      extra.some(token => token.key.length > 4)
+    );
+  return extra.some(
+    token => token.key.length > 1 && !(run.marked && /^\p{Lu}+$/u.test(token.text)),
+  );
+}
+
+/** Takes the customer: a saved one, a choice among saved ones, or a new name or IČO. */
+export function takeCustomer(
+  scan: Scan,
+  directory: Directory,
+  types: readonly Span[] = [],
+): CustomerReading {
+  const ico = takeIco(scan);
+  const places = new Places(scan, types);
+  const takeName = (span: Span) =>
+    scan.take({
+      start: places.leadOf(span.start),
+      end: span.end + (scan.isSign(span.end, '"“”»') ? 1 : 0),
+    });
+  const run = findNameRun(scan, places);
+  const ranked = findMentions(scan, directory, places)
+    .filter(
+      mention => !types.some(type => overlap(type, mention)) || (mention.whole && mention.said > 1),
+    )
+    .map(mention => ({ ...mention, rank: rank(scan, places, mention) }))
+    .filter(mention => mention.rank > -Infinity)
+    .sort((a, b) => b.rank - a.rank || b.end - a.end);
+  const [best] = ranked;
+  const newName = (name: NameRun) => {
+    const written = scan.slice(name);
+    takeName(name);
+    return scan.before(WORDS.legalForm, name.end) || /\.\p{L}\.$/u.test(written)
+      ? written
+      : written.replace(/\.$/, '');
+  };
+
+  if (ico) {
+    const name = best?.whole
+      ? takeName(best) && scan.slice(best)
+      : run?.marked
+        ? newName(run)
+        : null;
+    const id = directory.withIco(ico);
+    return {
+      ...NOBODY,
+      ico,
+      id,
+      name: id ? null : name,
+      candidates: !id && best?.whole ? [best.id] : [],
+      doubtful: !hasValidIcoCheckDigit(ico) && !id,
+    };
+  }
+  if (!best) return run ? { ...NOBODY, name: newName(run), doubtful: true } : NOBODY;
+
+  const candidates = rivalsOf(scan, best, ranked);
+  const displaced =
+    run &&
+    !overlap(run, best) &&
+    run.marked &&
+    run.weight > PLACE.named &&
+    places.weigh(best.start) < PLACE.likely;
+  if (run && (displaced || namesSomebodyElse(scan, run, best))) {
+    return {
+      ...NOBODY,
+      name: newName(run),
+      candidates: overlap(run, best) ? candidates : [],
+      doubtful: true,
+    };
+  }
+  takeName(best);
+  if (candidates.length > 1)
+    return { ...NOBODY, candidates, name: scan.slice(best), doubtful: true };
+  const another = ranked.some(
+    other =>
+      other.whole && !overlap(other, best) && other.id !== best.id && other.rank > best.rank - 1,
+  );
+  const weak =
+    !best.whole &&
+    (best.fit < FIT.sound || (best.said === 1 && scan.tokens[best.start] && isCommon(scan, best)));
+  return {
+    ...NOBODY,
+    id: best.id,
+    doubtful: another || Boolean(weak) || best.sameLegalForm === false || best.fit < FIT.skeleton,
+  };
+}
+
+const isCommon = (scan: Scan, { start }: Span) =>
+  WORDS.commonName.match(
+    i => (i === 0 ? (scan.tokens[start]?.key ?? null) : null),
+    0,
+    scan.language,
+  ) !== null;

@@ -1,0 +1,133 @@
+import { numeralAt } from '../numbers';
+import type { Span } from '../phrases';
+import type { Scan } from '../scan';
+import { WORDS } from '../words';
+import { FIT, isJoiner, type Directory, type Entry } from './directory';
+import { legalFormAt, type Places } from './places';
+
+/** A stretch of the sentence that may mean a saved customer. */
+export interface Mention extends Span {
+  id: string;
+  /** How many of the name's words were said. */
+  said: number;
+  whole: boolean;
+  /** The mean fit of those words. */
+  fit: number;
+  /** Null where no legal form was said. */
+  sameLegalForm: boolean | null;
+}
+
+/** "Studio fifty four", which dictation writes for Studio 54. */
+function spokenDigitsEnd(scan: Scan, start: number, digits: string): number | null {
+  let value = 0;
+  for (let word = scan.at(WORDS.number, start); word;) {
+    value += Number(word.value);
+    if (String(value) === digits) return word.end;
+    word = scan.at(WORDS.number, word.end + (scan.isSign(word.end, '-') ? 1 : 0));
+  }
+  return null;
+}
+
+function withLegalForm(
+  scan: Scan,
+  entry: Entry,
+  mention: Omit<Mention, 'id' | 'sameLegalForm'>,
+): Mention {
+  const place = mention.end;
+  const form = legalFormAt(scan, place);
+  const said =
+    form &&
+    scan.tokens
+      .slice(form.start, form.end)
+      .map(token => token.key)
+      .join('');
+  const bare = entry.legalForm === 'as' && scan.free(place)?.key === 'as';
+  return {
+    ...mention,
+    id: entry.id,
+    end: bare ? place + 1 : said && form ? form.end : mention.end,
+    sameLegalForm:
+      said && entry.legalForm && /^[a-z]/.test(said)
+        ? said.endsWith(entry.legalForm) || entry.legalForm.endsWith(said)
+        : null,
+  };
+}
+
+/** Follows a name's words from `start`, in any order: "Dvořák Petr". */
+function follow(
+  scan: Scan,
+  entry: Entry,
+  start: number,
+  fitsAt: (i: number) => Map<string, number>,
+) {
+  const left = [...entry.words];
+  let end = start;
+  let total = 0;
+  for (let i = start; left.length > 0 && scan.free(i); i++) {
+    const fits = left.map(word => fitsAt(i).get(word) ?? 0);
+    const fit = Math.max(...fits);
+    const digits = left.findIndex(word => /^\d+$/.test(word) && spokenDigitsEnd(scan, i, word));
+    if (fit > 0) left.splice(fits.indexOf(fit), 1);
+    else if (digits >= 0)
+      i = (spokenDigitsEnd(scan, i, left.splice(digits, 1)[0] ?? '') ?? i + 1) - 1;
+    else if (isJoiner(scan.tokens[i]?.key ?? '') && i === end) continue;
+    else break;
+    total += fit || FIT.sound;
+    end = i + 1;
+  }
+  const said = entry.words.length - left.length;
+  return withLegalForm(scan, entry, {
+    start,
+    end,
+    said,
+    whole: left.length === 0,
+    fit: total / said,
+  });
+}
+
+/** Every way in which the text may name a saved customer. */
+export function findMentions(scan: Scan, directory: Directory, places: Places): Mention[] {
+  const known: Map<string, number>[] = [];
+  const fitsAt = (i: number) => (known[i] ??= directory.wordsLike(scan.free(i)?.key ?? ''));
+  const mentions: Mention[] = [];
+  scan.tokens.forEach((token, start) => {
+    if (!scan.free(start) || token.kind === 'sign') return;
+    const plain = places.isPlain(start);
+    const entries = new Set<Entry>();
+    for (const [word, fit] of plain
+      ? fitsAt(start)
+      : directory.withWord(token.key).length > 0
+        ? [[token.key, FIT.exact] as const]
+        : []) {
+      if (fit > 0) for (const entry of directory.withWord(word)) entries.add(entry);
+    }
+    for (const entry of entries) {
+      const mention = follow(scan, entry, start, fitsAt);
+      // A word of the grammar or a number names nobody alone, unless it is the whole name.
+      const stands =
+        plain ||
+        (mention.said > 1 && entry.words[0] === token.key) ||
+        (mention.whole && token.capital && start > 0);
+      if (stands) mentions.push(mention);
+    }
+
+    let joined = '';
+    for (let end = start + 1; end <= start + 3 && !scan.isBreak(end - 1); end++) {
+      joined += scan.tokens[end - 1]?.key ?? '';
+      if (joined.length < 5 || numeralAt(scan, start)) continue;
+      for (const entry of directory.withWholeName(joined)) {
+        if (entry.words.length === end - start) continue;
+        mentions.push(
+          withLegalForm(scan, entry, {
+            start,
+            end,
+            said: entry.words.length,
+            whole: true,
+            fit: FIT.sound,
+          }),
+        );
+      }
+    }
+  });
+  return mentions;
+}

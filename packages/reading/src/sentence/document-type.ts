@@ -1,0 +1,92 @@
+import type { Match, Span } from './phrases';
+import type { Scan } from './scan';
+import { WORDS } from './words';
+
+export type SentenceType = 'invoice' | 'advance' | 'credit' | 'quote' | 'cashReceipt';
+
+export interface TypeReading extends Match<SentenceType> {
+  doubtful: boolean;
+  /** Every place that names the document: "bill Nord Corp, a pro forma". */
+  mentions: Span[];
+}
+
+/** "For the deposit" and "za zpracování nabídky" describe a line. */
+function describes(scan: Scan, word: Span): boolean {
+  const place = scan.skipBack(word.start, WORDS.article);
+  return Boolean(scan.before(WORDS.about, place) ?? scan.before(WORDS.for, place));
+}
+
+/** Whether only asking words, such as "please make a", stand between two places. */
+const adjoins = (scan: Scan, end: number, start: number) =>
+  scan.skip(end, WORDS.article, WORDS.filler, WORDS.create) >= start;
+
+/** Finds the kind of document, and takes nothing: a customer's name may hold the same words. */
+export function findType(scan: Scan): TypeReading | null {
+  const sure = scan.all(WORDS.type).filter(word => !scan.before(WORDS.reverseCharge, word.end));
+  const loose = scan
+    .all(WORDS.looseType)
+    .filter(word => !sure.some(other => other.start < word.end && word.start < other.end))
+    .filter(word => !scan.before(WORDS.atOnce, word.end));
+  const [first] = sure;
+  const opening = loose.find(
+    word => !describes(scan, word) && (!first || word.start < first.start),
+  );
+  const leads = opening && (!first || adjoins(scan, 0, opening.start));
+  const head = leads ? opening : (first ?? null);
+  if (!head) return null;
+
+  const others = [...sure, ...loose].filter(word => word !== head && word.value !== head.value);
+  const refined =
+    head.value === 'invoice'
+      ? others.find(word =>
+          sure.includes(word)
+            ? !describes(scan, word)
+            : word.start >= head.end && adjoins(scan, head.end, word.start),
+        )
+      : undefined;
+  const chosen = refined ?? head;
+  const standsAlone = (word: Span) =>
+    scan.isBreak(scan.skip(word.end, WORDS.filler)) ||
+    scan.at(WORDS.inLanguage, word.end) ||
+    scan.at(WORDS.languageAlone, word.end);
+  const repeats = [...sure, ...loose].filter(
+    word =>
+      (word.value === 'invoice' ? sure.includes(word) : word.value === chosen.value) &&
+      !describes(scan, word) &&
+      (scan.isBreak(
+        scan.skipBack(word.start, WORDS.article, WORDS.create, WORDS.filler, WORDS.and) - 1,
+      ) ||
+        word.value === 'cashReceipt') &&
+      (standsAlone(word) || word.value === 'cashReceipt'),
+  );
+  return {
+    ...chosen,
+    doubtful: chosen.value === 'invoice' && others.length > 0,
+    mentions: [head, chosen, ...repeats],
+  };
+}
+
+/** Takes the number of the invoice that a credit note corrects: "to invoice 20270012". */
+export function takeOriginalNumber(scan: Scan): string | null {
+  for (const lead of scan.all(WORDS.original)) {
+    let end = lead.end;
+    while (
+      scan.free(end) &&
+      (end === lead.end || scan.tokens[end]?.glued) &&
+      !scan.isSign(end, ',;:')
+    )
+      end++;
+    const number = scan.slice({ start: lead.end, end }).replace(/\.$/, '');
+    const isPrice = scan.at(WORDS.currency, end) ?? scan.before(WORDS.currency, end);
+    if (
+      /\d{3}/.test(number) &&
+      !/[,.]/.test(number) &&
+      !isPrice &&
+      scan.slice({ start: 0, end: lead.start }).trim()
+    ) {
+      scan.take({ start: lead.start, end });
+      return number;
+    }
+  }
+  return null;
+}

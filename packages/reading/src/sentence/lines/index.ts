@@ -1,0 +1,179 @@
+import {
+  negate,
+  normalizeDecimal,
+  percentOf,
+  scale,
+  sumBy,
+  type Day,
+  type Decimal,
+  type Minor,
+} from '@haler/core';
+import { numeralAt } from '../numbers';
+import type { Scan } from '../scan';
+import type { VatPhrase } from '../vat';
+import { WORDS } from '../words';
+import { describe } from './description';
+import { findFigures, type Unit } from './figures';
+import { findLayouts, type Group, type Layout } from './layouts';
+
+export interface SentenceLine {
+  text: string;
+  qty: Decimal;
+  unit: Unit | null;
+  unitPrice: Minor;
+  /** Only where the sentence gives lines different rates. */
+  vatRate: number | null;
+}
+
+export interface LinesReading {
+  lines: SentenceLine[];
+  /** What the work is, where no price was said. */
+  unpriced: string;
+  currencies: string[];
+  /** A lone price "per month" or "a year". */
+  per: Unit | null;
+  doubtful: boolean;
+}
+
+/** A second reading this close to the best one is worth a look. */
+const CLOSE = 1.5;
+const MOST_FIGURES = 40;
+/** Above these, in crowns, a price beside a quantity is rather the total than the rate. */
+const HIGHEST_RATE: Partial<Record<Unit, number>> = {
+  hour: 2500,
+  day: 12000,
+  km: 50,
+  m2: 1500,
+  page: 800,
+  word: 10,
+};
+
+const totalOf = (lines: readonly SentenceLine[]) =>
+  sumBy(lines, line => scale(line.unitPrice, line.qty));
+
+/** "8 hours 900" leaves open whether the price is for one or for all. */
+function multiplies(scan: Scan, { price, quantity }: Group): { yes: boolean; sure: boolean } {
+  if (!quantity) return { yes: false, sure: true };
+  const hasTimes =
+    scan.before(WORDS.times, quantity.asQuantity.end) ??
+    scan.at(WORDS.times, quantity.asQuantity.start);
+  if (price.isTotal) return { yes: false, sure: true };
+  if (price.isRate || quantity.amount.numeral.value === 1) return { yes: true, sure: true };
+  const linked = (i: number) => Boolean(scan.before(WORDS.for, i) ?? scan.before(WORDS.about, i));
+  if (hasTimes) return { yes: true, sure: !linked(price.amount.start) };
+  if (price.amount.start < quantity.amount.start)
+    return { yes: false, sure: linked(quantity.amount.start) };
+  const foreign = price.amount.currency !== null && price.amount.currency !== 'CZK';
+  const highest = (quantity.unit && HIGHEST_RATE[quantity.unit.value]) ?? 0;
+  return { yes: price.amount.numeral.value * (foreign ? 20 : 1) <= highest, sure: false };
+}
+
+function lineOf(scan: Scan, group: Group) {
+  const { price, quantity } = group;
+  const { yes, sure } = multiplies(scan, group);
+  const counted = yes ? quantity : null;
+  const text = describe(scan, group, [price.asPrice, ...(counted ? [counted.asQuantity] : [])]);
+  const within = (span: { start: number }) => span.start >= group.start && span.start < group.end;
+  const dashed =
+    scan.isSign(price.amount.start - 1, '-') &&
+    scan.tokens[price.amount.start]?.glued &&
+    !scan.tokens[price.amount.start - 1]?.glued;
+  const reduces =
+    scan.all(WORDS.discount).some(within) || scan.all(WORDS.minus).some(within) || dashed;
+  const line: SentenceLine = {
+    text: text || (counted?.unit ? scan.slice(counted.unit) : ''),
+    qty: counted?.amount.numeral.exact ?? '1',
+    unit: counted ? (counted.unit?.value ?? price.per) : null,
+    unitPrice: reduces && group.start > 0 ? negate(price.amount.minor) : price.amount.minor,
+    vatRate: null,
+  };
+  if (counted?.unit?.value === 'minute' && price.per === 'hour') {
+    Object.assign(line, {
+      qty: normalizeDecimal((Number(line.qty) / 60).toFixed(3)),
+      unit: 'hour',
+    });
+  }
+  const otherUnit = counted?.unit && price.per && counted.unit.value !== price.per;
+  const rounded = /\.\d{3}/.test(price.amount.numeral.exact);
+  // A rate whose quantity was not found: "an hour and a half at 600".
+  const uncounted = !quantity && price.per !== null && !['month', 'year'].includes(price.per);
+  return { line, sure: sure && !otherUnit && !rounded && !uncounted };
+}
+
+/** Takes "10% discount" and "sleva 10 %". */
+function takePercentOff(scan: Scan) {
+  const [found] = scan.each(start => {
+    const lead = scan.at(WORDS.discount, start) ?? scan.at(WORDS.minus, start);
+    const numeral = numeralAt(scan, scan.skip(lead?.end ?? start, WORDS.about));
+    const sign = numeral && scan.at(WORDS.percent, numeral.end);
+    const trail = sign && scan.at(WORDS.discount, sign.end);
+    return numeral && sign && (lead ?? trail) && numeral.value < 100
+      ? { start, end: (trail ?? sign).end, percent: numeral.exact }
+      : null;
+  });
+  return scan.take(found ?? null);
+}
+
+/** Reads the lines from whatever the other rules have left. */
+export function readLines(scan: Scan, today: Day, vat: readonly VatPhrase[] = []): LinesReading {
+  const discount = takePercentOff(scan);
+  const figures = findFigures(scan, today);
+  const [best, ...others] = findLayouts(scan, figures.slice(0, MOST_FIGURES));
+  let groups = best?.groups ?? [];
+  const linesOf = (layout: Pick<Layout, 'groups'>) =>
+    layout.groups.map(group => lineOf(scan, group).line);
+
+  // "…, 7,000 in total" repeats the sum and is no line.
+  const stated =
+    groups.length > 1
+      ? groups.find(group => group.price.isTotal && !lineOf(scan, group).line.text)
+      : undefined;
+  groups = groups.filter(group => group !== stated);
+  const lines = linesOf({ groups });
+  const total = totalOf(lines);
+
+  if (new Set(vat.flatMap(phrase => phrase.rate ?? [])).size > 1) {
+    lines.forEach((line, i) => {
+      line.vatRate =
+        vat.find(phrase => phrase.rate !== null && phrase.start >= (groups[i]?.start ?? 0))?.rate ??
+        null;
+    });
+  }
+  const rival =
+    best &&
+    others.some(
+      other =>
+        other.score > best.score - CLOSE && totalOf(linesOf(other)) !== totalOf(linesOf(best)),
+    );
+  const used = groups.flatMap(group => [group.price, group.quantity]);
+  const unexplained = figures.some(
+    figure =>
+      figure.unsure ||
+      (!used.includes(figure) &&
+        figure !== stated?.price &&
+        (figure.fits.text ?? 0) < 1 &&
+        (figure.amount.numeral.value >= 100 ||
+          groups.some(({ price, quantity }) => price.isRate && !quantity))),
+  );
+  const doubtful =
+    Boolean(rival) ||
+    unexplained ||
+    figures.length > MOST_FIGURES ||
+    scan.first(WORDS.percent) !== null ||
+    (stated !== undefined && stated.price.amount.minor !== total) ||
+    (lines.length > 1 && lines.some(line => line.text === '')) ||
+    groups.some(group => !lineOf(scan, group).sure);
+
+  if (discount && lines.length > 0) {
+    const unitPrice = negate(percentOf(total, discount.percent));
+    lines.push({ text: scan.slice(discount), qty: '1', unit: null, unitPrice, vatRate: null });
+  }
+  const [only] = groups;
+  return {
+    lines,
+    unpriced: lines.length === 0 ? describe(scan, { start: 0, end: scan.tokens.length }) : '',
+    currencies: [...new Set(groups.flatMap(group => group.price.amount.currency ?? []))],
+    per: groups.length === 1 && only && !only.quantity ? only.price.per : null,
+    doubtful: lines.length > 0 && (doubtful || lines.some(line => line.unitPrice < 0)),
+  };
+}

@@ -1,0 +1,175 @@
+import type { Day, DocumentLanguage, UiLanguage } from '@haler/core';
+import { takeCustomer, type CustomerReading, type Directory } from './customers';
+import { findType, takeOriginalNumber, type SentenceType, type TypeReading } from './document-type';
+import { readLines, type SentenceLine } from './lines';
+import { Scan } from './scan';
+import { takeTerms, type Interval } from './terms';
+import type { PriceMode } from './vat';
+import { WORDS } from './words';
+
+export const MAX_SENTENCE_LENGTH = 2000;
+
+export type SentenceField =
+  'type' | 'customer' | 'lines' | 'currency' | 'dueDate' | 'vat' | 'recurring';
+
+/** What a sentence says about a document. Null is "not said", and leaves the company's default. */
+export interface SentenceReading {
+  /** False for small talk, questions and errands. */
+  understood: boolean;
+  type: SentenceType;
+  /** Whether the sentence names a kind of document at all. */
+  namesType: boolean;
+  customer: CustomerReading;
+  /** Prices as said: positive on a credit note too. */
+  lines: SentenceLine[];
+  /** What the work is, where no price was said. */
+  unpriced: string;
+  currency: string | null;
+  issueDate: Day | null;
+  taxableDate: Day | null;
+  dueDate: Day | null;
+  priceMode: PriceMode | null;
+  vatRate: number | null;
+  reverseCharge: boolean;
+  language: DocumentLanguage | null;
+  recurring: Interval | null;
+  /** The invoice that a credit note corrects. */
+  originalNumber: string | null;
+  email: string | null;
+  doubtful: SentenceField[];
+}
+
+export interface SentenceContext {
+  today: Day;
+  directory: Directory;
+  /** Decides only where the words fit several languages. */
+  language?: UiLanguage;
+}
+
+/** A question, or talk about a document that exists. Asked before any rule takes its words. */
+function otherBusiness(scan: Scan, type: TypeReading | null) {
+  let opening = 0;
+  while (
+    !scan.at(WORDS.question, opening) &&
+    (scan.isSign(opening, ',!') || scan.at(WORDS.filler, opening))
+  ) {
+    opening = scan.at(WORDS.filler, opening)?.end ?? opening + 1;
+  }
+  const asks = scan.at(WORDS.question, opening) !== null && !scan.tokens[opening + 1]?.glued;
+  const words = scan
+    .all(WORDS.otherBusiness)
+    .filter(word => !type?.mentions.some(span => span.start < word.end && word.start < span.end));
+  return { asks, words };
+}
+
+function takeEmail(scan: Scan): string | null {
+  const at = scan.tokens.findIndex(token => token.kind === 'email');
+  if (at < 0) return null;
+  scan.take({
+    start: scan.skipBack(
+      at,
+      WORDS.to,
+      WORDS.for,
+      WORDS.create,
+      WORDS.filler,
+      WORDS.and,
+      WORDS.mail,
+    ),
+    end: at + 1,
+  });
+  return scan.tokens[at]?.text ?? null;
+}
+
+/** Reads a text that the caller has begun to scan. */
+export function readDocument(scan: Scan, { today, directory }: SentenceContext): SentenceReading {
+  const email = takeEmail(scan);
+  const named = findType(scan);
+  const other = otherBusiness(scan, named);
+  const originalNumber = named?.value === 'credit' ? takeOriginalNumber(scan) : null;
+  const customer = takeCustomer(scan, directory, named?.mentions);
+  // The word may have been part of the name: "Invoice Credit Plus".
+  const type = named && scan.free(named.start) ? named : findType(scan);
+  const asked = type !== null && scan.all(WORDS.create).some(word => word.start < type.start);
+  for (const span of type?.mentions ?? []) scan.take(span);
+  const terms = takeTerms(scan, today, type);
+  for (const span of type?.mentions ?? []) {
+    scan.take({
+      start: scan.skipBack(span.start, WORDS.create, WORDS.article, WORDS.filler),
+      end: span.end,
+    });
+  }
+  const errands = other.words.filter(word => scan.free(word.start));
+  const { lines, unpriced, currencies, per, doubtful } = readLines(scan, today, terms.vat);
+
+  const priced = lines.length > 0;
+  const saved = customer.id !== null || customer.candidates.length > 0 || customer.ico !== null;
+  const described = (start: number) =>
+    scan.tokens.some(
+      (_, i) =>
+        i < start && i > (type?.start ?? 0) && (scan.at(WORDS.for, i) ?? scan.at(WORDS.about, i)),
+    );
+  const isErrand = errands.some(word =>
+    type && word.start > type.start
+      ? !priced && !described(word.start)
+      : type
+        ? !(asked && priced) && type.value !== 'cashReceipt'
+        : !described(word.start),
+  );
+  const wanted = type
+    ? priced ||
+      saved ||
+      originalNumber !== null ||
+      asked ||
+      (type.start === 0 && customer.name !== null) ||
+      scan.rest().length === 0
+    : priced &&
+      (saved || (customer.name !== null && lines.some(line => line.text) && currencies.length > 0));
+
+  const allCurrencies = new Set([...currencies, ...(terms.currency ? [terms.currency] : [])]);
+  const stray = scan
+    .all(WORDS.currency)
+    .find(word => scan.isBreak(word.start - 1) && scan.isBreak(word.end));
+  const modes = new Set(terms.vat.flatMap(phrase => phrase.mode ?? []));
+  const rates = new Set(terms.vat.flatMap(phrase => phrase.rate ?? []));
+  const impliedInterval = per === 'month' ? 'monthly' : per === 'year' ? 'yearly' : null;
+  const doubts: Record<SentenceField, boolean> = {
+    type: type?.doubtful ?? false,
+    customer: customer.doubtful,
+    lines: doubtful || allCurrencies.size > 1,
+    currency: allCurrencies.size > 1,
+    dueDate:
+      terms.dueDate === null
+        ? scan.first(WORDS.dueWord) !== null
+        : terms.dueDate < (terms.issueDate ?? today),
+    vat: modes.size > 1,
+    recurring: terms.recurring === null && impliedInterval !== null,
+  };
+  return {
+    understood: wanted && !other.asks && !isErrand,
+    type: type?.value ?? 'invoice',
+    namesType: type !== null,
+    customer,
+    lines,
+    unpriced,
+    currency: [...allCurrencies][0] ?? stray?.value ?? null,
+    issueDate: terms.issueDate,
+    taxableDate: terms.taxableDate,
+    dueDate: terms.dueDate,
+    priceMode: [...modes][0] ?? null,
+    vatRate: rates.size === 1 ? ([...rates][0] ?? null) : null,
+    reverseCharge: terms.reverseCharge,
+    language: terms.language,
+    recurring: terms.recurring ?? impliedInterval,
+    originalNumber,
+    email,
+    doubtful: (Object.keys(doubts) as SentenceField[]).filter(field => doubts[field]),
+  };
+}
+
+/** Turns one typed or dictated request into the fields of a draft. */
+export function readSentence(text: string, context: SentenceContext): SentenceReading {
+  if (text.length > MAX_SENTENCE_LENGTH) {
+    throw new RangeError(`A sentence has at most ${MAX_SENTENCE_LENGTH} characters`);
+  }
+  return readDocument(new Scan(text.normalize('NFC'), context.language), context);
+}

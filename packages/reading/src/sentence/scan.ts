@@ -1,0 +1,109 @@
+import type { UiLanguage } from '@haler/core';
+import type { LanguageGuess } from './language';
+import type { Match, Phrases, Span } from './phrases';
+import { tokenize, type Token } from './tokens';
+import { guessLanguage, respell } from './words';
+
+/** A text being read. Each rule takes the tokens that it explains, and later rules see the rest. */
+export class Scan {
+  readonly tokens: Token[];
+  /** Null when the words fit several languages. */
+  readonly writtenIn: UiLanguage | null;
+  readonly language: UiLanguage;
+  private readonly taken: boolean[] = [];
+
+  constructor(
+    readonly text: string,
+    likely: UiLanguage = 'en',
+    guess: LanguageGuess = guessLanguage,
+  ) {
+    this.tokens = tokenize(text).map(respell);
+    this.writtenIn = guess(this.tokens, likely);
+    this.language = this.writtenIn ?? likely;
+  }
+
+  /** The token at `i`, unless a rule has taken it. */
+  free(i: number): Token | undefined {
+    return this.taken[i] ? undefined : this.tokens[i];
+  }
+
+  private readonly keyAt = (i: number) => this.free(i)?.key ?? null;
+
+  at<T>(phrases: Phrases<T>, i: number): Match<T> | null {
+    return phrases.match(this.keyAt, i, this.language);
+  }
+
+  /** The longest phrase that ends just before `end`. */
+  before<T>(phrases: Phrases<T>, end: number): Match<T> | null {
+    const keyAt = (i: number) => (i < end ? this.keyAt(i) : null);
+    for (let start = Math.max(0, end - 5); start < end; start++) {
+      const match = phrases.match(keyAt, start, this.language);
+      if (match?.end === end) return match;
+    }
+    return null;
+  }
+
+  /** Everything that a rule matches, from left to right and without overlaps. */
+  each<M extends Span>(rule: (i: number) => M | null): M[] {
+    const found: M[] = [];
+    for (let i = 0; i < this.tokens.length; i++) {
+      const match = this.free(i) ? rule(i) : null;
+      if (!match) continue;
+      found.push(match);
+      i = match.end - 1;
+    }
+    return found;
+  }
+
+  all<T>(phrases: Phrases<T>): Match<T>[] {
+    return this.each(i => this.at(phrases, i));
+  }
+
+  first<T>(phrases: Phrases<T>): Match<T> | null {
+    return this.all(phrases)[0] ?? null;
+  }
+
+  /** The position after any run of these phrases. */
+  skip(i: number, ...lists: Phrases<unknown>[]): number {
+    for (const phrases of lists) {
+      const match = this.at(phrases, i);
+      if (match) return this.skip(match.end, ...lists);
+    }
+    return i;
+  }
+
+  /** The position before any run of these phrases. */
+  skipBack(end: number, ...lists: Phrases<unknown>[]): number {
+    for (const phrases of lists) {
+      const match = this.before(phrases, end);
+      if (match) return this.skipBack(match.start, ...lists);
+    }
+    return end;
+  }
+
+  isSign(i: number, signs: string): boolean {
+    const token = this.free(i);
+    return token?.kind === 'sign' && signs.includes(token.key);
+  }
+
+  /** Whether no free word or number stands at `i`, so that a phrase ends there. */
+  isBreak(i: number): boolean {
+    return (this.free(i)?.kind ?? 'sign') === 'sign';
+  }
+
+  take<S extends Span | null>(span: S): S {
+    if (span) for (let i = span.start; i < span.end; i++) this.taken[i] = true;
+    return span;
+  }
+
+  /** The span as it was written. */
+  slice({ start, end }: Span): string {
+    const written = this.text.slice(this.tokens[start]?.start, this.tokens[end - 1]?.end);
+    return end > start ? written.replace(/\s+/g, ' ') : '';
+  }
+
+  /** Words and numbers that no rule has taken. */
+  rest(): Token[] {
+    return this.tokens.filter((token, i) => token.kind !== 'sign' && this.free(i));
+  }
+}
