@@ -20,13 +20,29 @@ function describes(scan: Scan, word: Span): boolean {
 const adjoins = (scan: Scan, end: number, start: number) =>
   scan.skip(end, WORDS.article, WORDS.filler, WORDS.create) >= start;
 
+/** "Not a quote" and "nabídka není potřeba". */
+function refusalOf(scan: Scan, word: Span): Span | null {
+  const before = scan.before(WORDS.not, scan.skipBack(word.start, WORDS.article));
+  const after = scan.at(WORDS.notNeeded, word.end);
+  return (before ?? after)
+    ? { start: before?.start ?? word.start, end: after?.end ?? word.end }
+    : null;
+}
+
 /** Finds the kind of document, and takes nothing: a customer's name may hold the same words. */
 export function findType(scan: Scan): TypeReading | null {
-  const sure = scan.all(WORDS.type).filter(word => !scan.before(WORDS.reverseCharge, word.end));
+  const refused = [...scan.all(WORDS.type), ...scan.all(WORDS.looseType)].flatMap(
+    word => refusalOf(scan, word) ?? [],
+  );
+  const isWanted = (word: Span) =>
+    !refused.some(span => span.start <= word.start && word.start < span.end);
+  const sure = scan
+    .all(WORDS.type)
+    .filter(word => isWanted(word) && !scan.before(WORDS.reverseCharge, word.end));
   const loose = scan
     .all(WORDS.looseType)
     .filter(word => !sure.some(other => other.start < word.end && word.start < other.end))
-    .filter(word => !scan.before(WORDS.atOnce, word.end));
+    .filter(word => isWanted(word) && !scan.before(WORDS.atOnce, word.end));
   const [first] = sure;
   const opening = loose.find(
     word => !describes(scan, word) && (!first || word.start < first.start),
@@ -45,6 +61,20 @@ export function findType(scan: Scan): TypeReading | null {
         )
       : undefined;
   const chosen = refined ?? head;
+  const introduced = scan.skipBack(chosen.start, WORDS.article, WORDS.create) < chosen.start;
+  const isUnsure =
+    others.some(
+      word =>
+        word !== head &&
+        sure.includes(word) &&
+        !describes(scan, word) &&
+        !scan.before(WORDS.original, word.end),
+    ) ||
+    (!sure.includes(chosen) &&
+      !refined &&
+      !introduced &&
+      !scan.isBreak(chosen.start - 1) &&
+      chosen.value !== 'cashReceipt');
   const standsAlone = (word: Span) =>
     scan.isBreak(scan.skip(word.end, WORDS.filler)) ||
     scan.at(WORDS.inLanguage, word.end) ||
@@ -61,8 +91,8 @@ export function findType(scan: Scan): TypeReading | null {
   );
   return {
     ...chosen,
-    doubtful: chosen.value === 'invoice' && others.length > 0,
-    mentions: [head, chosen, ...repeats],
+    doubtful: chosen.value === 'invoice' ? others.length > 0 : isUnsure,
+    mentions: [head, chosen, ...repeats, ...refused],
   };
 }
 

@@ -10,7 +10,7 @@ import { WORDS } from './words';
 export const MAX_SENTENCE_LENGTH = 2000;
 
 export type SentenceField =
-  'type' | 'customer' | 'lines' | 'currency' | 'dueDate' | 'vat' | 'recurring';
+  'type' | 'customer' | 'lines' | 'currency' | 'dueDate' | 'vat' | 'language' | 'recurring';
 
 /** What a sentence says about a document. Null is "not said", and leaves the company's default. */
 export interface SentenceReading {
@@ -48,14 +48,13 @@ export interface SentenceContext {
 
 /** A question, or talk about a document that exists. Asked before any rule takes its words. */
 function otherBusiness(scan: Scan, type: TypeReading | null) {
+  const asksAt = (i: number) =>
+    (scan.at(WORDS.question, i)?.end ?? 0) >= (scan.at(WORDS.filler, i)?.end ?? 1);
   let opening = 0;
-  while (
-    !scan.at(WORDS.question, opening) &&
-    (scan.isSign(opening, ',!') || scan.at(WORDS.filler, opening))
-  ) {
+  while (!asksAt(opening) && (scan.isSign(opening, ',!') || scan.at(WORDS.filler, opening))) {
     opening = scan.at(WORDS.filler, opening)?.end ?? opening + 1;
   }
-  const asks = scan.at(WORDS.question, opening) !== null && !scan.tokens[opening + 1]?.glued;
+  const asks = asksAt(opening) && !scan.tokens[opening + 1]?.glued;
   const words = scan
     .all(WORDS.otherBusiness)
     .filter(word => !type?.mentions.some(span => span.start < word.end && word.start < span.end));
@@ -108,13 +107,14 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
       (_, i) =>
         i < start && i > (type?.start ?? 0) && (scan.at(WORDS.for, i) ?? scan.at(WORDS.about, i)),
     );
-  const isErrand = errands.some(word =>
-    type && word.start > type.start
-      ? !priced && !described(word.start)
-      : type
-        ? !(asked && priced) && type.value !== 'cashReceipt'
-        : !described(word.start),
-  );
+  const parted = (from: number, to: number) =>
+    scan.tokens.slice(from, to).some(token => token.dot || ',;:-'.includes(token.key));
+  const isErrand = errands.some(({ start }) => {
+    if (!type) return !described(start);
+    if (start > type.start) return !priced && !described(start);
+    // "Just got back from the site, bill them 4,700" only tells a story first.
+    return !(priced && (asked || parted(start, type.start))) && type.value !== 'cashReceipt';
+  });
   const wanted = type
     ? priced ||
       saved ||
@@ -133,7 +133,7 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
   const rates = new Set(terms.vat.flatMap(phrase => phrase.rate ?? []));
   const impliedInterval = per === 'month' ? 'monthly' : per === 'year' ? 'yearly' : null;
   const doubts: Record<SentenceField, boolean> = {
-    type: type?.doubtful ?? false,
+    type: type?.doubtful ?? scan.first(WORDS.looseType) !== null,
     customer: customer.doubtful,
     lines: doubtful || allCurrencies.size > 1,
     currency: allCurrencies.size > 1,
@@ -142,6 +142,7 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
         ? scan.first(WORDS.dueWord) !== null
         : terms.dueDate < (terms.issueDate ?? today),
     vat: modes.size > 1,
+    language: terms.otherLanguage,
     recurring: terms.recurring === null && impliedInterval !== null,
   };
   return {

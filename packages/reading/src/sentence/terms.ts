@@ -16,6 +16,8 @@ export interface Terms {
   vat: VatPhrase[];
   reverseCharge: boolean;
   language: DocumentLanguage | null;
+  /** A language was asked for that no document is printed in. */
+  otherLanguage: boolean;
   recurring: Interval | null;
   /** Said apart from any price: "in euros". */
   currency: string | null;
@@ -38,6 +40,14 @@ function languageAt(scan: Scan, start: number, type: Span | null): Match<Documen
   if (scan.at(WORDS.languageWork, match.end)) return null;
   const setOff = scan.isSign(start - 1, ',;(') && scan.isBreak(match.end);
   return lead || said === alone || setOff ? match : null;
+}
+
+function takeOtherLanguage(scan: Scan): boolean {
+  const said = scan
+    .all(WORDS.otherLanguage)
+    .find(({ start }) => !scan.before(WORDS.languageWork, start));
+  if (said) scan.take({ ...said, start: scan.skipBack(said.start, WORDS.create, WORDS.filler) });
+  return said !== undefined;
 }
 
 /** In "3 months at 500 monthly" the last word gives a rate, and nothing repeats. */
@@ -99,6 +109,7 @@ export function takeTerms(scan: Scan, today: Day, type: Span | null = null): Ter
     recurring: takeRepetition(scan, type),
     dueDate: takeDueDate(scan, today, issueDate ?? today),
     vat: takeVat(scan),
+    otherLanguage: takeOtherLanguage(scan),
     currency: scan.take(scan.each(i => currencyAloneAt(scan, i))[0] ?? null)?.value ?? null,
     language: scan.take(scan.each(i => languageAt(scan, i, type)).at(-1) ?? null)?.value ?? null,
   };

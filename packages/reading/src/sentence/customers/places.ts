@@ -43,6 +43,7 @@ export function legalFormAt(scan: Scan, start: number): Span | null {
   const form = scan.at(WORDS.legalForm, start + (scan.isSign(start, ',') ? 1 : 0));
   if (!form) return null;
   const first = scan.tokens[form.start];
+  if (first?.text === 'kg') return null;
   const looksLikeWords =
     ['se', 'a', 'ab'].includes(first?.key ?? '') && !first?.dot && !first?.capital;
   return looksLikeWords && !scan.isBreak(form.end) && scan.free(form.end)?.kind === 'word'

@@ -98,6 +98,7 @@ function arrange(scan: Scan, cuts: Span[], prices: Figure[], quantities: Figure[
           : quantity.unit
             ? -1
             : -0.5;
+    if (!quantity && price.isRate && prices.length > 1) score -= 2;
     // Of "12 x 350" the smaller is the quantity.
     if (
       quantity &&

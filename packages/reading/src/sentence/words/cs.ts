@@ -4,7 +4,7 @@ export const cs: Words = {
   type: {
     invoice: `konečn*|koncov*|běžn*|ostr*|vyúčtovací|normální? faktura|fakturu|faktury|fakturka|fakturku|fakturou|faktuře|fakturace|fa|fv|fakt|fra, daňový doklad,
       vyfakturuj*|vyfakturov*|fakturuj*|fakturovat|nafakturuj*|nafakturovat|naúčtuj*|naúčtovat|vyúčtuj*|vyúčtovat|účtuj*|účtovat`,
-    advance: `zálohov* faktur*|list|fa, zálohovk*|zálohovou|zálohová, proform* faktur*?, pro form* faktur*?, faktur* na zálohu, výzv* k platbě|úhradě`,
+    advance: `zálohov* faktur*|list|fa, zálohovk*|zálohovou|zálohová, proform* faktur*?, pro form* faktur*?, faktur* na zálohu, výzv* k platbě|úhradě, o zálohu`,
     credit: `dobropis*, opravn* daňov*? doklad*|faktur*, storno faktur*|doklad`,
     quote: `cenov* nabídk*|kalkulac*|návrh|odhad, nacenění|naceň|naceňte|nacenit|cenovk*`,
     cashReceipt: `příjmov* pokladní? doklad*, pokladní příjmov*? doklad*|stvrzenk*, příjmák*|příjmovk*|ppd|paragon*|stvrzenk*,
@@ -18,7 +18,9 @@ export const cs: Words = {
     cashReceipt:
       'účtenka|účtenku, zaplatil*|zaplacen*|placen*|platil*|přijato|přijal*? jsem|mi? hotově, zaplatil*|zaplacen*|placen*|platil*|přijato|přijal*? jsem|mi? v hotovosti',
   },
-  create: `vystav|vystavit|vystavte|vystavíš|vystavím|udělej*|udělat|uděláš|vytvoř|vytvořit|vytvořte|připrav|připravit|připravte|připravíš|napiš*|napsat|vypiš*|vypsat|pošli|pošlete|poslat|zašli|zaslat|
+  not: 'ne|nechci|nedělej|nevystavuj|neposílej|nepotřebuju|nepotřebuji|žádnou|žádná|žádný|nikoli|nikoliv|místo|namísto',
+  notNeeded: 'není|netřeba|nechci|nedělej|nepotřebuju|nepotřebuji potřeba|nutná|třeba?',
+  create: `požádej|vyžádej|vystav|vystavit|vystavte|vystavíš|vystavím|udělej*|udělat|uděláš|vytvoř|vytvořit|vytvořte|připrav|připravit|připravte|připravíš|napiš*|napsat|vypiš*|vypsat|pošli|pošlete|poslat|zašli|zaslat|
     založ|založit|hoď|hodit|sepiš|vygeneruj|nachystej|nastav|nastavit|nová|novou|nový|zadej|dej`,
   filler: `prosím tě|vás?, ahoj|čau|zdravím|díky|dík|děkuji|děkuju|hele|ehm|eee|takže|teda|tedy|jo|ještě|rychle|potřebuju|potřebuji|potřeboval*|chci|chtěl*|bych|bys|byste|můžeš|můžete|mohl*|musím|taky|také|prosímtě, !mi|nám|jim|mu|jí|no|tak|to|si|ať|teď|je|bude, dobrý den|večer`,
   article: '!ten|tu|toho|tomu|té|jednu',
@@ -245,6 +247,8 @@ export const cs: Words = {
     bilingual: 'dvojjazyčn*|dvoujazyčn*, česky a|i anglicky, anglicky a|i česky, česko - anglick*',
   },
   inLanguage: '!v|ve, jazyk :?',
+  otherLanguage:
+    'ukrajinsky|rusky|polsky|francouzsky|španělsky|italsky, v|ve ukrajinštině|ruštině|polštině|francouzštině|španělštině|italštině',
   languageNoun: 'jazyce|verzi|verze',
   languageWork: 'překlad*|lekc*|kurz*|text*|článk*|článek|výuk*|tlumočení|titulky|konverzac*',
   original: 'k|ke|na|za faktuře|fakturu|fa|dokladu č|číslo?',

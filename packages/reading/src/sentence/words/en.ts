@@ -3,7 +3,7 @@ export const en = {
   type: {
     invoice: `final|regular|normal|standard|tax|vat|sales? invoice, invoice|invoices|invoicing|inv, !bill|billing|charge`,
     advance: `advance|deposit|prepayment|upfront|proforma|preliminary payment? invoice|bill|request,
-      pro -? forma invoice?, proforma, down payment invoice|request, payment request, request for? a|an? advance|deposit|prepayment`,
+      pro -? forma invoice?, proforma, down payment invoice|request, payment request, for? a|an advance|deposit|prepayment payment? of, request for? a|an? advance|deposit|prepayment`,
     credit: `credit -? note|memo|invoice, creditnote, corrective tax? invoice|document, refund note|invoice`,
     quote: `price|cost quote|quotation|offer|estimate|proposal, quotation`,
     cashReceipt: `cash payment|sale? receipt|slip|voucher|invoice, receipt for cash, petty cash receipt`,
@@ -16,9 +16,11 @@ export const en = {
     quote: 'quote, estimate, offer, proposal, bid',
     cashReceipt: 'receipt, paid|received|got? me? in? cash',
   },
-  create: `create|make|issue|prepare|draft|write|generate|raise|send|new|give|produce|start, !do, draw|write|make|set|whip up|out, put together, send out|over`,
+  not: 'no|not|never, no need for, dont|not need|want|make|send, instead of, rather than, forget|skip',
+  notNeeded: 'is? not needed|necessary, isnt needed',
+  create: `ask|request|create|make|issue|prepare|draft|write|generate|raise|send|new|give|produce|start, !do, draw|write|make|set|whip up|out, put together, send out|over`,
   filler: `please|pls|plz|kindly|hi|hello|hey|thanks|thx|cheers|ok|okay|um|umm|uh|uhm|er|erm|hmm|just|quick|quickly|also|yeah|right|alright|asap|like|basically|actually|maybe, !so|me|us|i|we|now|well|them|him|her|it|its|be,
-    thank you, good morning|afternoon|evening, hi|hello|hey there|haler, can|could|would|will you|u|we|i, i|we need|want|have|wanna|gotta to?, id|wed like to?,
+    what i|we need|want is, how about, thank you, good morning|afternoon|evening, hi|hello|hey there|haler, can|could|would|will you|u|we|i, i|we need|want|have|wanna|gotta to?, id|wed like to?,
     i|we would like to?, need to?, lets, let us|me, go ahead and, time to, for me, help me, it|that is|was|should|will be?, thats|should, i|we did|worked, dont forget to, you know`,
   article: '!a|an|the|my|our|their|his|some|another',
   and: 'and|plus|&|+, and also|then|another, as well as, then',
@@ -36,7 +38,7 @@ export const en = {
   commonName: `studio|corp|corporation|trade|trading|group|media|design|consulting|services|service|solutions|systems|software|tech|digital|marketing|agency|cafe|coffee|hotel|shop|
     restaurant|bar|school|academy|partners|holding|international|global|labs|lab|logistics|transport|construction|auto|web|photo|print|fitness|yoga|dental|clinic|garden|home|house|
     prague|czech|europe|bakery|books|events|travel|office|sons|brothers|games|music|law|legal|energy|foods|film|club|salon|beauty|language|translation`,
-  ico: `company? ico|ic, company|business|registration|reg id|number|no, !id`,
+  ico: `company? ico|ic number|no|is?, company|business|registration|reg|identification id|number|no number|no?, !id number|no?`,
   /** A number after these is part of a description. */
   label: `#|№, !no, nr|number|version|ver|order|po|ticket|issue|phase|stage|part|chapter|module|sprint|milestone|week|room|flat|apartment|unit|floor|building|route|level|grade|
     episode|season|volume|batch|lot|contract|case|model|type|size|series|ref|year|page|gate|hall|windows|win|office|microsoft|iphone|ipad|ios|android|galaxy|pixel|playstation|xbox|
@@ -262,6 +264,8 @@ export const en = {
   /** A language said in one word, which needs no "in". */
   languageAlone: { cs: '', en: '', de: 'auf deutsch', sk: '', bilingual: 'bilingual|bilingually' },
   inLanguage: '!in, written|write|issued|issue|send|make it? in, language is|to|:?',
+  /** Languages that no document is printed in. */
+  otherLanguage: 'in ukrainian|russian|polish|french|spanish|italian|dutch|hungarian|vietnamese',
   languageNoun: 'language|version',
   /** After these, a language describes the work: "translation in German". */
   languageWork:

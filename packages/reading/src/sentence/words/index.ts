@@ -22,7 +22,7 @@ export function respell(token: Token): Token {
       key[0] === word[0] &&
       (!key.startsWith(word.slice(0, -1)) || key === word.slice(0, -1)) &&
       (word.length < 9 || key.at(-1) === word.at(-1)) &&
-      isTypoOf(key, word),
+      isTypoOf(key, word, 1),
   );
   return meant ? { ...token, key: meant } : token;
 }
