@@ -1,6 +1,19 @@
 // What a CSV or Excel statement says above and below its rows.
 import { parseAmount, type Minor } from '@haler/core';
 import { columnKey, currencyIn, type Row } from '../table';
+import { TOTAL } from './column-names';
+
+const BALANCE_ROW = /^((pocatecni|konecny) zustatek|(opening|closing) balance)$/;
+
+/** A total, a balance, a row of units or a footnote. Any other row must be read or refused. */
+export function isRemark(row: Row, dates: string[], money: string[]): boolean {
+  const says = (pattern: RegExp) => row.cells.some(cell => pattern.test(columnKey(cell)));
+  const hasMoney = money.some(cell => /\p{Nd}/u.test(cell));
+  const dated = dates.some(cell => /\d.*\d\d/.test(cell) && !TOTAL.test(columnKey(cell)));
+  if (!dated) return !hasMoney || says(TOTAL);
+  if (hasMoney) return says(BALANCE_ROW);
+  return says(BALANCE_ROW) || (row.cells.filter(Boolean).length === 1 && says(/[a-z]{4}/));
+}
 
 /** The text after a label, in the label's own cell or else in the cells beside it. */
 function labelled(rows: Row[], label: RegExp): string | null {

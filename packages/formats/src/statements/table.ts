@@ -3,11 +3,11 @@ import { negate, type Minor } from '@haler/core';
 import { plainSymbol, symbolInReference, symbolInText, type BankEntry } from '@haler/core/matching';
 import { columnKey, currencyIn, dateReader, amountReader, findTable } from '../table';
 import type { Row, Table } from '../table';
-import { BOOKED, MONEY_IN, MONEY_OUT, NOT_BOOKED, TOTAL, type ColumnName } from './column-names';
+import { BOOKED, MONEY_IN, MONEY_OUT, NOT_BOOKED, type ColumnName } from './column-names';
 import { StatementError, balancesAgree, combine, joined, plainId } from './statement';
 import type { Statement, StatementErrorCode } from './statement';
 import { headerScore, mapColumns, missingHeader } from './table-columns';
-import { readDetails } from './table-details';
+import { isRemark, readDetails } from './table-details';
 
 const refusal = (code: StatementErrorCode, row: Row, value: string) =>
   new StatementError(code, { line: row.line, value: value.slice(0, 40) });
@@ -29,21 +29,10 @@ function readTable(table: Table): Statement {
   const split = columns.amount.length === 0 || columns.credit.length * columns.debit.length > 0;
   const moneyNames: ColumnName[] = split ? ['credit', 'debit'] : ['amount'];
   const money = (row: Row) => moneyNames.map(name => cell(row, name));
-  const hasDigit = (text: string) => /\p{Nd}/u.test(text);
-  const looksLikeDate = (text: string) => /\d.*\d{2}/.test(text) && !TOTAL.test(columnKey(text));
-
-  const isRemark = (row: Row) =>
-    !looksLikeDate(cell(row, dateName)) &&
-    !looksLikeDate(cell(row, 'otherDate')) &&
-    (!money(row).some(hasDigit) || row.cells.some(one => TOTAL.test(columnKey(one))));
-  const isFooter = (row: Row) =>
-    row.cells.filter(Boolean).length === 1 && !money(row).some(Boolean);
-  const isBalance = (row: Row) =>
-    row.cells.some(one =>
-      /^((pocatecni|konecny) zustatek|(opening|closing) balance)$/.test(columnKey(one)),
-    );
   const remarks = new Set(
-    table.rows.filter(row => isRemark(row) || isFooter(row) || isBalance(row)),
+    table.rows.filter(row =>
+      isRemark(row, [cell(row, dateName), cell(row, 'otherDate')], money(row)),
+    ),
   );
   const details = readDetails([...table.above, ...remarks]);
   const all = table.rows.filter(row => !remarks.has(row));
