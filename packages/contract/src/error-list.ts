@@ -2,8 +2,10 @@ import { accountErrors } from './account/errors';
 import { commonErrors } from './common/errors';
 import { companiesErrors } from './companies/errors';
 import { customersErrors } from './customers/errors';
+import { deliveryErrors } from './delivery/errors';
 import { documentsErrors } from './documents/errors';
 import { expensesErrors } from './expenses/errors';
+import { recurringErrors } from './recurring/errors';
 import { registerErrors } from './register/errors';
 import { tableErrors } from './table/errors';
 
@@ -12,8 +14,10 @@ export const ERRORS = {
   ...commonErrors,
   ...companiesErrors,
   ...customersErrors,
+  ...deliveryErrors,
   ...documentsErrors,
   ...expensesErrors,
+  ...recurringErrors,
   ...registerErrors,
   ...tableErrors,
 };
