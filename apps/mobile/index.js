@@ -1,0 +1,8 @@
+// Hermes has neither plural rules nor random bytes, so these two come first.
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './src/App';
+
+AppRegistry.registerComponent(name, () => App);

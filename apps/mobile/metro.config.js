@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const root = path.resolve(__dirname, '../..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.join(root, 'node_modules'), path.join(root, 'packages')],
+});

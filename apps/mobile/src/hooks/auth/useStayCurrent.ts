@@ -1,0 +1,52 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { refreshAll } from '../../api/query-client';
+import { syncWaiting } from '../../services/offline/sync';
+import { reloadUser } from '../../services/session';
+import { store } from '../../store';
+import { connectionSeen } from '../../store/slices/connection';
+import { useAllWaiting } from '../common/useOffline';
+import { useOnline } from '../common/useSession';
+
+// Our own calls show whether the server answers; the library's test would ask Google.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Follows the connection and the user's account, and sends waiting work when it can. */
+export function useStayCurrent() {
+  const online = useOnline();
+  const hasWaiting = useAllWaiting()?.some(item => !item.problem) ?? false;
+  // While the server is out of reach, this is also the call that finds it again.
+  const { refetch } = useQuery({
+    queryKey: ['me'],
+    queryFn: reloadUser,
+    refetchInterval: online ? false : 4000,
+  });
+
+  useEffect(() => {
+    const focus = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state === 'active'),
+    );
+    const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) store.dispatch(connectionSeen(false));
+      else if (!store.getState().connection.online) void refetch();
+    });
+    return () => {
+      focus.remove();
+      stopWatching();
+    };
+  }, [refetch]);
+
+  useEffect(() => {
+    if (online) return;
+    return () => void (store.getState().connection.online && refreshAll());
+  }, [online]);
+
+  useEffect(() => {
+    if (!online || !hasWaiting) return;
+    void syncWaiting();
+    const timer = setInterval(() => void syncWaiting(), 15_000);
+    return () => clearInterval(timer);
+  }, [online, hasWaiting]);
+}

@@ -1,0 +1,18 @@
+export { v4 as newId } from 'uuid';
+export { ApiError, call, describeError, hasCode, isUnanswered } from '../api';
+export { refreshAll } from '../api/query-client';
+export { canOpen, go, useParams } from '../navigation/go';
+export type { LocalFile } from '../types/files';
+export { confirm, toast } from '../utils/feedback';
+export { asInContract, rules } from '../utils/rules';
+export * from './common/useAction';
+export * from './common/useApiQuery';
+export * from './common/useAppForm';
+export * from './common/useDebounced';
+export * from './common/useFormat';
+export * from './common/useLayout';
+export * from './common/useOffline';
+export * from './common/useSession';
+export * from './device/useCamera';
+export * from './device/useDictation';
+export * from './device/useFiles';

@@ -1,0 +1,13 @@
+import auth from './auth.json';
+import common from './common.json';
+import overview from './overview.json';
+import settings from './settings.json';
+import terms from './terms.json';
+
+export default {
+  auth,
+  common,
+  overview,
+  settings,
+  terms,
+};

@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js'].flatMap(one => [`.web${one}`]);
+extensions.push('.tsx', '.ts', '.mjs', '.js', '.json');
+// Some React Native libraries ship JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: here('web'),
+  plugins: [react()],
+  define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^react-native-linear-gradient$/, replacement: here('web/LinearGradient.tsx') },
+      { find: /^react(-dom)?(\/.*)?$/, replacement: here('node_modules/react$1$2') },
+    ],
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  server: { proxy: { '/api': `http://127.0.0.1:${process.env.PORT ?? 3000}` } },
+  build: {
+    outDir: here('../../dist/web'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 2000,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes },
+  },
+}));
