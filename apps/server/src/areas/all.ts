@@ -1,7 +1,18 @@
 import type { Area } from '../platform';
 import { accountArea } from './account/area';
+import { companiesArea } from './companies/area';
+import { customersArea } from './customers/area';
 import { filesArea } from './files/area';
 import { ratesArea } from './rates/area';
+import { registerArea } from './register/area';
 import { todosArea } from './todos/area';
 
-export const AREAS: readonly Area[] = [accountArea, filesArea, ratesArea, todosArea];
+export const AREAS: readonly Area[] = [
+  accountArea,
+  companiesArea,
+  customersArea,
+  filesArea,
+  ratesArea,
+  registerArea,
+  todosArea,
+];

@@ -1,5 +1,7 @@
 import { czechAccountToIban, icoCheckDigit } from '@haler/core';
-import type { AresSeat } from '../ares/address';
+import type { VatStatus } from '@haler/core/companies';
+import { readSeat, type AresSeat } from '../ares/address';
+import { addressFromLines } from './address-from-lines';
 
 /** One invented business, which the stand-ins of ARES and of the VAT register both describe. */
 export interface MadeUpSubject {
@@ -30,7 +32,7 @@ export interface MadeUpForeigner {
 
 /** A different IČO with a valid check digit for each `n` up to 99,999. */
 export function madeUpIco(n: number) {
-  const digits = String(9800000 + n);
+  const digits = String(9700000 + n);
   return `${digits}${icoCheckDigit(digits)}`;
 }
 
@@ -95,8 +97,10 @@ export const MADE_UP = {
   ended: madeUpCompany(9, 'Videopůjčovna Retro s.r.o.', { endsOn: '2024-06-30' }),
   groupMember: madeUpCompany(10, 'Javor Leasing a.s.', { ...payer, groupDic: 'CZ699009801' }),
   staleInAres: madeUpCompany(11, 'Fénix Energie s.r.o.', { ...payer, staleInAres: true }),
-  freelancer: madeUpCompany(12, 'Anna Vzorová', { ...soleTrader, seat: madeUpSeat('Korunní', 21, 12000, 'Praha 2') }),
+  freelancer: madeUpCompany(12, 'Eva Vzorová', { ...soleTrader, seat: madeUpSeat('Korunní', 21, 12000, 'Praha 2') }),
   payingFreelancer: madeUpCompany(13, 'Ing. Marek Ukázka', { ...soleTrader, ...payer, dic: 'CZ8013139992', seat: madeUpSeat('Americká', 5, 30100, 'Plzeň') }),
+  demoTrader: madeUpCompany(15, 'Anna Kovalenko', { ...soleTrader, seat: madeUpSeat('Mánesova', 18, 12000, 'Praha 2') }),
+  demoDesigner: madeUpCompany(16, 'Tom Hartley', { ...soleTrader, vat: 'identified', dic: 'CZ689999990', seat: madeUpSeat('Letenská', 6, 17000, 'Praha 7') }),
   agency: madeUpCompany(14, 'Lípa Digital s.r.o.', { vat: 'payer', accounts: ibans('19-2000145399/0800', '19-1000000013/0100'), seat: madeUpSeat('Lipová', 14, 60200, 'Brno'), fileNumber: 'C 98014/KSBR' }),
 };
 
@@ -114,3 +118,15 @@ export const MADE_UP_ABROAD = {
   },
   greek: { vatNumber: 'EL999999990', name: 'ΔΕΙΓΜΑ ΤΑΞΙΔΙΑ ΙΚΕ', address: 'ΕΡΜΟΥ 1\n10563 ΑΘΗΝΑ' },
 } satisfies Record<string, MadeUpForeigner>;
+
+/** The business as a user would save it. */
+export function detailsOf({ name, ico, seat, vat, dic, groupDic }: MadeUpSubject) {
+  const vatStatus: VatStatus = vat === 'payer' || vat === 'identified' ? vat : 'nonPayer';
+  return {
+    name,
+    ico,
+    address: addressFromLines(readSeat([seat]).lines, 'CZ'),
+    dic: (vatStatus !== 'nonPayer' && (groupDic ?? dic)) || null,
+    vatStatus,
+  };
+}

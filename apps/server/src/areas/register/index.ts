@@ -1,0 +1,4 @@
+export { lookUpSubject } from './look-up';
+export { saveCustomerFromRegister } from './save-customer';
+export { searchRegister } from './search';
+export { customerWarnings, storedCustomerWarnings, supplierWarnings } from './warnings';

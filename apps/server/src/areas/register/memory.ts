@@ -1,0 +1,126 @@
+import { inArray, sql } from 'drizzle-orm';
+import { inChunks, type Platform } from '../../platform';
+import type { Asker } from './manners';
+import { registerAnswers } from './tables';
+
+/** One kind of question that a register answers. */
+export interface Source<T> {
+  name: string;
+  batchSize: number;
+  /** Null is "not found". A key that is left out is unknown. */
+  ask(asker: Asker, keys: string[]): Promise<Map<string, T | null>>;
+}
+
+export interface Known<T> {
+  value: T | null;
+  checkedAt: Date;
+  /** Too old to rely on, and kept because there is nothing newer. */
+  stale: boolean;
+}
+
+/** A key that is left out is unknown. */
+export type Knowledge<T> = Map<string, Known<T>>;
+export type Recall = <T>(
+  asker: Asker,
+  source: Source<T>,
+  keys: readonly string[],
+) => Promise<Knowledge<T>>;
+
+const HOUR_MS = 3_600_000;
+const FOUND_MS = 24 * HOUR_MS;
+// A business that was founded or registered today should not be missing until tomorrow.
+const NOT_FOUND_MS = HOUR_MS;
+
+const rowKey = (source: { name: string }, key: string) => `${source.name}:${key}`;
+
+/** Only what is stored, however old. It calls nobody, so it may run inside a transaction. */
+export const recallStored: Recall = async <T>(
+  { platform }: Asker,
+  source: Source<T>,
+  keys: readonly string[],
+) => {
+  const known: Knowledge<T> = new Map();
+  for (const part of inChunks([...new Set(keys)])) {
+    const rows = await platform.db.statement(tx =>
+      tx
+        .select()
+        .from(registerAnswers)
+        .where(
+          inArray(
+            registerAnswers.key,
+            part.map(key => rowKey(source, key)),
+          ),
+        ),
+    );
+    for (const { key, value, checkedAt } of rows) {
+      const age = platform.clock.now().getTime() - checkedAt.getTime();
+      const stale = age > (value === null ? NOT_FOUND_MS : FOUND_MS);
+      known.set(key.slice(source.name.length + 1), { value: value as T | null, checkedAt, stale });
+    }
+  }
+  return known;
+};
+
+export async function remember<T>(
+  platform: Platform,
+  source: Source<T>,
+  answers: Map<string, T | null>,
+): Promise<Date> {
+  const checkedAt = platform.clock.now();
+  // Sorted, so that two batches which overlap lock their rows in the same order.
+  const rows = [...answers.keys()]
+    .sort()
+    .map(key => ({ key: rowKey(source, key), value: answers.get(key), checkedAt }));
+  if (rows.length > 0) {
+    await platform.db.statement(tx =>
+      tx
+        .insert(registerAnswers)
+        .values(rows)
+        .onConflictDoUpdate({
+          target: registerAnswers.key,
+          set: { value: sql`excluded.value`, checkedAt },
+        }),
+    );
+  }
+  return checkedAt;
+}
+
+async function refresh<T>(asker: Asker, source: Source<T>, keys: string[]): Promise<Knowledge<T>> {
+  const known = await recallStored(asker, source, keys);
+  for (const batch of inChunks(
+    keys.filter(key => known.get(key)?.stale ?? true),
+    source.batchSize,
+  )) {
+    const answers = await source.ask(asker, batch);
+    // A register that is silent is left in peace.
+    if (answers.size === 0) break;
+    const checkedAt = await remember(asker.platform, source, answers);
+    for (const [key, value] of answers) known.set(key, { value, checkedAt, stale: false });
+  }
+  return known;
+}
+
+const inFlight = new WeakMap<Platform, Map<string, Promise<Knowledge<unknown>>>>();
+
+/** Asks the register for what is missing or old. Identical questions in flight share one call. */
+export const recall: Recall = async <T>(
+  asker: Asker,
+  source: Source<T>,
+  keys: readonly string[],
+) => {
+  const flights = inFlight.get(asker.platform) ?? new Map<string, Promise<Knowledge<unknown>>>();
+  inFlight.set(asker.platform, flights);
+  const wanted = [...new Set(keys)];
+  const own = wanted.filter(key => !flights.has(rowKey(source, key)));
+  if (own.length > 0) {
+    const flight = refresh(asker, source, own).finally(() =>
+      own.forEach(key => flights.delete(rowKey(source, key))),
+    );
+    for (const key of own) flights.set(rowKey(source, key), flight);
+  }
+  const landed = await Promise.all(wanted.flatMap(key => flights.get(rowKey(source, key)) ?? []));
+  return new Map([...new Set(landed)].flatMap(known => [...known])) as Knowledge<T>;
+};
+
+export const recallOne = async <T>(asker: Asker, source: Source<T>, key: string) =>
+  (await recall(asker, source, [key])).get(key);
