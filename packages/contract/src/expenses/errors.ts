@@ -22,6 +22,13 @@ export const expensesErrors = {
     uk: 'ПДВ більший, ніж дозволяє загальна сума. Перевірте обидва.',
     ru: 'НДС больше, чем позволяет общая сумма. Проверьте оба.',
   },
+  expense_rate_unknown: {
+    status: 400,
+    en: 'The Czech National Bank’s rate is not available. Enter how many crowns one unit was worth.',
+    cs: 'Kurz České národní banky není k dispozici. Zadejte, kolik korun stála jedna jednotka měny.',
+    uk: 'Курс Чеського національного банку недоступний. Введіть, скільки крон коштувала одна одиниця валюти.',
+    ru: 'Курс Чешского национального банка недоступен. Введите, сколько крон стоила одна единица валюты.',
+  },
   paper_unsupported: {
     status: 415,
     en: 'This kind of file cannot be read. Use a JPEG, PNG, WebP, HEIC, PDF or ISDOC file.',

@@ -100,7 +100,7 @@ export const expenseRoutes = {
   preview: route({
     method: 'GET',
     path: `${COMPANY}/files/:fileId/picture`,
-    summary: 'A JPEG of an uploaded photo, or of a page of a PDF, that every device can show',
+    summary: 'A JPEG of an uploaded photo, or of a PDF’s first page, that every device can show',
     access: 'read',
     response: 'file',
   }),

@@ -16,7 +16,7 @@ export interface Supplier {
 type Role = 'supplier' | 'buyer';
 
 const LEGAL_FORM =
-  /(?<=[a-z\d.].*[ ,])(?:(?:spol[., ]{1,2})?s[. ]{1,2}r[., ]{1,2}[o0]\b\.?|a\. ?s\b\.?|k\. ?s\.|v\. ?o\. ?s\.?|z\. ?[su]\.|o\. ?p\. ?s\.|s\. ?p\.|akciova spolecnost|druzstvo|gmbh(?: & co\.? kg)?|sp\. z o\. ?o\.|b\.v\.|s\.a\.(?:r\.l\.)?|e\.k\.|(?:ltd|inc|corp)\b\.?|(?:limited|llc|plc|pbc|ag|kg|ohg|se|kft|oy|ab|sas|sarl|uab)(?=$|[,.] ?| [-·|]))/;
+  /(?<=[a-z\d.].*[ ,])(?:(?:spol[., ]{1,2})?s[. ]{1,2}r[., ]{1,2}[o0]\b\.?|a\. ?s\b\.?|k\. ?s\.|v\. ?o\. ?s\.?|z\. ?[su]\.|o\. ?p\. ?s\.|s\. ?p\.|akciova spolecnost|druzstvo|gmbh(?: & co\.? kg)?|sp\. z o\. ?o\.|b\.v\.|s\.a\.(?:r\.l\.)?|e\.k\.|(?:ltd|inc|corp)\b\.?|(?:limited|llc|plc|pbc|ag|ohg|kft|sarl|uab)(?=$|[,.] ?| [-·|]))/;
 const COUNTRIES = Object.entries({
   US: 'united states, USA',
   GB: 'united kingdom, england',

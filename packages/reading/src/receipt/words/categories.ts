@@ -6,7 +6,7 @@ export const CATEGORY_WORDS: Partial<Record<ExpenseCategory, string>> = {
   travel:
     'hotel*, penzion, ubytování, jízden*, letenk*, taxi, nocleh, accommodation, flight, übernachtung, zimmer, fahrkarte',
   meals:
-    'restaura*, hostinec, bistro, kavárna, café, coffee, espresso, menu, polévka, spropitné, potraviny, pečivo, mléko, oběd, stůl, catering',
+    'restaura*, hostinec, bistro, kavárna, café, coffee, espresso, menu, polévka, spropitné, potraviny, pečivo, mléko, oběd, catering',
   phone: 'tarif, internet, volání, mobile, SMS, roaming',
   software:
     'software, licenc*, license, subscription, hosting, domén*, cloud, seats, storage, předplatné',

@@ -1,0 +1,6 @@
+export { correctExpense, voidExpense } from './change-expense';
+export { findDuplicates, rememberedCategory } from './hints';
+export { expensesByMonth, getExpense, listExpenses, readExpenses, summarizeExpenses } from './list-expenses';
+export { getReadingQuota } from './quota';
+export { readFileText, readIsdocFile, readReceiptFile } from './reader/workers';
+export { saveExpense } from './save-expense';

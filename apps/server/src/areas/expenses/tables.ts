@@ -1,0 +1,70 @@
+import type {
+  ExpenseCategory,
+  ExpensePaymentMethod,
+  ExpenseSource,
+  ExpenseVatRow,
+  PurchaseTreatment,
+} from '@haler/core/expenses';
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { companyId } from '../../platform/access/tables';
+import { companyRows, createdAt, day, id, instant, money, version } from '../../platform/database/columns';
+import { files } from '../../platform/files/tables';
+
+export const expenses = pgTable(
+  'expenses',
+  {
+    id: id(),
+    companyId: companyId(),
+    version: version(),
+    source: text().$type<ExpenseSource>().notNull(),
+    supplierName: text().notNull(),
+    supplierIco: text(),
+    supplierDic: text(),
+    supplierCountry: text(),
+    /** The name without its legal form, diacritics or spaces. */
+    supplierKey: text().notNull(),
+    number: text(),
+    description: text().notNull(),
+    category: text().$type<ExpenseCategory>().notNull(),
+    date: day().notNull(),
+    issueDate: day(),
+    dueDate: day(),
+    paidDate: day(),
+    paymentMethod: text().$type<ExpensePaymentMethod>(),
+    currency: text().notNull(),
+    fxRate: text(),
+    totalGross: money().notNull(),
+    totalCzk: money().notNull(),
+    vatRows: jsonb().$type<ExpenseVatRow[]>().notNull(),
+    vatTreatment: text().$type<PurchaseTreatment>().notNull(),
+    reverseChargeRate: doublePrecision().notNull(),
+    claimVat: boolean().notNull(),
+    privatePercent: integer().notNull(),
+    fileId: uuid().references(() => files.id),
+    fileContentType: text(),
+    fileHash: text(),
+    searchText: text().notNull(),
+    voidedAt: instant(),
+    createdAt: createdAt(),
+    updatedAt: instant().notNull(),
+  },
+  table => [
+    index().on(table.companyId, table.date, table.createdAt, table.id),
+    index().on(table.companyId, table.paidDate),
+    index().on(table.companyId, table.totalGross),
+    index().on(table.companyId, table.supplierIco),
+    index().on(table.companyId, table.supplierKey),
+    index().on(table.companyId, table.fileHash),
+    index().on(table.fileId),
+    companyRows(),
+  ],
+);
+
+export type ExpenseRow = typeof expenses.$inferSelect;
+
+/** One row for each upload that was read, so that asking again after a lost answer is free. */
+export const readings = pgTable(
+  'readings',
+  { companyId: companyId(), month: text().notNull(), fileId: uuid().notNull() },
+  table => [primaryKey({ columns: [table.companyId, table.month, table.fileId] }), companyRows()],
+);
