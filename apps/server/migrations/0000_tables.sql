@@ -77,6 +77,51 @@ CREATE TABLE "customers" (
 );
 --> statement-breakpoint
 ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"source" text NOT NULL,
+	"supplier_name" text NOT NULL,
+	"supplier_ico" text,
+	"supplier_dic" text,
+	"supplier_country" text,
+	"supplier_key" text NOT NULL,
+	"number" text,
+	"description" text NOT NULL,
+	"category" text NOT NULL,
+	"date" date NOT NULL,
+	"issue_date" date,
+	"due_date" date,
+	"paid_date" date,
+	"payment_method" text,
+	"currency" text NOT NULL,
+	"fx_rate" text,
+	"total_gross" bigint NOT NULL,
+	"total_czk" bigint NOT NULL,
+	"vat_rows" jsonb NOT NULL,
+	"vat_treatment" text NOT NULL,
+	"reverse_charge_rate" double precision NOT NULL,
+	"claim_vat" boolean NOT NULL,
+	"private_percent" integer NOT NULL,
+	"file_id" uuid,
+	"file_content_type" text,
+	"file_hash" text,
+	"search_text" text NOT NULL,
+	"voided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "expenses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "readings" (
+	"company_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"file_id" uuid NOT NULL,
+	CONSTRAINT "readings_company_id_month_file_id_pk" PRIMARY KEY("company_id","month","file_id")
+);
+--> statement-breakpoint
+ALTER TABLE "readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "rate_lists" (
 	"key" text PRIMARY KEY NOT NULL,
 	"valid_for" date NOT NULL,
@@ -188,6 +233,9 @@ ALTER TABLE "company_accounts" ADD CONSTRAINT "company_accounts_company_id_compa
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_logo_file_id_files_id_fk" FOREIGN KEY ("logo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "readings" ADD CONSTRAINT "readings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "register_checks" ADD CONSTRAINT "register_checks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "register_checks" ADD CONSTRAINT "register_checks_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -199,6 +247,13 @@ ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KE
 CREATE UNIQUE INDEX "company_accounts_company_id_iban_currency_index" ON "company_accounts" USING btree ("company_id","iban","currency");--> statement-breakpoint
 CREATE UNIQUE INDEX "company_accounts_company_id_currency_index" ON "company_accounts" USING btree ("company_id","currency") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "customers_company_id_sort_key_id_index" ON "customers" USING btree ("company_id","sort_key","id");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_date_created_at_id_index" ON "expenses" USING btree ("company_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_paid_date_index" ON "expenses" USING btree ("company_id","paid_date");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_total_gross_index" ON "expenses" USING btree ("company_id","total_gross");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_supplier_ico_index" ON "expenses" USING btree ("company_id","supplier_ico");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_supplier_key_index" ON "expenses" USING btree ("company_id","supplier_key");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_file_hash_index" ON "expenses" USING btree ("company_id","file_hash");--> statement-breakpoint
+CREATE INDEX "expenses_file_id_index" ON "expenses" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "register_checks_company_id_index" ON "register_checks" USING btree ("company_id") WHERE change_id is not null;--> statement-breakpoint
 CREATE INDEX "register_checks_customer_id_index" ON "register_checks" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "audit_log_company_id_subject_id_index" ON "audit_log" USING btree ("company_id","subject_id");--> statement-breakpoint
@@ -210,6 +265,8 @@ CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHER
 CREATE POLICY "company_rows" ON "company_accounts" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "company_profiles" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "customers" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "expenses" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "readings" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "register_checks" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "audit_log" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint

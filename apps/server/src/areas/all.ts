@@ -2,6 +2,7 @@ import type { Area } from '../platform';
 import { accountArea } from './account/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
+import { expensesArea } from './expenses/area';
 import { filesArea } from './files/area';
 import { ratesArea } from './rates/area';
 import { registerArea } from './register/area';
@@ -11,6 +12,7 @@ export const AREAS: readonly Area[] = [
   accountArea,
   companiesArea,
   customersArea,
+  expensesArea,
   filesArea,
   ratesArea,
   registerArea,

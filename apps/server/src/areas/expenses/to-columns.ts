@@ -1,5 +1,5 @@
 import type { ExpenseFields } from '@haler/contract/expenses';
-import { fold, foldedWords, fromFraction, MAX_AMOUNT, sumBy, toFraction, vatNumberCountry } from '@haler/core';
+import { fold, foldedWords, MAX_AMOUNT, sumBy, vatNumberCountry } from '@haler/core';
 import type { Decimal } from '@haler/core';
 import { inCrowns, isReverseCharge, signedLikeTotal } from '@haler/core/expenses';
 import { guessCategory } from '@haler/reading/receipt';
@@ -14,15 +14,16 @@ export async function rateFor(scope: Scope, fields: ExpenseFields): Promise<Deci
   if (fields.fxRate !== null) return fields.fxRate;
   const published = await getRate(scope.platform, fields.currency, fields.date);
   if (!published) throw invalidField('fxRate', 'expense_rate_unknown');
-  const { numerator, denominator } = toFraction(published.rate);
-  return fromFraction({ numerator, denominator: denominator * BigInt(published.amount) }, 8);
+  return published.rate;
 }
 
 /** Checks what the user confirmed, and adds what follows from it. It keeps the file for good. */
 export async function toColumns(scope: Scope, fields: ExpenseFields, fxRate: Decimal | null) {
   const { supplierName, supplierIco, supplierDic, description, totalGross } = fields;
   const printedRows = fields.vatRows.filter(row => row.base !== 0 || row.vat !== 0);
-  const vatRows = isReverseCharge(fields.vatTreatment) ? [] : signedLikeTotal(printedRows, totalGross);
+  const vatRows = isReverseCharge(fields.vatTreatment)
+    ? []
+    : signedLikeTotal(printedRows, totalGross);
   if (Math.abs(sumBy(vatRows, row => row.vat)) * 2 > Math.abs(totalGross)) {
     throw invalidField('vatRows', 'expense_vat_too_large');
   }
@@ -30,7 +31,8 @@ export async function toColumns(scope: Scope, fields: ExpenseFields, fxRate: Dec
   if (Math.abs(totalCzk) > MAX_AMOUNT) throw invalidField('totalGross', 'too_large');
   const file = fields.fileId === null ? null : await keepFile(scope, fields.fileId);
   const words = [supplierName, supplierIco, supplierDic, fields.number, description].join(' ');
-  const countryOfNumber = supplierDic && !supplierDic.startsWith('EU') ? vatNumberCountry(supplierDic) : null;
+  const countryOfNumber =
+    supplierDic && !supplierDic.startsWith('EU') ? vatNumberCountry(supplierDic) : null;
   return {
     ...fields,
     fxRate,
@@ -38,7 +40,10 @@ export async function toColumns(scope: Scope, fields: ExpenseFields, fxRate: Dec
     totalCzk,
     number: fields.number || null,
     category:
-      fields.category ?? (await rememberedCategory(scope, fields)) ?? guessCategory([fold(words)]) ?? 'other',
+      fields.category ??
+      (await rememberedCategory(scope, fields)) ??
+      guessCategory([fold(words)]) ??
+      'other',
     supplierCountry: countryOfNumber ?? fields.supplierCountry,
     supplierKey: supplierKeyOf(supplierName),
     searchText: foldedWords(words).join(' '),
