@@ -15,10 +15,10 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {
     extensions,
+    dedupe: ['react', 'react-dom'],
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
       { find: /^react-native-linear-gradient$/, replacement: here('web/LinearGradient.tsx') },
-      { find: /^react(-dom)?(\/.*)?$/, replacement: here('node_modules/react$1$2') },
     ],
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
