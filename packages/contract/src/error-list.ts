@@ -1,4 +1,6 @@
 import { accountErrors } from './account/errors';
+import { bankErrors } from './bank/errors';
+import { cardsErrors } from './cards/errors';
 import { commonErrors } from './common/errors';
 import { companiesErrors } from './companies/errors';
 import { customersErrors } from './customers/errors';
@@ -11,6 +13,8 @@ import { tableErrors } from './table/errors';
 
 export const ERRORS = {
   ...accountErrors,
+  ...bankErrors,
+  ...cardsErrors,
   ...commonErrors,
   ...companiesErrors,
   ...customersErrors,

@@ -4,6 +4,7 @@ import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
 import { expensesArea } from './expenses/area';
 import { filesArea } from './files/area';
+import { mailboxArea } from './mailbox/area';
 import { ratesArea } from './rates/area';
 import { registerArea } from './register/area';
 import { todosArea } from './todos/area';
@@ -14,6 +15,7 @@ export const AREAS: readonly Area[] = [
   customersArea,
   expensesArea,
   filesArea,
+  mailboxArea,
   ratesArea,
   registerArea,
   todosArea,

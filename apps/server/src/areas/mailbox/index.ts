@@ -1,0 +1,4 @@
+export { mailAddress, revokeMailAddress } from './addresses';
+export { defineMailPurpose, type IncomingMail, type MailPurpose } from './events';
+export { hasMailbox } from './settings';
+export { takeMail } from './take-mail';

@@ -1,0 +1,2 @@
+export * from './client';
+export { SIGNED_FIELDS, signingText } from './signing';
