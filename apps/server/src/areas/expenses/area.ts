@@ -5,6 +5,7 @@ import { correctExpense, voidExpense } from './change-expense';
 import { seedExpenses } from './demo';
 import { findDuplicates, rememberedCategory } from './hints';
 import { getExpense, listExpenses, summarizeExpenses } from './list-expenses';
+import { proposeExpense } from './propose-expense';
 import { getReadingQuota } from './quota';
 import { drawFile } from './reader/workers';
 import { saveExpense } from './save-expense';
@@ -18,9 +19,12 @@ export const expensesArea: Area = {
       category: await rememberedCategory(scope, query),
       duplicates: await findDuplicates(scope, query),
     })),
+    handle(expenseRoutes.read, ({ scope, body }) => proposeExpense(scope, body.fileId)),
     handle(expenseRoutes.create, ({ scope, body }) => saveExpense(scope, body)),
     handle(expenseRoutes.get, ({ scope, params }) => getExpense(scope, params.id)),
-    handle(expenseRoutes.correct, ({ scope, params, body }) => correctExpense(scope, params.id, body)),
+    handle(expenseRoutes.correct, ({ scope, params, body }) =>
+      correctExpense(scope, params.id, body),
+    ),
     handle(expenseRoutes.void, ({ scope, params }) => voidExpense(scope, params.id)),
     handle(expenseRoutes.preview, async ({ scope, params }) => ({
       name: 'picture.jpg',

@@ -1,6 +1,13 @@
 export { correctExpense, voidExpense } from './change-expense';
 export { findDuplicates, rememberedCategory } from './hints';
-export { expensesByMonth, getExpense, listExpenses, readExpenses, summarizeExpenses } from './list-expenses';
+export {
+  expensesByMonth,
+  getExpense,
+  listExpenses,
+  readExpenses,
+  summarizeExpenses,
+} from './list-expenses';
+export { proposeExpense } from './propose-expense';
 export { getReadingQuota } from './quota';
 export { readFileText, readIsdocFile, readReceiptFile } from './reader/workers';
 export { saveExpense } from './save-expense';
