@@ -79,11 +79,13 @@ interface Payment {
   paidDate: Day | null;
 }
 
-/** A paper with no due date is a receipt for money already paid, unless it asks for a transfer. */
+/** A receipt is for money already paid. An invoice is owed unless it names cash or a card. */
 export function findPayment(sheet: Sheet, dates: PaperDates, asksForPayment: boolean): Payment {
   const method = (['transfer', 'card', 'cash'] as const).find(one => mentions(sheet, one)) ?? null;
   const owed =
-    asksForPayment || method === 'transfer' || (dates.dueDate !== null && method === null);
+    asksForPayment ||
+    method === 'transfer' ||
+    (method === null && (dates.dueDate !== null || isTitled(sheet, 'invoice')));
   const settled = owed ? null : (dates.issueDate ?? dates.date?.value ?? null);
   return {
     paymentMethod: method ?? (asksForPayment ? 'transfer' : null),

@@ -76,8 +76,9 @@ function labelKinds(sheet: Sheet, cell: Cell, date: DateInText): Kind[] {
   const before = textBefore(cell, date.start);
   const earlier = datesIn(before).at(-1);
   const label = before.slice(earlier?.end ?? 0);
-  const endsPeriod =
-    /[\d.] ?(-|az) ?$/.test(before) || /^ ?(-|az|to|bis) ?[\da-z]/.test(cell.plain.slice(date.end));
+  const inPeriod =
+    /\d\.? ?(-|az|to|bis) ?$/.test(cell.plain.slice(0, date.start)) ||
+    /^ ?(-|az|to|bis) ?([a-z]{3,9} )?\d\d?[./, ]/.test(cell.plain.slice(date.end));
   const inOwnCell = cell.plain.slice(Math.max(date.start - label.length, 0), date.start);
   const neighbour = cell.row.cells[cell.row.cells.indexOf(cell) - 1]?.plain ?? '';
   const nearest = hasWords(inOwnCell)
@@ -85,8 +86,7 @@ function labelKinds(sheet: Sheet, cell: Cell, date: DateInText): Kind[] {
     : `${neighbour} ${inOwnCell}`.slice(-label.length);
   const beside = kindsOf(nearest);
   if (beside.some(kind => kind !== 'otherDate' && kind !== 'plainDate')) return beside;
-  if (endsPeriod && datesIn(cell.plain).length + Number(/\d\. ?-/.test(before)) > 1)
-    return ['otherDate'];
+  if (inPeriod) return ['otherDate'];
   if (beside.length > 0 || hasWords(inOwnCell)) return beside;
   const above = cellAbove(sheet, cell);
   return above && datesIn(above.plain).length === 0 ? kindsOf(above.plain) : [];
@@ -123,14 +123,8 @@ export function findDates(sheet: Sheet, { today, american, european }: DateConte
   const plain = dates.filter(date => date.kinds.every(kind => kind === 'plainDate'));
   const [taxable, issued] = [ofKind('taxableDate'), ofKind('issueDate')];
   const named = plain.filter(date => date.kinds.length > 0);
-  const ranks = [
-    taxable,
-    issued,
-    named,
-    plain.filter(date => date.timed),
-    plain,
-    ofKind('paidDate'),
-  ];
+  const timed = plain.filter(date => date.timed);
+  const ranks = [taxable, issued, named, timed, ofKind('paidDate'), plain];
   const rivals = ranks.find(rank => rank.length > 0) ?? [];
   const chosen = highest(rivals, copies) ?? dates.find(date => !date.kinds.includes('dueDate'));
   const issueDate = issued[0]?.day ?? named[0]?.day ?? null;
@@ -145,6 +139,7 @@ export function findDates(sheet: Sheet, { today, american, european }: DateConte
   const taxableLabel = new RegExp(`${matcherOf('taxableDate').source}[ .:)]*$`);
   const doubts = [
     rivals.length === 0 || rivals.some(differs),
+    rivals === plain && dates.some(date => differs(date) && !date.kinds.includes('dueDate')),
     // The till and the card terminal print the same day, so a difference is a misreading.
     !sheet.exact && chosen.timed && plain.some(date => date.timed && differs(date)),
     !sheet.exact && copies(chosen) === 1 && chosen.cell.certainty < CERTAIN,

@@ -162,7 +162,7 @@ export function findSupplier(sheet: Sheet, buyer: Buyer): Supplier {
     if (cell)
       return {
         value: nameIn(cell) ?? cell.text,
-        sure: cell === underHeading || cell === beside || !anchor,
+        sure: cell === underHeading || cell === beside || !anchor || cell.row.index < 3,
       };
     const first = anchor && sheet.cells.find(one => looksLikeName(one) && roleOf(one) !== 'buyer');
     const largest = sheet.cells.slice(0, 3).find(looksLikeName);

@@ -23,6 +23,7 @@ export const cs: ReceiptWords = {
     'spropitn*, dýško, minul*, předchoz*, dluh, dlužn*, neuhrazen*, výběr hotovosti, platby třetím',
   advance: 'záloh*, odpočet, předplac*, uhrazeno předem',
   exchangeRate: 'kurz*, kurs, přepoč*',
+  invoice: 'faktura, vyúčtování',
   creditNote: 'dobropis, vratka, vrácení zboží, vrácení peněz, storno, refundace',
   correction: 'opravný daňový doklad, opravný doklad, opravná faktura',
   proforma:
@@ -32,7 +33,8 @@ export const cs: ReceiptWords = {
     'dodavatel, prodávající, prodejce, zhotovitel, provozovatel, provozuje, poskytovatel, pronajímatel, vystavitel, dopravce',
   buyer:
     'odběratel, kupující, zákazník, objednatel, nájemce, plátce účtu, klient, příjemce, fakturační adresa, fakturační údaje',
-  documentName: 'faktur*, doklad*, dokl, účtenk*, účet, paragon*, dobropis*, vyúčtování, stvrzenk*',
+  documentName:
+    'faktur*, doklad*, dokl, účtenk*, účet, paragon*, prodejk*, účt, dobropis*, vyúčtování, stvrzenk*',
   numberSign: 'číslo, č',
   taxableDate: 'DUZP, DUP, UZP, plnění, zdanit*, zdan',
   issueDate: 'vystav*, vyhotov*, datum prodeje, datum dokladu, datum nákupu',

@@ -19,6 +19,7 @@ export const de: ReceiptWords = {
   extra: 'trinkgeld, vormonat*, rückstand, auszahlung',
   advance: 'anzahlung*, abschlag*, abschläge, vorauszahlung*',
   exchangeRate: 'wechselkurs, umrechnung*',
+  invoice: 'rechnung',
   creditNote: 'gutschrift, stornorechnung, retoure, rückgabe, erstattung',
   correction: 'rechnungskorrektur, korrekturrechnung',
   proforma: 'proformarechnung, angebot',

@@ -22,6 +22,7 @@ export const en: ReceiptWords = {
   advance:
     'deposit*, advance*, prepaid, prepayment*, applied balance, credit applied, credits applied',
   exchangeRate: 'exchange rate, conversion, converted, DCC',
+  invoice: 'invoice',
   creditNote: 'credit note, credit memo, refund, refund receipt',
   correction: 'corrective invoice, corrective tax document',
   proforma: 'pro forma, advance invoice, quotation',

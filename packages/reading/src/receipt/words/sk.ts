@@ -18,6 +18,7 @@ export const sk: ReceiptWords = {
   extra: 'prepitné, predchádzajúc*',
   advance: 'preddav*',
   exchangeRate: 'prepočet',
+  invoice: 'faktúra',
   creditNote: 'vrátenie tovaru',
   correction: 'opravná faktúra',
   proforma: 'predfaktúra',

@@ -27,6 +27,7 @@ export interface ReceiptWords {
   /** Taken off the bill because it was paid before. */
   advance: string;
   exchangeRate: string;
+  invoice: string;
   creditNote: string;
   /** May raise the price as well as lower it. */
   correction: string;
