@@ -1,5 +1,6 @@
 export * from './freeze';
 export * from './kinds';
+export * from './limits';
 export * from './numbering';
 export * from './problems';
 export * from './qr';

@@ -48,6 +48,8 @@ export function standingOf(account: Account): Standing {
   if (cancelled) return 'cancelled';
   if (type === 'credit') return !absorbed && balance === 0 ? 'paid' : 'closed';
   if (type === 'quote') return 'closed';
+// The final invoice asks for whatever an advance left unpaid.
+if (absorbed && account.paid < account.payable) return account.paid > 0 ? 'closed' : 'cancelled';
   return asksForPayment(type) && balance > 0 ? 'open' : 'paid';
 }
 

@@ -1,0 +1,47 @@
+import type { DocumentDetail } from '@haler/contract/documents';
+import { roleMay, type Day } from '@haler/core';
+import { documentQr, withoutPastDate } from '@haler/core/documents';
+import { eq, inArray, or } from 'drizzle-orm';
+import type { Scope, Tx } from '../../platform';
+import { actionsOf } from './actions';
+import { readHistory } from './history';
+import { loadPayments } from './payment-book';
+import { previewDraft } from './preview';
+import { ROW_COLUMNS, contentOf, copiedColumns, isIssued, toRow } from './rows';
+import { loadStored } from './store';
+import { documents, type IssuedDocument, type StoredDocument } from './tables';
+import { canUndo } from './undo-payment';
+
+/** The QR code for what is still owed; null when nothing is. */
+export function currentQr(document: IssuedDocument, today: Day): string | null {
+  const payload = documentQr(document.frozen, document.balance);
+  return payload && withoutPastDate(payload, today);
+}
+
+function loadRelated(tx: Tx, { id, relatedDocId, deductedById, content }: StoredDocument) {
+  const linked = [relatedDocId, deductedById, ...content.advanceIds].filter(one => one !== null);
+  return tx.select(ROW_COLUMNS).from(documents).where(or(eq(documents.relatedDocId, id), inArray(documents.id, linked))).orderBy(documents.seq);
+}
+
+/** For a draft it may ask ČNB and the registers, so call it outside a transaction. */
+export async function getDocument(scope: Scope, id: string): Promise<DocumentDetail> {
+  const today = scope.today();
+  const { stored, related, payments } = await scope.transact(async tx => {
+    const stored = await loadStored(tx, id);
+    return { stored, related: await loadRelated(tx, stored), payments: isIssued(stored) ? await loadPayments(tx, id) : [] };
+  });
+  const content = contentOf(stored);
+  const { frozen, review } = isIssued(stored) ? { frozen: stored.frozen, review: null } : await previewDraft(scope, content, id);
+  // A draft's dates and totals move with the day and with the company's details.
+  const document = isIssued(stored) ? stored : { ...stored, ...copiedColumns(frozen, stored.origin?.customerName) };
+  const mayWrite = roleMay(scope.actor.role, 'write');
+  const { taxableDate, origin, publicToken, paid, credited } = document;
+  return {
+    ...toRow(document, today), taxableDate, origin, publicToken, paid, credited, frozen, content, review,
+    qrPayload: isIssued(stored) ? currentQr(stored, today) : frozen.qrPayload,
+    payments: payments.map(payment => ({ ...payment, canUndo: mayWrite && canUndo(payment, document, related, payments) })),
+    related: related.map(one => toRow(one, today)),
+    history: await readHistory(scope, id),
+    actions: mayWrite ? actionsOf(document, related) : [],
+  };
+}

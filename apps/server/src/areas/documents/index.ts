@@ -1,0 +1,19 @@
+export { cancelDocument, convertDocument, correctDocument, draftCreditNote, duplicateDocument, reusableContent } from './derive';
+export { createDraft, discardDraft, updateDraft } from './drafts';
+export { currentQr, getDocument } from './get-document';
+export { addHistory, markSent, type Happening } from './history';
+export { importDocuments, selectNewDocuments } from './import-documents';
+export type { ImportedDocument } from './imported-document';
+export { issueDocument } from './issue';
+export { listDocuments } from './list';
+export { loadDocumentPdf } from './pdf';
+export { previewDraft } from './preview';
+export {
+  findByNumber, findByPublicToken, findOpenBySymbols, getIssuedDocument, getStoredDocument, readIssued, readPayments,
+} from './read';
+export { recordPayment, recordPayments, type PaymentInput } from './record-payment';
+export { ROW_COLUMNS, toRow } from './rows';
+export { listSeries, saveSeries } from './series';
+export { byCurrency, invoicesThisMonth, owedTotals, readDailySums, summarizeDocuments } from './sums';
+export type { IssuedDocument, StoredDocument, StoredPayment } from './tables';
+export { undoPayment } from './undo-payment';

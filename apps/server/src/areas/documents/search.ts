@@ -1,0 +1,68 @@
+import { foldedWords, sumBy, type Day } from '@haler/core';
+import { and, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Tx } from '../../platform';
+import { LONGEST_WORD } from './rows';
+import { documentWords, documents } from './tables';
+
+const MOST_TERMS = 6;
+/** A beginning shared by more words than this is common enough to meet soon in the list's own order. */
+const MOST_COMPLETIONS = 40;
+/** Enough to tell a rare word from a common one. */
+const COUNT_UP_TO = 200;
+const LAST_LETTER = '\u{10ffff}';
+
+export type Position = [issueDate: Day, seq: number];
+
+export const searchTerms = (text: string) =>
+  [...new Set(foldedWords(text).map(word => [...word].slice(0, LONGEST_WORD).join('')))].slice(0, MOST_TERMS);
+
+/** The different words that begin with a term, found by hopping through the index from each to the next. */
+async function completions(tx: Tx, companyId: string, term: string, countUpTo: number) {
+  const firstWord = (bound: SQL) => sql`(
+    select word from ${documentWords}
+    where company_id = ${companyId} and ${bound} and word < ${term + LAST_LETTER} order by word limit 1)`;
+  const { rows } = await tx.execute<{ word: string; count: number }>(sql`
+    with recursive hop(found) as (
+      select ${firstWord(sql`word >= ${term}`)}
+      union all select ${firstWord(sql`word > hop.found`)} from hop where found is not null)
+    select found as word, (
+      select count(*)::int from (
+        select from ${documentWords} where company_id = ${companyId} and word = found
+        order by issue_date, seq limit ${countUpTo}) as sample) as count
+    from hop where found is not null limit ${MOST_COMPLETIONS + 1}`);
+  return rows;
+}
+
+interface Search {
+  companyId: string;
+  text: string;
+  narrowed: SQL | undefined;
+  span: (table: Record<'issueDate' | 'seq', SQLWrapper>) => SQL | undefined;
+  limit: number;
+}
+
+/** The ids of the newest matches, read from the rarest term's words; or else a condition to filter by. */
+export async function searchCondition(tx: Tx, { companyId, text, narrowed, span, limit }: Search): Promise<string[] | SQL | undefined> {
+  const terms = searchTerms(text);
+  const hasAll = and(...terms.map(term => like(documents.searchText, `% ${term}%`)));
+  let rarest: { words: string[]; count: number } | undefined;
+  for (const term of terms) {
+    const found = await completions(tx, companyId, term, terms.length > 1 ? COUNT_UP_TO : 0);
+    if (found.length === 0) return [];
+    const count = sumBy(found, one => one.count);
+    if (found.length <= MOST_COMPLETIONS && count < (rarest?.count ?? Infinity)) rarest = { words: found.map(one => one.word), count };
+  }
+  if (!rarest) return hasAll;
+  const { rows } = await tx.execute<{ id: string }>(sql`
+    select distinct hit.id, hit.issue_date, hit.seq
+    from json_array_elements_text(${JSON.stringify(rarest.words)}::text::json) as wanted(word), lateral (
+      select document.id, ${documentWords.issueDate}, ${documentWords.seq}
+      from ${documentWords}, lateral (
+        select ${documents.id} from ${documents}
+        where ${documents.issueDate} = ${documentWords.issueDate} and ${documents.seq} = ${documentWords.seq}
+          and ${and(narrowed, hasAll)} limit 1) as document
+      where ${and(sql`${documentWords.companyId} = ${companyId} and ${documentWords.word} = wanted.word`, span(documentWords))}
+      order by ${documentWords.issueDate} desc, ${documentWords.seq} desc limit ${limit}) as hit
+    order by hit.issue_date desc, hit.seq desc limit ${limit}`);
+  return rows.map(row => row.id);
+}

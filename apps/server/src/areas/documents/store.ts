@@ -1,0 +1,110 @@
+// Every change to a document's row goes through here, which keeps the derived tables in step.
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { AppError, found, inChunks, lockKey, requirePermission, type Scope, type Tx } from '../../platform';
+import { isIssued, wordsOf } from './rows';
+import { documentWords, documents, type IssuedDocument, type StoredDocument } from './tables';
+import { tallyDocuments } from './tally';
+
+export type NewRow = typeof documents.$inferInsert;
+
+export interface Change<D = IssuedDocument> {
+  before: D;
+  after: D;
+}
+
+/** A company's documents change one transaction at a time, so numbers, limits and balances never race. */
+export function changeDocuments<T>(scope: Scope, work: (tx: Tx) => Promise<T>): Promise<T> {
+  requirePermission(scope, 'write');
+  return scope.transact(async tx => {
+    await lockKey(tx, `documents:${scope.companyId}`);
+    return work(tx);
+  });
+}
+
+export async function findStored(tx: Tx, id: string): Promise<StoredDocument | undefined> {
+  return (await tx.select().from(documents).where(eq(documents.id, id)))[0];
+}
+
+export const loadStored = async (tx: Tx, id: string) => found(await findStored(tx, id));
+
+export function requireIssued(document: StoredDocument): IssuedDocument {
+  if (!isIssued(document)) throw new AppError('document_not_issued');
+  return document;
+}
+
+export const loadIssued = async (tx: Tx, id: string) => requireIssued(await loadStored(tx, id));
+
+export async function loadMany(tx: Tx, ids: readonly string[]): Promise<StoredDocument[]> {
+  const rows: StoredDocument[] = [];
+  for (const part of inChunks([...new Set(ids)])) {
+    rows.push(...(await tx.select().from(documents).where(inArray(documents.id, part))));
+  }
+  return rows;
+}
+
+/** The documents of one type that were made from these, oldest first. */
+export const loadChildren = async (tx: Tx, parentIds: string[], type: StoredDocument['type']) =>
+  parentIds.length === 0
+    ? []
+    : tx.select().from(documents).where(and(inArray(documents.relatedDocId, parentIds), eq(documents.type, type))).orderBy(documents.seq);
+
+async function addWords(tx: Tx, rows: readonly StoredDocument[]): Promise<void> {
+  const entries = rows.map(row => ({ company: row.companyId, words: wordsOf(row), day: row.issueDate, seq: row.seq }));
+  await tx.execute(sql`
+    insert into ${documentWords} (company_id, word, issue_date, seq)
+    select company, unnest(words), day, seq
+    from json_to_recordset(${JSON.stringify(entries)}::text::json) as entry(company uuid, words text[], day date, seq bigint)`);
+}
+
+async function removeWords(tx: Tx, row: StoredDocument): Promise<void> {
+  const { companyId, word, issueDate, seq } = documentWords;
+  await tx.delete(documentWords).where(
+    and(eq(companyId, row.companyId), inArray(word, wordsOf(row)), eq(issueDate, row.issueDate), eq(seq, row.seq)),
+  );
+}
+
+export async function insertDocuments(tx: Tx, rows: readonly NewRow[]): Promise<StoredDocument[]> {
+  const inserted: StoredDocument[] = [];
+  for (const part of inChunks(rows)) {
+    const stored = await tx.insert(documents).values(part).onConflictDoNothing({ target: documents.id }).returning();
+    // The id belongs to another company, whose row we cannot see.
+    if (stored.length < part.length) throw new AppError('not_found');
+    await addWords(tx, stored);
+    inserted.push(...stored);
+  }
+  await tallyDocuments(tx, [], inserted);
+  return inserted;
+}
+
+/** Saves or issues a draft. */
+export async function replaceDraft(tx: Tx, before: StoredDocument, changes: Partial<StoredDocument>): Promise<StoredDocument> {
+  await tx.update(documents).set(changes).where(eq(documents.id, before.id));
+  const after = { ...before, ...changes };
+  if (after.searchText !== before.searchText || after.issueDate !== before.issueDate) {
+    await removeWords(tx, before);
+    await addWords(tx, [after]);
+  }
+  await tallyDocuments(tx, [before], [after]);
+  return after;
+}
+
+export async function deleteDraft(tx: Tx, draft: StoredDocument): Promise<void> {
+  await tx.delete(documents).where(eq(documents.id, draft.id));
+  await removeWords(tx, draft);
+  await tallyDocuments(tx, [draft], []);
+}
+
+export async function saveBalances(tx: Tx, changes: readonly Change[]): Promise<void> {
+  for (const part of inChunks(changes)) {
+    const entries = part.map(({ after: { id, standing, paid, credited, balance, deductedById } }) => ({
+      id, standing, paid, credited, balance, deducted: deductedById,
+    }));
+    await tx.execute(sql`
+      update ${documents} set standing = entry.standing, paid = entry.paid, credited = entry.credited,
+        balance = entry.balance, deducted_by_id = entry.deducted
+      from json_to_recordset(${JSON.stringify(entries)}::text::json)
+        as entry(id uuid, standing text, paid bigint, credited bigint, balance bigint, deducted uuid)
+      where ${documents.id} = entry.id and ${inArray(documents.id, entries.map(entry => entry.id))}`);
+  }
+  await tallyDocuments(tx, changes.map(one => one.before), changes.map(one => one.after));
+}
