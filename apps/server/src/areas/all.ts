@@ -2,6 +2,7 @@ import type { Area } from '../platform';
 import { accountArea } from './account/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
+import { documentsArea } from './documents/area';
 import { expensesArea } from './expenses/area';
 import { filesArea } from './files/area';
 import { mailboxArea } from './mailbox/area';
@@ -13,6 +14,7 @@ export const AREAS: readonly Area[] = [
   accountArea,
   companiesArea,
   customersArea,
+  documentsArea,
   expensesArea,
   filesArea,
   mailboxArea,

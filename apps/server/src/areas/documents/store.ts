@@ -1,6 +1,14 @@
 // Every change to a document's row goes through here, which keeps the derived tables in step.
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { AppError, found, inChunks, lockKey, requirePermission, type Scope, type Tx } from '../../platform';
+import {
+  AppError,
+  found,
+  inChunks,
+  lockKey,
+  requirePermission,
+  type Scope,
+  type Tx,
+} from '../../platform';
 import { isIssued, wordsOf } from './rows';
 import { documentWords, documents, type IssuedDocument, type StoredDocument } from './tables';
 import { tallyDocuments } from './tally';
@@ -43,13 +51,26 @@ export async function loadMany(tx: Tx, ids: readonly string[]): Promise<StoredDo
 }
 
 /** The documents of one type that were made from these, oldest first. */
-export const loadChildren = async (tx: Tx, parentIds: string[], type: StoredDocument['type']) =>
-  parentIds.length === 0
-    ? []
-    : tx.select().from(documents).where(and(inArray(documents.relatedDocId, parentIds), eq(documents.type, type))).orderBy(documents.seq);
+export async function loadChildren(
+  tx: Tx,
+  parentIds: string[],
+  type: StoredDocument['type'],
+): Promise<StoredDocument[]> {
+  if (parentIds.length === 0) return [];
+  return tx
+    .select()
+    .from(documents)
+    .where(and(inArray(documents.relatedDocId, parentIds), eq(documents.type, type)))
+    .orderBy(documents.seq);
+}
 
 async function addWords(tx: Tx, rows: readonly StoredDocument[]): Promise<void> {
-  const entries = rows.map(row => ({ company: row.companyId, words: wordsOf(row), day: row.issueDate, seq: row.seq }));
+  const entries = rows.map(row => ({
+    company: row.companyId,
+    words: wordsOf(row),
+    day: row.issueDate,
+    seq: row.seq,
+  }));
   await tx.execute(sql`
     insert into ${documentWords} (company_id, word, issue_date, seq)
     select company, unnest(words), day, seq
@@ -58,15 +79,26 @@ async function addWords(tx: Tx, rows: readonly StoredDocument[]): Promise<void> 
 
 async function removeWords(tx: Tx, row: StoredDocument): Promise<void> {
   const { companyId, word, issueDate, seq } = documentWords;
-  await tx.delete(documentWords).where(
-    and(eq(companyId, row.companyId), inArray(word, wordsOf(row)), eq(issueDate, row.issueDate), eq(seq, row.seq)),
-  );
+  await tx
+    .delete(documentWords)
+    .where(
+      and(
+        eq(companyId, row.companyId),
+        inArray(word, wordsOf(row)),
+        eq(issueDate, row.issueDate),
+        eq(seq, row.seq),
+      ),
+    );
 }
 
 export async function insertDocuments(tx: Tx, rows: readonly NewRow[]): Promise<StoredDocument[]> {
   const inserted: StoredDocument[] = [];
   for (const part of inChunks(rows)) {
-    const stored = await tx.insert(documents).values(part).onConflictDoNothing({ target: documents.id }).returning();
+    const stored = await tx
+      .insert(documents)
+      .values(part)
+      .onConflictDoNothing({ target: documents.id })
+      .returning();
     // The id belongs to another company, whose row we cannot see.
     if (stored.length < part.length) throw new AppError('not_found');
     await addWords(tx, stored);
@@ -77,7 +109,11 @@ export async function insertDocuments(tx: Tx, rows: readonly NewRow[]): Promise<
 }
 
 /** Saves or issues a draft. */
-export async function replaceDraft(tx: Tx, before: StoredDocument, changes: Partial<StoredDocument>): Promise<StoredDocument> {
+export async function replaceDraft(
+  tx: Tx,
+  before: StoredDocument,
+  changes: Partial<StoredDocument>,
+): Promise<StoredDocument> {
   await tx.update(documents).set(changes).where(eq(documents.id, before.id));
   const after = { ...before, ...changes };
   if (after.searchText !== before.searchText || after.issueDate !== before.issueDate) {
@@ -96,15 +132,29 @@ export async function deleteDraft(tx: Tx, draft: StoredDocument): Promise<void> 
 
 export async function saveBalances(tx: Tx, changes: readonly Change[]): Promise<void> {
   for (const part of inChunks(changes)) {
-    const entries = part.map(({ after: { id, standing, paid, credited, balance, deductedById } }) => ({
-      id, standing, paid, credited, balance, deducted: deductedById,
-    }));
+    const entries = part.map(
+      ({ after: { id, standing, paid, credited, balance, deductedById } }) => ({
+        id,
+        standing,
+        paid,
+        credited,
+        balance,
+        deducted: deductedById,
+      }),
+    );
     await tx.execute(sql`
       update ${documents} set standing = entry.standing, paid = entry.paid, credited = entry.credited,
         balance = entry.balance, deducted_by_id = entry.deducted
       from json_to_recordset(${JSON.stringify(entries)}::text::json)
         as entry(id uuid, standing text, paid bigint, credited bigint, balance bigint, deducted uuid)
-      where ${documents.id} = entry.id and ${inArray(documents.id, entries.map(entry => entry.id))}`);
+      where ${documents.id} = entry.id and ${inArray(
+        documents.id,
+        entries.map(entry => entry.id),
+      )}`);
   }
-  await tallyDocuments(tx, changes.map(one => one.before), changes.map(one => one.after));
+  await tallyDocuments(
+    tx,
+    changes.map(one => one.before),
+    changes.map(one => one.after),
+  );
 }
