@@ -27,15 +27,13 @@ export class Scan {
     return this.taken[i] ? undefined : this.tokens[i];
   }
 
-  private readonly keyAt = (i: number) => this.free(i)?.key ?? null;
-
   at<T>(phrases: Phrases<T>, i: number): Match<T> | null {
-    return phrases.match(this.keyAt, i, this.language);
+    return phrases.match(place => this.free(place)?.key ?? null, i, this.language);
   }
 
   /** The longest phrase that ends just before `end`. */
   before<T>(phrases: Phrases<T>, end: number): Match<T> | null {
-    const keyAt = (i: number) => (i < end ? this.keyAt(i) : null);
+    const keyAt = (i: number) => (i < end ? (this.free(i)?.key ?? null) : null);
     for (let start = Math.max(0, end - 5); start < end; start++) {
       const match = phrases.match(keyAt, start, this.language);
       if (match?.end === end) return match;
@@ -94,6 +92,19 @@ export class Scan {
   take<S extends Span | null>(span: S): S {
     if (span) for (let i = span.start; i < span.end; i++) this.taken[i] = true;
     return span;
+  }
+
+  /** A copy to try a rule on; with a span, everything outside it counts as taken. */
+  fork(span: Span = { start: 0, end: this.tokens.length }): Scan {
+    const taken = this.tokens.map((_, i) => this.taken[i] || i < span.start || i >= span.end);
+    return Object.assign(Object.create(Scan.prototype) as Scan, this, { taken });
+  }
+
+  /** Takes every phrase of these lists, and gives those that were found. */
+  takeAll<T>(...lists: Phrases<T>[]): Match<T>[] {
+    const longest = (i: number) =>
+      lists.flatMap(list => this.at(list, i) ?? []).sort((a, b) => b.end - a.end)[0] ?? null;
+    return this.each(longest).map(match => this.take(match));
   }
 
   /** The span as it was written. */

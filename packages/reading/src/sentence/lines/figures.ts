@@ -167,7 +167,7 @@ function figureOf(scan: Scan, amount: Amount, today: Day, unsure: boolean): Figu
           : rateFollows(scan, end)
             ? 0
             : null;
-  const fits: Figure['fits'] = { price, text };
+  const fits: Figure['fits'] = { price, text: text - (rate || per ? 2 : 0) };
   if (counts !== null && numeral.value > 0)
     fits.quantity =
       counts -

@@ -101,7 +101,7 @@ function lineOf(scan: Scan, group: Group) {
 }
 
 /** Takes "10% discount" and "sleva 10 %". */
-function takePercentOff(scan: Scan) {
+export function takePercentOff(scan: Scan) {
   const [found] = scan.each(start => {
     const lead = scan.at(WORDS.discount, start) ?? scan.at(WORDS.minus, start);
     const numeral = numeralAt(scan, scan.skip(lead?.end ?? start, WORDS.about));

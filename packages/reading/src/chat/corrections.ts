@@ -1,0 +1,186 @@
+import type { Day, Decimal, DocumentLanguage } from '@haler/core';
+import type { CustomerReading, Interval, SentenceContext, SentenceType } from '../sentence';
+import { takeCustomer } from '../sentence/customers';
+import { dayAt, lengthAt } from '../sentence/dates';
+import { findType } from '../sentence/document-type';
+import { takePercentOff } from '../sentence/lines';
+import { amountAt } from '../sentence/money';
+import type { Scan } from '../sentence/scan';
+import { takeTerms } from '../sentence/terms';
+import type { PriceMode } from '../sentence/vat';
+import { WORDS } from '../sentence/words';
+import { readLineEdits, type LineEdit, type ShownLine } from './line-edits';
+import { CHAT } from './words';
+
+/** What a message changes in a draft. Null leaves a field as it is. */
+export interface Correction {
+  type: SentenceType | null;
+  customer: CustomerReading | null;
+  currency: string | null;
+  issueDate: Day | null;
+  taxableDate: Day | null;
+  dueDate: Day | null;
+  priceMode: PriceMode | null;
+  vatRate: number | null;
+  reverseCharge: true | null;
+  language: DocumentLanguage | null;
+  recurring: Interval | null;
+  discountPercent: Decimal | null;
+  edits: LineEdit[];
+}
+
+export interface ShownDraft {
+  lines: readonly (ShownLine & { countsDays?: boolean })[];
+}
+
+/** The words after "not" or "instead of", up to the end of their clause, name what goes away. */
+function takeRefusedWords(scan: Scan) {
+  for (const lead of scan.all(CHAT.refusal)) {
+    let end = lead.end;
+    while (
+      !scan.isBreak(end) &&
+      !scan.at(CHAT.but, end) &&
+      !scan.at(CHAT.change, end) &&
+      !scan.at(WORDS.link, end)
+    )
+      end++;
+    const span = { start: lead.start, end };
+    const isNumber = amountAt(scan, lead.end) !== null;
+    const hasOther = scan.rest().length > end - lead.start;
+    if (!isNumber && hasOther && !scan.at(WORDS.vat, end - 1)) scan.take(span);
+  }
+}
+
+/** "Due" need not be said where the message holds nothing but a time: "30 days", "end of month". */
+function takeLooseDueDate(scan: Scan, today: Day, draft: ShownDraft): Day | null {
+  const dueWord = scan.first(WORDS.due);
+  const [term] = scan
+    .each(i => {
+      const isDecimal =
+        /^\d+[.,]\d+$/.test(scan.tokens[i]?.text ?? '') && !scan.tokens[i]?.dot && !dueWord;
+      const length =
+        dueWord || !draft.lines.some(line => line.countsDays) ? lengthAt(scan, i, today) : null;
+      return isDecimal ? null : (dayAt(scan, i, { today, lean: 'ahead' }) ?? length);
+    })
+    .filter(({ start }) => !scan.before(CHAT.old, start) && !scan.before(CHAT.add, start))
+    .slice(-1);
+  if (!term) return null;
+  const rest = scan.fork();
+  rest.take(term);
+  rest.takeAll<unknown>(
+    CHAT.change,
+    CHAT.field,
+    CHAT.into,
+    CHAT.glue,
+    WORDS.filler,
+    WORDS.within,
+    WORDS.until,
+    WORDS.on,
+    WORDS.create,
+  );
+  if (!dueWord && rest.rest().length > 0) return null;
+  const stale = scan.each(i =>
+    scan.before(CHAT.old, i) ? (lengthAt(scan, i, today) ?? amountAt(scan, i)) : null,
+  );
+  for (const span of [term, dueWord, ...(dueWord ? stale : [])]) scan.take(span);
+  return term.value;
+}
+
+function takeNewCustomer(
+  scan: Scan,
+  { directory }: SentenceContext,
+  types: { start: number; end: number }[],
+) {
+  const fields = scan.all(CHAT.field);
+  if (fields.some(word => word.value === 'text')) return null;
+  const attempt = (target: Scan) => {
+    const leads = target
+      .all<unknown>(CHAT.change)
+      .concat(fields.filter(word => word.value === 'customer'));
+    return takeCustomer(target, directory, [...types, ...leads]);
+  };
+  const trial = scan.fork();
+  const customer = attempt(trial);
+  const saved = customer.id !== null || customer.ico !== null || customer.candidates.length > 0;
+  const introduced =
+    fields.some(word => word.value === 'customer') ||
+    (/^\p{Lu}/u.test(customer.name ?? '') &&
+      (scan.first(WORDS.to) ?? scan.first(WORDS.for)) &&
+      !scan.first(CHAT.add) &&
+      scan.each(i => amountAt(scan, i)).length === 0);
+  if (
+    saved
+      ? customer.doubtful && customer.id !== null && !introduced && scan.first(CHAT.add)
+      : !(customer.name && introduced)
+  )
+    return null;
+  return attempt(scan);
+}
+
+/** Reads a message as changes to the draft that was last shown. Null if it changes nothing. */
+export function readCorrection(
+  whole: Scan,
+  context: SentenceContext,
+  draft: ShownDraft,
+): Correction | null {
+  const scan = whole.fork();
+  const { today } = context;
+  takeRefusedWords(scan);
+  const removesVat = scan
+    .all(CHAT.remove)
+    .find(
+      word =>
+        !scan.at(WORDS.mode, word.start) && scan.at(WORDS.vat, scan.skip(word.end, WORDS.article)),
+    );
+  if (removesVat)
+    scan.take({ ...removesVat, end: scan.skip(removesVat.end, WORDS.article, WORDS.vat) });
+  // "Issue it" at the end of a correction is no order yet: the summary is shown again first.
+  for (const word of scan.all(CHAT.answer)) {
+    if (
+      ['yes', 'go', 'issue', 'send', 'thanks', 'keepUnsent'].includes(word.value) &&
+      (word.start === 0 || scan.isBreak(word.end)) &&
+      !scan.at(CHAT.change, word.start)
+    )
+      scan.take(word);
+  }
+
+  const describes = scan.all(CHAT.field).some(word => word.value === 'text');
+  const type = describes || scan.first(CHAT.add) ? null : findType(scan);
+  const customer = takeNewCustomer(scan, context, type?.mentions ?? []);
+  // "Put 2,500 on the invoice" names the document without changing its type.
+  const retypes =
+    type && (type.value !== 'invoice' || !(scan.before(CHAT.latest, type.start) || customer));
+  for (const span of type?.mentions ?? []) scan.take(span);
+  const terms = takeTerms(scan, today, type);
+  const dueDate = terms.dueDate ?? (describes ? null : takeLooseDueDate(scan, today, draft));
+  if (terms.dueDate)
+    for (const span of scan.each(i =>
+      scan.before(CHAT.old, i) ? (lengthAt(scan, i, today) ?? amountAt(scan, i)) : null,
+    ))
+      if (scan.each(i => amountAt(scan, i)).length < 2) scan.take(span);
+  const discount = takePercentOff(scan);
+  const currency = terms.currency ?? scan.all(WORDS.currency).at(-1)?.value ?? null;
+  const named =
+    !describes && scan.each(i => amountAt(scan, i)).length === 0
+      ? scan.takeAll(WORDS.language).at(-1)
+      : null;
+  const correction: Correction = {
+    type: retypes ? type.value : null,
+    customer,
+    currency,
+    issueDate: terms.issueDate,
+    taxableDate: terms.taxableDate,
+    dueDate,
+    priceMode: terms.vat.find(phrase => phrase.mode)?.mode ?? null,
+    vatRate: removesVat ? 0 : (terms.vat.findLast(phrase => phrase.rate !== null)?.rate ?? null),
+    reverseCharge: terms.reverseCharge || null,
+    language: terms.language ?? named?.value ?? null,
+    recurring: terms.recurring,
+    discountPercent: discount?.percent ?? null,
+    edits: readLineEdits(scan, draft.lines, today),
+  };
+  const { edits, ...fields } = correction;
+  return edits.length > 0 || Object.values(fields).some(value => value !== null)
+    ? correction
+    : null;
+}

@@ -1,0 +1,143 @@
+import { scale, type Day, type Minor } from '@haler/core';
+import type { ExpenseCategory, ExpensePaymentMethod } from '@haler/core/expenses';
+import { takeIco } from '../sentence/customers';
+import { dayAt } from '../sentence/dates';
+import { readLines } from '../sentence/lines';
+import { describe } from '../sentence/lines/description';
+import { amountAt } from '../sentence/money';
+import type { Scan } from '../sentence/scan';
+import { takeVat } from '../sentence/vat';
+import { WORDS } from '../sentence/words';
+import { takeOldAmount } from './old-values';
+import { CHAT } from './words';
+
+/** What a message says about one expense. What it leaves out is absent. */
+export interface ExpenseReading {
+  total?: Minor;
+  currency?: string;
+  date?: Day;
+  supplier?: string;
+  ico?: string;
+  description?: string;
+  category?: ExpenseCategory;
+  vatRate?: number;
+  /** The total was said without its VAT. */
+  net?: boolean;
+  method?: ExpensePaymentMethod;
+  paid?: boolean;
+  doubtful?: boolean;
+}
+
+const everything = (scan: Scan) => ({ start: 0, end: scan.tokens.length });
+
+/** "At Shell", "v Alze": a capitalised name, since "in town" and "from the airport" are none. */
+function takeSupplier(scan: Scan): string | undefined {
+  const [found] = scan.each(start => {
+    const field = scan.at(CHAT.field, start);
+    const lead = field?.value === 'supplier' ? field : scan.at(CHAT.seller, start);
+    if (!lead) return null;
+    const from = scan.skip(
+      lead.end + (scan.isSign(lead.end, ':') ? 1 : 0),
+      ...(lead === field ? [CHAT.change, CHAT.into, WORDS.link] : []),
+    );
+    let end = from;
+    while (
+      scan.free(end)?.kind === 'word' &&
+      (scan.tokens[end]?.capital || lead === field) &&
+      !scan.at(WORDS.currency, end)
+    )
+      end++;
+    end = scan.at(WORDS.legalForm, end)?.end ?? end;
+    return end > from ? { start, end, name: scan.slice({ start: from, end }) } : null;
+  });
+  return scan.take(found ?? null)?.name.replace(/(?<=\p{L}{3})\.$/u, '');
+}
+
+function takeCircumstances(scan: Scan, today: Day): ExpenseReading {
+  const unpaid = scan.takeAll(CHAT.unpaid).length > 0;
+  const [day] = scan
+    .each(i => {
+      // "12.50" is a price, and "5.1." a date.
+      const isPrice = /^\d+[.,]\d+$/.test(scan.tokens[i]?.text ?? '') && !scan.tokens[i]?.dot;
+      return isPrice ? null : dayAt(scan, i, { today, lean: 'behind' });
+    })
+    .slice(-1);
+  if (day) scan.take({ ...day, start: scan.skipBack(day.start, WORDS.on) });
+  const [vat] = takeVat(scan);
+  return {
+    date: day?.value,
+    ico: takeIco(scan) ?? undefined,
+    method: scan.takeAll(CHAT.method)[0]?.value,
+    paid: unpaid ? false : undefined,
+    vatRate: vat?.rate ?? (vat?.mode === 'gross' || vat?.mode === 'net' ? 21 : undefined),
+    net: vat?.mode === 'net' || undefined,
+    supplier: takeSupplier(scan),
+  };
+}
+
+const defined = (reading: ExpenseReading): ExpenseReading =>
+  Object.fromEntries(
+    Object.entries(reading).filter(([, value]) => value !== undefined && value !== ''),
+  );
+
+/** "I spent 350 on a taxi yesterday". Each price in the sentence is an expense of its own. */
+export function readExpenses(whole: Scan, today: Day): ExpenseReading[] {
+  const scan = whole.fork();
+  const circumstances = takeCircumstances(scan, today);
+  const overall = scan.first(CHAT.category)?.value;
+  scan.takeAll<unknown>(CHAT.spend, CHAT.spendLoosely, CHAT.expenseFiller);
+  const categories = scan.all(CHAT.category);
+  const { lines, unpriced, currencies, doubtful } = readLines(scan, today);
+  if (lines.length === 0)
+    return [defined({ ...circumstances, description: unpriced, category: overall })];
+  return lines.map(line =>
+    defined({
+      ...circumstances,
+      total: scale(line.unitPrice, line.qty),
+      currency: currencies[0],
+      description: line.text,
+      category:
+        lines.length === 1
+          ? overall
+          : categories.find(word => line.text.includes(scan.slice(word)))?.value,
+      doubtful: doubtful || currencies.length > 1 || undefined,
+    }),
+  );
+}
+
+/** "No, it was 380", "that was on Monday", "category travel". Null if nothing is understood. */
+export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | null {
+  const scan = whole.fork();
+  takeOldAmount(scan);
+  const circumstances = takeCircumstances(scan, today);
+  const fields = scan.all(CHAT.field).map(word => word.value);
+  const [amount] = scan.each(i => amountAt(scan, i)).slice(-1);
+  scan.take(amount ?? null);
+  const currency = amount?.currency ?? scan.takeAll(WORDS.currency)[0]?.value;
+  const category = fields.includes('text') ? undefined : scan.first(CHAT.category)?.value;
+  const describes =
+    fields.includes('text') ||
+    (!fields.includes('category') &&
+      (category ?? scan.first(WORDS.for) ?? scan.first(WORDS.about)));
+  scan.takeAll<unknown>(
+    CHAT.change,
+    CHAT.field,
+    CHAT.answer,
+    CHAT.into,
+    CHAT.old,
+    CHAT.expenseFiller,
+    CHAT.spend,
+  );
+  const description = describes && !amount ? describe(scan, everything(scan)) : undefined;
+  // "Without VAT" of a receipt means that it shows none.
+  const vat = circumstances.net && !amount ? { net: undefined, vatRate: 0 } : {};
+  const change = defined({
+    ...circumstances,
+    ...vat,
+    total: amount?.minor,
+    currency,
+    category,
+    description,
+  });
+  return Object.keys(change).length > 0 ? change : null;
+}

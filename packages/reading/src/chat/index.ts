@@ -1,0 +1,6 @@
+export type { Answer } from './answers';
+export type { Correction } from './corrections';
+export type { Errand, Reference } from './errands';
+export type { ExpenseReading } from './expenses';
+export type { LineEdit } from './line-edits';
+export * from './read-turn';

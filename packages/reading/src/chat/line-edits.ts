@@ -1,0 +1,268 @@
+import {
+  fromFraction,
+  negate,
+  scale,
+  toFraction,
+  type Day,
+  type Decimal,
+  type Minor,
+} from '@haler/core';
+import type { SentenceLine, Unit } from '../sentence';
+import { readLines } from '../sentence/lines';
+import { describe } from '../sentence/lines/description';
+import { findFigures, type Figure } from '../sentence/lines/figures';
+import type { Span } from '../sentence/phrases';
+import type { Scan } from '../sentence/scan';
+import { WORDS } from '../sentence/words';
+import { readLabel } from './answers';
+import { takeOldAmount } from './old-values';
+import { CHAT } from './words';
+
+export interface ShownLine {
+  text: string;
+  qty: Decimal;
+  unitPrice: Minor;
+}
+
+export interface LineValues extends Partial<ShownLine> {
+  unit?: Unit;
+}
+
+/** A null `index` could be any of several lines, and the user is asked. */
+export type LineEdit =
+  | { op: 'add'; line: SentenceLine }
+  | { op: 'remove'; index: number | null }
+  | { op: 'set'; index: number | null; values: LineValues };
+
+const all = (scan: Scan): Span => ({ start: 0, end: scan.tokens.length });
+const NOISE = [CHAT.change, CHAT.field, CHAT.line, CHAT.into, CHAT.more, CHAT.by, CHAT.lower];
+
+function wordsLeft(scan: Scan, figures: Figure[]): string {
+  const copy = scan.fork();
+  copy.takeAll<unknown>(...NOISE, WORDS.unit, WORDS.each, WORDS.per);
+  return describe(
+    copy,
+    all(copy),
+    figures.flatMap(figure => [figure.asPrice, figure.asQuantity]),
+  );
+}
+
+function takeLineNumber(scan: Scan, count: number): number | null {
+  const word = scan
+    .all(CHAT.position)
+    .find(({ end }) => scan.at(CHAT.line, end) ?? scan.at(CHAT.option, end) ?? scan.isBreak(end));
+  const line = scan.first(CHAT.line);
+  const digit =
+    line && /^\d$/.test(scan.free(line.end)?.text ?? '') ? { ...line, end: line.end + 1 } : null;
+  const position = Number(word?.value ?? (digit && scan.tokens[digit.end - 1]?.text) ?? 0);
+  if (position === 0 || position > count) return null;
+  scan.take(word ? { ...word, end: scan.skip(word.end, CHAT.line, CHAT.option) } : digit);
+  return position < 0 ? count - 1 : position - 1;
+}
+
+/** The total spread over the quantity where it divides exactly; otherwise one lump. */
+function withTotal(line: ShownLine | undefined, total: Minor): LineValues {
+  const unitPrice = line && Number(line.qty) !== 0 ? scale(total, 1, line.qty) : total;
+  return line && scale(unitPrice, line.qty) === total
+    ? { unitPrice }
+    : { qty: '1', unitPrice: total };
+}
+
+/** A bare number replaces whichever of quantity, price and total it is nearest to. */
+function nearest({ amount }: Figure, line: ShownLine | undefined): LineValues {
+  const { value, exact } = amount.numeral;
+  if (!line || line.unitPrice === 0) return { unitPrice: amount.minor };
+  const away = (from: number) => Math.abs(Math.log(value / Math.abs(from)));
+  const toPrice = away(line.unitPrice / 100);
+  if (!amount.isMoney && away(Number(line.qty)) < toPrice && (line.qty !== '1' || value < 20))
+    return { qty: exact };
+  return away(scale(line.unitPrice, line.qty) / 100) < toPrice
+    ? withTotal(line, amount.minor)
+    : { unitPrice: amount.minor };
+}
+
+function valuesOf(
+  scan: Scan,
+  figures: Figure[],
+  line: ShownLine | undefined,
+  today: Day,
+): LineValues {
+  const [figure] = figures;
+  if (!figure) return {};
+  if (figures.length > 1) {
+    const [read] = readLines(scan.fork(), today).lines;
+    return read ? { qty: read.qty, unitPrice: read.unitPrice, unit: read.unit ?? undefined } : {};
+  }
+  const { amount, unit, isRate, isTotal } = figure;
+  const fields = scan.all(CHAT.field).map(word => word.value);
+  if (isTotal || fields.includes('total')) return withTotal(line, amount.minor);
+  if (
+    unit ||
+    fields.includes('quantity') ||
+    (!amount.isMoney && !isRate && scan.first(WORDS.unit) && amount.minor < 200_00)
+  ) {
+    return { qty: amount.numeral.exact, unit: unit?.value };
+  }
+  if (isRate) return { unitPrice: amount.minor };
+  const guess = nearest(figure, line);
+  return fields.includes('price') && guess.unitPrice === undefined
+    ? { unitPrice: amount.minor }
+    : guess;
+}
+
+/** "Two more hours", "raise it by 500". */
+function increased(line: ShownLine, values: LineValues, figure: Figure, sign: number): LineValues {
+  if (values.unitPrice !== undefined)
+    return { unitPrice: line.unitPrice + sign * figure.amount.minor };
+  const [a, b] = [toFraction(line.qty), toFraction(values.qty ?? 0)];
+  const numerator = a.numerator * b.denominator + BigInt(sign) * b.numerator * a.denominator;
+  return { qty: fromFraction({ numerator, denominator: a.denominator * b.denominator }, 3) };
+}
+
+function additions(scan: Scan, today: Day): LineEdit[] {
+  const copy = scan.fork();
+  copy.takeAll<unknown>(CHAT.line, CHAT.change, CHAT.more);
+  const reduces = copy.first(WORDS.discount) !== null;
+  const { lines, unpriced } = readLines(copy, today);
+  const unfinished: SentenceLine = {
+    text: unpriced,
+    qty: '1',
+    unit: null,
+    unitPrice: 0,
+    vatRate: null,
+  };
+  return (lines.length > 0 ? lines : unpriced ? [unfinished] : []).map(line => ({
+    op: 'add',
+    line:
+      reduces && lines.length === 1
+        ? { ...line, unitPrice: negate(Math.abs(line.unitPrice)) }
+        : line,
+  }));
+}
+
+type Verb = 'add' | 'remove' | 'set';
+
+function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: Day): LineEdit[] {
+  const old = takeOldAmount(scan);
+  const numbered = takeLineNumber(scan, lines.length);
+  const figures = findFigures(scan, today).filter(({ fits }) => (fits.text ?? 0) < 4);
+  const words = wordsLeft(scan, figures);
+  const texts = lines.map(line => line.text);
+  const named = words ? readLabel(scan, texts) : null;
+  const valued = (figure?: { minor: Minor }) =>
+    lines.findIndex(
+      line => line.unitPrice === figure?.minor || Number(line.qty) * 100 === figure?.minor,
+    );
+  const counted = lines.flatMap((line, i) =>
+    line.qty !== '1' && figures.some(figure => figure.unit ?? figure.per) ? [i] : [],
+  );
+  const guesses = [
+    numbered,
+    named,
+    valued(old ?? (verb === 'remove' ? figures[0]?.amount : undefined)),
+    counted.length === 1 ? counted[0] : null,
+    lines.length === 1 ? 0 : null,
+  ];
+  const index = guesses.find(guess => guess != null && guess >= 0) ?? null;
+  const line = index === null ? undefined : lines[index];
+  const [figure] = figures;
+  const values = valuesOf(scan, figures, line ?? lines[0], today);
+  const aboutLine = figures.length === 1 && (!words || named !== null);
+
+  if (verb === 'remove') {
+    if (line && figure && aboutLine && valued(figure.amount) !== index)
+      return [{ op: 'set', index, values: increased(line, values, figure, -1) }];
+    return words && named === null && numbered === null ? [] : [{ op: 'remove', index }];
+  }
+  if (scan.first(WORDS.discount) && figure && named === null) return additions(scan, today);
+  const relative = scan.first(CHAT.more) ?? (figure && scan.before(CHAT.by, figure.amount.start));
+  if (
+    line &&
+    figure &&
+    aboutLine &&
+    (relative || (verb === 'add' && values.unitPrice === undefined))
+  ) {
+    return [
+      {
+        op: 'set',
+        index,
+        values: increased(line, values, figure, scan.first(CHAT.lower) ? -1 : 1),
+      },
+    ];
+  }
+  if (verb === 'add') return additions(scan, today);
+
+  const marked = scan.first(CHAT.change) !== null;
+  if (figure) {
+    const isOtherWork =
+      words !== '' && named === null && numbered === null && values.unitPrice !== undefined;
+    if (isOtherWork && !marked) return additions(scan, today);
+    const renames =
+      isOtherWork &&
+      lines.length === 1 &&
+      (scan.at(WORDS.for, figure.asPrice.end) ?? scan.at(WORDS.about, figure.asPrice.end));
+    return Object.keys(values).length > 0
+      ? [{ op: 'set', index, values: renames ? { ...values, text: words } : values }]
+      : [];
+  }
+  return renaming(scan, index, named !== null, marked);
+}
+
+/** "Change the description to…", "change logo to branding", "it's for proofreading". */
+function renaming(scan: Scan, index: number | null, named: boolean, marked: boolean): LineEdit[] {
+  const field = scan.all(CHAT.field).find(word => word.value === 'text');
+  const into = scan
+    .all(CHAT.into)
+    .find(word => (field ? word.start >= field.end : named && marked));
+  const lead =
+    into ?? field ?? (marked ? (scan.first(WORDS.for) ?? scan.first(WORDS.about)) : null);
+  if (!lead) return [];
+  const old = scan.all(CHAT.old).find(word => word.start > lead.end);
+  const text = describe(scan, {
+    start: scan.skip(lead.end, CHAT.change),
+    end: old?.start ?? scan.tokens.length,
+  });
+  return text ? [{ op: 'set', index, values: { text } }] : [];
+}
+
+/** Reads what is left of a correction as changes to the lines, clause by clause. */
+export function readLineEdits(scan: Scan, lines: readonly ShownLine[], today: Day): LineEdit[] {
+  const hasFigure = (start: number, end: number) =>
+    findFigures(scan.fork({ start, end }), today).length > 0;
+  const verbs = scan.each(i => {
+    const add = scan.at(CHAT.add, i);
+    const verb = add ?? scan.at(CHAT.remove, i);
+    if (verb) return { ...verb, verb: (add ? 'add' : 'remove') as Verb };
+    const joint = scan.isSign(i, ',;') ? { start: i, end: i + 1 } : scan.at(WORDS.and, i);
+    if (!joint || (scan.at(CHAT.add, joint.end) ?? scan.at(CHAT.remove, joint.end))) return null;
+    if (i === 0)
+      return hasFigure(0, scan.tokens.length) && !scan.at(CHAT.change, joint.end)
+        ? { ...joint, verb: 'add' as Verb }
+        : null;
+    // "Logo 2,500 and printing 500" changes two lines.
+    const next = scan.fork({ start: joint.end, end: scan.tokens.length });
+    const parts =
+      hasFigure(0, i) &&
+      hasFigure(i, scan.tokens.length) &&
+      lines.length > 1 &&
+      readLabel(
+        next,
+        lines.map(line => line.text),
+      ) !== null;
+    return parts || (scan.at(CHAT.change, joint.end) && !scan.at(CHAT.old, joint.end))
+      ? { ...joint, verb: 'set' as Verb }
+      : null;
+  });
+  const clauses = [{ start: 0, end: 0, verb: 'set' as Verb }, ...verbs];
+  return clauses.flatMap(({ start, end, verb }, i) => {
+    const span = { start: end, end: clauses[i + 1]?.start ?? scan.tokens.length };
+    // Czech puts the verb last too: "tisk pryč".
+    const trails = verb === 'remove' && scan.fork(span).rest().length === 0;
+    return readClause(
+      scan.fork(trails ? { start: clauses[i - 1]?.end ?? 0, end: start } : span),
+      verb,
+      lines,
+      today,
+    );
+  });
+}

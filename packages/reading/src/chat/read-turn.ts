@@ -1,0 +1,183 @@
+import type { UiLanguage } from '@haler/core';
+import {
+  MAX_SENTENCE_LENGTH,
+  readDocument,
+  type SentenceContext,
+  type SentenceReading,
+} from '../sentence';
+import { takeCustomer } from '../sentence/customers';
+import { describe } from '../sentence/lines/description';
+import { amountAt } from '../sentence/money';
+import { Scan } from '../sentence/scan';
+import { WORDS } from '../sentence/words';
+import { readAnswer, readLabel, readPosition, type Answer } from './answers';
+import { readCorrection, type Correction, type ShownDraft } from './corrections';
+import { isQuestion, readErrand, type Errand } from './errands';
+import { readExpenseChange, readExpenses, type ExpenseReading } from './expenses';
+import { CHAT, guessChatLanguage } from './words';
+
+export interface TurnContext extends SentenceContext {
+  /** The conversation's language so far. */
+  language: UiLanguage;
+  /** What is waiting for an answer. */
+  open?: ({ kind: 'document' } & ShownDraft) | { kind: 'expense' };
+  /** The bot's last question, and the choices that it listed. */
+  asked?: 'customer' | 'price' | 'text' | 'email';
+  choices?: readonly string[];
+}
+
+export type Intent =
+  | { kind: 'answer'; answer: Answer }
+  | { kind: 'choice'; index: number }
+  /** `replaces`: it was said as a correction of the open draft. */
+  | { kind: 'document'; reading: SentenceReading; replaces: boolean }
+  | { kind: 'correction'; correction: Correction }
+  | { kind: 'customer'; customer: SentenceReading['customer'] }
+  | { kind: 'priced'; reading: SentenceReading }
+  | { kind: 'text' | 'email'; text: string }
+  | { kind: 'expenses'; expenses: ExpenseReading[] }
+  | { kind: 'expenseChange'; change: ExpenseReading }
+  | { kind: 'errand'; errand: Errand }
+  /** `mayCorrect`: it looks like a change that was missed, so a yes must not follow blindly. */
+  | { kind: 'unknown'; mayCorrect: boolean };
+
+const hasAmount = (scan: Scan) => scan.each(i => amountAt(scan, i)).length > 0;
+const isSaved = ({ customer }: SentenceReading) =>
+  customer.id !== null || customer.ico !== null || customer.candidates.length > 0;
+const isCorrecting = (scan: Scan) =>
+  scan.all(CHAT.change).some(word => word.start <= 3 && !scan.at(WORDS.create, word.start)) ||
+  scan.first(CHAT.refusal) !== null;
+
+function isPurchase(scan: Scan, reading: SentenceReading, context: TurnContext): boolean {
+  const verb = scan.first(CHAT.spend);
+  const type = scan.first(WORDS.type);
+  if (isQuestion(scan) && !scan.at(WORDS.filler, 0)) return false;
+  if (verb)
+    return (
+      !(type && reading.understood && (type.start < verb.start || isSaved(reading))) &&
+      (hasAmount(scan) ||
+        (!scan.first(CHAT.howMuch) && scan.at(CHAT.errand, verb.start)?.value !== 'spent') ||
+        (scan.first(CHAT.category) !== null && !scan.first(CHAT.howMuch)))
+    );
+  if (isSaved(reading) || !hasAmount(scan) || (type && !scan.first(CHAT.category))) return false;
+  if (scan.first(CHAT.spendLoosely) && !type)
+    return !(context.open && isCorrecting(scan)) && !/\d{7}/.test(scan.text);
+  return !context.open && !reading.namesType && scan.first(CHAT.category) !== null;
+}
+
+/** The answer to the bot's own question. */
+function readReply(scan: Scan, reading: SentenceReading, context: TurnContext): Intent | null {
+  const { asked, directory } = context;
+  const email = scan.tokens.find(token => token.kind === 'email');
+  if (email && scan.rest().length <= 6 && !hasAmount(scan))
+    return { kind: 'email', text: email.text };
+  if (asked === 'price' && reading.lines.length > 0 && !scan.first(CHAT.add))
+    return { kind: 'priced', reading };
+  if (
+    asked === 'text' &&
+    !isCorrecting(scan) &&
+    reading.dueDate === null &&
+    scan.rest().some(token => token.kind === 'word') &&
+    !scan.first(WORDS.currency)
+  ) {
+    const text = describe(scan, { start: scan.skip(0, CHAT.change), end: scan.tokens.length });
+    if (text) return { kind: 'text', text };
+  }
+  if (asked !== 'customer') return null;
+  const copy = scan.fork();
+  const customer = takeCustomer(copy, directory, copy.all(CHAT.change));
+  if (hasAmount(copy) || reading.dueDate || reading.currency) return null;
+  if (customer.id ?? customer.ico ?? customer.name) return { kind: 'customer', customer };
+  const name = isCorrecting(scan) ? '' : describe(scan, { start: 0, end: scan.tokens.length });
+  return name && scan.rest().length <= 5
+    ? { kind: 'customer', customer: { ...customer, name } }
+    : null;
+}
+
+function readIntent(scan: Scan, context: TurnContext): Intent {
+  const { open, choices = [], today } = context;
+  const position = readPosition(scan, choices.length);
+  if (position !== null) return { kind: 'choice', index: position };
+  const answer = readAnswer(scan);
+  if (answer) return { kind: 'answer', answer };
+
+  const reading = readDocument(scan.fork(), context);
+  const priced = reading.lines.length > 0;
+  const hasCustomer = isSaved(reading) || reading.customer.name !== null;
+  const described = reading.lines.some(line => line.text) || reading.unpriced !== '';
+  const correcting = open !== undefined && isCorrecting(scan);
+  const isWhole = reading.understood && reading.namesType && priced && hasCustomer && described;
+
+  if (isPurchase(scan, reading, context) && !(open?.kind === 'expense' && correcting))
+    return { kind: 'expenses', expenses: readExpenses(scan, today) };
+  const errand = readErrand(scan, context);
+  const yields =
+    (isWhole && errand?.kind !== 'repeat') ||
+    (open &&
+      !isQuestion(scan) &&
+      (errand?.kind === 'company'
+        ? isSaved(reading) || !scan.first(WORDS.party)
+        : context.asked === 'text' && errand?.kind !== 'help'));
+  if (errand && !yields) return { kind: 'errand', errand };
+
+  const adds =
+    open?.kind === 'document' && scan.at(CHAT.add, scan.skip(0, CHAT.but)) && !reading.namesType;
+  const isNew =
+    reading.understood &&
+    !adds &&
+    (open?.kind !== 'document' ||
+      (hasCustomer &&
+        (reading.namesType || isSaved(reading)) &&
+        (correcting
+          ? priced && described
+          : reading.namesType
+            ? priced || described || !context.asked
+            : priced && described && !context.asked)));
+  if (isNew)
+    return {
+      kind: 'document',
+      reading,
+      replaces: open?.kind === 'document' && (correcting || context.asked !== undefined),
+    };
+
+  const label =
+    choices.length > 0 && !hasAmount(scan.fork()) && !isSaved(reading)
+      ? readLabel(scan, choices)
+      : null;
+  if (label !== null) return { kind: 'choice', index: label };
+  const reply = readReply(scan, reading, context);
+  if (reply) return reply;
+  // "Is that 2,500 with VAT?" asks, and changes nothing; "can you make it 2,500?" does.
+  const onlyAsks =
+    scan.at(WORDS.question, 0) && !scan.at(WORDS.filler, 0) && !scan.first(CHAT.suggestion);
+  const correction =
+    open?.kind === 'document' && !onlyAsks ? readCorrection(scan, context, open) : null;
+  if (correction) return { kind: 'correction', correction };
+  const change = open?.kind === 'expense' && !onlyAsks ? readExpenseChange(scan, today) : null;
+  if (change) return { kind: 'expenseChange', change };
+  const signs = [CHAT.change, CHAT.add, CHAT.remove, CHAT.field, CHAT.refusal, WORDS.due];
+  const refuses = scan.all(CHAT.answer).some(word => ['cancel', 'no', 'wait'].includes(word.value));
+  return {
+    kind: 'unknown',
+    mayCorrect: refuses || (!onlyAsks && (hasAmount(scan) || signs.some(list => scan.first(list)))),
+  };
+}
+
+/** What a chat message means, given what the bot last said, and the language it is written in. */
+export function readTurn(
+  text: string,
+  context: TurnContext,
+): { intent: Intent; language: UiLanguage } {
+  const spoken = text
+    .slice(0, MAX_SENTENCE_LENGTH)
+    .normalize('NFC')
+    .replace(/[👍👌✅🆗]/gu, ' ok ')
+    .replace(/[👎❌]/gu, ' nope ');
+  const scan = new Scan(spoken, context.language, guessChatLanguage);
+  const intent = readIntent(scan, context);
+  // A name, a description or an "ok" is no change of language.
+  const isNeutral =
+    ['choice', 'customer', 'text', 'email'].includes(intent.kind) ||
+    scan.rest().every(token => /^(ok|okay|super|no|\d.*)$/.test(token.key));
+  return { intent, language: isNeutral ? context.language : scan.language };
+}

@@ -1,0 +1,117 @@
+// The notation is described in ../../sentence/phrases.ts.
+export const en = {
+  answer: {
+    yes: `yes|yeah|yea|yep|yup|yess|ya|y|ok|okay|okey|k|kk|sure|correct|right|exactly|perfect|great|good|fine|alright|absolutely|definitely|affirmative|agreed|super|excellent|awesome|lovely|lgtm,
+      that|this|it|everything|all? looks|sounds|seems|is|thats|its all? good|great|fine|right|correct|ok|okay|perfect to? me?, all good|correct|right|fine|set, of course, spot on, thats it, that works, works for me, sure thing, no changes|problem`,
+    go: `go ahead|on, go, go for it, do it, proceed, confirm|confirmed|approve|approved it?, lets go, lets do it, make it so, go ahead with it|that`,
+    issue: `issue|finalise|finalize|create|publish|book|generate it|that|this?, issue|finalise|finalize|create the|this|that invoice|quote|document|draft|receipt|advance, issue the credit note, ready to issue`,
+    send: `send|email|mail|ship|fire it|that? out|off|over?, send|email|mail it|that? to? them|him|her, send|email it|that? to the customer|client, send|email the|this invoice|quote, e - mail it?`,
+    save: `save|record|log|store|keep it|that|this?, save|record|add|log the|this expense|receipt, add it, save it? as a? draft`,
+    keepUnsent: `dont|not|without send|sending|email|emailing it? yet?, do not send it? yet?, no need to send it?, ill send it myself|later`,
+    cancel: `cancel|discard|abort|scrap|delete|drop|forget|scratch|bin|trash|remove|ditch about? it|that|this|everything|all?, cancel|discard|delete|scrap|drop|forget the|this|that whole? invoice|draft|quote|expense|document|thing|receipt|one,
+      never mind, nevermind|nvm|stop, start over|again, throw it away|out, dont|not issue|save|bother it|that|this?, do not issue|save it|that|this?, i? changed my mind, i? dont need|want it|that anymore?, no need, leave it`,
+    no: `!no, nope|nah|wrong|incorrect, thats|its|that|this is? not|isnt right|correct|it|ok, thats|its|is wrong, not really|quite, dont, none of them|these|those?, neither`,
+    wait: `wait|later|hmm|hm|hmmm|maybe|perhaps|probably, hold|hang on, one|a sec|second|moment|minute, not yet|now|sure, let me check|think|see, i guess|think|suppose so?, im not sure, ill check|think about it|decide|confirm later|tomorrow?`,
+    thanks: `thanks|thx|ty|cheers|bye|goodbye, thank you very|so? much?, thanks a lot, many thanks, thats all for? now|today?, see you, nice|cool`,
+    greeting: `hi|hello|hey|hiya|start there|bot|haler?, good morning|afternoon|evening|day, how are you`,
+  },
+  glue: `please|pls|plz|and|but|then|now|just|so|well|actually|oh|ah|right|away|mate|also|too|only|anyway|i|said|you|can|could|as|is|it`,
+  but: 'but|and|only',
+  change: `actually|instead|rather|sorry|oops|correction|change|changed|update|correct|fix|edit|modify|adjust|switch|increase|decrease|raise|lower|reduce|bump|extend|move|put|use|only|but|wait, !set|no|nope,
+    make|change|set|put|update|bump|raise|lower|increase|reduce|switch|turn|convert|move it|that|this|them up|down? to|into|at?, should|must|to be|say|read, it|that should|must be|say, it|that was|is, its|thats, i meant|mean, my bad|mistake, lets say|make|do it?, wrong`,
+  /** Before the value that is being replaced. */
+  old: 'not|isnt|wasnt, instead of, rather than, !from',
+  /** Between the old value and the new. */
+  into: '!to|into, - >, →',
+  suggestion: 'what|how about|if, make|change|add',
+  refusal: 'not, instead of, rather than',
+  add: 'add|adding|append|include|plus|also|+, and also|add, also add|include|charge|bill, throw|put in, one more line|item|thing, another|new|second line|item',
+  more: 'more|extra|additional|another',
+  by: '!by',
+  lower: 'lower|reduce|decrease|cut|drop|knock',
+  remove:
+    'remove|delete|drop|without|scrap|skip|lose|exclude|cancel|minus, take out|off|away, get rid of, leave out|off',
+  line: 'line|lines|item|row|position|entry',
+  position: {
+    1: 'first|1st|former|top',
+    2: 'second|2nd|latter',
+    3: 'third|3rd',
+    4: 'fourth|4th',
+    5: 'fifth|5th',
+    6: 'sixth',
+    '-1': 'last',
+  },
+  option: 'one|option|number|no|the|that|is|it|its|i|mean|meant|choose|pick|take',
+  field: {
+    price: 'unit|hourly? price|amount|rate|cost|fee',
+    total: 'total|sum',
+    quantity: 'quantity|qty|count, number of',
+    text: 'description|text|wording|label, call|name it, rename it?, describe it as',
+    customer: 'customer|client|recipient|buyer',
+    supplier: 'supplier|vendor|seller|shop|store|merchant',
+    date: 'date',
+    category: 'category',
+    other: 'currency|language|type',
+  },
+  errand: {
+    help: `help|commands|menu|instructions, what can|do you|i do|ask|say, how do|does i|you|it|this, who are you`,
+    overdue: 'overdue|late, past due, behind on|with',
+    owed: `owe|owes|owed|owing|unpaid|outstanding|receivables|debtors|debts, hasnt|havent|didnt|not yet? been? paid|pay, open|pending invoices, waiting for|on payment|payments|money, still has|have|needs|need to pay`,
+    invoiced: `invoiced|billed|earned|earn|earnings|revenue|turnover|income|sales, did|have i|we invoice|bill|make|made|issue|issued`,
+    spent: `spend|spent|spending|expenses|costs|expenditure`,
+    received: `did|have i|we receive|received|get|collect|collected paid?, came|come in, was|were i|we paid`,
+    remind: 'remind|reminder|chase|nudge',
+    paid: `paid|settled, mark|marked, payment received|arrived|came, received|got the|a? payment|money`,
+    fetch:
+      'show|resend|download|pdf|copy|get|fetch|find|open|view|see|display|link|qr, send|give|email|forward me, where is',
+    send: 'send|email|mail|forward',
+    lookUp: `look up, lookup|ares, who is|are, search|check|verify|find for|the? company|firm|ico|register|business?, info|information|details about|on|for, business? register, tell me about`,
+    repeat: `same as|like, the? same invoice|thing|again, repeat|duplicate|copy the|my? last|previous, as|like last time|month, as usual, the usual, duplicate`,
+    draft:
+      'show|see|repeat me? the|my? draft|summary|it again?, where were we, back to the draft|invoice, summary|continue',
+    company:
+      'switch|change to? the|my? company|companies|business, switch to, my companies, which company',
+    noticesOn:
+      'turn|switch on notices|notifications, enable|start notices|notifications, notices|notifications on, turn notices|notifications on, notify me',
+    noticesOff:
+      'turn|switch off notices|notifications, disable|stop|mute|no notices|notifications, notices|notifications off, turn notices|notifications off, stop notifying me',
+  },
+  howMuch: 'how much|many, what|whats, total|show|list|sum',
+  latest: 'last|latest|previous|recent|it|that|this|the',
+  everyone: 'all|everyone|everybody',
+  spend: `spent|spend|bought|purchased|expense|expenses|purchase, i|we just? paid|got, ive|weve paid, cost|charged me|us, as an? expense, business expense`,
+  /** A purchase, unless a saved customer is the one who paid. */
+  spendLoosely: 'paid|cost|receipt from?',
+  expenseFiller: 'add|log|record|save|note|new|put|down|ive|have|just|was|on|as',
+  seller: '!at|from',
+  method: {
+    card: 'by|with|on my|the? credit|debit|company? card',
+    cash: 'in|by|with? cash',
+    transfer: 'by|via bank? transfer',
+  },
+  unpaid: 'unpaid, not|havent|isnt yet? paid it? yet?',
+  yearStep: { '-1': '', 0: 'ytd, year to date' },
+  ever: 'ever|overall|altogether, all time, in total',
+  quarterMark: 'q',
+  aside: 'btw|wait|oh|also|hey|so|first, by the way, quick question',
+  since: 'since',
+  category: {
+    goods: 'material*|goods|stock|timber|paint|parts|supplies|ingredients',
+    equipment:
+      'equipment|laptop|computer|monitor|keyboard|mouse|printer|camera|tool|tools|drill|headphones|chair|desk|cable|cables|hardware|tablet',
+    office: 'office supplies?, stationery|paper|toner|ink|pens|postage|stamps|envelopes',
+    software: 'software|licence|license|subscription|hosting|domain|saas',
+    phone: 'phone|mobile|internet|sim',
+    rent: 'rent|coworking|electricity|utilities',
+    car: 'car|fuel|petrol|gas|gasoline|diesel|parking|toll|tyres|tires|vignette',
+    travel:
+      'travel|taxi|cab|uber|bolt|train|bus|tram|metro|flight|flights|plane|ticket|tickets|hotel|accommodation|airbnb|transport',
+    meals: 'meal|meals|lunch|dinner|breakfast|coffee|food|restaurant|snacks|drinks',
+    marketing: 'marketing|ads|advert*|flyers|leaflets',
+    services: 'services|accountant|accounting|lawyer|courier|cleaning|course|training|shipping',
+    fees: 'fees|insurance, bank fee',
+    other: '',
+  },
+};
+
+export type ChatWords = typeof en;
