@@ -159,7 +159,8 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
   const refuses = scan.all(CHAT.answer).some(word => ['cancel', 'no', 'wait'].includes(word.value));
   return {
     kind: 'unknown',
-    mayCorrect: refuses || (!onlyAsks && (hasAmount(scan) || signs.some(list => scan.first(list)))),
+    mayCorrect:
+      refuses || (!onlyAsks && (hasAmount(scan) || signs.some(list => scan.first<unknown>(list)))),
   };
 }
 
