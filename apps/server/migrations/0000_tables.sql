@@ -77,6 +77,39 @@ CREATE TABLE "customers" (
 );
 --> statement-breakpoint
 ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "delivery_choices" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"automatic_reminders" boolean NOT NULL,
+	"thank_you" boolean NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "delivery_choices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mail_texts" (
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"locale" text NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "mail_texts_company_id_kind_locale_pk" PRIMARY KEY("company_id","kind","locale")
+);
+--> statement-breakpoint
+ALTER TABLE "mail_texts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "outgoing_mails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"occasion" text NOT NULL,
+	"state" text NOT NULL,
+	"locale" text NOT NULL,
+	"to" text[] NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"problem" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "outgoing_mails" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "daily_sums" (
 	"company_id" uuid NOT NULL,
 	"measure" text NOT NULL,
@@ -277,6 +310,29 @@ CREATE TABLE "rate_lists" (
 );
 --> statement-breakpoint
 ALTER TABLE "rate_lists" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "recurring_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"template_doc_id" uuid,
+	"content" jsonb NOT NULL,
+	"interval" text NOT NULL,
+	"next_date" date NOT NULL,
+	"anchor" integer NOT NULL,
+	"end_date" date,
+	"mode" text NOT NULL,
+	"active" boolean NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "recurring_rules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "recurring_runs" (
+	"document_id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"problem" jsonb
+);
+--> statement-breakpoint
+ALTER TABLE "recurring_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "register_answers" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" jsonb,
@@ -380,6 +436,10 @@ ALTER TABLE "company_accounts" ADD CONSTRAINT "company_accounts_company_id_compa
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_logo_file_id_files_id_fk" FOREIGN KEY ("logo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_choices" ADD CONSTRAINT "delivery_choices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_texts" ADD CONSTRAINT "mail_texts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outgoing_mails" ADD CONSTRAINT "outgoing_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outgoing_mails" ADD CONSTRAINT "outgoing_mails_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_sums" ADD CONSTRAINT "daily_sums_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_counters" ADD CONSTRAINT "document_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_history" ADD CONSTRAINT "document_history_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -398,6 +458,10 @@ ALTER TABLE "readings" ADD CONSTRAINT "readings_company_id_companies_id_fk" FORE
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taken_mails" ADD CONSTRAINT "taken_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_template_doc_id_documents_id_fk" FOREIGN KEY ("template_doc_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_runs" ADD CONSTRAINT "recurring_runs_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_runs" ADD CONSTRAINT "recurring_runs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "register_checks" ADD CONSTRAINT "register_checks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "register_checks" ADD CONSTRAINT "register_checks_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -409,6 +473,8 @@ ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KE
 CREATE UNIQUE INDEX "company_accounts_company_id_iban_currency_index" ON "company_accounts" USING btree ("company_id","iban","currency");--> statement-breakpoint
 CREATE UNIQUE INDEX "company_accounts_company_id_currency_index" ON "company_accounts" USING btree ("company_id","currency") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "customers_company_id_sort_key_id_index" ON "customers" USING btree ("company_id","sort_key","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "outgoing_mails_document_id_occasion_index" ON "outgoing_mails" USING btree ("document_id","occasion");--> statement-breakpoint
+CREATE INDEX "outgoing_mails_problem_index" ON "outgoing_mails" USING btree ("company_id","created_at") WHERE problem is not null;--> statement-breakpoint
 CREATE INDEX "document_history_document_id_seq_index" ON "document_history" USING btree ("document_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "documents_company_id_number_type_index" ON "documents" USING btree ("company_id","number","type");--> statement-breakpoint
 CREATE INDEX "documents_company_id_issue_date_seq_index" ON "documents" USING btree ("company_id","issue_date","seq");--> statement-breakpoint
@@ -432,6 +498,9 @@ CREATE INDEX "expenses_company_id_supplier_key_index" ON "expenses" USING btree 
 CREATE INDEX "expenses_company_id_file_hash_index" ON "expenses" USING btree ("company_id","file_hash");--> statement-breakpoint
 CREATE INDEX "expenses_file_id_index" ON "expenses" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "taken_mails_company_id_index" ON "taken_mails" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "recurring_rules_company_id_index" ON "recurring_rules" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "recurring_rules_next_date_index" ON "recurring_rules" USING btree ("next_date");--> statement-breakpoint
+CREATE INDEX "recurring_runs_company_id_index" ON "recurring_runs" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "register_checks_company_id_index" ON "register_checks" USING btree ("company_id") WHERE change_id is not null;--> statement-breakpoint
 CREATE INDEX "register_checks_customer_id_index" ON "register_checks" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "audit_log_company_id_subject_id_index" ON "audit_log" USING btree ("company_id","subject_id");--> statement-breakpoint
@@ -443,6 +512,9 @@ CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHER
 CREATE POLICY "company_rows" ON "company_accounts" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "company_profiles" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "customers" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "delivery_choices" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "mail_texts" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "outgoing_mails" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "daily_sums" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "document_counters" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "document_history" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
@@ -455,6 +527,8 @@ CREATE POLICY "company_rows" ON "expenses" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "company_rows" ON "readings" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "mail_addresses" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "taken_mails" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "recurring_rules" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "recurring_runs" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "register_checks" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "audit_log" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint

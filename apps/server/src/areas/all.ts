@@ -2,11 +2,13 @@ import type { Area } from '../platform';
 import { accountArea } from './account/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
+import { deliveryArea } from './delivery/area';
 import { documentsArea } from './documents/area';
 import { expensesArea } from './expenses/area';
 import { filesArea } from './files/area';
 import { mailboxArea } from './mailbox/area';
 import { ratesArea } from './rates/area';
+import { recurringArea } from './recurring/area';
 import { registerArea } from './register/area';
 import { todosArea } from './todos/area';
 
@@ -14,11 +16,13 @@ export const AREAS: readonly Area[] = [
   accountArea,
   companiesArea,
   customersArea,
+  deliveryArea,
   documentsArea,
   expensesArea,
   filesArea,
   mailboxArea,
   ratesArea,
+  recurringArea,
   registerArea,
   todosArea,
 ];

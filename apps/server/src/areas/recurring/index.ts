@@ -1,0 +1,1 @@
+export { createRule, countActiveRules } from './rules';
