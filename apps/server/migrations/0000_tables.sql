@@ -302,6 +302,15 @@ CREATE TABLE "taken_mails" (
 );
 --> statement-breakpoint
 ALTER TABLE "taken_mails" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "occasional_income" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" bigint NOT NULL,
+	"description" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "occasional_income" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "rate_lists" (
 	"key" text PRIMARY KEY NOT NULL,
 	"valid_for" date NOT NULL,
@@ -458,6 +467,7 @@ ALTER TABLE "readings" ADD CONSTRAINT "readings_company_id_companies_id_fk" FORE
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taken_mails" ADD CONSTRAINT "taken_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "occasional_income" ADD CONSTRAINT "occasional_income_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_template_doc_id_documents_id_fk" FOREIGN KEY ("template_doc_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_runs" ADD CONSTRAINT "recurring_runs_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -498,6 +508,7 @@ CREATE INDEX "expenses_company_id_supplier_key_index" ON "expenses" USING btree 
 CREATE INDEX "expenses_company_id_file_hash_index" ON "expenses" USING btree ("company_id","file_hash");--> statement-breakpoint
 CREATE INDEX "expenses_file_id_index" ON "expenses" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "taken_mails_company_id_index" ON "taken_mails" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "occasional_income_company_id_date_id_index" ON "occasional_income" USING btree ("company_id","date","id");--> statement-breakpoint
 CREATE INDEX "recurring_rules_company_id_index" ON "recurring_rules" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "recurring_rules_next_date_index" ON "recurring_rules" USING btree ("next_date");--> statement-breakpoint
 CREATE INDEX "recurring_runs_company_id_index" ON "recurring_runs" USING btree ("company_id");--> statement-breakpoint
@@ -527,6 +538,7 @@ CREATE POLICY "company_rows" ON "expenses" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "company_rows" ON "readings" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "mail_addresses" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "taken_mails" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "occasional_income" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "recurring_rules" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "recurring_runs" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "register_checks" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint

@@ -7,6 +7,7 @@ import { documentsArea } from './documents/area';
 import { expensesArea } from './expenses/area';
 import { filesArea } from './files/area';
 import { mailboxArea } from './mailbox/area';
+import { overviewArea } from './overview/area';
 import { ratesArea } from './rates/area';
 import { recurringArea } from './recurring/area';
 import { registerArea } from './register/area';
@@ -21,6 +22,7 @@ export const AREAS: readonly Area[] = [
   expensesArea,
   filesArea,
   mailboxArea,
+  overviewArea,
   ratesArea,
   recurringArea,
   registerArea,

@@ -14,6 +14,7 @@ import {
 import { draftContent, draftUpdate, newDraft } from './draft';
 import { series, seriesUpdate } from './series';
 
+export * from './compose';
 export * from './document';
 export * from './draft';
 export * from './problem-texts';

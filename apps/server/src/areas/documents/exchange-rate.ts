@@ -1,11 +1,13 @@
-import type { DraftContent } from '@haler/contract/documents';
+import { datesOf, type DraftContent } from '@haler/contract/documents';
 import type { ExchangeRate } from '@haler/core/documents';
 import type { Scope } from '../../platform';
 import { getRate } from '../rates';
-import { datesOf } from './compose';
 
 /** ČNB's rate for a draft that needs one, or null. It may call ČNB, so never inside a transaction. */
-export async function lookUpRate(scope: Scope, content: DraftContent): Promise<ExchangeRate | null> {
+export async function lookUpRate(
+  scope: Scope,
+  content: DraftContent,
+): Promise<ExchangeRate | null> {
   const { type, currency, fxRate, relatedDocId } = content;
   if (!currency || currency === 'CZK' || fxRate || (type === 'credit' && relatedDocId)) return null;
   const { issueDate, taxableDate } = datesOf(content, scope.today());

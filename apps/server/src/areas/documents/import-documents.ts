@@ -1,12 +1,17 @@
+import { originalOf } from '@haler/contract/documents';
 import { yearOf } from '@haler/core';
 import {
-  DOCUMENT_TYPES, canBeCredited, counterYear, inferSeries, readNumber, type DocumentType,
+  DOCUMENT_TYPES,
+  canBeCredited,
+  counterYear,
+  inferSeries,
+  readNumber,
+  type DocumentType,
 } from '@haler/core/documents';
 import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
 import { audit, emit, found, inChunks, type Scope, type Tx } from '../../platform';
 import { getCompany } from '../companies';
 import { getCustomers } from '../customers';
-import { originalOf } from './compose';
 import { documentsImported } from './events';
 import { freezeImported, type ImportedDocument } from './imported-document';
 import { bookPayments, type Booking } from './payment-book';
@@ -23,7 +28,11 @@ interface Numbered {
 
 const keyOf = ({ type = 'invoice', number }: Numbered) => `${type} ${number}`;
 
-async function loadByNumbers(scope: Scope, tx: Tx, numbers: readonly string[]): Promise<IssuedDocument[]> {
+async function loadByNumbers(
+  scope: Scope,
+  tx: Tx,
+  numbers: readonly string[],
+): Promise<IssuedDocument[]> {
   const rows: IssuedDocument[] = [];
   for (const part of inChunks([...new Set(numbers)])) {
     const same = and(eq(documents.companyId, scope.companyId), inArray(documents.number, part));
@@ -33,23 +42,48 @@ async function loadByNumbers(scope: Scope, tx: Tx, numbers: readonly string[]): 
 }
 
 /** Those whose type and number are not in the books yet, each once: for a preview, too. */
-export async function selectNewDocuments<D extends Numbered>(scope: Scope, candidates: readonly D[]): Promise<D[]> {
-  const existing = await scope.transact(tx => loadByNumbers(scope, tx, candidates.map(one => one.number)));
+export async function selectNewDocuments<D extends Numbered>(
+  scope: Scope,
+  candidates: readonly D[],
+): Promise<D[]> {
+  const existing = await scope.transact(tx =>
+    loadByNumbers(
+      scope,
+      tx,
+      candidates.map(one => one.number),
+    ),
+  );
   const seen = new Set(existing.map(keyOf));
   return candidates.filter(one => !seen.has(keyOf(one)) && seen.add(keyOf(one)));
 }
 
 /** A series takes the imported format unless we have begun to number it, and goes on from the highest number. */
-async function continueSeries(scope: Scope, tx: Tx, type: DocumentType, added: readonly IssuedDocument[]): Promise<void> {
+async function continueSeries(
+  scope: Scope,
+  tx: Tx,
+  type: DocumentType,
+  added: readonly IssuedDocument[],
+): Promise<void> {
   const { companyId } = scope;
   let series = (await loadSeries(tx, companyId))[type];
-  const newest = await tx.select({ number: documents.number, issueDate: documents.issueDate }).from(documents)
-    .where(and(eq(documents.companyId, companyId), eq(documents.type, type), isNotNull(documents.number)))
+  const newest = await tx
+    .select({ number: documents.number, issueDate: documents.issueDate })
+    .from(documents)
+    .where(
+      and(
+        eq(documents.companyId, companyId),
+        eq(documents.type, type),
+        isNotNull(documents.number),
+      ),
+    )
     .orderBy(desc(documents.issueDate), desc(documents.seq))
     .limit(200);
   const known = [...added, ...newest.map(one => ({ ...one, number: one.number ?? '' }))];
   const theirs = inferSeries(known);
-  if (theirs && !(await loadCounter(tx, companyId, type, counterYear(series, scope.today()))).used) {
+  if (
+    theirs &&
+    !(await loadCounter(tx, companyId, type, counterYear(series, scope.today()))).used
+  ) {
     await storeSeries(tx, companyId, type, (series = theirs));
   }
   const highest = new Map<number, number>();
@@ -58,13 +92,24 @@ async function continueSeries(scope: Scope, tx: Tx, type: DocumentType, added: r
     const year = series.yearlyReset ? (read?.year ?? yearOf(issueDate)) : 0;
     if (read) highest.set(year, Math.max(read.counter, highest.get(year) ?? 0));
   }
-  for (const [year, last] of highest) await raiseCounter(tx, { companyId, type, year, last, used: false });
+  for (const [year, last] of highest)
+    await raiseCounter(tx, { companyId, type, year, last, used: false });
 }
 
 /** Sets each credit note against its original where we have that; its refund is then the original's. */
-async function storeCredits(scope: Scope, tx: Tx, credits: readonly (PastDocument & { originalNumber?: string | null })[]) {
-  const candidates = await loadByNumbers(scope, tx, credits.flatMap(one => one.originalNumber ?? []));
-  const before = new Map(candidates.filter(one => canBeCredited(one.type)).map(one => [one.number, one]));
+async function storeCredits(
+  scope: Scope,
+  tx: Tx,
+  credits: readonly (PastDocument & { originalNumber?: string | null })[],
+) {
+  const candidates = await loadByNumbers(
+    scope,
+    tx,
+    credits.flatMap(one => one.originalNumber ?? []),
+  );
+  const before = new Map(
+    candidates.filter(one => canBeCredited(one.type)).map(one => [one.number, one]),
+  );
   const after = new Map<string, IssuedDocument>();
   const refunds: (Omit<Booking, 'document'> & { number: string })[] = [];
   const linked = credits.map(credit => {
@@ -77,13 +122,32 @@ async function storeCredits(scope: Scope, tx: Tx, credits: readonly (PastDocumen
     // A credit note marked as paid may only have been set off, so no more goes back than was overpaid.
     const amount = Math.max(payment?.amount ?? 0, settled.balance - Math.min(original.balance, 0));
     if (payment && amount < 0) {
-      refunds.push({ number: original.number, kind: 'refund', date: payment.date, amount, method: frozen.paymentMethod, source: 'import' });
+      refunds.push({
+        number: original.number,
+        kind: 'refund',
+        date: payment.date,
+        amount,
+        method: frozen.paymentMethod,
+        source: 'import',
+      });
     }
-    return { ...credit, payment: null, frozen: { ...frozen, original: originalOf(original.frozen) }, content: { ...content, relatedDocId: original.id } };
+    return {
+      ...credit,
+      payment: null,
+      frozen: { ...frozen, original: originalOf(original.frozen) },
+      content: { ...content, relatedDocId: original.id },
+    };
   });
   const stored = await storeIssued(scope, tx, linked, { imported: true });
-  await saveBalances(tx, [...after.values()].map(one => ({ before: found(before.get(one.number)), after: one })));
-  await bookPayments(scope, tx, refunds.map(refund => ({ ...refund, document: found(after.get(refund.number)) })));
+  await saveBalances(
+    tx,
+    [...after.values()].map(one => ({ before: found(before.get(one.number)), after: one })),
+  );
+  await bookPayments(
+    scope,
+    tx,
+    refunds.map(refund => ({ ...refund, document: found(after.get(refund.number)) })),
+  );
   return stored;
 }
 
@@ -92,20 +156,39 @@ async function storeCredits(scope: Scope, tx: Tx, credits: readonly (PastDocumen
  * here already. One in another currency needs its `fxRate`. It calls nothing outside. When a large
  * import comes in several calls, give credit notes last.
  */
-export function importDocuments(scope: Scope, sources: readonly ImportedDocument[]): Promise<IssuedDocument[]> {
+export function importDocuments(
+  scope: Scope,
+  sources: readonly ImportedDocument[],
+): Promise<IssuedDocument[]> {
   return changeDocuments(scope, async tx => {
     const fresh = await selectNewDocuments(scope, sources);
     if (fresh.length === 0) return [];
     const company = await getCompany(scope);
-    const saved = await getCustomers(scope, [...new Set(fresh.flatMap(one => one.customerId ?? []))]);
+    const saved = await getCustomers(scope, [
+      ...new Set(fresh.flatMap(one => one.customerId ?? [])),
+    ]);
     const customers = new Map(saved.map(customer => [customer.id, customer]));
     const past = fresh.map(source => ({
-      ...freezeImported(source, company, source.customerId ? found(customers.get(source.customerId)) : null, scope.today()),
+      ...freezeImported(
+        source,
+        company,
+        source.customerId ? found(customers.get(source.customerId)) : null,
+        scope.today(),
+      ),
       originalNumber: source.originalNumber,
     }));
     const stored = [
-      ...(await storeIssued(scope, tx, past.filter(one => one.frozen.type !== 'credit'), { imported: true })),
-      ...(await storeCredits(scope, tx, past.filter(one => one.frozen.type === 'credit'))),
+      ...(await storeIssued(
+        scope,
+        tx,
+        past.filter(one => one.frozen.type !== 'credit'),
+        { imported: true },
+      )),
+      ...(await storeCredits(
+        scope,
+        tx,
+        past.filter(one => one.frozen.type === 'credit'),
+      )),
     ];
     for (const type of DOCUMENT_TYPES) {
       const added = stored.filter(one => one.type === type);

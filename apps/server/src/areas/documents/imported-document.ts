@@ -1,14 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { Company } from '@haler/contract/companies';
 import type { Customer } from '@haler/contract/customers';
-import { draftContent, type DraftContentInput } from '@haler/contract/documents';
+import { composeDocument, draftContent, type DraftContentInput } from '@haler/contract/documents';
 import type { Day, Minor } from '@haler/core';
 import {
-  asksForPayment, defaultSymbol, documentQr, freezeDocument, mergeRates, negateRates, sumsInCzk,
-  type FrozenDocument, type Party, type RateTotal, type Sums,
+  asksForPayment,
+  defaultSymbol,
+  documentQr,
+  freezeDocument,
+  mergeRates,
+  negateRates,
+  sumsInCzk,
+  type FrozenDocument,
+  type Party,
+  type RateTotal,
+  type Sums,
 } from '@haler/core/documents';
 import { AppError, validate } from '../../platform';
-import { composeDocument } from './compose';
 import type { PastDocument } from './store-issued';
 
 /** A document of another program. Prices are without VAT unless `priceMode` says otherwise. */
@@ -37,20 +45,43 @@ export interface ImportedDocument extends Omit<DraftContentInput, 'relatedDocId'
   pdfFileId?: string | null;
 }
 
-function withOwnTotals(document: FrozenDocument, own: NonNullable<ImportedDocument['totals']>): FrozenDocument {
+function withOwnTotals(
+  document: FrozenDocument,
+  own: NonNullable<ImportedDocument['totals']>,
+): FrozenDocument {
   const { net, vat, rounding = 0, deducted = 0, deductedRates = [] } = own;
-  const rates = document.treatment === 'nonPayer' ? [] : mergeRates(own.rates.length > 0 ? own.rates : document.totals.rates);
+  const rates =
+    document.treatment === 'nonPayer'
+      ? []
+      : mergeRates(own.rates.length > 0 ? own.rates : document.totals.rates);
   const dueRates = mergeRates([...rates, ...negateRates(deductedRates)]);
-  const sums: Sums = { rates, dueRates, net, vat, gross: net + vat, deducted, rounding, payable: net + vat - deducted + rounding };
+  const sums: Sums = {
+    rates,
+    dueRates,
+    net,
+    vat,
+    gross: net + vat,
+    deducted,
+    rounding,
+    payable: net + vat - deducted + rounding,
+  };
   const fxRate = document.exchangeRate?.rate;
   const czk = fxRate
-    ? { ...sumsInCzk({ ...sums, dueRates: rates }, fxRate), dueRates: sumsInCzk(sums, fxRate).dueRates }
+    ? {
+        ...sumsInCzk({ ...sums, dueRates: rates }, fxRate),
+        dueRates: sumsInCzk(sums, fxRate).dueRates,
+      }
     : null;
   const changed = { ...document, totals: { ...sums, czk } };
   return { ...changed, qrPayload: documentQr(changed, sums.payable) };
 }
 
-export function freezeImported(source: ImportedDocument, company: Company, customer: Customer | null, today: Day): PastDocument {
+export function freezeImported(
+  source: ImportedDocument,
+  company: Company,
+  customer: Customer | null,
+  today: Day,
+): PastDocument {
   const content = validate(draftContent, { priceMode: 'net', ...source });
   const { parts } = composeDocument({ id: randomUUID(), content, today, company, customer });
   if (parts.currency !== 'CZK' && !parts.exchangeRate && parts.taxableDate) {
@@ -67,11 +98,17 @@ export function freezeImported(source: ImportedDocument, company: Company, custo
     seller: charged ? { ...parts.seller, vatStatus: 'payer' } : parts.seller,
   });
   const frozen = source.totals ? withOwnTotals(computed, source.totals) : computed;
-  const paid = frozen.type === 'cashReceipt' ? (source.paid ?? { date: frozen.issueDate }) : source.paid;
-  const payable = asksForPayment(frozen.type) || frozen.type === 'cashReceipt' || frozen.type === 'credit';
+  const paid =
+    frozen.type === 'cashReceipt' ? (source.paid ?? { date: frozen.issueDate }) : source.paid;
+  const payable =
+    asksForPayment(frozen.type) || frozen.type === 'cashReceipt' || frozen.type === 'credit';
   return {
-    frozen, content,
-    payment: paid && payable && !source.cancelled ? { date: paid.date, amount: paid.amount ?? frozen.totals.payable } : null,
+    frozen,
+    content,
+    payment:
+      paid && payable && !source.cancelled
+        ? { date: paid.date, amount: paid.amount ?? frozen.totals.payable }
+        : null,
     cancelled: source.cancelled,
     pdfFileId: source.pdfFileId,
   };

@@ -1,4 +1,11 @@
-export { cancelDocument, convertDocument, correctDocument, draftCreditNote, duplicateDocument, reusableContent } from './derive';
+export {
+  cancelDocument,
+  convertDocument,
+  correctDocument,
+  draftCreditNote,
+  duplicateDocument,
+  reusableContent,
+} from './derive';
 export { createDraft, discardDraft, updateDraft } from './drafts';
 export { currentQr, getDocument } from './get-document';
 export { addHistory, markSent, type Happening } from './history';
@@ -9,11 +16,24 @@ export { listDocuments } from './list';
 export { loadDocumentPdf } from './pdf';
 export { previewDraft } from './preview';
 export {
-  findByNumber, findByPublicToken, findOpenBySymbols, getIssuedDocument, getStoredDocument, readIssued, readPayments,
+  findByNumber,
+  findByPublicToken,
+  findOpenBySymbols,
+  getIssuedDocument,
+  getStoredDocument,
+  readIssued,
+  readPayments,
 } from './read';
 export { recordPayment, recordPayments, type PaymentInput } from './record-payment';
 export { ROW_COLUMNS, toRow } from './rows';
 export { listSeries, saveSeries } from './series';
-export { byCurrency, invoicesThisMonth, owedTotals, readDailySums, summarizeDocuments } from './sums';
+export {
+  byCurrency,
+  invoicesThisMonth,
+  owedTotals,
+  readDailySums,
+  salesByMonth,
+  summarizeDocuments,
+} from './sums';
 export type { IssuedDocument, StoredDocument, StoredPayment } from './tables';
 export { undoPayment } from './undo-payment';

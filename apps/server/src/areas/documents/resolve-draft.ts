@@ -1,14 +1,17 @@
-import type { DraftContent } from '@haler/contract/documents';
+import { accountOf, composeDocument, type DraftContent } from '@haler/contract/documents';
 import {
-  canBeCredited, freezeDocument, symbolKey,
-  type Circumstances, type DocumentParts, type ExchangeRate,
+  canBeCredited,
+  freezeDocument,
+  symbolKey,
+  type Circumstances,
+  type DocumentParts,
+  type ExchangeRate,
 } from '@haler/core/documents';
 import { and, eq } from 'drizzle-orm';
 import { invalidField, type Scope, type Tx } from '../../platform';
 import { getCompany } from '../companies';
 import { getCustomer } from '../customers';
 import { loadAdvances, needsTaxDocumentFirst } from './advances';
-import { accountOf, composeDocument } from './compose';
 import { isIssued } from './rows';
 import { loadChildren, loadIssued } from './store';
 import { documents, type IssuedDocument } from './tables';
@@ -20,16 +23,27 @@ export async function withCredits(tx: Tx, original: IssuedDocument): Promise<Iss
 
 async function isSymbolOpen(tx: Tx, companyId: string, symbol: string | null): Promise<boolean> {
   if (!symbol) return false;
-  const same = and(eq(documents.companyId, companyId), eq(documents.symbolKey, symbolKey(symbol)), eq(documents.standing, 'open'));
+  const same = and(
+    eq(documents.companyId, companyId),
+    eq(documents.symbolKey, symbolKey(symbol)),
+    eq(documents.standing, 'open'),
+  );
   return (await tx.$count(documents, same)) > 0;
 }
 
 /** Reads all that a draft rests on. Saving, previewing and issuing share it, so they cannot disagree. */
-export async function resolveDraft(scope: Scope, tx: Tx, id: string, content: DraftContent, rate: ExchangeRate | null = null) {
+export async function resolveDraft(
+  scope: Scope,
+  tx: Tx,
+  id: string,
+  content: DraftContent,
+  rate: ExchangeRate | null = null,
+) {
   const { type, relatedDocId } = content;
   const related = relatedDocId ? await loadIssued(tx, relatedDocId) : null;
   const corrects = type === 'credit' ? related : null;
-  if (corrects && !canBeCredited(corrects.type)) throw invalidField('relatedDocId', 'invalid_value');
+  if (corrects && !canBeCredited(corrects.type))
+    throw invalidField('relatedDocId', 'invalid_value');
   const corrected = corrects ? (await withCredits(tx, corrects)).map(one => one.frozen) : [];
   const customerId = corrects ? corrects.customerId : content.customerId;
   const customer = customerId ? await getCustomer(scope, customerId) : null;
@@ -38,12 +52,25 @@ export async function resolveDraft(scope: Scope, tx: Tx, id: string, content: Dr
   const advances = await loadAdvances(tx, advanceIds);
   const today = scope.today();
   const original = type === 'credit' || type === 'paymentTax' ? related?.frozen : null;
-  const { parts, choice } = composeDocument({ id, content, today, company, customer, original, deductions: advances.deductions });
+  const { parts, choice } = composeDocument({
+    id,
+    content,
+    today,
+    company,
+    customer,
+    original,
+    deductions: advances.deductions,
+  });
   const usable = advances.advances.filter(
-    one => !one.deductedById && one.standing !== 'cancelled' && one.currency === parts.currency && one.customerId === customerId,
+    one =>
+      !one.deductedById &&
+      one.standing !== 'cancelled' &&
+      one.currency === parts.currency &&
+      one.customerId === customerId,
   );
   const circumstances: Circumstances = {
-    today, corrected,
+    today,
+    corrected,
     accountCurrency: accountOf(company, content, parts.currency)?.currency,
     paymentTaxPending: needsTaxDocumentFirst(advances, parts.taxableDate ?? today),
     advanceUnusable: usable.length < advanceIds.length,

@@ -1,5 +1,13 @@
 import type { CurrencySums, DocumentScope, DocumentSummary } from '@haler/contract/documents';
-import { endOfMonth, monthOf, monthPeriod, startOfMonth, sumBy, type Minor, type Period } from '@haler/core';
+import {
+  endOfMonth,
+  monthOf,
+  monthPeriod,
+  startOfMonth,
+  sumBy,
+  type Minor,
+  type Period,
+} from '@haler/core';
 import { and, between, eq, gte, inArray, lte, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Scope } from '../../platform';
 import { dailySums, documentSums, documents, type Measure } from './tables';
@@ -7,7 +15,10 @@ import { dailySums, documentSums, documents, type Measure } from './tables';
 const total = (column: SQLWrapper) => sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 
 /** One entry for each currency that has anything, CZK first. */
-export function byCurrency<Row extends { currency: string; count: number }>(rows: readonly Row[], amount: (row: Row) => Minor): CurrencySums {
+export function byCurrency<Row extends { currency: string; count: number }>(
+  rows: readonly Row[],
+  amount: (row: Row) => Minor,
+): CurrencySums {
   const order = (currency: string) => (currency === 'CZK' ? '' : currency);
   return [...new Set(rows.map(row => row.currency))]
     .sort((a, b) => order(a).localeCompare(order(b)))
@@ -20,45 +31,62 @@ export function byCurrency<Row extends { currency: string; count: number }>(rows
 
 /** Whole months are read from the kept sums; a customer or a part of a month from the documents. */
 function loadGroups(scope: Scope, { type, customerId, from, to }: DocumentScope, onlyOpen = false) {
-  const kept = !customerId && (!from || from === startOfMonth(from)) && (!to || to === endOfMonth(to));
+  const kept =
+    !customerId && (!from || from === startOfMonth(from)) && (!to || to === endOfMonth(to));
   const table = kept ? documentSums : documents;
   const { standing, currency, isSale } = table;
   return scope.transact(tx =>
-    tx.select({
-      standing, currency, isSale,
-      overdue: sql<boolean>`${standing} = 'open' and ${table.dueDate} < ${scope.today()}::date`,
-      count: total(kept ? documentSums.count : sql`1`),
-      gross: total(table.totalGross),
-      paid: total(table.paid),
-      balance: total(table.balance),
-    })
+    tx
+      .select({
+        standing,
+        currency,
+        isSale,
+        overdue: sql<boolean>`${standing} = 'open' and ${table.dueDate} < ${scope.today()}::date`,
+        count: total(kept ? documentSums.count : sql`1`),
+        gross: total(table.totalGross),
+        paid: total(table.paid),
+        balance: total(table.balance),
+      })
       .from(table)
-      .where(and(
-        eq(table.companyId, scope.companyId),
-        onlyOpen ? eq(standing, 'open') : undefined,
-        type && eq(table.type, type),
-        customerId ? eq(documents.customerId, customerId) : undefined,
-        from ? gte(table.issueDate, from) : undefined,
-        to ? lte(table.issueDate, to) : undefined,
-      ))
+      .where(
+        and(
+          eq(table.companyId, scope.companyId),
+          onlyOpen ? eq(standing, 'open') : undefined,
+          type && eq(table.type, type),
+          customerId ? eq(documents.customerId, customerId) : undefined,
+          from ? gte(table.issueDate, from) : undefined,
+          to ? lte(table.issueDate, to) : undefined,
+        ),
+      )
       .groupBy(sql`1, 2, 3, 4`),
   );
 }
 
 const owedIn = (groups: Awaited<ReturnType<typeof loadGroups>>) => ({
-  unpaid: byCurrency(groups.filter(one => one.standing === 'open'), one => one.balance),
-  overdue: byCurrency(groups.filter(one => one.overdue), one => one.balance),
+  unpaid: byCurrency(
+    groups.filter(one => one.standing === 'open'),
+    one => one.balance,
+  ),
+  overdue: byCurrency(
+    groups.filter(one => one.overdue),
+    one => one.balance,
+  ),
 });
 
 export const owedTotals = async (scope: Scope) => owedIn(await loadGroups(scope, {}, true));
 
-export async function summarizeDocuments(scope: Scope, filter: DocumentScope = {}): Promise<DocumentSummary> {
+export async function summarizeDocuments(
+  scope: Scope,
+  filter: DocumentScope = {},
+): Promise<DocumentSummary> {
   const groups = await loadGroups(scope, filter);
   const issued = groups.filter(one => one.standing !== 'draft');
   // Among all types a cancelled invoice stays, because its credit note takes it away again.
   const invoiced = issued.filter(one => (filter.type ? one.standing !== 'cancelled' : one.isSale));
   const count = sumBy(groups, one => one.count);
-  const paid = issued.filter(one => one.paid !== 0).map(one => ({ ...one, count: one.standing === 'paid' ? one.count : 0 }));
+  const paid = issued
+    .filter(one => one.paid !== 0)
+    .map(one => ({ ...one, count: one.standing === 'paid' ? one.count : 0 }));
   return {
     count,
     drafts: count - sumBy(issued, one => one.count),
@@ -71,11 +99,29 @@ export async function summarizeDocuments(scope: Scope, filter: DocumentScope = {
 export const readDailySums = (scope: Scope, measures: Measure[], { from, to }: Period) =>
   scope.transact(tx => {
     const { companyId, measure, day, currency, count, amount } = dailySums;
-    return tx.select({ measure, day, currency, count, amount }).from(dailySums)
-      .where(and(eq(companyId, scope.companyId), inArray(measure, measures), between(day, from, to)));
+    return tx
+      .select({ measure, day, currency, count, amount })
+      .from(dailySums)
+      .where(
+        and(eq(companyId, scope.companyId), inArray(measure, measures), between(day, from, to)),
+      );
   });
 
 /** By the day that they were really issued on, so that an earlier date on them changes nothing. */
 export async function invoicesThisMonth(scope: Scope): Promise<number> {
-  return sumBy(await readDailySums(scope, ['invoices'], monthPeriod(monthOf(scope.today()))), one => one.count);
+  return sumBy(
+    await readDailySums(scope, ['invoices'], monthPeriod(monthOf(scope.today()))),
+    one => one.count,
+  );
 }
+
+/** Sales without VAT less credit notes, in CZK, by the month of their taxable date. */
+export const salesByMonth = (scope: Scope, { from, to }: Period) =>
+  scope.transact(tx => {
+    const { companyId, measure, day, amount } = dailySums;
+    return tx
+      .select({ month: sql<string>`to_char(${day}, 'YYYY-MM')`, amount: total(amount) })
+      .from(dailySums)
+      .where(and(eq(companyId, scope.companyId), eq(measure, 'sales'), between(day, from, to)))
+      .groupBy(sql`1`);
+  });

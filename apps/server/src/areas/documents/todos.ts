@@ -38,26 +38,64 @@ const TEXTS = {
   },
 } satisfies Record<string, Translated<[title: string, reason: string]>>;
 
-function todo(scope: Scope, kind: keyof typeof TEXTS, values: Record<string, string | number>, rest: Partial<Todo> & { link: string }): Todo {
+function todo(
+  scope: Scope,
+  kind: keyof typeof TEXTS,
+  values: Record<string, string | number>,
+  rest: Partial<Todo> & { link: string },
+): Todo {
   const [title, reason] = TEXTS[kind][scope.actor.language];
-  return { id: `${kind}:${rest.link}`, icon: 'document', urgency: 'normal', dueDate: null, title: fill(title, values), reason: fill(reason, values), ...rest };
+  return {
+    id: `${kind}:${rest.link}`,
+    icon: 'document',
+    urgency: 'normal',
+    dueDate: null,
+    title: fill(title, values),
+    reason: fill(reason, values),
+    ...rest,
+  };
 }
 
 async function aboutSingleDocuments(scope: Scope, tx: Tx): Promise<Todo[]> {
   const ours = eq(documents.companyId, scope.companyId);
   const draft = eq(documents.standing, 'draft');
   const select = () => tx.select(ROW_COLUMNS).from(documents);
-  const taxDrafts = await select().where(and(ours, draft, eq(documents.type, 'paymentTax'))).orderBy(documents.taxableDate).limit(EACH_AT_MOST);
-  const overpaid = await select().where(and(ours, sql`${documents.balance} < 0`)).orderBy(desc(documents.seq)).limit(EACH_AT_MOST);
-  const drafts = await select().where(and(ours, draft, ne(documents.type, 'paymentTax'))).orderBy(desc(documents.issueDate), desc(documents.seq)).limit(1);
-  const about = (kind: keyof typeof TEXTS, row: (typeof drafts)[number], amount: number, rest: Partial<Todo>) => {
-    const values = { name: row.customerName ?? row.subject, number: row.number ?? '', amount: formatMoney(amount, row.currency, scope.actor.language, { short: true }) };
+  const taxDrafts = await select()
+    .where(and(ours, draft, eq(documents.type, 'paymentTax')))
+    .orderBy(documents.taxableDate)
+    .limit(EACH_AT_MOST);
+  const overpaid = await select()
+    .where(and(ours, sql`${documents.balance} < 0`))
+    .orderBy(desc(documents.seq))
+    .limit(EACH_AT_MOST);
+  const drafts = await select()
+    .where(and(ours, draft, ne(documents.type, 'paymentTax')))
+    .orderBy(desc(documents.issueDate), desc(documents.seq))
+    .limit(1);
+  const about = (
+    kind: keyof typeof TEXTS,
+    row: (typeof drafts)[number],
+    amount: number,
+    rest: Partial<Todo>,
+  ) => {
+    const values = {
+      name: row.customerName ?? row.subject,
+      number: row.number ?? '',
+      amount: formatMoney(amount, row.currency, scope.actor.language, { short: true }),
+    };
     return todo(scope, kind, values, { link: `/documents/${row.id}`, ...rest });
   };
   return [
-    ...taxDrafts.map(row => about('paymentTax', row, row.totalGross, { urgency: 'high', dueDate: addDays(row.taxableDate ?? row.issueDate, DAYS_TO_ISSUE) })),
+    ...taxDrafts.map(row =>
+      about('paymentTax', row, row.totalGross, {
+        urgency: 'high',
+        dueDate: addDays(row.taxableDate ?? row.issueDate, DAYS_TO_ISSUE),
+      }),
+    ),
     ...overpaid.map(row => about('overpaid', row, 0 - row.balance, { icon: 'payment' })),
-    ...drafts.filter(row => row.customerName ?? row.subject).map(row => about('draft', row, row.totalGross, { urgency: 'low' })),
+    ...drafts
+      .filter(row => row.customerName ?? row.subject)
+      .map(row => about('draft', row, row.totalGross, { urgency: 'low' })),
   ];
 }
 
@@ -67,7 +105,16 @@ export async function documentTodos(scope: Scope): Promise<Todo[]> {
   if (overdue.length === 0) return singles;
   const values = {
     count: overdue.reduce((count, one) => count + one.count, 0),
-    amount: overdue.map(one => formatMoney(one.amount, one.currency, scope.actor.language, { short: true })).join(' + '),
+    amount: overdue
+      .map(one => formatMoney(one.amount, one.currency, scope.actor.language, { short: true }))
+      .join(' + '),
   };
-  return [todo(scope, 'overdue', values, { icon: 'payment', urgency: 'high', link: '/documents?state=overdue' }), ...singles];
+  return [
+    todo(scope, 'overdue', values, {
+      icon: 'payment',
+      urgency: 'high',
+      link: '/documents?status=overdue',
+    }),
+    ...singles,
+  ];
 }

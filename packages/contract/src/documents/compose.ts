@@ -1,11 +1,19 @@
-import type { Company } from '@haler/contract/companies';
-import type { Customer } from '@haler/contract/customers';
-import type { DraftContent } from '@haler/contract/documents';
+import type { Company } from '../companies';
+import type { Customer } from '../customers';
+import type { DraftContent } from './draft';
 import { addDays, type Day } from '@haler/core';
 import { accountFor, vatStatusOn } from '@haler/core/companies';
 import {
-  asksForPayment, chooseTreatment, hasDueDate, hasTaxableDate,
-  type Deduction, type DocumentParts, type FrozenDocument, type OriginalDocument, type Party, type TreatmentChoice,
+  asksForPayment,
+  chooseTreatment,
+  hasDueDate,
+  hasTaxableDate,
+  type Deduction,
+  type DocumentParts,
+  type FrozenDocument,
+  type OriginalDocument,
+  type Party,
+  type TreatmentChoice,
 } from '@haler/core/documents';
 
 /** The code of construction work, by far the commonest supply under the domestic reverse charge. */
@@ -24,16 +32,31 @@ export interface Sources {
 }
 
 export const partyOf = ({ name, address, ico, dic, email, kind }: Customer): Party => ({
-  name, address, ico, dic, email, consumer: kind === 'consumer',
+  name,
+  address,
+  ico,
+  dic,
+  email,
+  consumer: kind === 'consumer',
 });
 
-export function originalOf({ id, type, number, issueDate, taxableDate, variableSymbol }: FrozenDocument): OriginalDocument {
+export function originalOf({
+  id,
+  type,
+  number,
+  issueDate,
+  taxableDate,
+  variableSymbol,
+}: FrozenDocument): OriginalDocument {
   return { id, type, number: number ?? '', issueDate, taxableDate, variableSymbol };
 }
 
 export function datesOf(content: DraftContent, today: Day) {
   const issueDate = content.issueDate ?? today;
-  return { issueDate, taxableDate: hasTaxableDate(content.type) ? (content.taxableDate ?? issueDate) : null };
+  return {
+    issueDate,
+    taxableDate: hasTaxableDate(content.type) ? (content.taxableDate ?? issueDate) : null,
+  };
 }
 
 export const accountOf = ({ accounts }: Company, content: DraftContent, currency: string) =>
@@ -41,41 +64,57 @@ export const accountOf = ({ accounts }: Company, content: DraftContent, currency
 
 /** A credit note is taxed as its original was, whatever has changed since (§42). */
 function termsOfOriginal(original: FrozenDocument) {
-  const { treatment, exemptSection, reverseChargeCode, priceMode, currency, exchangeRate } = original;
+  const { treatment, exemptSection, reverseChargeCode, priceMode, currency, exchangeRate } =
+    original;
   return { treatment, exemptSection, reverseChargeCode, priceMode, currency, exchangeRate };
 }
 
 function ownTerms({ content, company }: Sources, { treatment }: TreatmentChoice) {
   const currency = content.currency ?? 'CZK';
   return {
-    treatment, currency,
+    treatment,
+    currency,
     exemptSection: treatment === 'exempt' ? content.exemptSection : null,
-    reverseChargeCode: treatment === 'domesticReverse' ? (content.reverseChargeCode ?? CONSTRUCTION) : null,
+    reverseChargeCode:
+      treatment === 'domesticReverse' ? (content.reverseChargeCode ?? CONSTRUCTION) : null,
     priceMode: content.priceMode ?? (company.pricesIncludeVat ? 'gross' : 'net'),
-    exchangeRate: currency !== 'CZK' && content.fxRate ? { rate: content.fxRate, date: null } : null,
+    exchangeRate:
+      currency !== 'CZK' && content.fxRate ? { rate: content.fxRate, date: null } : null,
   };
 }
 
 /** Fills in whatever the draft leaves to the company, the customer and the day. */
-export function composeDocument(sources: Sources): { parts: DocumentParts; choice: TreatmentChoice } {
+export function composeDocument(sources: Sources): {
+  parts: DocumentParts;
+  choice: TreatmentChoice;
+} {
   const { id, content, company, customer, original = null } = sources;
   const { type } = content;
   const corrected = type === 'credit' ? original : null;
   const dates = datesOf(content, sources.today);
-  const vatStatus = corrected?.seller.vatStatus ?? vatStatusOn(company.vatHistory, dates.taxableDate ?? dates.issueDate);
+  const vatStatus =
+    corrected?.seller.vatStatus ??
+    vatStatusOn(company.vatHistory, dates.taxableDate ?? dates.issueDate);
   const buyer = corrected ? corrected.customer : customer && partyOf(customer);
   const choice: TreatmentChoice = corrected
     ? { treatment: corrected.treatment, reason: 'asOriginal' }
     : chooseTreatment(vatStatus, buyer, content.treatment);
   const terms = corrected ? termsOfOriginal(corrected) : ownTerms(sources, choice);
   const account = accountOf(company, content, terms.currency);
-  const dueDays = content.dueDays ?? (type === 'quote' ? QUOTE_VALID_DAYS : (customer?.dueDays ?? company.dueDays));
-  const { name, address, ico, dic, email, phone, website, registerNote, logoFileId, accentColor } = company;
+  const dueDays =
+    content.dueDays ??
+    (type === 'quote' ? QUOTE_VALID_DAYS : (customer?.dueDays ?? company.dueDays));
+  const { name, address, ico, dic, email, phone, website, registerNote, logoFileId, accentColor } =
+    company;
 
   const parts: DocumentParts = {
-    id, type, ...dates, ...terms,
+    id,
+    type,
+    ...dates,
+    ...terms,
     number: null,
-    language: content.language ?? corrected?.language ?? customer?.language ?? company.invoiceLanguage,
+    language:
+      content.language ?? corrected?.language ?? customer?.language ?? company.invoiceLanguage,
     seller: { name, address, ico, dic, email, phone, web: website, registerNote, vatStatus },
     customer: buyer,
     dueDate: hasDueDate(type) ? (content.dueDate ?? addDays(dates.issueDate, dueDays)) : null,
