@@ -11,6 +11,7 @@ import { overviewArea } from './overview/area';
 import { ratesArea } from './rates/area';
 import { recurringArea } from './recurring/area';
 import { registerArea } from './register/area';
+import { sentencesArea } from './sentences/area';
 import { todosArea } from './todos/area';
 
 export const AREAS: readonly Area[] = [
@@ -26,5 +27,6 @@ export const AREAS: readonly Area[] = [
   ratesArea,
   recurringArea,
   registerArea,
+  sentencesArea,
   todosArea,
 ];

@@ -88,10 +88,13 @@ function unmarkedDueAt(scan: Scan, start: number, today: Day, from: Day): Match<
 }
 
 /** Takes the due date. Lengths of time count from `from`, the day of issue. */
-export function takeDueDate(scan: Scan, today: Day, from: Day = today): Day | null {
+export function takeDueDate(scan: Scan, today: Day, from: Day = today) {
   const [due] = scan.each(i => dueAt(scan, i, today, from));
   const found = due ?? scan.each(i => unmarkedDueAt(scan, i, today, from)).at(-1);
-  return scan.take(found ?? null)?.value ?? null;
+  // A length of time gives another date when it counts from another day.
+  const later = found && (due ? dueAt : unmarkedDueAt)(scan, found.start, today, addDays(from, 7));
+  scan.take(found ?? null);
+  return { dueDate: found?.value ?? null, dueIsTerm: later?.value !== found?.value };
 }
 
 /** Takes a past day that follows one of the markers: "dated yesterday", "DUZP 31. 12.". */

@@ -28,6 +28,9 @@ export interface SentenceReading {
   issueDate: Day | null;
   taxableDate: Day | null;
   dueDate: Day | null;
+  /** It was said as a length of time: "in 14 days". */
+  dueIsTerm: boolean;
+  writtenIn: UiLanguage;
   priceMode: PriceMode | null;
   vatRate: number | null;
   reverseCharge: boolean;
@@ -156,6 +159,8 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
     issueDate: terms.issueDate,
     taxableDate: terms.taxableDate,
     dueDate: terms.dueDate,
+    dueIsTerm: terms.dueIsTerm,
+    writtenIn: scan.language,
     priceMode: [...modes][0] ?? null,
     vatRate: rates.size === 1 ? ([...rates][0] ?? null) : null,
     reverseCharge: terms.reverseCharge,

@@ -13,6 +13,7 @@ export interface Terms {
   issueDate: Day | null;
   taxableDate: Day | null;
   dueDate: Day | null;
+  dueIsTerm: boolean;
   vat: VatPhrase[];
   reverseCharge: boolean;
   language: DocumentLanguage | null;
@@ -107,7 +108,7 @@ export function takeTerms(scan: Scan, today: Day, type: Span | null = null): Ter
     taxableDate: takeMarkedDay(scan, WORDS.supplied, today),
     reverseCharge: scan.take(scan.first(WORDS.reverseCharge)) !== null,
     recurring: takeRepetition(scan, type),
-    dueDate: takeDueDate(scan, today, issueDate ?? today),
+    ...takeDueDate(scan, today, issueDate ?? today),
     vat: takeVat(scan),
     otherLanguage: takeOtherLanguage(scan),
     currency: scan.take(scan.each(i => currencyAloneAt(scan, i))[0] ?? null)?.value ?? null,
