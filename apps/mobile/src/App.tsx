@@ -12,18 +12,22 @@ import { Logo } from './components/frame/Logo';
 import { Toasts } from './components/frame/Toasts';
 import { useStayCurrent } from './hooks/auth/useStayCurrent';
 import { useLanguage } from './hooks/common/useFormat';
+import { useScheduledNotices } from './hooks/device/useNotices';
 import { Navigator } from './navigation/Navigator';
 import { SignInScreen } from './screens/auth/SignInScreen';
 import { startCrashReports } from './services/device/crash-reports';
+import { followNotices } from './services/device/notices';
 import { setPageLanguage } from './services/device/page';
 import { restoreSession } from './services/session';
 import { store, useAppState } from './store';
 import { colors } from './theme';
 
 startCrashReports();
+followNotices();
 
 function SignedIn() {
   useStayCurrent();
+  useScheduledNotices();
   return <Navigator />;
 }
 

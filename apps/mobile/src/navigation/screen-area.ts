@@ -57,6 +57,4 @@ export interface ScreenArea {
   settings?: (MenuEntry & { group: (typeof SETTINGS_GROUPS)[number]; hint?: TextKey })[];
   /** Cards under the Overview's to-do list. A card with nothing to say renders null. */
   overview?: (Placed & { load: Loader })[];
-  /** Getting-started steps. `useDone` is a hook, and gives undefined until it knows. */
-  checklist?: (MenuEntry & { useDone: () => boolean | undefined })[];
 }

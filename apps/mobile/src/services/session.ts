@@ -11,6 +11,7 @@ import { store } from '../store';
 import { preferencesChanged } from '../store/slices/preferences';
 import { companyChosen, sessionEnded, userLoaded } from '../store/slices/session';
 import type { Grant } from '../types/sign-in';
+import { clearNotices } from './device/notices';
 import { returningGrant } from './device/provider';
 import { readStored, storage, writeStored } from './device/storage';
 import { readToken, writeToken } from './device/token';
@@ -59,7 +60,13 @@ async function end(reason: { expired: boolean }) {
   stopStoring();
   const erased = eraseCache();
   store.dispatch(sessionEnded(reason));
-  await Promise.all([erased, writeToken(null), storage.removeItem('session'), forgetFiles()]);
+  await Promise.all([
+    erased,
+    writeToken(null),
+    storage.removeItem('session'),
+    forgetFiles(),
+    clearNotices(),
+  ]);
 }
 
 export const signInWith = async (grant: Grant) =>

@@ -12,12 +12,14 @@ interface Props {
   hint?: string;
   tone?: Tone;
   action?: Action | false;
+  /** For use inside a card. */
+  compact?: boolean;
 }
 
-export function EmptyState({ icon, title, hint, tone, action }: Props) {
+export function EmptyState({ icon, title, hint, tone, action, compact }: Props) {
   return (
-    <Column align="center" style={styles.box}>
-      <IconTile icon={icon} tone={tone} size={64} />
+    <Column align="center" style={!compact && styles.box}>
+      <IconTile icon={icon} tone={tone} size={compact ? 48 : 64} />
       <Column gap="xs" style={styles.words}>
         <Text variant="heading" align="center">
           {title}
@@ -28,7 +30,7 @@ export function EmptyState({ icon, title, hint, tone, action }: Props) {
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button variant={compact ? 'tinted' : 'primary'} {...action} />}
     </Column>
   );
 }

@@ -26,6 +26,8 @@ interface ListRowProps {
   value?: string;
   /** In place of the chevron. Hold a button here only when the row has no `onPress`. */
   right?: ReactNode;
+  /** Under the words, such as a pill that has no room at the right. */
+  below?: ReactNode;
   destructive?: boolean;
   onPress?: () => unknown;
   testID?: string;
@@ -39,12 +41,13 @@ export function ListRow({
   left,
   value,
   right,
+  below,
   destructive,
   onPress,
   testID,
 }: ListRowProps) {
   const Box = onPress ? Tap : View;
-  const below = useIsCramped() && value;
+  const valueBelow = useIsCramped() && value;
   return (
     <Box {...(onPress && { onPress })} testID={testID} style={styles.row}>
       {left ?? (icon && <IconTile icon={icon} tone={destructive ? 'bad' : tone} />)}
@@ -57,13 +60,14 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {below ? (
+        {below ? <View style={styles.below}>{below}</View> : null}
+        {valueBelow ? (
           <Text variant="small" color="muted">
             {value}
           </Text>
         ) : null}
       </Column>
-      {value && !below ? (
+      {value && !valueBelow ? (
         <Text color="muted" align="right" style={styles.value}>
           {value}
         </Text>
@@ -170,6 +174,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: space.md,
   },
+  below: { marginTop: space.xs },
   value: { maxWidth: '45%' },
   label: {
     marginTop: space.sm,

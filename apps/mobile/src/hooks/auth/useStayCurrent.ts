@@ -1,3 +1,4 @@
+import { companyRoutes } from '@haler/contract/companies';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -7,6 +8,7 @@ import { syncWaiting } from '../../services/offline/sync';
 import { reloadUser } from '../../services/session';
 import { store } from '../../store';
 import { connectionSeen } from '../../store/slices/connection';
+import { useApiQuery } from '../common/useApiQuery';
 import { useAllWaiting } from '../common/useOffline';
 import { useOnline } from '../common/useSession';
 
@@ -16,6 +18,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Follows the connection and the user's account, and sends waiting work when it can. */
 export function useStayCurrent() {
   const online = useOnline();
+  // A new draft needs the company's details, also with no connection.
+  useApiQuery(companyRoutes.get);
   const hasWaiting = useAllWaiting()?.some(item => !item.problem) ?? false;
   // While the server is out of reach, this is also the call that finds it again.
   const { refetch } = useQuery({

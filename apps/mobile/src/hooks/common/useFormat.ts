@@ -51,6 +51,11 @@ export function useFormat() {
       shortDay: (day: Day) =>
         formatDay(day, language, { withYear: yearOf(day) !== yearOf(todayInPrague()) }),
       month: (month: Month) => formatMonth(month, language),
+      /** Czech and Ukrainian months do not shorten to three letters, so they are numbers. */
+      shortMonth: (month: Month) =>
+        language === 'en'
+          ? monthName(Number(month.slice(5, 7)), language).slice(0, 3)
+          : `${Number(month.slice(5, 7))}/${month.slice(2, 4)}`,
       monthName: (month: Month) => monthName(Number(month.slice(5, 7)), language),
       /** An instant, by Prague's clock. */
       dateTime: (instant: string) =>

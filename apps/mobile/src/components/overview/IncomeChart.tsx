@@ -1,0 +1,135 @@
+import { sumBy } from '@haler/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+import { useFormat } from '../../hooks';
+import { useOverview } from '../../hooks/overview/useOverview';
+import { colors, radius, tones } from '../../theme';
+import { Card, Column, Dot, Row, Tap, Text } from '../common';
+
+const HEIGHT = 110;
+const SERIES = [
+  { name: 'income', tone: 'brand' },
+  { name: 'expenses', tone: 'warning' },
+] as const;
+
+/** Twelve months of income and expenses. Touching a month shows its figures. */
+export default function IncomeChart() {
+  const { t } = useTranslation('overview');
+  const format = useFormat();
+  const months = useOverview().data?.chart ?? [];
+  const [width, setWidth] = useState(0);
+  const [chosen, setChosen] = useState<string>();
+  if (months.every(month => month.income === 0 && month.expenses === 0)) return null;
+
+  const shown = months.filter(({ month }) => !chosen || month === chosen);
+  const amounts = months.flatMap(month => [month.income, month.expenses]);
+  // Credit notes can take a month below zero, so the drawing starts at the lowest month.
+  const floor = Math.min(0, ...amounts);
+  const span = Math.max(0, ...amounts) - floor;
+  const points = (name: 'income' | 'expenses') =>
+    months.map(month => ({ value: ((month[name] - floor) / span) * 95 }));
+  const step = width / months.length;
+
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="heading" role="heading" aria-level={2}>
+          {t('chart.title')}
+        </Text>
+        <Text variant="small" color="muted">
+          {chosen ? format.month(chosen) : t('chart.period')}
+        </Text>
+      </Column>
+      <Row wrap gap="xl" style={styles.legend} aria-live="polite">
+        {SERIES.map(({ name, tone }) => (
+          <View key={name}>
+            <Row gap="sm">
+              <Dot tone={tone} />
+              <Text variant="caption" color="muted">
+                {t(`chart.${name}`)}
+              </Text>
+            </Row>
+            <Text variant="strong">
+              {format.money(
+                sumBy(shown, month => month[name]),
+                'CZK',
+                { short: true },
+              )}
+            </Text>
+          </View>
+        ))}
+      </Row>
+      <View style={styles.chart} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        <View aria-hidden style={styles.drawing}>
+          {width > 0 && (
+            <LineChart
+              areaChart
+              data={points('income')}
+              data2={points('expenses')}
+              width={width}
+              height={HEIGHT}
+              maxValue={100}
+              spacing={step}
+              initialSpacing={step / 2}
+              endSpacing={0}
+              color1={tones.brand.bright}
+              color2={tones.warning.bright}
+              startFillColor1={tones.brand.bright}
+              startFillColor2={tones.warning.bright}
+              endFillColor1={colors.card}
+              endFillColor2={colors.card}
+              startOpacity={0.25}
+              endOpacity={0.02}
+              hideDataPoints
+              hideRules
+              hideYAxisText
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisColor={colors.hairline}
+              disableScroll
+            />
+          )}
+        </View>
+        {months.map(({ month }, index) => (
+          <Tap
+            key={month}
+            label={format.month(month)}
+            onPress={() => setChosen(month === chosen ? undefined : month)}
+            style={[styles.month, month === chosen && styles.chosen]}
+          >
+            {index % 2 === 1 && (
+              <Text
+                variant="caption"
+                color="muted"
+                align="center"
+                allowFontScaling={false}
+                style={styles.name}
+              >
+                {format.shortMonth(month)}
+              </Text>
+            )}
+          </Tap>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { rowGap: 4 },
+  chart: { flexDirection: 'row', height: HEIGHT + 32 },
+  drawing: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: radius.sm },
+  chosen: { borderWidth: 1, borderColor: colors.brand },
+  name: { width: 36, fontSize: 11 },
+});
