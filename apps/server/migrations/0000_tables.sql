@@ -77,6 +77,78 @@ CREATE TABLE "customers" (
 );
 --> statement-breakpoint
 ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "data_boxes" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"connection" jsonb,
+	"last_fetched_at" timestamp (3) with time zone,
+	"problem" text,
+	"auto_fetch" boolean DEFAULT false NOT NULL,
+	"email_notices" boolean DEFAULT true NOT NULL,
+	"accountant_email" text
+);
+--> statement-breakpoint
+ALTER TABLE "data_boxes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "dispatches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"box_id" text NOT NULL,
+	"state" text DEFAULT 'sending' NOT NULL,
+	"attempted_at" timestamp (3) with time zone NOT NULL,
+	"message_id" text,
+	"sent_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"original_file_id" uuid,
+	"receipt_file_id" uuid,
+	CONSTRAINT "dispatches_companyId_key_unique" UNIQUE("company_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "dispatches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "letters" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"source_key" text NOT NULL,
+	"sender" text NOT NULL,
+	"sender_box" text,
+	"sender_address" text,
+	"sender_is_authority" boolean DEFAULT true NOT NULL,
+	"subject" text NOT NULL,
+	"sender_reference" text,
+	"sender_file_mark" text,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	"state" text DEFAULT 'new' NOT NULL,
+	"content" text DEFAULT 'reading' NOT NULL,
+	"attachments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"original" jsonb,
+	"receipt" jsonb,
+	"original_text" text DEFAULT '' NOT NULL,
+	"reading" jsonb NOT NULL,
+	"corrected_deadline" date,
+	"translation" jsonb,
+	"translation_asked_at" timestamp (3) with time zone,
+	"translation_failed" boolean DEFAULT false NOT NULL,
+	"reminded_of" date,
+	CONSTRAINT "letters_companyId_sourceKey_unique" UNIQUE("company_id","source_key")
+);
+--> statement-breakpoint
+ALTER TABLE "letters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "letter_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"letter_id" uuid NOT NULL,
+	"notes_en" text NOT NULL,
+	"draft_cs" text NOT NULL,
+	"points" jsonb NOT NULL,
+	"machine_translated" boolean NOT NULL,
+	"asks_for_time" boolean NOT NULL,
+	"attachments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "letter_replies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "delivery_choices" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"automatic_reminders" boolean NOT NULL,
@@ -302,6 +374,45 @@ CREATE TABLE "taken_mails" (
 );
 --> statement-breakpoint
 ALTER TABLE "taken_mails" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"vehicle" jsonb NOT NULL,
+	"date" date NOT NULL,
+	"from_place" text NOT NULL,
+	"to_place" text NOT NULL,
+	"route" text NOT NULL,
+	"km" text NOT NULL,
+	"purpose" text NOT NULL,
+	"source" text NOT NULL,
+	"start_time" text,
+	"end_time" text,
+	"free_meals" integer NOT NULL,
+	"fuel_price" bigint,
+	"meal_rate" bigint,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "trips" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"plate" text NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"fuel" text NOT NULL,
+	"consumption" text NOT NULL,
+	"ownership" text NOT NULL,
+	"claimant" text NOT NULL,
+	"rate_km" bigint,
+	"removed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "vehicles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "occasional_income" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -445,6 +556,13 @@ ALTER TABLE "company_accounts" ADD CONSTRAINT "company_accounts_company_id_compa
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_logo_file_id_files_id_fk" FOREIGN KEY ("logo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "data_boxes" ADD CONSTRAINT "data_boxes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches_original_file_id_files_id_fk" FOREIGN KEY ("original_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches_receipt_file_id_files_id_fk" FOREIGN KEY ("receipt_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letters" ADD CONSTRAINT "letters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letter_replies" ADD CONSTRAINT "letter_replies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letter_replies" ADD CONSTRAINT "letter_replies_letter_id_letters_id_fk" FOREIGN KEY ("letter_id") REFERENCES "public"."letters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "delivery_choices" ADD CONSTRAINT "delivery_choices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_texts" ADD CONSTRAINT "mail_texts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outgoing_mails" ADD CONSTRAINT "outgoing_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -467,6 +585,9 @@ ALTER TABLE "readings" ADD CONSTRAINT "readings_company_id_companies_id_fk" FORE
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taken_mails" ADD CONSTRAINT "taken_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occasional_income" ADD CONSTRAINT "occasional_income_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_template_doc_id_documents_id_fk" FOREIGN KEY ("template_doc_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -483,6 +604,10 @@ ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KE
 CREATE UNIQUE INDEX "company_accounts_company_id_iban_currency_index" ON "company_accounts" USING btree ("company_id","iban","currency");--> statement-breakpoint
 CREATE UNIQUE INDEX "company_accounts_company_id_currency_index" ON "company_accounts" USING btree ("company_id","currency") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "customers_company_id_sort_key_id_index" ON "customers" USING btree ("company_id","sort_key","id");--> statement-breakpoint
+CREATE INDEX "dispatches_open" ON "dispatches" USING btree ("company_id") WHERE "dispatches"."state" in ('sending', 'sent');--> statement-breakpoint
+CREATE INDEX "letters_company_id_received_at_id_index" ON "letters" USING btree ("company_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "letters_open" ON "letters" USING btree ("company_id") WHERE "letters"."state" <> 'done';--> statement-breakpoint
+CREATE INDEX "letter_replies_company_id_letter_id_index" ON "letter_replies" USING btree ("company_id","letter_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "outgoing_mails_document_id_occasion_index" ON "outgoing_mails" USING btree ("document_id","occasion");--> statement-breakpoint
 CREATE INDEX "outgoing_mails_problem_index" ON "outgoing_mails" USING btree ("company_id","created_at") WHERE problem is not null;--> statement-breakpoint
 CREATE INDEX "document_history_document_id_seq_index" ON "document_history" USING btree ("document_id","seq");--> statement-breakpoint
@@ -508,6 +633,9 @@ CREATE INDEX "expenses_company_id_supplier_key_index" ON "expenses" USING btree 
 CREATE INDEX "expenses_company_id_file_hash_index" ON "expenses" USING btree ("company_id","file_hash");--> statement-breakpoint
 CREATE INDEX "expenses_file_id_index" ON "expenses" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "taken_mails_company_id_index" ON "taken_mails" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "trips_company_id_date_index" ON "trips" USING btree ("company_id","date");--> statement-breakpoint
+CREATE INDEX "trips_company_id_route_index" ON "trips" USING btree ("company_id","route");--> statement-breakpoint
+CREATE INDEX "vehicles_company_id_index" ON "vehicles" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "occasional_income_company_id_date_id_index" ON "occasional_income" USING btree ("company_id","date","id");--> statement-breakpoint
 CREATE INDEX "recurring_rules_company_id_index" ON "recurring_rules" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "recurring_rules_next_date_index" ON "recurring_rules" USING btree ("next_date");--> statement-breakpoint
@@ -523,6 +651,10 @@ CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHER
 CREATE POLICY "company_rows" ON "company_accounts" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "company_profiles" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "customers" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "data_boxes" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "dispatches" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "letters" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "letter_replies" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "delivery_choices" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "mail_texts" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "outgoing_mails" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
@@ -538,6 +670,8 @@ CREATE POLICY "company_rows" ON "expenses" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "company_rows" ON "readings" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "mail_addresses" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "taken_mails" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "trips" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "occasional_income" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "recurring_rules" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "recurring_runs" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint

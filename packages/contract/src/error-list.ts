@@ -4,9 +4,11 @@ import { cardsErrors } from './cards/errors';
 import { commonErrors } from './common/errors';
 import { companiesErrors } from './companies/errors';
 import { customersErrors } from './customers/errors';
+import { dataBoxErrors } from './data-box/errors';
 import { deliveryErrors } from './delivery/errors';
 import { documentsErrors } from './documents/errors';
 import { expensesErrors } from './expenses/errors';
+import { mileageErrors } from './mileage/errors';
 import { recurringErrors } from './recurring/errors';
 import { registerErrors } from './register/errors';
 import { tableErrors } from './table/errors';
@@ -18,9 +20,11 @@ export const ERRORS = {
   ...commonErrors,
   ...companiesErrors,
   ...customersErrors,
+  ...dataBoxErrors,
   ...deliveryErrors,
   ...documentsErrors,
   ...expensesErrors,
+  ...mileageErrors,
   ...recurringErrors,
   ...registerErrors,
   ...tableErrors,

@@ -2,11 +2,13 @@ import type { Area } from '../platform';
 import { accountArea } from './account/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
+import { dataBoxArea } from './data-box/area';
 import { deliveryArea } from './delivery/area';
 import { documentsArea } from './documents/area';
 import { expensesArea } from './expenses/area';
 import { filesArea } from './files/area';
 import { mailboxArea } from './mailbox/area';
+import { mileageArea } from './mileage/area';
 import { overviewArea } from './overview/area';
 import { ratesArea } from './rates/area';
 import { recurringArea } from './recurring/area';
@@ -18,11 +20,13 @@ export const AREAS: readonly Area[] = [
   accountArea,
   companiesArea,
   customersArea,
+  dataBoxArea,
   deliveryArea,
   documentsArea,
   expensesArea,
   filesArea,
   mailboxArea,
+  mileageArea,
   overviewArea,
   ratesArea,
   recurringArea,

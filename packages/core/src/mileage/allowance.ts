@@ -1,3 +1,4 @@
+import type { TaxRegime } from '../companies';
 import type { Day } from '../dates';
 import { toFraction, divideRounded, type Decimal } from '../decimal';
 import { percentOf, scale, toMinor, type Minor } from '../money';
@@ -76,4 +77,18 @@ export function tripAllowance(trip: TripFacts): Allowance | null {
   // An employee's payout is rounded up to a crown (§ 183(5)).
   const total = trip.who === 'employee' ? Math.ceil(exact / 100) * 100 : exact;
   return { base, fuel, meal, total, provisional: rates.provisional };
+}
+
+/** Who can claim for a company's trips. The first is the one that claims least. */
+export const claimantsFor = (regime: TaxRegime): readonly Claimant[] =>
+  regime === 'company'
+    ? ['employee']
+    : regime === 'flat'
+      ? ['recordOnly']
+      : ['recordOnly', 'soleTrader', 'employee'];
+
+/** Minutes between two times of one day, written `HH:mm`. */
+export function minutesBetween(start: string | null, end: string | null): number {
+  const minutes = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return start && end ? minutes(end) - minutes(start) : 0;
 }

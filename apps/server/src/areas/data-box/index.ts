@@ -1,0 +1,2 @@
+export { findDispatches, sendOnce } from './send-once';
+export { getSettings as getDataBoxSettings } from './settings';

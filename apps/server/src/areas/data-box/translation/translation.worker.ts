@@ -1,0 +1,4 @@
+import { serveWorker } from '../../../platform/workers/serve-worker';
+import { translationTasks } from './engine';
+
+serveWorker(translationTasks);

@@ -1,0 +1,1 @@
+export { getMonth as getTripMonth } from './read-trips';

@@ -1,0 +1,24 @@
+import { X509Certificate, createPrivateKey } from 'node:crypto';
+import forge from 'node-forge';
+
+// Node's own TLS refuses the RC2 encryption that Windows still uses when it exports a certificate.
+function open({ bytes, passphrase }: { bytes: Uint8Array; passphrase: string }) {
+  try {
+    const file = forge.pkcs12.pkcs12FromAsn1(
+      forge.asn1.fromDer(Buffer.from(bytes).toString('binary')),
+      passphrase,
+    );
+    const bags = file.safeContents.flatMap(content => content.safeBags);
+    const [key] = bags.flatMap(bag => (bag.key ? [forge.pki.privateKeyToPem(bag.key)] : []));
+    const chain = bags.flatMap(bag => (bag.cert ? [forge.pki.certificateToPem(bag.cert)] : []));
+    const own =
+      key && chain.find(pem => new X509Certificate(pem).checkPrivateKey(createPrivateKey(key)));
+    if (!own) return null;
+    const cert = [own, ...chain.filter(pem => pem !== own)].join('');
+    return { certificate: { key, cert }, expiresAt: new Date(new X509Certificate(own).validTo) };
+  } catch {
+    return null;
+  }
+}
+
+export const certificateTasks = { open };

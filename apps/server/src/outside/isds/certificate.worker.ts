@@ -1,0 +1,4 @@
+import { serveWorker } from '../../platform/workers/serve-worker';
+import { certificateTasks } from './certificate';
+
+serveWorker(certificateTasks);
