@@ -1,5 +1,7 @@
 import type { Area } from '../platform';
 import { accountArea } from './account/area';
+import { bankArea } from './bank/area';
+import { cardsArea } from './cards/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
 import { dataBoxArea } from './data-box/area';
@@ -18,6 +20,8 @@ import { todosArea } from './todos/area';
 
 export const AREAS: readonly Area[] = [
   accountArea,
+  bankArea,
+  cardsArea,
   companiesArea,
   customersArea,
   dataBoxArea,

@@ -1,0 +1,32 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { found, inChunks, lockKey, requirePermission, type Scope, type Tx } from '../../platform';
+import { bankTransactions, type Transaction } from './tables';
+
+const { seq: _seq, ...columns } = getTableColumns(bankTransactions);
+export const TRANSACTION_COLUMNS = columns;
+
+/** Under the documents' own lock, so that no balance changes between reading it and paying it. */
+export function changeBank<T>(scope: Scope, work: (tx: Tx) => Promise<T>): Promise<T> {
+  requirePermission(scope, 'write');
+  return scope.transact(async tx => {
+    await lockKey(tx, `documents:${scope.companyId}`);
+    return work(tx);
+  });
+}
+
+export const loadTransaction = async (tx: Tx, id: string): Promise<Transaction> =>
+  found((await tx.select(columns).from(bankTransactions).where(eq(bankTransactions.id, id)))[0]);
+
+const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+const REPLACE_ALL = Object.fromEntries(
+  Object.keys(columns).map(name => [name, sql.raw(`excluded.${snakeCase(name)}`)]),
+);
+
+export async function saveTransactions(tx: Tx, rows: readonly Transaction[]): Promise<void> {
+  for (const part of inChunks(rows)) {
+    await tx
+      .insert(bankTransactions)
+      .values(part)
+      .onConflictDoUpdate({ target: bankTransactions.id, set: REPLACE_ALL });
+  }
+}

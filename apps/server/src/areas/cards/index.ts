@@ -1,0 +1,1 @@
+export { cardPayPath } from './pay';
