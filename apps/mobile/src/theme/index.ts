@@ -92,3 +92,6 @@ export const typography = {
 
 /** A browser would let the Tab key into what is covered. This keeps its layout and scroll position. */
 export const outOfReach = (Platform.OS === 'web' ? { visibility: 'hidden' } : {}) as ViewStyle;
+
+/** In a browser, keeps a side column in sight while the one beside it scrolls. */
+export const staysInView = (Platform.OS === 'web' ? { position: 'sticky', top: space.lg } : {}) as ViewStyle;

@@ -14,8 +14,6 @@ const HEIGHT = 48;
 const MAX_WIDTH = 2400;
 /** The model was trained on Chinese, and is slow to see a space. */
 const SPACE_THRESHOLD = 0.06;
-/** It has seen so few of ü that it prefers an i, or two. */
-const UMLAUT_BOOST = 30;
 const LATIN = /^[ -~\u00a3\u00a7\u00b0\u00c0-\u017f€–]$/;
 
 function brightnessAt({ data, width, height }: GreyPicture, atX: number, atY: number): number {
@@ -58,12 +56,12 @@ function decode(values: Float32Array, steps: number, alphabet: string[]): BoxTex
   const classes =
     latinClasses.get(alphabet) ?? alphabet.flatMap((sign, i) => (LATIN.test(sign) ? [i] : []));
   latinClasses.set(alphabet, classes);
-  const [space, umlaut] = [alphabet.length - 1, alphabet.indexOf('ü')];
+  const space = alphabet.length - 1;
   const signs: { sign: string; chance: number }[] = [];
   let previous = 0;
   for (let step = 0; step < steps; step++) {
     const chanceOf = (sign: number) =>
-      (values[step * alphabet.length + sign] ?? 0) * (sign === umlaut ? UMLAUT_BOOST : 1);
+      values[step * alphabet.length + sign] ?? 0;
     let best = classes.reduce((most, one) => (chanceOf(one) > chanceOf(most) ? one : most), 0);
     if (best === 0 && chanceOf(space) > SPACE_THRESHOLD) best = space;
     const last = signs.at(-1);

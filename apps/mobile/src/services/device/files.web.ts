@@ -2,6 +2,9 @@ import type { LocalFile, PickOptions } from '../../types/files';
 
 const TYPES = { image: 'image/*,.heic', pdf: 'application/pdf' };
 
+export const toLocalFile = (blob: File): LocalFile => ({
+ name: blob.name, type: blob.type, size: blob.size, uri: URL.createObjectURL(blob), blob });
+
 export function chooseInBrowser(settings: {
   accept: string;
   multiple?: boolean;
@@ -11,15 +14,7 @@ export function chooseInBrowser(settings: {
   return new Promise(resolve => {
     input.oncancel = () => resolve([]);
     input.onchange = () =>
-      resolve(
-        Array.from(input.files ?? [], blob => ({
-          name: blob.name,
-          type: blob.type,
-          size: blob.size,
-          uri: URL.createObjectURL(blob),
-          blob,
-        })),
-      );
+      resolve(Array.from(input.files ?? [], toLocalFile));
     input.click();
   });
 }
