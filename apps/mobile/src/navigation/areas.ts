@@ -1,5 +1,10 @@
+import { expensesScreens } from '../screens/expenses/routes';
 import { overviewScreens } from '../screens/overview/routes';
 import { settingsScreens } from '../screens/settings/routes';
 import type { ScreenArea } from './screen-area';
 
-export const SCREEN_AREAS: readonly ScreenArea[] = [overviewScreens, settingsScreens];
+export const SCREEN_AREAS: readonly ScreenArea[] = [
+  expensesScreens,
+  overviewScreens,
+  settingsScreens,
+];

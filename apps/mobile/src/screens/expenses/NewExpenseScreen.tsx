@@ -6,7 +6,17 @@ import { Banner, Screen, Skeleton } from '../../components/common';
 import { ExpenseForm } from '../../components/expenses/ExpenseForm';
 import { ReadingProgress } from '../../components/expenses/ReadingProgress';
 import { SourceChoice } from '../../components/expenses/SourceChoice';
-import { call, canOpen, describeError, go, hasCode, newId, useApiQuery, useLanguage, useToday } from '../../hooks';
+import {
+  call,
+  canOpen,
+  describeError,
+  go,
+  hasCode,
+  newId,
+  useApiQuery,
+  useLanguage,
+  useToday,
+} from '../../hooks';
 import { blankExpense } from '../../hooks/expenses/expense-form';
 import { useReading } from '../../hooks/expenses/useReading';
 
@@ -15,7 +25,7 @@ const PLAN_LINK = '/settings/plan';
 export default function NewExpenseScreen() {
   const { t } = useTranslation(['expenses', 'common']);
   const [language, today] = [useLanguage(), useToday()];
-  const [id] = useState(newId);
+  const [id] = useState(() => newId());
   const quota = useApiQuery(expenseRoutes.quota, undefined, { offline: false });
   const { reading, read, retry } = useReading();
   const [byHand, setByHand] = useState(false);
@@ -51,7 +61,12 @@ export default function NewExpenseScreen() {
   const notice = usedUp ? (
     <Banner
       message={errorText('plan_limit', language, { limit: 'readingsPerMonth', max: limit ?? 0 })}
-      action={canOpen(PLAN_LINK) && { label: t('common:upgrade.seePlans'), onPress: () => go.link(PLAN_LINK) }}
+      action={
+        canOpen(PLAN_LINK) && {
+          label: t('common:upgrade.seePlans'),
+          onPress: () => go.link(PLAN_LINK),
+        }
+      }
     />
   ) : (
     failure && (
@@ -69,7 +84,11 @@ export default function NewExpenseScreen() {
       initial={proposal?.fields ?? { ...blankExpense(today), fileId: failure?.fileId ?? null }}
       proposal={proposal}
       notice={notice}
-      save={fields => call(expenseRoutes.create, { body: { ...fields, id, source: proposal?.source ?? 'manual' } })}
+      save={fields =>
+        call(expenseRoutes.create, {
+          body: { ...fields, id, source: proposal?.source ?? 'manual' },
+        })
+      }
       onSaved={() => go.backTo('Expenses')}
     />
   );
