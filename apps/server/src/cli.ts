@@ -11,7 +11,12 @@ try {
   if (name === 'start') await runServer(process.env, print);
   else if (name === 'demo') await runDemo(process.env, print);
   else if (name === 'help' || name === '--help') printHelp(print);
-  else await runCommand(process.env, { name, args }, print);
+  else
+    await runCommand(
+      process.env,
+      { name, args, cwd: process.env.INIT_CWD ?? process.cwd() },
+      print,
+    );
 } catch (error) {
   const expected = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
   if (!expected) throw error;

@@ -11,6 +11,7 @@ import { expensesArea } from './expenses/area';
 import { filesArea } from './files/area';
 import { mailboxArea } from './mailbox/area';
 import { mileageArea } from './mileage/area';
+import { operationsArea } from './operations/area';
 import { overviewArea } from './overview/area';
 import { ratesArea } from './rates/area';
 import { recurringArea } from './recurring/area';
@@ -31,6 +32,7 @@ export const AREAS: readonly Area[] = [
   filesArea,
   mailboxArea,
   mileageArea,
+  operationsArea,
   overviewArea,
   ratesArea,
   recurringArea,

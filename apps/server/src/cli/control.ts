@@ -9,6 +9,7 @@ export type Print = (line: string) => void;
 export interface Invocation {
   name: string;
   args: string[];
+  cwd: string;
 }
 
 type Message = { line: string } | { error: string | null };
@@ -25,10 +26,10 @@ export function answerCommands(lock: Server, opening: Promise<Platform>): void {
   lock.on('connection', socket => {
     const send = (message: Message) => socket.write(`${JSON.stringify(message)}\n`);
     const answer = async (line: string) => {
-      const { name, args } = JSON.parse(line) as Invocation;
+      const { name, ...given } = JSON.parse(line) as Invocation;
       await findCommand(name).run({
         platform: await opening,
-        args,
+        ...given,
         print: text => send({ line: text }),
       });
     };

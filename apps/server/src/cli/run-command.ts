@@ -11,7 +11,7 @@ export async function runCommand(
   const data = await openData(env);
   if ('owner' in data) return sendCommand(data.owner, invocation, print);
   try {
-    await command.run({ platform: data.platform, args: invocation.args, print });
+    await command.run({ platform: data.platform, ...invocation, print });
   } finally {
     await data.platform.close();
   }

@@ -16,6 +16,8 @@ export interface Command {
   run(context: {
     platform: Platform;
     args: string[];
+    /** Where the operator ran it, which may not be where the server runs. */
+    cwd: string;
     print: (line: string) => void;
   }): Promise<void>;
 }
@@ -31,6 +33,8 @@ export interface Area {
   listeners?: Listener[];
   /** Runs at each load of the Overview, so it must be a few indexed queries. */
   todos?: (scope: Scope) => Promise<Todo[]>;
+  /** For `haler verify`: a line for each stored figure that does not follow from its sources. */
+  verify?: (scope: Scope) => Promise<string[]>;
   /** Readers made by `defineSettings`; a bad value stops the start. */
   settings?: ((env: Environment) => unknown)[];
   /** Long-lived connections, opened once the server listens. */

@@ -49,10 +49,12 @@ export class Secrets {
   }
 }
 
+export const keyPath = (folder: string) => join(folder, 'secret.key');
+
 /** Uses SECRET_KEY, or on a local server a key made at the first start. */
 export async function loadSecrets({ SECRET_KEY, DATA_DIR }: Settings): Promise<Secrets> {
   if (SECRET_KEY) return new Secrets(SECRET_KEY);
-  const path = join(DATA_DIR, 'secret.key');
+  const path = keyPath(DATA_DIR);
   if (!existsSync(path)) await writeDurably(path, randomToken(32));
   return new Secrets(await readFile(path, 'utf8'));
 }

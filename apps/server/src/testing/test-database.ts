@@ -36,9 +36,9 @@ export interface TestDatabase {
 }
 
 /** In memory, or a new database on the PostgreSQL server that TEST_DATABASE_URL names. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+export async function createTestDatabase(embedded = false): Promise<TestDatabase> {
   const server = process.env.TEST_DATABASE_URL;
-  if (!server)
+  if (!server || embedded)
     return {
       driver: embeddedDriver(await createInMemory(await migratedImage())),
       drop: async () => undefined,

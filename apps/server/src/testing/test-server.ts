@@ -59,9 +59,9 @@ interface UserOptions {
 }
 
 /** The real server on an in-memory database, with stand-ins and a loopback mail server. */
-export async function startTestServer(overrides: Environment = {}) {
+export async function startTestServer(overrides: Environment = {}, { embedded = false } = {}) {
   const [database, mail, DATA_DIR] = await Promise.all([
-    createTestDatabase(),
+    createTestDatabase(embedded),
     startTestMailServer(),
     mkdtemp(join(tmpdir(), 'haler-test-')),
   ]);
@@ -71,6 +71,7 @@ export async function startTestServer(overrides: Environment = {}) {
     DATABASE_URL: database.url,
     DEFAULT_PLAN: 'team',
     STAND_INS: '1',
+    DAILY_BACKUP: '0',
     SMTP_URL: mail.url,
     MAIL_FROM: 'haler@example.com',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',

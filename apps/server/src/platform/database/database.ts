@@ -70,6 +70,11 @@ export class Database {
     return this.#transact(UNRESTRICTED, work);
   }
 
+  /** Reads the whole database as it was at one moment. */
+  snapshot<T>(work: Work<T>): Promise<T> {
+    return this.#transact(UNRESTRICTED, work, 'begin isolation level repeatable read, read only');
+  }
+
   /** One unrestricted statement, without the cost of opening a transaction. */
   statement<T>(work: Work<T>): Promise<T> {
     return this.#open() ? this.unrestricted(work) : this.driver.connect(({ tx }) => work(tx));
@@ -135,13 +140,13 @@ export class Database {
     return open?.state.ended ? undefined : open;
   }
 
-  async #transact<T>(visibility: string, work: Work<T>): Promise<T> {
+  async #transact<T>(visibility: string, work: Work<T>, begin = 'begin'): Promise<T> {
     const outer = this.#open();
     if (outer) return this.#join(outer, visibility, work);
     const state: Open['state'] = { ended: false, afterCommit: [] };
     const result = await this.driver.connect(async connection => {
       try {
-        await connection.query(`begin; ${visibility}`);
+        await connection.query(`${begin}; ${visibility}`);
         const value = await this.#current.run({ connection, visibility, state }, async () =>
           work(connection.tx),
         );

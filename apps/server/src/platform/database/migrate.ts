@@ -7,6 +7,11 @@ import { lockKey, type Database } from './database';
 
 const GUARDS = 'guards';
 
+export interface Step {
+  name: string;
+  hash: string;
+}
+
 function readScripts(folder: string) {
   return readdirSync(folder)
     .filter(name => name.endsWith('.sql'))
@@ -28,36 +33,57 @@ export function readMigrations() {
   };
 }
 
-/** Forward only, in one transaction. A database with a history that we do not know is refused. */
+async function readHistory(db: Database): Promise<Step[]> {
+  const [table] = await db.query("select to_regclass('haler.migrations') as name");
+  const rows = table?.name
+    ? await db.query('select name, hash from haler.migrations order by name')
+    : [];
+  return rows.map(row => ({ name: String(row.name), hash: String(row.hash) }));
+}
+
+export const appliedSteps = async (db: Database) =>
+  (await readHistory(db)).filter(step => step.name !== GUARDS);
+
+const record = (db: Database, { name, hash }: Step) =>
+  db.query(
+    'insert into haler.migrations values ($1, $2) on conflict (name) do update set hash = $2',
+    [name, hash],
+  );
+
+function findScript({ name, hash }: Step) {
+  const script = readMigrations().steps.find(step => step.name === name && step.hash === hash);
+  if (!script)
+    throw new OperatorError(
+      `This data was written by a newer or different version of Haler (${name}). Nothing was changed.`,
+    );
+  return script;
+}
+
+export async function applySteps(db: Database, steps: Step[]): Promise<void> {
+  await db.query(
+    'create schema if not exists haler; create table if not exists haler.migrations (name text primary key, hash text not null)',
+  );
+  for (const script of steps.map(findScript)) {
+    await db.query(script.text);
+    await record(db, script);
+  }
+}
+
+/** The steps that the data lacks. Data with a history that we do not know is refused. */
+export async function pendingSteps(db: Database): Promise<Step[]> {
+  const applied = (await appliedSteps(db)).map(step => findScript(step).name);
+  return readMigrations().steps.filter(step => !applied.includes(step.name));
+}
+
+/** Forward only, in one transaction. */
 export async function migrate(db: Database): Promise<void> {
-  const { steps, guards, fingerprint } = readMigrations();
+  const { guards, fingerprint } = readMigrations();
   await db.unrestricted(async tx => {
     await lockKey(tx, 'migrate');
-    await db.query(
-      'create schema if not exists haler; create table if not exists haler.migrations (name text primary key, hash text not null)',
-    );
-    const applied = new Map(
-      (await db.query('select name, hash from haler.migrations')).map(row => [row.name, row.hash]),
-    );
-    if (applied.get(GUARDS) === fingerprint) return;
-    applied.delete(GUARDS);
-    for (const [name, hash] of applied) {
-      if (!steps.some(step => step.name === name && step.hash === hash)) {
-        throw new OperatorError(
-          `This data was written by a newer or different version of Haler (${String(name)}). Nothing was changed.`,
-        );
-      }
-    }
-    const record = (name: string, hash: string) =>
-      db.query(
-        'insert into haler.migrations values ($1, $2) on conflict (name) do update set hash = $2',
-        [name, hash],
-      );
-    for (const step of steps.filter(({ name }) => !applied.has(name))) {
-      await db.query(step.text);
-      await record(step.name, step.hash);
-    }
+    const pending = await pendingSteps(db);
+    if ((await readHistory(db)).some(step => step.hash === fingerprint)) return;
+    await applySteps(db, pending);
     for (const guard of guards) await db.query(guard.text);
-    await record(GUARDS, fingerprint);
+    await record(db, { name: GUARDS, hash: fingerprint });
   });
 }

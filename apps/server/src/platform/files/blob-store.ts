@@ -10,11 +10,14 @@ export interface BlobStore {
   put(key: string, bytes: Uint8Array): Promise<void>;
   get(key: string): Promise<Buffer>;
   remove(key: string): Promise<void>;
+  /** Only a store on this machine's disk has it. */
+  path?(key: string): string;
 }
 
 function diskStore(folder: string): BlobStore {
   const path = (key: string) => join(folder, key);
   return {
+    path,
     put: async (key, bytes) => (existsSync(path(key)) ? undefined : writeDurably(path(key), bytes)),
     get: key => readFile(path(key)),
     remove: key => rm(path(key), { force: true }),

@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Platform } from '../platform';
 import { MAX_JSON_MEGABYTES, answerError } from './answer-error';
+import { serveMetrics } from './metrics';
 import { describeApi } from './openapi';
 import { registerHandler } from './register-handler';
 import { serveWebApp } from './web-app';
@@ -55,6 +56,7 @@ export async function createApp(platform: Platform): Promise<FastifyInstance> {
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
   });
+  await serveMetrics(app, platform);
   await app.register(multipart, { throwFileSizeLimit: false });
 
   const handlers = platform.areas.flatMap(area => area.handlers ?? []);

@@ -99,6 +99,11 @@ export class Jobs {
     await this.drain();
   }
 
+  /** Puts back the jobs of a backup. */
+  async requeue(jobs: Record<string, unknown>[]): Promise<void> {
+    if (jobs.length > 0) await this.#boss.insert(jobs as unknown as PgBoss.JobInsert[]);
+  }
+
   async discardWaiting(): Promise<void> {
     await this.db.query("delete from pgboss.job where state < 'active'");
   }

@@ -1,0 +1,1 @@
+export { verifyAll } from './verify';
