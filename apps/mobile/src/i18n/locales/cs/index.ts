@@ -1,15 +1,19 @@
 import auth from './auth.json';
 import common from './common.json';
+import customers from './customers.json';
 import expenses from './expenses.json';
 import overview from './overview.json';
+import register from './register.json';
 import settings from './settings.json';
 import terms from './terms.json';
 
 export default {
   auth,
   common,
+  customers,
   expenses,
   overview,
+  register,
   settings,
   terms,
 };
