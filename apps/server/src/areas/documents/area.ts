@@ -11,7 +11,7 @@ import {
 import { createDraft, discardDraft, updateDraft } from './drafts';
 import { getDocument } from './get-document';
 import { markSent } from './history';
-import { issueDocument } from './issue';
+import { issueStored } from './issue';
 import { listDocuments } from './list';
 import { loadDocumentPdf } from './pdf';
 import { previewDraft } from './preview';
@@ -42,8 +42,8 @@ export const documentsArea: Area = {
       detailOf(scope, updateDraft(scope, params.documentId, body)),
     ),
     handle(routes.discard, ({ scope, params }) => discardDraft(scope, params.documentId)),
-    handle(routes.issue, ({ scope, params, body }) =>
-      detailOf(scope, issueDocument(scope, params.documentId, { ...body })),
+    handle(routes.issue, async ({ scope, params: { documentId }, body }) =>
+      getDocument(scope, documentId, await issueStored(scope, documentId, body?.version)),
     ),
     handle(routes.duplicate, ({ scope, params, body }) =>
       detailOf(scope, duplicateDocument(scope, params.documentId, { ...body })),

@@ -20,26 +20,53 @@ export function currentQr(document: IssuedDocument, today: Day): string | null {
 
 function loadRelated(tx: Tx, { id, relatedDocId, deductedById, content }: StoredDocument) {
   const linked = [relatedDocId, deductedById, ...content.advanceIds].filter(one => one !== null);
-  return tx.select(ROW_COLUMNS).from(documents).where(or(eq(documents.relatedDocId, id), inArray(documents.id, linked))).orderBy(documents.seq);
+  return tx
+    .select(ROW_COLUMNS)
+    .from(documents)
+    .where(or(eq(documents.relatedDocId, id), inArray(documents.id, linked)))
+    .orderBy(documents.seq);
 }
 
 /** For a draft it may ask ČNB and the registers, so call it outside a transaction. */
-export async function getDocument(scope: Scope, id: string): Promise<DocumentDetail> {
+export async function getDocument(
+  scope: Scope,
+  id: string,
+  loaded?: StoredDocument,
+): Promise<DocumentDetail> {
   const today = scope.today();
   const { stored, related, payments } = await scope.transact(async tx => {
-    const stored = await loadStored(tx, id);
-    return { stored, related: await loadRelated(tx, stored), payments: isIssued(stored) ? await loadPayments(tx, id) : [] };
+    const stored = loaded ?? (await loadStored(tx, id));
+    return {
+      stored,
+      related: await loadRelated(tx, stored),
+      payments: isIssued(stored) ? await loadPayments(tx, id) : [],
+    };
   });
   const content = contentOf(stored);
-  const { frozen, review } = isIssued(stored) ? { frozen: stored.frozen, review: null } : await previewDraft(scope, content, id);
+  const { frozen, review } = isIssued(stored)
+    ? { frozen: stored.frozen, review: null }
+    : await previewDraft(scope, content, id);
   // A draft's dates and totals move with the day and with the company's details.
-  const document = isIssued(stored) ? stored : { ...stored, ...copiedColumns(frozen, stored.origin?.customerName) };
+  const document = isIssued(stored)
+    ? stored
+    : { ...stored, ...copiedColumns(frozen, stored.origin?.customerName) };
   const mayWrite = roleMay(scope.actor.role, 'write');
   const { taxableDate, origin, publicToken, paid, credited } = document;
   return {
-    ...toRow(document, today), taxableDate, origin, publicToken, paid, credited, frozen, content, review,
+    ...toRow(document, today),
+    taxableDate,
+    origin,
+    publicToken,
+    paid,
+    credited,
+    frozen,
+    content,
+    review,
     qrPayload: isIssued(stored) ? currentQr(stored, today) : frozen.qrPayload,
-    payments: payments.map(payment => ({ ...payment, canUndo: mayWrite && canUndo(payment, document, related, payments) })),
+    payments: payments.map(payment => ({
+      ...payment,
+      canUndo: mayWrite && canUndo(payment, document, related, payments),
+    })),
     related: related.map(one => toRow(one, today)),
     history: await readHistory(scope, id),
     actions: mayWrite ? actionsOf(document, related) : [],

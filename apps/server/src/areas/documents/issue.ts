@@ -3,11 +3,18 @@ import { PLAN_TERMS, type Day } from '@haler/core';
 import { defaultSymbol, findProblems, symbolKey, type ExchangeRate } from '@haler/core/documents';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
 import {
-  AppError, audit, emit, randomToken, requirePermission, requireRoomFor, requireVersion, type Scope, type Tx,
+  AppError,
+  audit,
+  emit,
+  randomToken,
+  requireRoomFor,
+  requireVersion,
+  type Scope,
+  type Tx,
 } from '../../platform';
 import { applyIssued } from './after-issue';
 import { documentIssued } from './events';
-import { lookUpRate } from './exchange-rate';
+import { lookUpRate, needsRate } from './exchange-rate';
 import { addHistory } from './history';
 import { storePdf } from './pdf';
 import { resolveDraft } from './resolve-draft';
@@ -21,24 +28,47 @@ import { documents, type IssuedDocument, type StoredDocument } from './tables';
  * The next number, and the symbol that goes with it. Imports and changed formats can get in the
  * way: a number that exists is passed over, and a symbol that exists is replaced by one of its own.
  */
-async function nextNumber(tx: Tx, draft: StoredDocument, issueDate: Day): Promise<{ number: string; symbol: string }> {
+async function nextNumber(
+  tx: Tx,
+  draft: StoredDocument,
+  issueDate: Day,
+): Promise<{ number: string; symbol: string }> {
   for (;;) {
     const number = await takeNumber(tx, draft.companyId, draft.type, issueDate);
     const symbol = defaultSymbol(number);
     const ours = eq(documents.companyId, draft.companyId);
-    const rivals = await tx.select({ type: documents.type, number: documents.number }).from(documents).where(
-      and(isNotNull(documents.number), or(and(ours, eq(documents.number, number)), and(ours, eq(documents.symbolKey, symbolKey(symbol))))),
-    );
+    const rivals = await tx
+      .select({ type: documents.type, number: documents.number })
+      .from(documents)
+      .where(
+        and(
+          isNotNull(documents.number),
+          or(
+            and(ours, eq(documents.number, number)),
+            and(ours, eq(documents.symbolKey, symbolKey(symbol))),
+          ),
+        ),
+      );
     if (rivals.some(rival => rival.type === draft.type && rival.number === number)) continue;
-    return { number, symbol: rivals.length > 0 ? `9${String(draft.seq).padStart(9, '0').slice(-9)}` : symbol };
+    return {
+      number,
+      symbol: rivals.length > 0 ? `9${String(draft.seq).padStart(9, '0').slice(-9)}` : symbol,
+    };
   }
 }
 
 /** For callers that hold the lock. */
-export async function issueDraft(scope: Scope, tx: Tx, draft: StoredDocument, rate: ExchangeRate | null): Promise<IssuedDocument> {
+export async function issueDraft(
+  scope: Scope,
+  tx: Tx,
+  draft: StoredDocument,
+  rate: ExchangeRate | null,
+): Promise<IssuedDocument> {
   const content = contentOf(draft);
   const resolved = await resolveDraft(scope, tx, draft.id, content, rate);
-  const blocker = findProblems(resolved.frozen, resolved.circumstances).find(problem => problem.blocks);
+  const blocker = findProblems(resolved.frozen, resolved.circumstances).find(
+    problem => problem.blocks,
+  );
   if (blocker) throw new AppError('cannot_issue', { problem: blocker.code });
   // Credit notes and tax documents for payments are duties, so only invoices count.
   if (draft.type === 'invoice' && PLAN_TERMS[scope.plan].limits.invoicesPerMonth !== null) {
@@ -46,18 +76,29 @@ export async function issueDraft(scope: Scope, tx: Tx, draft: StoredDocument, ra
   }
 
   const { number, symbol } = await nextNumber(tx, draft, resolved.frozen.issueDate);
-  const frozen = resolved.freeze({ number, variableSymbol: draft.type === 'quote' ? null : (content.variableSymbol ?? symbol) });
+  const frozen = resolved.freeze({
+    number,
+    variableSymbol: draft.type === 'quote' ? null : (content.variableSymbol ?? symbol),
+  });
   const copied = copiedColumns(frozen);
   const { standing, balance } = settle({ ...draft, ...copied });
   const publicToken = randomToken();
   const stored = await replaceDraft(tx, draft, {
-    ...copied, frozen, standing, balance, publicToken,
+    ...copied,
+    frozen,
+    standing,
+    balance,
+    publicToken,
     pdfFileId: (await storePdf(scope, frozen, publicToken)).id,
     issuedAt: scope.platform.clock.now(),
   });
   const document = requireIssued(stored);
   await addHistory(scope, { documentId: draft.id, kind: 'issued' });
-  await audit(scope, 'document.issued', draft.id, { number, total: copied.totalGross, currency: copied.currency });
+  await audit(scope, 'document.issued', draft.id, {
+    number,
+    total: copied.totalGross,
+    currency: copied.currency,
+  });
   await emit(scope, documentIssued, { document });
   return applyIssued(scope, tx, document, resolved);
 }
@@ -66,17 +107,26 @@ export async function issueDraft(scope: Scope, tx: Tx, draft: StoredDocument, ra
  * The one way to issue. Repeating it changes nothing. With `version`, it issues only the draft that
  * was reviewed. A draft in another currency may ask ČNB, so issue those outside a transaction.
  */
-export async function issueDocument(scope: Scope, id: string, { version }: { version?: number } = {}): Promise<DocumentRow> {
-  requirePermission(scope, 'write');
-  const seen = await scope.transact(tx => loadStored(tx, id));
-  if (isIssued(seen)) return toRow(seen, scope.today());
-  const rate = await lookUpRate(scope, seen.content);
-  const issued = await changeDocuments(scope, async tx => {
-    const draft = await loadStored(tx, id);
-    if (isIssued(draft)) return draft;
-    requireVersion(draft, version ?? seen.version);
-    requireVersion(draft, seen.version);
-    return issueDraft(scope, tx, draft, rate);
-  });
-  return toRow(issued, scope.today());
+export async function issueStored(
+  scope: Scope,
+  id: string,
+  version?: number,
+): Promise<StoredDocument> {
+  const attempt = (expected?: number, rate?: ExchangeRate | null) =>
+    changeDocuments(scope, async tx => {
+      const draft = await loadStored(tx, id);
+      if (isIssued(draft)) return draft;
+      requireVersion(draft, expected ?? draft.version);
+      return rate === undefined && needsRate(draft.content)
+        ? draft
+        : issueDraft(scope, tx, draft, rate ?? null);
+    });
+  const first = await attempt(version);
+  return isIssued(first) ? first : attempt(first.version, await lookUpRate(scope, first.content));
 }
+
+export const issueDocument = async (
+  scope: Scope,
+  id: string,
+  { version }: { version?: number } = {},
+): Promise<DocumentRow> => toRow(await issueStored(scope, id, version), scope.today());

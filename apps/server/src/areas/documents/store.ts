@@ -64,27 +64,36 @@ export async function loadChildren(
     .orderBy(documents.seq);
 }
 
-async function addWords(tx: Tx, rows: readonly StoredDocument[]): Promise<void> {
+const without = (words: string[], others: string[]) => words.filter(word => !others.includes(word));
+
+async function addWords(
+  tx: Tx,
+  rows: readonly StoredDocument[],
+  except: string[] = [],
+): Promise<void> {
   const entries = rows.map(row => ({
     company: row.companyId,
-    words: wordsOf(row),
+    words: without(wordsOf(row), except),
     day: row.issueDate,
     seq: row.seq,
   }));
+  if (entries.every(entry => entry.words.length === 0)) return;
   await tx.execute(sql`
     insert into ${documentWords} (company_id, word, issue_date, seq)
     select company, unnest(words), day, seq
     from json_to_recordset(${JSON.stringify(entries)}::text::json) as entry(company uuid, words text[], day date, seq bigint)`);
 }
 
-async function removeWords(tx: Tx, row: StoredDocument): Promise<void> {
+async function removeWords(tx: Tx, row: StoredDocument, except: string[] = []): Promise<void> {
+  const words = without(wordsOf(row), except);
+  if (words.length === 0) return;
   const { companyId, word, issueDate, seq } = documentWords;
   await tx
     .delete(documentWords)
     .where(
       and(
         eq(companyId, row.companyId),
-        inArray(word, wordsOf(row)),
+        inArray(word, words),
         eq(issueDate, row.issueDate),
         eq(seq, row.seq),
       ),
@@ -116,10 +125,9 @@ export async function replaceDraft(
 ): Promise<StoredDocument> {
   await tx.update(documents).set(changes).where(eq(documents.id, before.id));
   const after = { ...before, ...changes };
-  if (after.searchText !== before.searchText || after.issueDate !== before.issueDate) {
-    await removeWords(tx, before);
-    await addWords(tx, [after]);
-  }
+  const sameDay = after.issueDate === before.issueDate;
+  await removeWords(tx, before, sameDay ? wordsOf(after) : []);
+  await addWords(tx, [after], sameDay ? wordsOf(before) : []);
   await tallyDocuments(tx, [before], [after]);
   return after;
 }

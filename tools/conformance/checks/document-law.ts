@@ -1,0 +1,3 @@
+import { score } from '../shared';
+
+export default () => score('law', '--only', 'totals,iban');
