@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { offlinePlugin } from './web/offline-plugin.mts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -11,7 +12,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 export default defineConfig(({ mode }) => ({
   root: here('web'),
-  plugins: [react()],
+  plugins: [react(), offlinePlugin(here('web/service-worker.js'))],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {
     extensions,

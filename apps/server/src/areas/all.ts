@@ -1,5 +1,6 @@
 import type { Area } from '../platform';
 import { accountArea } from './account/area';
+import { appLinksArea } from './app-links/area';
 import { bankArea } from './bank/area';
 import { cardsArea } from './cards/area';
 import { companiesArea } from './companies/area';
@@ -21,6 +22,7 @@ import { todosArea } from './todos/area';
 
 export const AREAS: readonly Area[] = [
   accountArea,
+  appLinksArea,
   bankArea,
   cardsArea,
   companiesArea,

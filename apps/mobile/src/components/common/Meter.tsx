@@ -38,13 +38,13 @@ export function ProgressBar({ label, value, max, tone, marks = [] }: BarProps) {
 interface Props extends BarProps {
   /** How `value` and `max` are written; as plain numbers unless given. */
   format?: (value: number) => string;
-  unit?: string;
+
   hint?: string;
   term?: Term;
 }
 
 /** "used / limit" over a thin bar. */
-export function Meter({ format = String, unit, hint, term, ...bar }: Props) {
+export function Meter({ format = String, hint, term, ...bar }: Props) {
   return (
     <Column gap="sm">
       <View style={styles.head}>
@@ -53,7 +53,6 @@ export function Meter({ format = String, unit, hint, term, ...bar }: Props) {
         </TermLabel>
         <Text variant="small" color="muted">
           <Text variant="label">{format(bar.value)}</Text> / {format(bar.max)}
-          {unit && ` ${unit}`}
         </Text>
       </View>
       <ProgressBar {...bar} />

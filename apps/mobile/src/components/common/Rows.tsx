@@ -28,6 +28,8 @@ interface ListRowProps {
   right?: ReactNode;
   /** Under the words, such as a pill that has no room at the right. */
   below?: ReactNode;
+  /** Cuts the title and the subtitle after two lines each. */
+  brief?: boolean;
   destructive?: boolean;
   onPress?: () => unknown;
   testID?: string;
@@ -42,6 +44,7 @@ export function ListRow({
   value,
   right,
   below,
+  brief,
   destructive,
   onPress,
   testID,
@@ -52,11 +55,15 @@ export function ListRow({
     <Box {...(onPress && { onPress })} testID={testID} style={styles.row}>
       {left ?? (icon && <IconTile icon={icon} tone={destructive ? 'bad' : tone} />)}
       <Column gap="none" grow>
-        <Text variant="strong" color={destructive ? 'bad' : 'text'}>
+        <Text
+          variant="strong"
+          numberOfLines={brief ? 2 : undefined}
+          color={destructive ? 'bad' : 'text'}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="muted">
+          <Text numberOfLines={brief ? 2 : undefined} variant="small" color="muted">
             {subtitle}
           </Text>
         ) : null}

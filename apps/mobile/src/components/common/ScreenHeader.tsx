@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
-  tabBar: { flexWrap: 'wrap', minHeight: 76, rowGap: 0, columnGap: 10 },
+  tabBar: { flexWrap: 'wrap', alignContent: 'center', minHeight: 76, rowGap: 0, columnGap: 10 },
   tabWords: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   words: { flexShrink: 1, flexGrow: 1 },
   side: { flexDirection: 'row', minWidth: sizes.target },

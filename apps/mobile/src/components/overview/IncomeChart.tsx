@@ -93,12 +93,7 @@ export default function IncomeChart() {
           )}
         </View>
         {months.map(({ month }, index) => (
-          <Tap
-            key={month}
-            label={format.month(month)}
-            onPress={() => setChosen(month === chosen ? undefined : month)}
-            style={[styles.month, month === chosen && styles.chosen]}
-          >
+          <View key={month} style={styles.month}>
             {index % 2 === 1 && (
               <Text
                 variant="caption"
@@ -110,7 +105,12 @@ export default function IncomeChart() {
                 {format.shortMonth(month)}
               </Text>
             )}
-          </Tap>
+            <Tap
+              label={format.month(month)}
+              onPress={() => setChosen(month === chosen ? undefined : month)}
+              style={[styles.target, month === chosen && styles.chosen]}
+            />
+          </View>
         ))}
       </View>
     </Card>
@@ -129,7 +129,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: radius.sm },
+  month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  target: { position: 'absolute', width: '100%', height: '100%', borderRadius: radius.sm },
   chosen: { borderWidth: 1, borderColor: colors.brand },
   name: { width: 36, fontSize: 11 },
 });

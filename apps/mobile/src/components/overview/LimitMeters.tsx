@@ -14,7 +14,6 @@ function useReading() {
     max: limit,
     tone: TONES[level],
     format: (value: number) => format.amount(value, { short: true }),
-    unit: 'CZK',
   });
 }
 

@@ -56,26 +56,32 @@ export function SentenceCard() {
         </Text>
       </View>
       <View style={[styles.box, focused && styles.focused]}>
-        <TextInput
-          ref={input}
-          testID="sentence"
-          aria-label={t('sentence.label')}
-          placeholder={t('sentence.example')}
-          placeholderTextColor={colors.onBrandSoft}
-          selectionColor={colors.avatar}
-          multiline
-          numberOfLines={text.length > 60 ? 4 : 3}
-          maxLength={MAX_SENTENCE}
-          maxFontSizeMultiplier={2}
-          value={text}
-          onChangeText={write}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          enterKeyHint="go"
-          blurOnSubmit
-          onSubmitEditing={prepare}
-          style={[styles.input, !text && typography.body]}
-        />
+        <View style={styles.words}>
+          {/* An unseen copy of the words gives the box its height, on phones and in browsers alike. */}
+          <Text aria-hidden variant={text ? 'input' : 'body'} numberOfLines={8} style={styles.copy}>
+            {text || t('sentence.example')}
+          </Text>
+          <TextInput
+            ref={input}
+            testID="sentence"
+            aria-label={t('sentence.label')}
+            placeholder={t('sentence.example')}
+            placeholderTextColor={colors.onBrandSoft}
+            selectionColor={colors.avatar}
+            multiline
+
+            maxLength={MAX_SENTENCE}
+            maxFontSizeMultiplier={2}
+            value={text}
+            onChangeText={write}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            enterKeyHint="go"
+            blurOnSubmit
+            onSubmitEditing={prepare}
+            style={[styles.input, !text && typography.body]}
+          />
+        </View>
         {dictation.available && (
           <IconButton
             icon={dictation.listening ? Square : Mic}
@@ -120,12 +126,14 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
     backgroundColor: colors.glass,
   },
+  words: { flex: 1, minHeight: 44 },
+  copy: { opacity: 0 },
   focused: { borderColor: colors.onBrand },
   input: {
     ...typography.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: 66,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
     padding: 0,
     color: colors.onBrand,
     textAlignVertical: 'top',

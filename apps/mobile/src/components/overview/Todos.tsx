@@ -43,7 +43,7 @@ const ICONS: Record<Todo['icon'], Icon> = {
 const TONES = { high: 'bad', normal: 'warning', low: 'brand' } as const;
 const SHOWN_ON_OVERVIEW = 4;
 
-export function TodoRows({ todos }: { todos: readonly Todo[] }) {
+export function TodoRows({ todos, brief }: { todos: readonly Todo[]; brief?: boolean }) {
   const { t } = useTranslation('overview');
   const cramped = useIsCramped();
   return (
@@ -53,6 +53,7 @@ export function TodoRows({ todos }: { todos: readonly Todo[] }) {
         return (
           <ListRow
             key={id}
+            brief={brief}
             icon={ICONS[icon]}
             tone={TONES[urgency]}
             title={title}
@@ -97,7 +98,7 @@ export function TodoSection() {
       }
     >
       <QueryView query={todos} skeleton={<Skeleton cards={1} />}>
-        {({ items }) => <TodoRows todos={items.slice(0, SHOWN_ON_OVERVIEW)} />}
+        {({ items }) => <TodoRows brief todos={items.slice(0, SHOWN_ON_OVERVIEW)} />}
       </QueryView>
     </Section>
   );

@@ -71,6 +71,7 @@ export const boxStyle = (
   doubtful && fieldStyles.doubtful,
   focused && fieldStyles.focused,
   !!error && fieldStyles.refused,
+  !!error && focused && fieldStyles.refusedFocused,
   disabled && fieldStyles.disabled,
 ];
 
@@ -94,6 +95,7 @@ export const fieldStyles = StyleSheet.create({
     boxShadow: `0 0 0 1px ${colors.brand}`,
   },
   refused: { borderColor: tones.bad.bright },
+  refusedFocused: { boxShadow: `0 0 0 1px ${tones.bad.bright}` },
   disabled: { backgroundColor: colors.card },
   input: {
     ...typography.input,

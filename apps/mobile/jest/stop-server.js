@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async () => {
+  globalThis.halerServer.disconnect();
+  await once(globalThis.halerServer, 'exit');
+};

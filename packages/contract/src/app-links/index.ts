@@ -1,0 +1,21 @@
+export const APP_ID = 'cz.haler.app';
+
+/**
+ * The first part of each link that opens in the app. Every other address, such as a public invoice
+ * or the sign-in pages, stays in the browser. AndroidManifest.xml repeats this list.
+ */
+export const APP_SECTIONS = [
+  'bank',
+  'bot',
+  'customers',
+  'data-box',
+  'documents',
+  'expenses',
+  'mileage',
+  'occasional-income',
+  'recurring',
+  'settings',
+  'setup',
+  'taxes',
+  'todos',
+];
