@@ -281,6 +281,7 @@ CREATE TABLE "document_counters" (
 	"year" integer NOT NULL,
 	"last" integer NOT NULL,
 	"used" boolean NOT NULL,
+	"given" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "document_counters_company_id_type_year_pk" PRIMARY KEY("company_id","type","year")
 );
 --> statement-breakpoint

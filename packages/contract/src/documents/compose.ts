@@ -5,7 +5,9 @@ import { addDays, type Day } from '@haler/core';
 import { accountFor, vatStatusOn } from '@haler/core/companies';
 import {
   asksForPayment,
+  chargesVat,
   chooseTreatment,
+  vatOf,
   hasDueDate,
   hasTaxableDate,
   type Deduction,
@@ -69,6 +71,16 @@ function termsOfOriginal(original: FrozenDocument) {
   return { treatment, exemptSection, reverseChargeCode, priceMode, currency, exchangeRate };
 }
 
+/** "Credit 1,210 including VAT" must not become 1,210 plus VAT on an invoice with net prices. */
+function inPriceModeOf(original: FrozenDocument, { lines, priceMode }: DraftContent) {
+  if (!priceMode || priceMode === original.priceMode || !chargesVat(original.treatment))
+    return lines;
+  return lines.map(line => {
+    const vat = vatOf(line.unitPrice, line.vatRate, priceMode);
+    return { ...line, unitPrice: line.unitPrice + (priceMode === 'net' ? vat : -vat) };
+  });
+}
+
 function ownTerms({ content, company }: Sources, { treatment }: TreatmentChoice) {
   const currency = content.currency ?? 'CZK';
   return {
@@ -118,7 +130,7 @@ export function composeDocument(sources: Sources): {
     seller: { name, address, ico, dic, email, phone, web: website, registerNote, vatStatus },
     customer: buyer,
     dueDate: hasDueDate(type) ? (content.dueDate ?? addDays(dates.issueDate, dueDays)) : null,
-    lines: content.lines,
+    lines: corrected ? inPriceModeOf(corrected, content) : content.lines,
     deductions: sources.deductions ?? [],
     paymentMethod: content.paymentMethod ?? (type === 'cashReceipt' ? 'cash' : 'transfer'),
     account: account && asksForPayment(type) ? { iban: account.iban, bic: account.bic } : null,

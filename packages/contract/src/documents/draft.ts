@@ -11,6 +11,7 @@ import * as z from 'zod';
 import { currency, day, decimal, id, money, text, version } from '../fields';
 
 export const MAX_LINES = 500;
+export const MAX_DUE_DAYS = 3650;
 
 export const documentType = z.enum(DOCUMENT_TYPES);
 export const variableSymbol = z.string().regex(/^\d{1,10}$/, 'invalid_symbol');
@@ -52,7 +53,7 @@ export const draftContent = z.object({
   taxableDate: auto(day),
   dueDate: auto(day),
   /** Days from the issue date, used while `dueDate` is null. */
-  dueDays: auto(z.int().min(0).max(3650)),
+  dueDays: auto(z.int().min(0).max(MAX_DUE_DAYS)),
   treatment: auto(z.enum(VAT_TREATMENTS)),
   exemptSection: auto(z.enum(EXEMPT_SECTIONS)),
   reverseChargeCode: auto(z.string().regex(/^\d{1,2}[a-z]?$/, 'invalid_value')),

@@ -103,7 +103,9 @@ const RULES = {
     d => d.currency !== 'CZK' && !d.exchangeRate && d.taxableDate,
   ),
   total_negative: blocks('lines', d => d.type !== 'credit' && d.totals.gross < 0),
-  total_too_large: blocks('lines', d => Math.abs(d.totals.gross) > MAX_AMOUNT),
+  total_too_large: blocks('lines', d =>
+    [d.totals, czkSums(d.totals)].some(sums => Math.abs(sums.gross) > MAX_AMOUNT),
+  ),
   cash_over_limit: blocks(
     'paymentMethod',
     d =>

@@ -21,12 +21,14 @@ import { suggestLines } from './suggest-lines';
 import { summarizeDocuments } from './sums';
 import { documentTodos } from './todos';
 import { undoPayment } from './undo-payment';
+import { verifyDocuments } from './verify';
 
 const detailOf = async (scope: Scope, made: Promise<{ id: string }>) =>
   getDocument(scope, (await made).id);
 
 export const documentsArea: Area = {
   todos: documentTodos,
+  verify: verifyDocuments,
   demo: { order: 20, seed: seedDocuments },
   handlers: [
     handle(routes.list, ({ scope, query }) => listDocuments(scope, query)),

@@ -4,7 +4,7 @@ import { customerRoutes } from '@haler/contract/customers';
 import { documentRoutes as routes } from '@haler/contract/documents';
 import { todoRoutes } from '@haler/contract/todos';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
 import {
   findOpenBySymbols,
   importDocuments,
@@ -19,6 +19,7 @@ import { TEST_IBAN, startTestServer } from '../../testing';
 import { openBooks } from '../../testing/books';
 import { documentPaid } from './events';
 import { documents } from './tables';
+import { verifyDocuments } from './verify';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -32,8 +33,15 @@ server.platform.areas = [
 const causesOf = ({ id }) =>
   paidEvents.filter(event => event.document.id === id).map(event => event.cause);
 
+// Whatever a test did, the books must still add up.
+const opened = [];
+afterEach(async () => {
+  for (const scope of opened.splice(0)) expect(await verifyDocuments(scope)).toEqual([]);
+});
+
 async function start(company = {}, customer = {}) {
   const owner = await server.owner(company);
+  opened.push(await owner.scope());
   return { owner, ...(await openBooks(owner, customer)) };
 }
 const line = (unitPrice, more = {}) => ({ text: 'Work', unitPrice, ...more });
@@ -389,6 +397,33 @@ describe('corrections and advances', () => {
     ]);
   });
 
+  test('an amount to credit is read in the price mode that it was given in', async () => {
+    const { issued } = await start({ vatPayer: true });
+    const { id } = await issued(net(line(500000)));
+    const credit = await issued({
+      type: 'credit',
+      relatedDocId: id,
+      priceMode: 'gross',
+      lines: [line(121000)],
+    });
+    expect([credit.totalNet, credit.totalGross]).toEqual([-100000, -121000]);
+  });
+
+  test('a duplicate keeps the time to pay, and nothing else of the occasion', async () => {
+    const { owner, issued, on } = await start();
+    const invoice = await issued({
+      issueDate: '2026-12-01',
+      dueDate: '2026-12-31',
+      variableSymbol: '7',
+    });
+    expect(await owner.call(routes.duplicate, on(invoice))).toMatchObject({
+      number: null,
+      issueDate: '2027-01-06',
+      dueDate: '2027-02-05',
+      variableSymbol: null,
+    });
+  });
+
   test('a corrected copy takes over what was paid, which stays one income', async () => {
     const { owner, issued, issue, pay, get, on } = await start();
     const wrong = await issued({ taxableDate: '2027-01-04' });
@@ -583,4 +618,23 @@ describe('imports and lists', () => {
       { unitPrice: 5000, unit: 'NS' },
     ]);
   });
+});
+
+test('verifying finds a gap, a wrong balance and wrong sums', async () => {
+  const { owner, issued, pay } = await start();
+  await pay(await issued(), { amount: 100 });
+  for (const change of [
+    'document_counters set given = 2',
+    'payments set amount = 1, received_amount = 1',
+    'documents set balance = 5',
+  ]) {
+    await server.platform.db.query(`update ${change} where company_id = $1`, [owner.companyId]);
+  }
+  expect(await verifyDocuments(opened.pop())).toEqual([
+    'the invoice series has a gap: 2 numbers were given, and 1 documents have them',
+    'invoice 20270001: what it shows as paid is not the sum of its payments',
+    'the kept sums of open documents in CZK differ from the documents',
+    'the kept sum of CZK received differs from the payments',
+    'invoice 20270001: its balance or state does not follow from what was paid and credited',
+  ]);
 });

@@ -33,8 +33,8 @@ async function nextNumber(
   draft: StoredDocument,
   issueDate: Day,
 ): Promise<{ number: string; symbol: string }> {
-  for (;;) {
-    const number = await takeNumber(tx, draft.companyId, draft.type, issueDate);
+  for (let again = false; ; again = true) {
+    const number = await takeNumber(tx, draft.companyId, draft.type, issueDate, { again });
     const symbol = defaultSymbol(number);
     const ours = eq(documents.companyId, draft.companyId);
     const rivals = await tx

@@ -1,56 +1,134 @@
 import type { SeriesView } from '@haler/contract/documents';
 import { yearOf, type Day } from '@haler/core';
 import {
-  DEFAULT_SERIES, DOCUMENT_TYPES, counterYear, formatNumber, symbolsCanClash, type DocumentType, type Series,
+  DEFAULT_SERIES,
+  DOCUMENT_TYPES,
+  counterYear,
+  formatNumber,
+  symbolsCanClash,
+  type DocumentType,
+  type Series,
 } from '@haler/core/documents';
 import { and, eq, sql } from 'drizzle-orm';
-import { AppError, audit, found, invalidField, requirePermission, type Scope, type Tx } from '../../platform';
+import {
+  AppError,
+  audit,
+  found,
+  invalidField,
+  requirePermission,
+  type Scope,
+  type Tx,
+} from '../../platform';
 import { changeDocuments } from './store';
 import { documentCounters, documentSeries } from './tables';
 
 const COUNTER_KEY = [documentCounters.companyId, documentCounters.type, documentCounters.year];
 
 export async function loadSeries(tx: Tx, companyId: string): Promise<Record<DocumentType, Series>> {
-  const rows = await tx.select().from(documentSeries).where(eq(documentSeries.companyId, companyId));
-  return { ...DEFAULT_SERIES, ...Object.fromEntries(rows.map(({ type, format, yearlyReset }) => [type, { format, yearlyReset }])) };
+  const rows = await tx
+    .select()
+    .from(documentSeries)
+    .where(eq(documentSeries.companyId, companyId));
+  return {
+    ...DEFAULT_SERIES,
+    ...Object.fromEntries(
+      rows.map(({ type, format, yearlyReset }) => [type, { format, yearlyReset }]),
+    ),
+  };
 }
 
-export async function storeSeries(tx: Tx, companyId: string, type: DocumentType, { format, yearlyReset }: Series): Promise<void> {
-  await tx.insert(documentSeries).values({ companyId, type, format, yearlyReset }).onConflictDoUpdate({
-    target: [documentSeries.companyId, documentSeries.type],
-    set: { format, yearlyReset },
-  });
+export async function storeSeries(
+  tx: Tx,
+  companyId: string,
+  type: DocumentType,
+  { format, yearlyReset }: Series,
+): Promise<void> {
+  await tx
+    .insert(documentSeries)
+    .values({ companyId, type, format, yearlyReset })
+    .onConflictDoUpdate({
+      target: [documentSeries.companyId, documentSeries.type],
+      set: { format, yearlyReset },
+    });
 }
 
 /** Taken inside the issuing transaction, so that a refused issue uses no number. */
-export async function takeNumber(tx: Tx, companyId: string, type: DocumentType, issueDate: Day): Promise<string> {
+export async function takeNumber(
+  tx: Tx,
+  companyId: string,
+  type: DocumentType,
+  issueDate: Day,
+  { again = false } = {},
+): Promise<string> {
   const series = (await loadSeries(tx, companyId))[type];
-  const [counter] = await tx.insert(documentCounters)
-    .values({ companyId, type, year: counterYear(series, issueDate), last: 1, used: true })
-    .onConflictDoUpdate({ target: COUNTER_KEY, set: { last: sql`${documentCounters.last} + 1`, used: true } })
+  const [counter] = await tx
+    .insert(documentCounters)
+    .values({
+      companyId,
+      type,
+      year: counterYear(series, issueDate),
+      last: 1,
+      used: true,
+      given: 1,
+    })
+    .onConflictDoUpdate({
+      target: COUNTER_KEY,
+      set: {
+        last: sql`${documentCounters.last} + 1`,
+        given: sql`${documentCounters.given} + ${again ? 0 : 1}`,
+        used: true,
+      },
+    })
     .returning();
   return formatNumber(series.format, issueDate, found(counter).last);
 }
 
 /** Moves a counter forward, never back. */
-export async function raiseCounter(tx: Tx, counter: typeof documentCounters.$inferInsert): Promise<void> {
-  await tx.insert(documentCounters).values(counter).onConflictDoUpdate({
-    target: COUNTER_KEY,
-    set: { last: sql`greatest(${documentCounters.last}, excluded.last)`, used: sql`${documentCounters.used} or excluded.used` },
-  });
+export async function raiseCounter(
+  tx: Tx,
+  counter: typeof documentCounters.$inferInsert,
+): Promise<void> {
+  await tx
+    .insert(documentCounters)
+    .values(counter)
+    .onConflictDoUpdate({
+      target: COUNTER_KEY,
+      set: {
+        last: sql`greatest(${documentCounters.last}, excluded.last)`,
+        used: sql`${documentCounters.used} or excluded.used`,
+      },
+    });
 }
 
 export async function loadCounter(tx: Tx, companyId: string, type: DocumentType, year: number) {
-  const [counter] = await tx.select().from(documentCounters).where(
-    and(eq(documentCounters.companyId, companyId), eq(documentCounters.type, type), eq(documentCounters.year, year)),
-  );
-  return counter ?? { companyId, type, year, last: 0, used: false };
+  const [counter] = await tx
+    .select()
+    .from(documentCounters)
+    .where(
+      and(
+        eq(documentCounters.companyId, companyId),
+        eq(documentCounters.type, type),
+        eq(documentCounters.year, year),
+      ),
+    );
+  return counter ?? { companyId, type, year, last: 0, used: false, given: 0 };
 }
 
-async function describe(scope: Scope, tx: Tx, type: DocumentType, series: Series): Promise<SeriesView> {
+async function describe(
+  scope: Scope,
+  tx: Tx,
+  type: DocumentType,
+  series: Series,
+): Promise<SeriesView> {
   const today = scope.today();
   const { last, used } = await loadCounter(tx, scope.companyId, type, counterYear(series, today));
-  return { type, ...series, nextCounter: last + 1, nextNumber: formatNumber(series.format, today, last + 1), canSetStart: !used };
+  return {
+    type,
+    ...series,
+    nextCounter: last + 1,
+    nextNumber: formatNumber(series.format, today, last + 1),
+    canSetStart: !used,
+  };
 }
 
 export function listSeries(scope: Scope): Promise<SeriesView[]> {
@@ -63,13 +141,19 @@ export function listSeries(scope: Scope): Promise<SeriesView[]> {
 }
 
 /** A series that has given numbers keeps counting from where it is, in whatever new format. */
-export function saveSeries(scope: Scope, type: DocumentType, { nextCounter, ...series }: Series & { nextCounter?: number }): Promise<SeriesView> {
+export function saveSeries(
+  scope: Scope,
+  type: DocumentType,
+  { nextCounter, ...series }: Series & { nextCounter?: number },
+): Promise<SeriesView> {
   requirePermission(scope, 'manage');
   const { companyId } = scope;
   const today = scope.today();
   return changeDocuments(scope, async tx => {
     const all = await loadSeries(tx, companyId);
-    const rival = DOCUMENT_TYPES.find(other => other !== type && symbolsCanClash(series.format, all[other].format, yearOf(today)));
+    const rival = DOCUMENT_TYPES.find(
+      other => other !== type && symbolsCanClash(series.format, all[other].format, yearOf(today)),
+    );
     if (rival && series.format !== all[type].format) {
       throw new AppError('series_clash', { format: all[rival].format }, { format: 'series_clash' });
     }
@@ -78,7 +162,8 @@ export function saveSeries(scope: Scope, type: DocumentType, { nextCounter, ...s
     if (current.used && last !== current.last) throw invalidField('nextCounter', 'series_started');
     await storeSeries(tx, companyId, type, series);
     const state = { last, used: current.used };
-    await tx.insert(documentCounters)
+    await tx
+      .insert(documentCounters)
       .values({ companyId, type, year: counterYear(series, today), ...state })
       .onConflictDoUpdate({ target: COUNTER_KEY, set: state });
     await audit(scope, 'series.changed', type, { ...series, nextCounter: last + 1 });
