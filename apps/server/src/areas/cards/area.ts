@@ -1,8 +1,9 @@
 import { cardRoutes } from '@haler/contract/cards';
-import { handle, type Area } from '../../platform';
+import { handle, on, type Area } from '../../platform';
+import { payOptionsWanted } from '../delivery/events';
 import { followCardPayments } from './follow';
 import { findGateway, removeGateway, saveGateway } from './gateway';
-import { serveCardPages } from './pages';
+import { payButton, serveCardPages } from './pages';
 
 export const cardsArea: Area = {
   handlers: [
@@ -13,5 +14,6 @@ export const cardsArea: Area = {
     handle(cardRoutes.remove, ({ scope }) => removeGateway(scope)),
   ],
   pages: serveCardPages,
+  listeners: [on(payOptionsWanted, (scope, { document }) => payButton(scope, document))],
   jobs: [followCardPayments],
 };

@@ -3,10 +3,12 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { GatewayError } from '../../outside/csob-gateway';
 import { html, sendPage, type Platform, type Scope } from '../../platform';
 import { findByPublicToken, type IssuedDocument } from '../documents';
-import { startPayment, takeReturn } from './pay';
+import { findGateway } from './gateway';
+import { isPayable, payPath, startPayment, takeReturn } from './pay';
 
 const TEXTS = {
   en: {
+    pay: 'Pay by card',
     failed: 'The card payment did not go through. You can try again or pay by bank transfer.',
     unconfirmed:
       'The bank has not confirmed the payment yet. If you paid, it will show in a few minutes.',
@@ -15,6 +17,7 @@ const TEXTS = {
     back: 'Back to the invoice',
   },
   cs: {
+    pay: 'Zaplatit kartou',
     failed: 'Platba kartou neproběhla. Můžete ji zkusit znovu nebo zaplatit převodem.',
     unconfirmed:
       'Banka platbu zatím nepotvrdila. Pokud jste zaplatili, objeví se během několika minut.',
@@ -22,12 +25,14 @@ const TEXTS = {
     back: 'Zpět na fakturu',
   },
   sk: {
+    pay: 'Zaplatiť kartou',
     failed: 'Platba kartou neprebehla. Môžete ju skúsiť znova alebo zaplatiť prevodom.',
     unconfirmed: 'Banka platbu zatiaľ nepotvrdila. Ak ste zaplatili, zobrazí sa o niekoľko minút.',
     unavailable: 'Platba kartou teraz nie je dostupná. Skúste to neskôr alebo zaplaťte prevodom.',
     back: 'Späť na faktúru',
   },
   de: {
+    pay: 'Mit Karte bezahlen',
     failed:
       'Die Kartenzahlung ist nicht erfolgt. Versuchen Sie es erneut oder zahlen Sie per Überweisung.',
     unconfirmed:
@@ -41,15 +46,29 @@ const TEXTS = {
 type News = 'failed' | 'unconfirmed' | 'unavailable';
 type Step = (scope: Scope, document: IssuedDocument) => Promise<News | { to: string | null }>;
 
-function tell(reply: FastifyReply, { frozen, number, publicToken }: IssuedDocument, news: News) {
-  const languages =
-    frozen.language === 'bilingual' ? (['cs', 'en'] as const) : ([frozen.language] as const);
+const languagesOf = ({ frozen }: IssuedDocument) =>
+  frozen.language === 'bilingual' ? (['cs', 'en'] as const) : ([frozen.language] as const);
+
+const label = (document: IssuedDocument, key: 'pay' | 'back') =>
+  languagesOf(document)
+    .map(language => TEXTS[language][key])
+    .join(' / ');
+
+/** The public page's button; null when the document cannot be paid by card. */
+export async function payButton(scope: Scope, document: IssuedDocument) {
+  if (!isPayable(document) || !(await findGateway(scope))) return null;
+  return html`<form method="post" action="${payPath(document)}">
+    <button>${label(document, 'pay')}</button>
+  </form>`;
+}
+
+function tell(reply: FastifyReply, document: IssuedDocument, news: News) {
+  const { number, publicToken } = document;
+  const languages = languagesOf(document);
   const body = html`<section>
     <h1>${number}</h1>
     ${languages.map(language => html`<p lang="${language}">${TEXTS[language][news]}</p>`)}
-    <a class="button" href="/i/${publicToken}"
-      >${languages.map(language => TEXTS[language].back).join(' / ')}</a
-    >
+    <a class="button" href="/i/${publicToken}">${label(document, 'back')}</a>
   </section>`;
   return sendPage(reply.code(news === 'unavailable' ? 503 : 200), {
     language: languages[0],

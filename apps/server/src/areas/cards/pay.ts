@@ -6,14 +6,10 @@ import { advance, askGateway } from './follow';
 import { findGateway, openGateway } from './gateway';
 import { cardAttempts } from './tables';
 
-const isPayable = ({ standing, balance, currency }: IssuedDocument) =>
+export const isPayable = ({ standing, balance, currency }: IssuedDocument) =>
   standing === 'open' && balance > 0 && CARD_CURRENCIES.includes(currency);
 
-const payPath = (document: IssuedDocument) => `/i/${document.publicToken}/card`;
-
-/** Where the public page's Pay button posts to; null when the document cannot be paid by card. */
-export const cardPayPath = async (scope: Scope, document: IssuedDocument) =>
-  isPayable(document) && (await findGateway(scope)) ? payPath(document) : null;
+export const payPath = (document: IssuedDocument) => `/i/${document.publicToken}/card`;
 
 /** The gateway's page for what is still owed; null if there is nothing to pay by card. */
 export async function startPayment(scope: Scope, documentId: string): Promise<string | null> {
@@ -44,19 +40,17 @@ export async function startPayment(scope: Scope, documentId: string): Promise<st
   });
   const now = platform.clock.now();
   await scope.transact(tx =>
-    tx
-      .insert(cardAttempts)
-      .values({
-        companyId,
-        documentId,
-        payId,
-        amount,
-        currency,
-        sealedMerchant,
-        state: 'open',
-        createdAt: now,
-        askAt: now,
-      }),
+    tx.insert(cardAttempts).values({
+      companyId,
+      documentId,
+      payId,
+      amount,
+      currency,
+      sealedMerchant,
+      state: 'open',
+      createdAt: now,
+      askAt: now,
+    }),
   );
   return gateway.payUrl(payId);
 }

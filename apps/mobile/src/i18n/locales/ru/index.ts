@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import bank from './bank.json';
 import common from './common.json';
 import customers from './customers.json';
 import expenses from './expenses.json';
@@ -9,6 +10,7 @@ import terms from './terms.json';
 
 export default {
   auth,
+  bank,
   common,
   customers,
   expenses,

@@ -1,0 +1,32 @@
+import type { BankAccountStatus } from '@haler/contract/bank';
+import { formatIban, ibanToCzechAccount } from '@haler/core';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../common';
+
+const TONES = { working: 'good', failing: 'warning', needsOwner: 'bad' } as const;
+
+export const accountName = ({ label, iban, currency }: BankAccountStatus) =>
+  [label, ibanToCzechAccount(iban) ?? formatIban(iban), currency].filter(Boolean).join(' · ');
+
+export function AccountRow({
+  account,
+  onPress,
+}: {
+  account: BankAccountStatus;
+  onPress?: () => void;
+}) {
+  const { t } = useTranslation('bank');
+  const state = account.connection?.state;
+  const offer =
+    account.directBank && account.directBank !== 'revolut' ? 'canConnect' : 'byStatement';
+  return (
+    <ListRow
+      icon={Landmark}
+      tone={state && TONES[state]}
+      title={accountName(account)}
+      subtitle={t(`account.${state ?? offer}`)}
+      onPress={onPress}
+    />
+  );
+}

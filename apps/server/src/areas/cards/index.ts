@@ -1,1 +1,0 @@
-export { cardPayPath } from './pay';
