@@ -86,3 +86,10 @@ export function QueryView<Data>({
   if (data !== undefined && !isGone(error)) return children(data);
   return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
 }
+
+/** The skeleton or the error, for a screen that becomes another once its data is there. */
+export const Pending = ({
+  query: { error, refetch },
+}: {
+  query: Omit<Props<unknown>['query'], 'data'>;
+}) => (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />);

@@ -2,8 +2,11 @@ import auth from './auth.json';
 import bank from './bank.json';
 import common from './common.json';
 import customers from './customers.json';
+import delivery from './delivery.json';
+import documents from './documents.json';
 import expenses from './expenses.json';
 import overview from './overview.json';
+import recurring from './recurring.json';
 import register from './register.json';
 import settings from './settings.json';
 import terms from './terms.json';
@@ -13,8 +16,11 @@ export default {
   bank,
   common,
   customers,
+  delivery,
+  documents,
   expenses,
   overview,
+  recurring,
   register,
   settings,
   terms,
