@@ -91,6 +91,15 @@ export const registerChange = z.object({
 });
 export type RegisterChange = z.infer<typeof registerChange>;
 
+export const viesProof = z.object({
+  vatNumber: z.string(),
+  /** Null until VIES answers. */
+  valid: z.boolean().nullable(),
+  consultationNumber: z.string().nullable(),
+  checkedAt: instant.nullable(),
+});
+export type ViesProof = z.infer<typeof viesProof>;
+
 const byNumber = z.object({ number: requiredText(30) });
 const card = registerCard.extend({ change: registerChange.nullable() });
 export type WatchedCard = z.infer<typeof card>;
@@ -135,6 +144,13 @@ export const registerRoutes = {
     summary: 'What the registers say of the company itself, and of its bank accounts',
     access: 'read',
     response: card,
+  }),
+  viesProof: route({
+    method: 'GET',
+    path: `${COMPANY}/documents/:documentId/vies`,
+    summary: 'The VIES check kept with a document for an EU business; null for any other',
+    access: 'read',
+    response: z.object({ proof: viesProof.nullable() }),
   }),
   getChange: route({
     method: 'GET',

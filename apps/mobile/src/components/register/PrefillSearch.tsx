@@ -18,6 +18,8 @@ interface Props {
   isListed?: (hit: RegisterHit) => boolean;
   /** Left out once the fields are on screen. */
   onByHand?: () => void;
+  /** The form already holds someone, so nothing is filled in without a tap. */
+  editing?: boolean;
 }
 
 /** The one search field at the top of a form. A whole IČO or VAT number fills the form unasked. */
@@ -28,6 +30,7 @@ export function PrefillSearch({
   saved,
   isListed,
   onByHand,
+  editing,
 }: Props) {
   const { t } = useTranslation('register');
   const checkedDay = useCheckedDay();
@@ -37,7 +40,7 @@ export function PrefillSearch({
   // A shorter number may be the start of another IČO.
   const isWhole = search.query.kind !== 'name' && text.replace(/\s/g, '').length >= 8;
   const [only, other] = search.answer?.hits ?? [];
-  const exact = isWhole && only && !other && !isListed?.(only) ? only.number : null;
+  const exact = isWhole && !editing && only && !other && !isListed?.(only) ? only.number : null;
   const known = card?.subject?.number;
   useEffect(() => {
     if (exact && exact !== known) fill({ number: exact, unasked: true });
@@ -51,7 +54,7 @@ export function PrefillSearch({
         value={text}
         onChange={onText}
         placeholder={t('search.placeholder')}
-        autoFocus={!card}
+        autoFocus={!card && !editing}
       />
       {isFilled ? (
         <>

@@ -98,7 +98,7 @@ export function useCustomerForm(
   const { t } = useTranslation('customers');
   const [id] = useState(() => start.id ?? newId());
   const form = useAppForm(schema, valuesAt(start));
-  const edit = useEditedVersion(form, { version: start.version, values: valuesAt(start) });
+  const version = useEditedVersion(form, { version: start.version, values: valuesAt(start) });
   const prefill = usePrefill(form, subject => ({
     kind: 'business',
     name: subject.name,
@@ -116,13 +116,12 @@ export function useCustomerForm(
       onError(error) {
         if (hasCode(error, 'customer_exists'))
           form.setError('ico', { message: error.message }, { shouldFocus: true });
-        edit.onError(error);
       },
     },
   );
   const save = form.handleSubmit(values =>
     saving.mutate(
-      { id, version: edit.version, label: values.name, body: toFields(values) },
+      { id, version, label: values.name, body: toFields(values) },
       { onSuccess: customer => onSaved(id, customer) },
     ),
   );

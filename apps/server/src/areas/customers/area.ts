@@ -16,5 +16,5 @@ export const customersArea: Area = {
     ),
     handle(customerRoutes.remove, ({ scope, params }) => deleteCustomer(scope, params.customerId)),
   ],
-  demo: { order: 5, seed: seedCustomers },
+  demo: { order: 10, seed: seedCustomers },
 };

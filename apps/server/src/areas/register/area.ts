@@ -3,12 +3,14 @@ import { handle, type Area, type Caller } from '../../platform';
 import { getCompany } from '../companies';
 import { getCustomer } from '../customers';
 import { applyChange, dismissChange, getChange } from './changes';
+import { seedRegister } from './demo';
 import { doctor } from './doctor';
 import { lookUpSubject } from './look-up';
 import { partyCard } from './party-card';
 import { saveCustomerFromRegister } from './save-customer';
 import { searchRegister } from './search';
 import { registerTodos } from './todos';
+import { askForProof, getViesProof, takeProofOnIssue } from './vies-proof';
 import { forgetOldAnswers, watchRegisters } from './watch';
 
 const askerOf = ({ platform, user }: Pick<Caller, 'platform' | 'user'>) => ({
@@ -27,6 +29,9 @@ export const registerArea: Area = {
       partyCard(scope, () => getCustomer(scope, params.customerId)),
     ),
     handle(registerRoutes.companyCard, ({ scope }) => partyCard(scope, () => getCompany(scope))),
+    handle(registerRoutes.viesProof, async ({ scope, params }) => ({
+      proof: await getViesProof(scope, params.documentId),
+    })),
     handle(registerRoutes.getChange, ({ scope, params }) => getChange(scope, params.changeId)),
     handle(registerRoutes.applyChange, ({ scope, params, body }) =>
       applyChange(scope, params.changeId, body.vatFrom),
@@ -35,7 +40,9 @@ export const registerArea: Area = {
       dismissChange(scope, params.changeId),
     ),
   ],
-  jobs: [watchRegisters, forgetOldAnswers],
+  jobs: [watchRegisters, forgetOldAnswers, askForProof],
+  listeners: [takeProofOnIssue],
   todos: registerTodos,
   commands: [doctor],
+  demo: { order: 90, seed: seedRegister },
 };

@@ -1,5 +1,6 @@
 import { getSubject } from '../../outside/ares/client';
-import type { Answer } from '../../outside/registers/answer';
+import { cnb, fetchDailyRates } from '../../outside/cnb';
+import { found, unknown, type Answer } from '../../outside/registers/answer';
 import { getVatEntries } from '../../outside/vat-register/client';
 import { checkVatNumber } from '../../outside/vies/client';
 import { OperatorError, type Command, type Endpoint, type Platform } from '../../platform';
@@ -52,6 +53,13 @@ export const doctor: Command = {
         REGISTERS.vies,
         vies => checkVatNumber(vies, DIC),
         ({ valid }) => `${DIC} is ${valid ? 'valid' : 'not valid'}`,
+      ),
+      probe(
+        platform,
+        { system: cnb, quotas: [] },
+        bank =>
+          fetchDailyRates(bank, platform.clock.today()).then(found, () => unknown('no rate list')),
+        ({ rates, validFor }) => `a euro is ${rates.EUR} CZK on ${validFor}`,
       ),
     ]);
     for (const { line } of results) print(line);

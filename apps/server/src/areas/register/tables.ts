@@ -1,9 +1,10 @@
 import type { RegisterWarning, WatchedDetails } from '@haler/contract/register';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { companyId } from '../../platform/access/tables';
 import { companyRows, instant } from '../../platform/database/columns';
 import { customers } from '../customers/tables';
+import { documentId } from '../documents/tables';
 
 /** The registers' last answers, shared by all companies. An unknown outcome is never stored. */
 export const registerAnswers = pgTable('register_answers', {
@@ -42,6 +43,27 @@ export const registerChecks = pgTable(
       .on(table.companyId)
       .where(sql`change_id is not null`),
     index().on(table.customerId),
+    companyRows(),
+  ],
+);
+
+/** The proof that a customer's VAT number was checked for a document that charges no VAT. */
+export const viesProofs = pgTable(
+  'vies_proofs',
+  {
+    documentId: documentId().primaryKey(),
+    companyId: companyId(),
+    vatNumber: text().notNull(),
+    requester: text(),
+    /** These three are null until VIES answers. */
+    valid: boolean(),
+    consultationNumber: text(),
+    checkedAt: instant(),
+  },
+  table => [
+    index()
+      .on(table.companyId)
+      .where(sql`valid = false`),
     companyRows(),
   ],
 );

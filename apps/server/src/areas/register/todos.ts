@@ -1,13 +1,14 @@
 import { warningText, type WatchedDetails } from '@haler/contract/register';
 import type { Todo } from '@haler/contract/todos';
-import { addressLines, fill, type Translated, type UiLanguage } from '@haler/core';
+import { addDays, addressLines, fill, type Translated, type UiLanguage } from '@haler/core';
 import { VAT_STATUS_NAMES } from '@haler/core/companies';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, ne } from 'drizzle-orm';
 import type { Scope } from '../../platform';
 import { companyProfiles } from '../companies/tables';
 import { customers } from '../customers/tables';
+import { documents } from '../documents/tables';
 import type { Check } from './record-checks';
-import { registerChecks } from './tables';
+import { registerChecks, viesProofs } from './tables';
 
 /** After an import many can differ; the next ones appear as these are dealt with. */
 const MOST_SHOWN = 3;
@@ -24,6 +25,30 @@ const OWN_TITLE: Translated = {
   uk: 'У реєстрі інші дані про ваш бізнес',
   ru: 'В реестре другие данные о вашем бизнесе',
 };
+
+const INVALID_TITLE: Translated = {
+  en: 'Invoice {number} went to a VAT number that is not valid',
+  cs: 'Faktura {number} je vystavena na neplatné DIČ',
+  uk: 'Рахунок {number} виставлено на нечинний номер ПДВ',
+  ru: 'Счёт {number} выставлен на недействительный номер НДС',
+};
+// By then the month's EC sales list, which the tax office checks against VIES, has been filed.
+const INVALID_SHOWN_DAYS = 60;
+
+function invalidNumberTodo(
+  { id, number }: { id: string; number: string | null },
+  language: UiLanguage,
+): Todo {
+  return {
+    id: `vies:${id}`,
+    icon: 'document',
+    urgency: 'high',
+    title: fill(INVALID_TITLE[language], { number: number ?? '' }),
+    reason: warningText({ code: 'vatNumberInvalid' }, language).advice,
+    dueDate: null,
+    link: `/documents/${id}`,
+  };
+}
 
 function inWords({ name, address, vatStatus, dic }: WatchedDetails, language: UiLanguage) {
   const parts = [
@@ -94,7 +119,21 @@ export function registerTodos(scope: Scope): Promise<Todo[]> {
       .where(and(eq(companyId, scope.companyId), isNotNull(changeId)))
       .orderBy(customers.sortKey)
       .limit(MOST_SHOWN);
+    const invalid = await tx
+      .select({ id: documents.id, number: documents.number })
+      .from(viesProofs)
+      .innerJoin(documents, eq(documents.id, viesProofs.documentId))
+      .where(
+        and(
+          eq(viesProofs.companyId, scope.companyId),
+          eq(viesProofs.valid, false),
+          ne(documents.standing, 'cancelled'),
+          gt(documents.issueDate, addDays(scope.today(), -INVALID_SHOWN_DAYS)),
+        ),
+      )
+      .limit(MOST_SHOWN);
     return [
+      ...invalid.map(document => invalidNumberTodo(document, language)),
       ...own.flatMap(({ check }) => ownTodos(check, language)),
       ...changed.flatMap(({ check, name }) =>
         changeTodo(check, fill(CUSTOMER_TITLE[language], { name }), language),

@@ -2,8 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Company } from '@haler/contract/companies';
 import type { RegisterCard, RegisterWarning } from '@haler/contract/register';
 import { normalizeDic, parseBankAccount } from '@haler/core';
+import { LRUCache } from 'lru-cache';
 import { publishedOn } from '../../outside/vat-register/answers';
-import type { Scope } from '../../platform';
+import type { Platform, Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { unreliability, warningsOf } from './cards';
 import { lookUpNumber, readRegisterNumber, registerNumberOf, type Numbered } from './look-up';
@@ -11,16 +12,27 @@ import { recall, recallStored, type Recall } from './memory';
 import { vatEntries } from './sources';
 
 const PATIENCE_MS = 3000;
+// A draft is previewed at every edit, and must not wait for a silent register, or call it, each time.
+const recentTries = new WeakMap<Platform, LRUCache<string, Promise<unknown>>>();
 
-/** A slow register holds nothing up: past this patience the stored answer serves, and the call goes on. */
-async function promptly<T>(scope: Scope, work: (from: Recall) => Promise<T>): Promise<T> {
-  const fresh = work(recall).catch((err: unknown) =>
-    scope.platform.log.error({ err }, 'a register check failed'),
-  );
-  return (
-    (await Promise.race([fresh, sleep(PATIENCE_MS, undefined, { ref: false })])) ??
-    work(recallStored)
-  );
+/** Gives the registers a short while to answer, then goes by what is stored. Their call goes on. */
+async function promptly<T>(
+  { platform }: Scope,
+  question: unknown,
+  work: (from: Recall) => Promise<T>,
+): Promise<T> {
+  const tries =
+    recentTries.get(platform) ?? new LRUCache<string, Promise<unknown>>({ max: 1000, ttl: 20_000 });
+  recentTries.set(platform, tries);
+  const key = JSON.stringify([platform.clock.today(), question]);
+  if (!tries.has(key)) {
+    const asking = work(recall).catch((err: unknown) =>
+      platform.log.error({ err }, 'a register check failed'),
+    );
+    tries.set(key, Promise.race([asking, sleep(PATIENCE_MS, undefined, { ref: false })]));
+  }
+  await tries.get(key);
+  return work(recallStored);
 }
 
 async function warningsFrom(scope: Scope, customer: Numbered, from: Recall) {
@@ -29,7 +41,7 @@ async function warningsFrom(scope: Scope, customer: Numbered, from: Recall) {
 
 /** What to say before this customer is invoiced. It may call the registers, for at most 3 s. */
 export const customerWarnings = (scope: Scope, customer: Numbered): Promise<RegisterWarning[]> =>
-  promptly(scope, from => warningsFrom(scope, customer, from));
+  promptly(scope, registerNumberOf(customer), from => warningsFrom(scope, customer, from));
 
 /** The same from stored answers alone: quick, and safe inside a transaction. */
 export const storedCustomerWarnings = (scope: Scope, customer: Numbered) =>
@@ -49,7 +61,7 @@ export async function supplierWarnings(
 ): Promise<RegisterWarning[]> {
   const { vatPayer } = await getCompany(scope);
   const account = vatPayer && parseBankAccount(iban ?? '');
-  return promptly(scope, async from => {
+  return promptly(scope, [ico, dic], async from => {
     const card = await lookUpNumber(scope, readRegisterNumber(ico || dic || ''), { from });
     const vatNumber = card.subject?.dic ? normalizeDic(card.subject.dic) : normalizeDic(dic ?? '');
     const entry = vatNumber

@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import bank from './bank.json';
 import common from './common.json';
+import companies from './companies.json';
 import customers from './customers.json';
 import delivery from './delivery.json';
 import documents from './documents.json';
@@ -15,6 +16,7 @@ export default {
   auth,
   bank,
   common,
+  companies,
   customers,
   delivery,
   documents,

@@ -1,0 +1,82 @@
+import { VAT_STATUS_NAMES, type VatStatus } from '@haler/core/companies';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../hooks';
+import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
+import type { Setup } from '../../hooks/companies/useSetup';
+import { Banner, Card, DateField, RadioField, TextField } from '../common';
+
+export function TaxesStep({ form, prefill }: Pick<Setup, 'form' | 'prefill'>) {
+  const { t } = useTranslation(['companies', 'register']);
+  const language = useLanguage();
+  const options = useCompanyOptions();
+  const { control } = form;
+  const [status, legalForm] = useWatch({ control, name: ['vatStatus', 'legalForm'] });
+  const registered = prefill.card?.subject?.vatStatus;
+
+  function statusChosen(chosen: VatStatus) {
+    form.clearErrors(['vatStatus', 'dic']);
+    if (chosen === 'payer' && form.getValues('taxRegime') === 'flat')
+      form.setValue('taxRegime', 'standard');
+  }
+
+  return (
+    <>
+      <Card>
+        <RadioField
+          control={control}
+          name="vatStatus"
+          label={t('vat.question')}
+          term="vatPayer"
+          options={options.vatStatuses}
+          onChange={statusChosen}
+        />
+        {registered && (
+          <Banner
+            tone={registered === status ? 'good' : 'warning'}
+            message={t(registered === status ? 'vat.registerSays' : 'vat.registerDiffers', {
+              status: VAT_STATUS_NAMES[registered][language],
+            })}
+          />
+        )}
+        {(status === 'payer' || status === 'identified') && (
+          <>
+            <TextField
+              control={control}
+              name="dic"
+              label={t('register:fields.dic')}
+              term="dic"
+              kind="code"
+            />
+            <DateField
+              control={control}
+              name="vatFrom"
+              label={t('vat.since')}
+              hint={t('vat.sinceHint')}
+              optional
+            />
+          </>
+        )}
+      </Card>
+      {status === 'payer' && (
+        <Card>
+          <RadioField
+            control={control}
+            name="pricesIncludeVat"
+            label={t('vat.prices')}
+            options={options.priceModes}
+          />
+        </Card>
+      )}
+      <Card>
+        <RadioField
+          control={control}
+          name="taxRegime"
+          label={t('regime.question')}
+          options={options.regimes(legalForm, status === 'payer')}
+          onChange={() => form.clearErrors('taxRegime')}
+        />
+      </Card>
+    </>
+  );
+}

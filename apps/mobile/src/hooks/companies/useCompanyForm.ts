@@ -1,0 +1,27 @@
+import { companyRoutes, type Company } from '@haler/contract/companies';
+import type { BodyInput } from '@haler/contract';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ObjectSchema } from 'yup';
+import { go, useApiAction, useAppForm, useDiscardGuard } from '..';
+import { useEditedVersion } from '../register/useEditedVersion';
+
+type Changes = Omit<BodyInput<typeof companyRoutes.update>, 'version'>;
+
+/** A settings form over some of the company's fields. It closes its screen once saved. */
+export function useCompanyForm<Values extends FieldValues>(
+  company: Company,
+  schema: ObjectSchema<Values>,
+  values: NoInfer<Values>,
+  toChanges: (values: NoInfer<Values>) => Changes,
+) {
+  const { t } = useTranslation();
+  const form = useAppForm(schema, values);
+  const leave = useDiscardGuard(form.formState.isDirty);
+  const version = useEditedVersion(form, { version: company.version, values });
+  const update = useApiAction(companyRoutes.update, { form, success: t('saved') });
+  const save = form.handleSubmit(typed =>
+    update.mutate({ body: { ...toChanges(typed), version } }, { onSuccess: () => leave(go.back) }),
+  );
+  return { form, saving: { label: t('save'), busy: update.isPending, onPress: save } };
+}
