@@ -1,14 +1,11 @@
 import { scale, sumBy, type Minor } from '@haler/core';
 import { ROUNDING_ALLOWANCE, type ExpenseVatRow } from '@haler/core/expenses';
+import { mentions } from './circumstances';
+import { isConversion, printedRates } from './conversions';
 import type { Figure } from './figures';
 import { says } from './phrases';
 import { CERTAIN, highest, type Finding, type Sheet } from './sheet';
-import {
-  findTotalCandidates,
-  isConversion,
-  printedRates,
-  type TotalCandidate,
-} from './total-candidates';
+import { findTotalCandidates, type TotalCandidate } from './total-candidates';
 import { findVatCandidates, showsVatAmounts, vatSummaries, type VatCandidate } from './vat-rows';
 
 /** Amounts without their signs. */
@@ -32,6 +29,7 @@ interface Reading {
 }
 
 const AGREEMENT = 3;
+const IMPLIED = 2;
 const EXCUSED = 7;
 /** A rival this close in points makes the total doubtful. */
 const CLOSE = 1.5;
@@ -78,7 +76,7 @@ function weigher(figures: readonly Figure[], summaries: readonly Summary[], aske
     const isPart = summaries.some(
       one =>
         one.gross > total.value + 100 &&
-        all.some(other => !other.excused && agreement(one, other.value) > 0),
+        all.some(other => !other.excuse && agreement(one, other.value) > 0),
     );
     const beforeRounding = all.some(
       other =>
@@ -91,8 +89,9 @@ function weigher(figures: readonly Figure[], summaries: readonly Summary[], aske
     const points =
       total.points +
       (isPart ? agreed / 3 : agreed) +
-      Number(asked === total.value) -
-      (total.excused ? EXCUSED : 0) -
+      Number(asked === total.value) +
+      (total.implied ? IMPLIED : 0) -
+      (total.excuse ? EXCUSED : 0) -
       (beforeRounding ? 4 : 0);
     return { total, summary: agreed > 0 ? best : undefined, points };
   };
@@ -135,7 +134,7 @@ export function findAmounts(
   asked: Minor | null,
 ): Amounts {
   const summaries = vatSummaries(findVatCandidates(sheet, figures)).map(toSummary);
-  const readings = findTotalCandidates(sheet, figures)
+  const readings = findTotalCandidates(sheet, figures, new Set(summaries.map(one => one.gross)))
     .map(weigher(figures, summaries, asked))
     .sort((a, b) => b.points - a.points);
   const [best, ...others] = readings;
@@ -150,19 +149,31 @@ export function findAmounts(
   const rivals = others.filter(
     other => Math.abs(other.total.value - total.value) > ROUNDING_ALLOWANCE,
   );
-  const unexplained = rivals.filter(other => !other.total.excused);
+  const unexplained = rivals.filter(other => !other.total.excuse);
   const places = new Set(total.figures.map(figure => figure.row)).size;
   const wellRead =
     sheet.exact || places > 1 || total.figures.some(one => one.cell.certainty > 0.97);
   const confirmed =
     summary !== undefined ||
+    total.implied ||
     asked === total.value ||
     (total.named &&
       (itemsAddUp(figures, total) || (wellRead && total.figures.some(one => one.isMoney))));
   const doubts = [
     !confirmed,
-    total.excused,
+    total.excuse !== undefined,
     stray !== undefined,
+    // Rounding that the paper does not mention may be a misread digit.
+    !sheet.exact &&
+      places === 1 &&
+      summary !== undefined &&
+      summary.gross !== total.value &&
+      !mentions(sheet, 'rounding'),
+    // A rate that the paper shows is missing from the summary that seemed to add up.
+    summary !== undefined &&
+      convincing.some(one =>
+        one.rows.some(({ rate }) => rate > 0 && !summary.rows.some(row => row.rate === rate)),
+      ),
     others.some(
       other => best.points - other.points < CLOSE && (rivals.includes(other) || !summary),
     ),
@@ -172,7 +183,7 @@ export function findAmounts(
     !total.named && asked !== total.value && !sheet.exact && places === 1,
     asked !== null &&
       asked !== total.value &&
-      !rivals.some(one => one.total.value === asked && one.total.excused),
+      !rivals.some(one => one.total.value === asked && one.total.excuse),
     !sheet.exact && !summary && total.figures.every(one => one.cell.certainty < CERTAIN),
   ];
   const sure = !doubts.includes(true);
@@ -185,12 +196,8 @@ export function findAmounts(
         ? sure && isProven(sheet, figures, summary, total.value)
         : rows.length === 0 && !showsVatAmounts(figures),
     },
-    advanceDeducted: figures.some(
-      one =>
-        one.isMoney &&
-        one.value >= 100 &&
-        says(one.label, 'advance') &&
-        (one.negative || one.value < total.value),
-    ),
+    advanceDeducted:
+      others.some(other => other.total.named && other.total.excuse?.by === 'advance') ||
+      figures.some(one => one.negative && one.value >= total.value && says(one.label, 'advance')),
   };
 }

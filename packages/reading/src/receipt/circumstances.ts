@@ -11,13 +11,16 @@ import { matcherOf, phraseMatcher, says, type Meaning } from './phrases';
 import { highest, type Finding, type Sheet } from './sheet';
 import { CATEGORY_WORDS } from './words/categories';
 
+const TITLE_ROWS = 16;
+
 export const mentions = (sheet: Sheet, meaning: Meaning) =>
   sheet.rows.some(row => says(row.plain, meaning));
 
 /** The word stands as a title, and not inside the small print about returning goods. */
-export function isTitled(sheet: Sheet, meaning: Meaning): boolean {
+export function isTitled(sheet: Sheet, meaning: Meaning, aboveRow = TITLE_ROWS): boolean {
   return sheet.cells.some(({ plain, row }) => {
-    const title = row.index < 16 ? matcherOf(meaning).exec(plain) : null;
+    const title =
+      row.index < Math.min(aboveRow, TITLE_ROWS) ? matcherOf(meaning).exec(plain) : null;
     const rest = title
       ? plain.replace(title[0], '').replace(new RegExp(matcherOf('documentName'), 'g'), '')
       : '';
@@ -29,7 +32,7 @@ export function isTitled(sheet: Sheet, meaning: Meaning): boolean {
 /** A refund is negative whether or not its paper prints the minus. */
 export function findSign(sheet: Sheet, total: readonly Figure[]): Finding<1 | -1> {
   const minus = total[0]?.negative ?? false;
-  if (isTitled(sheet, 'creditNote')) return { value: -1, sure: true };
+  if (isTitled(sheet, 'creditNote', total[0]?.row.index)) return { value: -1, sure: true };
   if (isTitled(sheet, 'correction'))
     return { value: -1, sure: total.some(figure => figure.negative) };
   if (minus)

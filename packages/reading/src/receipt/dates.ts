@@ -72,6 +72,20 @@ function kindsOf(label: string): Kind[] {
   return ofOriginal ? ['otherDate'] : kinds;
 }
 
+/** In "Vystaveno / DUZP: 3. 4. 2026 / 31. 3. 2026" the labels and the dates go in the same order. */
+function pairedKind(cell: Cell, date: DateInText): Kind | undefined {
+  const [first, ...more] = datesIn(cell.plain);
+  if (!first || more.length === 0 || hasWords(cell.plain.slice(first.end, more.at(-1)?.start)))
+    return undefined;
+  const kinds = textBefore(cell, first.start)
+    .split('/')
+    .slice(-1 - more.length)
+    .map(part => kindsOf(part)[0]);
+  return kinds.length > more.length
+    ? kinds[[first, ...more].findIndex(one => one.start === date.start)]
+    : undefined;
+}
+
 function labelKinds(sheet: Sheet, cell: Cell, date: DateInText): Kind[] {
   const before = textBefore(cell, date.start);
   const earlier = datesIn(before).at(-1);
@@ -85,6 +99,8 @@ function labelKinds(sheet: Sheet, cell: Cell, date: DateInText): Kind[] {
     ? inOwnCell
     : `${neighbour} ${inOwnCell}`.slice(-label.length);
   const beside = kindsOf(nearest);
+  const paired = pairedKind(cell, date);
+  if (paired) return [paired];
   if (beside.some(kind => kind !== 'otherDate' && kind !== 'plainDate')) return beside;
   if (inPeriod) return ['otherDate'];
   if (beside.length > 0 || hasWords(inOwnCell)) return beside;

@@ -10,13 +10,14 @@ import {
   isTitled,
   mentions,
 } from './circumstances';
+import { printedRates } from './conversions';
 import { findDates } from './dates';
 import { findDocumentNumber } from './document-number';
 import { findFigures } from './figures';
 import { readQrFacts } from './qr-codes';
 import { toSheet, type Finding } from './sheet';
 import { findSupplier } from './supplier';
-import { printedRates } from './total-candidates';
+
 import type { Buyer, Receipt, ReceiptField } from './types';
 
 export interface Paper {

@@ -1,4 +1,5 @@
 import type { Minor } from '@haler/core';
+import { explainer, type Explanation } from './explanations';
 import type { Figure } from './figures';
 import { matcherOf, says } from './phrases';
 import type { Sheet } from './sheet';
@@ -12,10 +13,12 @@ export interface TotalCandidate {
   /** A label calls it a total. */
   named: boolean;
   /** The paper shows why it is not the price of this purchase. */
-  excused: boolean;
+  excuse: Explanation | undefined;
+  /** Another sum is explained as this one with something added or taken off. */
+  implied: boolean;
 }
 
-export const NAMED = 4;
+const NAMED = 4;
 
 function labelPoints({ label, isLast, isMoney, currency }: Figure): number {
   const withoutGross = label.replace(new RegExp(matcherOf('gross'), 'g'), ' ');
@@ -30,45 +33,11 @@ function labelPoints({ label, isLast, isMoney, currency }: Figure): number {
   return isMoney && says(label, 'card', 'paid', 'cash') ? 1.5 : 0;
 }
 
-const RATE = /(?<![\d.,])(\d{1,3}[.,] ?\d{2,6})(?![\d.]| ?%)/g;
-
-/** The exchange rates that the paper names. */
-export function printedRates(sheet: Sheet): string[] {
-  return sheet.rows
-    .filter(row => says(row.plain, 'exchangeRate') || /\b1 ?([a-z]{3}|€) ?=/.test(row.plain))
-    .flatMap(row => [...row.plain.matchAll(RATE)].map(match => match[0].replace(/[.,] ?/, '.')))
-    .filter(rate => Number(rate) > 0 && Number(rate) !== 1);
-}
-
-export const isConversion = (from: Minor, to: Minor, rate: string) =>
-  Math.abs(from * Number(rate) - to) <= Math.max(Number(rate), to / 2000, 2);
-
-/** Tells the amounts that stand beside the price: with a tip or old debt, less an advance, converted. */
-function excuser(sheet: Sheet, figures: readonly Figure[]) {
-  const money = figures.filter(figure => figure.isMoney && figure.value > 0);
-  const firstRow = new Map(money.toReversed().map(({ value, row }) => [value, row.index]));
-  const labelled = (meaning: 'extra' | 'advance' | 'rounding') =>
-    money.filter(({ label, isLast }) => isLast && says(label, meaning)).map(({ value }) => value);
-  const [extras, advances] = [labelled('extra'), labelled('advance')];
-  const sums = money
-    .filter(figure => figure.isLast && !says(figure.label, 'net'))
-    .map(one => one.value);
-  const isSum = (value: Minor) => sums.some(other => Math.abs(other - value) < 100);
-  const rates = printedRates(sheet);
-  return (value: Minor) =>
-    extras.some(extra => value - extra >= 100 && isSum(value - extra) && value !== 2 * extra) ||
-    advances.some(paid => paid >= 100 && isSum(value + paid)) ||
-    // More was paid in advance than was used, and this is what comes back.
-    advances.some(paid => paid - value > value && isSum(paid - value)) ||
-    // A conversion is printed after the amount that it converts.
-    [...firstRow].some(
-      ([other, row]) =>
-        row < (firstRow.get(value) ?? 0) &&
-        rates.some(rate => isConversion(other, value, rate) || isConversion(value, other, rate)),
-    );
-}
-
-export function findTotalCandidates(sheet: Sheet, figures: readonly Figure[]): TotalCandidate[] {
+export function findTotalCandidates(
+  sheet: Sheet,
+  figures: readonly Figure[],
+  taxedSums: ReadonlySet<Minor>,
+): TotalCandidate[] {
   const points = new Map(figures.map(figure => [figure, labelPoints(figure)]));
   const pointsOf = (figure: Figure | undefined) => (figure && points.get(figure)) ?? 0;
   const byValue = new Map<Minor, Figure[]>();
@@ -76,9 +45,8 @@ export function findTotalCandidates(sheet: Sheet, figures: readonly Figure[]): T
     if (figure.value === 0 || !(figure.isMoney || pointsOf(figure) > 0)) continue;
     byValue.set(figure.value, [...(byValue.get(figure.value) ?? []), figure]);
   }
-  const isExcused = excuser(sheet, figures);
   const largest = Math.max(...byValue.keys());
-  return [...byValue]
+  const candidates = [...byValue]
     .map(([value, places]) => {
       places.sort((a, b) => pointsOf(b) - pointsOf(a));
       const [best, second] = [pointsOf(places[0]), pointsOf(places[1])];
@@ -91,6 +59,21 @@ export function findTotalCandidates(sheet: Sheet, figures: readonly Figure[]): T
       };
     })
     .sort((a, b) => b.points - a.points)
-    .slice(0, 40)
-    .map(candidate => ({ ...candidate, excused: isExcused(candidate.value) }));
+    .slice(0, 40);
+  const prices = candidates.filter(
+    one =>
+      one.named ||
+      taxedSums.has(one.value) ||
+      one.figures.some(({ label }) => says(label, 'subtotal')),
+  );
+  const explain = explainer(
+    sheet,
+    figures,
+    prices.map(one => one.value),
+  );
+  const explained = candidates.map(one => ({ ...one, excuse: explain(one.value) }));
+  return explained.map(one => ({
+    ...one,
+    implied: explained.some(({ excuse, points }) => excuse?.price === one.value && points > 1.5),
+  }));
 }

@@ -9,7 +9,7 @@ export const CATEGORY_WORDS: Partial<Record<ExpenseCategory, string>> = {
     'restaura*, hostinec, bistro, kavárna, café, coffee, espresso, menu, polévka, spropitné, potraviny, pečivo, mléko, oběd, catering',
   phone: 'tarif, internet, volání, mobile, SMS, roaming',
   software:
-    'software, licenc*, license, subscription, hosting, domén*, cloud, seats, storage, předplatné',
+    'software, licenc*, license, subscription, hosting, domén*,  seats, storage, předplatné',
   rent: 'nájem*, pronájem, elektřin*, plyn, kWh, MWh, vodné, coworking, miete',
   office: 'papírnictví, kancelářsk*, toner, razítk*, obálk*, poštovné, stationery',
   equipment: 'notebook, monitor, tiskárna HP, klávesnice, laptop, elektro*, nábytek, židle, nářadí',

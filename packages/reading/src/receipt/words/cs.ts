@@ -4,20 +4,21 @@ export const cs: ReceiptWords = {
   gross:
     'včetně DPH, vč. DPH, s DPH, včetně daně, s daní, fakturováno celkem, celková částka, celková cena, konečná cena',
   total:
-    'celkem, součet, suma, útrata, cena celkem, fakturovaná částka, aktuální vyúčtování, jízdné',
+    'celkem, součet, suma, úhrn*, dohromady, útrata, cena celkem, fakturovaná částka, aktuální vyúčtování, jízdné',
   toPay:
-    'k úhradě, k platbě, k zaplacení, k placení, k vrácení, k výplatě, uhraďte, zaplaťte, doplatek, zbývá uhradit, zbývá zaplatit',
+    'k úhradě, k platbě, k zaplacení, k placení, k doplacení, zaplatit, k vrácení, k výplatě, uhraďte, zaplaťte, doplatek, zbývá uhradit, zbývá zaplatit',
   subtotal:
     'mezisoučet, součet položek, počet, položek, kusů, body, bodů, hmotnost, zůstatek, převod z, před slevou',
   net: 'bez DPH, bez daně, základ*, zákl',
   vat: 'DPH, daň, daně, daní, sazb*, rekapitulace',
-  untaxed: 'mimo DPH, osvobozen*, nepodléhá, není předmětem, mimo režim, nedaňov*, nulová',
+  untaxed:
+    'mimo DPH, osvobozen*, nepodléhá, není předmětem, mimo režim, nedaňov*, nulová, místní poplatek, poplatek z pobytu, vratný obal, vratné obaly',
   discount: 'slev*, ušetřil*, úspora, rabat, úrok*, penále',
   rounding: 'zaokr*, haléřové, vyrovnání',
   card: 'karta, kartou, karty, bezkontaktn*',
   cash: 'hotovost*, hotově, dobírk*',
   transfer: 'převodem, příkazem, bankovní převod, inkas*',
-  paid: 'zaplaceno, uhrazeno, placeno, neplaťte, nehraďte, částka, platba, úhrada',
+  paid: 'zaplaceno, uhrazeno, placeno, neplaťte, nehraďte, částka, platba, platby, úhrada',
   tendered: 'přijato, vráceno, vrátit, zpět, nazpět, vydáno',
   extra:
     'spropitn*, dýško, minul*, předchoz*, dluh, dlužn*, neuhrazen*, výběr hotovosti, platby třetím',

@@ -8,7 +8,7 @@ export const de: ReceiptWords = {
   subtotal: 'zwischensumme, übertrag, punkte, anzahl, posten',
   net: 'netto*, ohne MwSt, ohne USt, warenwert',
   vat: 'MwSt, USt, MwSt-Satz, steuer*, umsatzsteuer, mehrwertsteuer',
-  untaxed: 'steuerfrei*, nicht steuerbar',
+  untaxed: 'steuerfrei*, nicht steuerbar, kurtaxe, ortstaxe',
   discount: 'rabatt*, nachlass, gespart, skonto, aufschlag',
   rounding: 'rundung*',
   card: 'karte, kartenzahlung, kreditkarte, girocard, EC',
