@@ -2,35 +2,13 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chmod, chown, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { ImapFlow } from 'imapflow';
+import { eventually, freePort } from '../programs';
 
 const AUTHSERV_ID = 'mail.haler.test';
 const AUTH = { user: 'inbox', pass: 'secret' };
-
-async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
-
-/** Polls until `check` gives something true. */
-export async function eventually<T>(
-  what: string,
-  check: () => Promise<T>,
-  seconds = 30,
-): Promise<T> {
-  for (const end = Date.now() + seconds * 1000; Date.now() < end; await sleep(100)) {
-    const result = await check();
-    if (result) return result;
-  }
-  throw new Error(`Timed out waiting until ${what}`);
-}
 
 export async function startDovecot() {
   const [folder, port] = await Promise.all([mkdtemp(join(tmpdir(), 'haler-dovecot-')), freePort()]);
@@ -99,12 +77,10 @@ service imap-login {
     await once(child, 'spawn');
     const ended = once(child, 'exit');
     const halt = async () => void (child.kill(), await ended);
-    await eventually('Dovecot answers', () => session(async () => true).catch(() => false)).catch(
-      async error => {
-        await halt();
-        throw error;
-      },
-    );
+    await eventually(() => session(async () => true).catch(() => false)).catch(async error => {
+      await halt();
+      throw error;
+    });
     return halt;
   }
   let halt = await launch();

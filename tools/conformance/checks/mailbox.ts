@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { bankRoutes } from '@haler/contract/bank';
 import { startTestServer } from '../../../apps/server/src/testing';
 import { openBooks } from '../../../apps/server/src/testing/books';
-import { eventually, startDovecot } from '../dovecot';
+import { eventually } from '../../programs';
+import { startDovecot } from '../dovecot';
 
 const notice = (id: string, amount: string) =>
   `From: automat@fio.cz\r\nMessage-ID: <${id}@fio.cz>\r\nContent-Type: text/plain; charset=utf-8\r\n\r\n` +
@@ -18,10 +19,7 @@ export default async () => {
     const invoice = await books.issued({ variableSymbol: '2024001' });
     const to = (await owner.call(bankRoutes.forwarding)).address ?? '';
     const owedAfter = async (handled: number) => {
-      await eventually(
-        `${handled} messages are handled`,
-        async () => (await dovecot.count('Handled').catch(() => 0)) === handled,
-      );
+      await eventually(async () => (await dovecot.count('Handled').catch(() => 0)) === handled);
       await server.platform.jobs.drain();
       return (await books.get(invoice)).owed;
     };

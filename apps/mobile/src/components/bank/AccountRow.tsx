@@ -6,8 +6,8 @@ import { ListRow } from '../common';
 
 const TONES = { working: 'good', failing: 'warning', needsOwner: 'bad' } as const;
 
-export const accountName = ({ label, iban, currency }: BankAccountStatus) =>
-  [label, ibanToCzechAccount(iban) ?? formatIban(iban), currency].filter(Boolean).join(' · ');
+export const accountName = ({ iban, currency }: BankAccountStatus) =>
+  `${ibanToCzechAccount(iban) ?? formatIban(iban)} · ${currency}`;
 
 export function AccountRow({
   account,
@@ -25,7 +25,7 @@ export function AccountRow({
       icon={Landmark}
       tone={state && TONES[state]}
       title={accountName(account)}
-      subtitle={t(`account.${state ?? offer}`)}
+      subtitle={[account.label, t(`account.${state ?? offer}`)].filter(Boolean).join(' · ')}
       onPress={onPress}
     />
   );

@@ -71,7 +71,11 @@ export function StatementUpload({ accounts }: { accounts: BankAccountStatus[] })
         title={t('upload.chooseAccount')}
         visible={choosing}
         onClose={() => setChoosing(false)}
-        options={accounts.map(account => ({ value: account.id, label: accountName(account) }))}
+        options={accounts.map(account => ({
+          value: account.id,
+          label: accountName(account),
+          hint: account.label ?? undefined,
+        }))}
         value=""
         onChange={accountId => upload.mutate({ files, body: { accountId } })}
       />

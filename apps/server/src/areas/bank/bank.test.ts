@@ -18,9 +18,9 @@ beforeEach(() => server.travel('2027-03-10'));
 
 const csv = (...rows) => ['Datum;Částka;VS;Měna;Zpráva;ID transakce', ...rows].join('\n');
 
-async function open(options = {}) {
+async function open(options = {}, customer = {}) {
   const owner = await server.owner(options);
-  const books = await openBooks(owner);
+  const books = await openBooks(owner, customer);
   const files = text => [{ name: 'statement.csv', bytes: text }];
   const at = ({ id }) => ({ params: { transactionId: id } });
   return {
@@ -257,6 +257,25 @@ describe('notices', () => {
     expect((await bank.list()).map(one => [one.date, one.source])).toEqual(
       Array(3).fill(['2027-03-10', 'statement']),
     );
+  });
+
+  test('a notice and its statement earn one thank-you, and an advance its tax document', async () => {
+    const bank = await open({ vatPayer: true }, { email: 'payer@example.com' });
+    const lines = [{ text: 'Deposit', unitPrice: 50_000, vatRate: 21 }];
+    const advance = await bank.issued({
+      type: 'advance',
+      priceMode: 'gross',
+      variableSymbol: '7',
+      lines,
+    });
+    await notify(bank);
+    await bank.upload(csv('10.3.2027;500;7'));
+    await server.platform.jobs.drain({ early: true });
+    expect(server.mail.to('payer@example.com')).toHaveLength(1);
+    expect(await bank.get(advance)).toMatchObject({
+      state: 'paid',
+      related: [{ type: 'paymentTax', state: 'draft' }],
+    });
   });
 
   test('any other mail waits for the user, or for the statement', async () => {
