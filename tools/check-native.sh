@@ -13,7 +13,8 @@ for platform in android ios; do
   npx react-native bundle --platform $platform --dev false --minify false --max-workers 2 \
     --entry-file index.js --bundle-output "$out/$platform.js" >"$out/metro.log" 2>&1 ||
     { cat "$out/metro.log"; exit 1; }
-  "$hermesc" -O -w -emit-binary -out "$out/$platform.hbc" "$out/$platform.js"
+  # Optimising would take a minute and find nothing more.
+  "$hermesc" -O0 -w -emit-binary -out "$out/$platform.hbc" "$out/$platform.js"
   echo "$platform: $(($(wc -c <"$out/$platform.hbc") / 1000)) kB of Hermes bytecode"
 done
 
