@@ -1,9 +1,11 @@
 import { bankScreens } from '../screens/bank/routes';
 import { companiesScreens } from '../screens/companies/routes';
 import { customersScreens } from '../screens/customers/routes';
+import { dataBoxScreens } from '../screens/data-box/routes';
 import { deliveryScreens } from '../screens/delivery/routes';
 import { documentsScreens } from '../screens/documents/routes';
 import { expensesScreens } from '../screens/expenses/routes';
+import { mileageScreens } from '../screens/mileage/routes';
 import { overviewScreens } from '../screens/overview/routes';
 import { recurringScreens } from '../screens/recurring/routes';
 import { registerScreens } from '../screens/register/routes';
@@ -14,9 +16,11 @@ export const SCREEN_AREAS: readonly ScreenArea[] = [
   bankScreens,
   companiesScreens,
   customersScreens,
+  dataBoxScreens,
   deliveryScreens,
   documentsScreens,
   expensesScreens,
+  mileageScreens,
   overviewScreens,
   recurringScreens,
   registerScreens,

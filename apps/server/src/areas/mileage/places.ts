@@ -1,6 +1,6 @@
 import { foldedWords } from '@haler/core';
 import { straightKm, type Position } from '@haler/core/mileage';
-import rows from './czech-places.json';
+import rows from './czech-places.json' with { type: 'json' };
 
 const key = (name: string) => foldedWords(name).join(' ');
 const NEAR_KM = 8;

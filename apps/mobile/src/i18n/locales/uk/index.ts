@@ -3,9 +3,11 @@ import bank from './bank.json';
 import common from './common.json';
 import companies from './companies.json';
 import customers from './customers.json';
+import dataBox from './data-box.json';
 import delivery from './delivery.json';
 import documents from './documents.json';
 import expenses from './expenses.json';
+import mileage from './mileage.json';
 import overview from './overview.json';
 import recurring from './recurring.json';
 import register from './register.json';
@@ -18,9 +20,11 @@ export default {
   common,
   companies,
   customers,
+  dataBox,
   delivery,
   documents,
   expenses,
+  mileage,
   overview,
   recurring,
   register,
