@@ -14,6 +14,7 @@ export const APP_SECTIONS = [
   'mileage',
   'occasional-income',
   'recurring',
+  'register',
   'settings',
   'setup',
   'taxes',

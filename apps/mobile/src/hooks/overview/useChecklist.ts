@@ -39,7 +39,7 @@ const STEPS: Record<keyof Overview['checklist'], MenuEntry> = {
     icon: Receipt,
     link: '/expenses/new',
   },
-  hasLogo: { order: 60, label: 'overview:checklist.logo', icon: Image, link: '/settings/look' },
+  hasLogo: { order: 60, label: 'overview:checklist.logo', icon: Image, link: '/settings/looks' },
 };
 
 export function useChecklist(facts: Overview['checklist']) {

@@ -70,6 +70,7 @@
             <data android:pathPrefix="/mileage" />
             <data android:pathPrefix="/occasional-income" />
             <data android:pathPrefix="/recurring" />
+            <data android:pathPrefix="/register" />
             <data android:pathPrefix="/settings" />
             <data android:pathPrefix="/setup" />
             <data android:pathPrefix="/taxes" />
