@@ -75,6 +75,32 @@ CREATE TABLE "revolut_keys" (
 );
 --> statement-breakpoint
 ALTER TABLE "revolut_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bot_conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"state" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "bot_conversations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bot_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"notices" boolean NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "bot_preferences" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bot_turns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigserial NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"said" jsonb,
+	"replies" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "bot_turns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "card_attempts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -656,6 +682,11 @@ ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_company_id_com
 ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_account_id_company_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."company_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "other_bank_mail" ADD CONSTRAINT "other_bank_mail_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revolut_keys" ADD CONSTRAINT "revolut_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_conversations" ADD CONSTRAINT "bot_conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_conversations" ADD CONSTRAINT "bot_conversations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_preferences" ADD CONSTRAINT "bot_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_turns" ADD CONSTRAINT "bot_turns_conversation_id_bot_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."bot_conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_turns" ADD CONSTRAINT "bot_turns_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_attempts" ADD CONSTRAINT "card_attempts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_attempts" ADD CONSTRAINT "card_attempts_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_gateways" ADD CONSTRAINT "card_gateways_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -716,6 +747,10 @@ CREATE INDEX "bank_matches_document_id_index" ON "bank_matches" USING btree ("do
 CREATE INDEX "bank_transactions_company_id_date_seq_index" ON "bank_transactions" USING btree ("company_id","date","seq");--> statement-breakpoint
 CREATE INDEX "bank_transactions_look_index" ON "bank_transactions" USING btree ("company_id","date") WHERE needs_look;--> statement-breakpoint
 CREATE INDEX "other_bank_mail_company_id_at_index" ON "other_bank_mail" USING btree ("company_id","at");--> statement-breakpoint
+CREATE INDEX "bot_conversations_user_id_index" ON "bot_conversations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bot_conversations_company_id_index" ON "bot_conversations" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "bot_turns_conversation_id_seq_index" ON "bot_turns" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "bot_turns_company_id_index" ON "bot_turns" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "card_attempts_document_id_index" ON "card_attempts" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "card_attempts_due_index" ON "card_attempts" USING btree ("ask_at") WHERE sealed_merchant is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "company_accounts_company_id_iban_currency_index" ON "company_accounts" USING btree ("company_id","iban","currency");--> statement-breakpoint

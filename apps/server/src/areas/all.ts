@@ -2,6 +2,7 @@ import type { Area } from '../platform';
 import { accountArea } from './account/area';
 import { appLinksArea } from './app-links/area';
 import { bankArea } from './bank/area';
+import { botArea } from './bot/area';
 import { cardsArea } from './cards/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
@@ -24,6 +25,7 @@ export const AREAS: readonly Area[] = [
   accountArea,
   appLinksArea,
   bankArea,
+  botArea,
   cardsArea,
   companiesArea,
   customersArea,

@@ -39,7 +39,7 @@ export const botReply = z.object({
       id,
       companyId: id,
       number: z.string(),
-      link: z.string(),
+      link: z.string().nullable(),
       qrPayload: z.string().nullable(),
     })
     .optional(),

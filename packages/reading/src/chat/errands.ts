@@ -24,7 +24,7 @@ export type Errand =
   | { kind: 'owed' | 'overdue'; customer: CustomerReading }
   | { kind: 'invoiced' | 'received'; period: Period | null; customer: CustomerReading }
   | { kind: 'spent'; period: Period | null; category: ExpenseCategory | null }
-  | ({ kind: 'fetch' | 'send' | 'status' } & Reference)
+  | ({ kind: 'fetch' | 'send' | 'status' | 'convert' } & Reference)
   | ({ kind: 'remind'; everyone: boolean } & Reference)
   | ({
       kind: 'paid';
@@ -36,6 +36,7 @@ export type Errand =
   | ({
       kind: 'repeat';
       period: Period | null;
+      forAnother: boolean;
       correction: (draft: ShownDraft) => Correction | null;
     } & Reference);
 
@@ -96,10 +97,11 @@ export function readErrand(whole: Scan, { today, directory }: SentenceContext): 
   const reference = { number, customer };
   const isShort = scan.rest().length <= 3;
 
-  if (has('repeat')) {
+  if (has('convert') && !amount) return { kind: 'convert', ...reference };
+  if (has('repeat', 'likewise')) {
     // "…but 8 hours" can be read only beside the lines that are repeated.
     const correction = (draft: ShownDraft) => readCorrection(scan, { today, directory }, draft);
-    return { kind: 'repeat', period, correction, ...reference };
+    return { kind: 'repeat', period, correction, forAnother: !has('repeat'), ...reference };
   }
   if (has('remind'))
     return { kind: 'remind', everyone: scan.first(CHAT.everyone) !== null, ...reference };

@@ -145,7 +145,16 @@ type Verb = 'add' | 'remove' | 'set';
 function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: Day): LineEdit[] {
   const old = takeOldAmount(scan);
   const numbered = takeLineNumber(scan, lines.length);
-  const figures = findFigures(scan, today).filter(({ fits }) => (fits.text ?? 0) < 4);
+  const figures = findFigures(scan, today).filter(({ fits, unit, amount }) => {
+    // The "one" of "the other one" counts nothing.
+    const isPronoun =
+      amount.numeral.form === 'words' &&
+      amount.minor === 100 &&
+      !unit &&
+      !scan.before(CHAT.change, amount.start) &&
+      !scan.at(CHAT.more, amount.end);
+    return (fits.text ?? 0) < 4 && !isPronoun;
+  });
   const words = wordsLeft(scan, figures);
   const texts = lines.map(line => line.text);
   const named = words ? readLabel(scan, texts) : null;

@@ -48,6 +48,24 @@ const isCorrecting = (scan: Scan) =>
   scan.all(CHAT.change).some(word => word.start <= 3 && !scan.at(WORDS.create, word.start)) ||
   scan.first(CHAT.refusal) !== null;
 
+/** "No wait, invoice…" and "yes, and now…" open with words that describe nothing. */
+function withoutLeadIn(scan: Scan): Scan {
+  let start = 0;
+  for (;;) {
+    const isOwnWord =
+      scan.at(WORDS.type, start) ?? scan.at(WORDS.create, start) ?? scan.at(WORDS.not, start);
+    const word = isOwnWord
+      ? null
+      : (scan.at(CHAT.change, start) ?? scan.at(CHAT.aside, start) ?? scan.at(CHAT.but, start));
+    const agrees =
+      ['yes', 'no', 'thanks'].includes(scan.at(CHAT.answer, start)?.value ?? '') &&
+      scan.isSign(start + 1, ',!');
+    if (!word && !agrees && !scan.isSign(start, ',!-'))
+      return scan.fork({ start, end: scan.tokens.length });
+    start = word?.end ?? start + 1;
+  }
+}
+
 function isPurchase(scan: Scan, reading: SentenceReading, context: TurnContext): boolean {
   const verb = scan.first(CHAT.spend);
   const type = scan.first(WORDS.type);
@@ -101,7 +119,7 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
   const answer = readAnswer(scan);
   if (answer) return { kind: 'answer', answer };
 
-  const reading = readDocument(scan.fork(), context);
+  const reading = readDocument(withoutLeadIn(scan), context);
   const priced = reading.lines.length > 0;
   const hasCustomer = isSaved(reading) || reading.customer.name !== null;
   const described = reading.lines.some(line => line.text) || reading.unpriced !== '';

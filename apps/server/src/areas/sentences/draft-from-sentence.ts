@@ -45,9 +45,6 @@ export async function draftFromSentence(
   return {
     ...draft,
     candidates: await getCustomers(scope, wanted?.customerCandidates ?? []),
-    registerMatches: await findRegisterMatches(
-      scope,
-      wanted?.customerIco ?? wanted?.customerName ?? null,
-    ),
+    registerMatches: await findRegisterMatches(scope, wanted),
   };
 }

@@ -1,3 +1,4 @@
+import type { DraftOrigin } from '@haler/contract/documents';
 import type { RegisterHit } from '@haler/contract/register';
 import type { CustomerReading } from '@haler/reading/sentence';
 import { AppError, type Scope } from '../../platform';
@@ -23,8 +24,11 @@ export async function withRegistered(
 /** A name may belong to many, so these are only offered. A silent register offers none. */
 export async function findRegisterMatches(
   scope: Scope,
-  query: string | null,
+  origin: DraftOrigin | null,
 ): Promise<RegisterHit[]> {
+  // One word that fits saved customers, as "Nord" does, is not a new business.
+  const fitsSaved = origin?.customerCandidates.length && !origin.customerName?.includes(' ');
+  const query = origin?.customerIco ?? (fitsSaved ? null : origin?.customerName);
   if (!query) return [];
   try {
     return (await searchRegister(scope, query)).hits.slice(0, MOST_MATCHES);

@@ -69,6 +69,9 @@ export const cs: ChatWords = {
       'vyhledej|vyhledat|ověř|prověř|dohledej|aresu|rejstřík*|lustruj, najdi|zjisti firmu|společnost|ičo?, kdo je|má, informace o, co je za firmu',
     repeat:
       'jako minule|posledně|obvykle|vždy|vždycky|naposledy, stejn* fakturu? jako, to? samé|samý jako?, totéž jako?, zopakuj|zkopíruj|duplikuj, jako minulý měsíc',
+    likewise: 'to? samé pro, totéž pro, stejn* fakturu? pro',
+    convert:
+      'vyfakturuj tu? nabídku, fakturu z té? nabídky, z té? nabídky udělej? fakturu, převeď nabídku na fakturu, vyúčtuj zálohu',
     draft:
       'ukaž|zobraz mi? koncept|návrh|souhrn|to znovu?, kde jsme skončili, zpět|zpátky k faktuře|konceptu',
     company: 'přepni|přepnout na? firmu|společnost?, změň|změnit firmu, moje firmy',

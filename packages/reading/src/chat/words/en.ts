@@ -67,6 +67,9 @@ export const en = {
     send: 'send|email|mail|forward',
     lookUp: `look up, lookup|ares, who is|are, search|check|verify|find for|the? company|firm|ico|register|business?, info|information|details about|on|for, business? register, tell me about`,
     repeat: `same as|like, the? same invoice|thing|again, repeat|duplicate|copy the|my? last|previous, as|like last time|month, as usual, the usual, duplicate`,
+    likewise: 'the? same one|thing|invoice? for|to',
+    convert:
+      'convert|turn the|that|this? quote|advance into|to an|a? final? invoice, invoice the|that quote, make|create an? invoice from|for the|that quote, accepted the quote, final invoice for|from the|that advance',
     draft:
       'show|see|repeat me? the|my? draft|summary|it again?, where were we, back to the draft|invoice, summary|continue',
     company:

@@ -135,7 +135,8 @@ export function takeCustomer(
       end: span.end + (scan.isSign(span.end, '"“”»') ? 1 : 0),
     });
   const run = findNameRun(scan, places);
-  const ranked = findMentions(scan, directory, places)
+  const mentions = findMentions(scan, directory, places);
+  const ranked = mentions
     .filter(
       mention => !types.some(type => overlap(type, mention)) || (mention.whole && mention.said > 1),
     )
@@ -169,7 +170,7 @@ export function takeCustomer(
   }
   if (!best) return run ? { ...NOBODY, name: newName(run), doubtful: true } : NOBODY;
 
-  const candidates = rivalsOf(scan, best, ranked);
+  const candidates = rivalsOf(scan, best, mentions);
   const displaced =
     run &&
     !overlap(run, best) &&

@@ -1,0 +1,3 @@
+export { replyFiles } from './attachments';
+export { converse, type Incoming } from './converse';
+export { sendNotice, type Notice } from './notices';

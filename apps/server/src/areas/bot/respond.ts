@@ -1,0 +1,93 @@
+import { readTurn, type Intent, type TurnContext } from '@haler/reading/chat';
+import { MAX_SENTENCE_LENGTH } from '@haler/reading/sentence';
+import { countsDays } from '../sentences';
+import { answer, choose, press } from './answer';
+import type { Chat } from './chat';
+import { correctDraft, fillDraft } from './documents/correct';
+import { startDraft } from './documents/start';
+import { runErrand } from './errands';
+import { addressErrand } from './errands/confirm';
+import { changeExpense } from './expenses/change';
+import { readFiles, type ChatFile } from './expenses/files';
+import { startExpenses } from './expenses/start';
+import { present, resume } from './present';
+
+interface Message {
+  text: string;
+  files: ChatFile[];
+  button?: string;
+}
+
+function turnContext(chat: Chat): TurnContext {
+  const { prompt, tasks } = chat.state;
+  const task = tasks.find(one => one.kind !== 'errand');
+  const lines =
+    task?.kind === 'document'
+      ? task.content.lines.map(line => ({ ...line, countsDays: countsDays(line) }))
+      : null;
+  return {
+    ...chat.context,
+    language: chat.language,
+    open: lines ? { kind: 'document', lines } : task && { kind: 'expense' },
+    asked:
+      prompt && prompt.asks !== 'confirm' && prompt.asks !== 'choice' ? prompt.asks : undefined,
+    choices: prompt?.choices.map(choice => choice.label),
+  };
+}
+
+async function notUnderstood(chat: Chat, mayCorrect: boolean) {
+  const { task, state } = chat;
+  if (!task)
+    return chat.say(mayCorrect && state.lastDocumentId ? 'issuedIsFinal' : 'notUnderstood');
+  chat.say(task.kind === 'expense' ? 'expenseUnchanged' : 'draftUnchanged');
+  // A change that was missed must not be followed by a yes to the old figures.
+  if (mayCorrect && state.prompt?.asks === 'confirm') state.prompt.consent = 'none';
+  else await resume(chat);
+}
+
+async function act(chat: Chat, intent: Intent, text: string): Promise<void> {
+  if (intent.kind === 'answer') return answer(chat, intent.answer);
+  if (intent.kind === 'choice') return choose(chat, intent.index);
+  if (chat.task?.kind === 'errand') {
+    if (intent.kind === 'email') return addressErrand(chat, chat.task, intent.text);
+    // A mail or a payment is confirmed at once or not at all.
+    chat.drop(chat.task);
+  }
+  const { task } = chat;
+  if (intent.kind === 'errand') return runErrand(chat, intent.errand);
+  if (intent.kind === 'document') return startDraft(chat, text, intent.reading, intent.replaces);
+  if (intent.kind === 'expenses') return startExpenses(chat, intent.expenses);
+  if (intent.kind === 'unknown') return notUnderstood(chat, intent.mayCorrect);
+  if (task?.kind === 'expense' && intent.kind === 'expenseChange') {
+    changeExpense(task, intent.change);
+    return present(chat);
+  }
+  if (task?.kind !== 'document' || intent.kind === 'expenseChange')
+    return notUnderstood(chat, true);
+  return intent.kind === 'correction'
+    ? correctDraft(chat, task, intent.correction)
+    : fillDraft(chat, task, intent);
+}
+
+/** Answers a message. For a button it gives the label, which stands in the history as what was said. */
+export async function respond(
+  chat: Chat,
+  { text, files, button }: Message,
+): Promise<string | void> {
+  const { prompt } = chat.state;
+  if (files.length > 0) return readFiles(chat, files, text);
+  if (button) return press(chat, button);
+  const typed =
+    chat.numbered &&
+    prompt?.asks === 'confirm' &&
+    /^\d\.?$/.test(text) &&
+    prompt.actions[parseInt(text) - 1];
+  if (typed) return press(chat, `${prompt.id}:${typed}`);
+  if (text.length > MAX_SENTENCE_LENGTH) {
+    if (prompt) prompt.consent = 'none';
+    return chat.say('tooLong', { max: MAX_SENTENCE_LENGTH });
+  }
+  const { intent, language } = readTurn(text, turnContext(chat));
+  chat.speak(language);
+  await act(chat, intent, text);
+}

@@ -1,0 +1,3 @@
+import { run, shared } from '../shared';
+
+export default () => run('node', shared('checks/dialogues.mjs'));
