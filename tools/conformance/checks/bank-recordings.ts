@@ -5,7 +5,7 @@ import { sumBy } from '@haler/core';
 import type { BankEntry } from '@haler/core/matching';
 import { Response } from 'undici';
 import * as banks from '../../../apps/server/src/outside/banks';
-import { SIGNED_FIELDS, signingText } from '../../../apps/server/src/outside/csob-gateway';
+import { type SIGNED_FIELDS, signingText } from '../../../apps/server/src/outside/csob-gateway';
 import type { Endpoint } from '../../../apps/server/src/platform';
 import { printable } from '../../inspect/transactions';
 import { shared } from '../shared';
