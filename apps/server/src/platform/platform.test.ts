@@ -185,7 +185,7 @@ test('a rate limit opens again when its window ends', async () => {
 
 test('data from a newer version is refused', async () => {
   await db.query(
-    "update haler.migrations set hash = 'newer' where name = 'guards'; insert into haler.migrations values ('9999_later.sql', '')",
+    "update history.migrations set hash = 'newer' where name = 'guards'; insert into history.migrations values ('9999_later.sql', '')",
   );
   await expect(migrate(db)).rejects.toThrow('newer or different version');
 });

@@ -31,7 +31,7 @@ async function clearIfUnused(db: Database): Promise<void> {
     "select quote_ident(tablename) as name from pg_tables where schemaname = 'public'",
   );
   await db.query(
-    `drop table ${tables.map(table => table.name).join()} cascade; delete from haler.migrations`,
+    `drop table ${tables.map(table => table.name).join()} cascade; delete from history.migrations`,
   );
 }
 

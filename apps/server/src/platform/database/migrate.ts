@@ -34,9 +34,9 @@ export function readMigrations() {
 }
 
 async function readHistory(db: Database): Promise<Step[]> {
-  const [table] = await db.query("select to_regclass('haler.migrations') as name");
+  const [table] = await db.query("select to_regclass('history.migrations') as name");
   const rows = table?.name
-    ? await db.query('select name, hash from haler.migrations order by name')
+    ? await db.query('select name, hash from history.migrations order by name')
     : [];
   return rows.map(row => ({ name: String(row.name), hash: String(row.hash) }));
 }
@@ -46,7 +46,7 @@ export const appliedSteps = async (db: Database) =>
 
 const record = (db: Database, { name, hash }: Step) =>
   db.query(
-    'insert into haler.migrations values ($1, $2) on conflict (name) do update set hash = $2',
+    'insert into history.migrations values ($1, $2) on conflict (name) do update set hash = $2',
     [name, hash],
   );
 
@@ -61,7 +61,7 @@ function findScript({ name, hash }: Step) {
 
 export async function applySteps(db: Database, steps: Step[]): Promise<void> {
   await db.query(
-    'create schema if not exists haler; create table if not exists haler.migrations (name text primary key, hash text not null)',
+    'create schema if not exists history; create table if not exists history.migrations (name text primary key, hash text not null)',
   );
   for (const script of steps.map(findScript)) {
     await db.query(script.text);
