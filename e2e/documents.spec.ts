@@ -305,3 +305,45 @@ test('the owner changes the invoice series, and a bad format is explained', asyn
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect((await (await openBooks(owner)).issued()).number).toMatch(/^FV\d{4}042$/);
 });
+
+test('a credit note from a sentence asks for its invoice, and credits a part of it', async ({
+  page,
+  server,
+}) => {
+  const owner = await server.owner({ vatPayer: true });
+  const books = await openBooks(owner);
+  const invoice = await books.issued();
+  await openApp(page, owner);
+  await say(page, 'Credit note for Nord Corp CZK 2,400 for translation');
+  await button(page, /^Invoice to correct/).click();
+  await page.getByRole('radio', { name: invoice.number }).click();
+  await box(page, 'Reason for the correction').fill('Fewer pages');
+  await button(page, 'Issue').click();
+  await expect(button(page, 'View PDF')).toBeVisible();
+  expect(await books.get(invoice)).toMatchObject({ owed: 1_000_000 });
+});
+
+test('currency, rate and VAT treatment are the user’s to change', async ({ page, server }) => {
+  const owner = await server.owner({ vatPayer: true });
+  const books = await openBooks(owner);
+  const draft = await books.draft();
+  await openApp(page, owner, `/documents/${draft.id}`);
+  await button(page, /^More details/).click();
+  await button(page, /^Currency/).click();
+  await page.getByRole('radio', { name: 'EUR' }).click();
+  await box(page, 'Exchange rate: CZK for 1 EUR').fill('24,5');
+  await button(page, 'Done').click();
+  await button(page, /^Czech VAT/).click();
+  await page.getByRole('radio', { name: /^Exempt from VAT/ }).click();
+  await button(page, /^Why is it exempt/).click();
+  await page.getByRole('radio', { name: /^Education/ }).click();
+  await button(page, 'Done').click();
+  await button(page, 'Issue').click();
+  await expect(button(page, 'View PDF')).toBeVisible();
+  expect((await books.get(draft)).frozen).toMatchObject({
+    currency: 'EUR',
+    exchangeRate: { rate: '24.5', date: null },
+    treatment: 'exempt',
+    exemptSection: '57',
+  });
+});

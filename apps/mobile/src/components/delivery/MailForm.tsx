@@ -16,9 +16,11 @@ import {
   useAction,
   useAppForm,
   useDiscardGuard,
+  useLanguage,
 } from '../../hooks';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
 import { Button, Card, ListRow, RowGroup, Screen, Select, SwitchField, TextField } from '../common';
+import { InYourLanguage } from './InYourLanguage';
 import { MAIL_LANGUAGES } from './mail-languages';
 
 const addressesIn = (typed: string) => typed.split(/[\s,;]+/).filter(Boolean);
@@ -45,6 +47,7 @@ interface Props {
 export function MailForm({ document, kind, proposal }: Props) {
   const { t } = useTranslation(['delivery', 'common']);
   const words = useDocumentWords();
+  const language = useLanguage();
   const [id] = useState(() => newId());
   const { customerId } = document;
   const lacksAddress = proposal.to.length === 0 && customerId !== null;
@@ -133,6 +136,7 @@ export function MailForm({ document, kind, proposal }: Props) {
           numberOfLines={8}
         />
       </Card>
+      {form.watch('locale') !== language && <InYourLanguage documentId={document.id} kind={kind} />}
       <RowGroup>
         <ListRow
           icon={Paperclip}

@@ -1,3 +1,4 @@
+import { deliveryRoutes } from '@haler/contract/delivery';
 import { documentRoutes, newPayment, type DocumentRow } from '@haler/contract/documents';
 import { PAYMENT_METHODS } from '@haler/core/documents';
 import { useState } from 'react';
@@ -8,12 +9,14 @@ import {
   newId,
   rules,
   useApiAction,
+  useApiQuery,
+  useServerInfo,
   useAppForm,
   useFormat,
   useToday,
 } from '../../hooks';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
-import { Button, DateField, MoneyField, SegmentedField, Sheet, SwitchField } from '../common';
+import { Button, DateField, MoneyField, SegmentedField, Sheet, SwitchField, Text } from '../common';
 
 const schema = object({
   amount: rules.money().test(asInContract(newPayment.shape.amount)),
@@ -35,6 +38,8 @@ export function PaymentSheet({ document, kind, onClose }: Props) {
   const words = useDocumentWords();
   const today = useToday();
   const [id] = useState(() => newId());
+  const canSendMail = useServerInfo().data?.canSendMail;
+  const thanks = useApiQuery(deliveryRoutes.getSettings).data?.thankYou && canSendMail;
   const { currency } = document;
   const expected = kind === 'payment' ? document.owed : document.overpaid;
   const form = useAppForm(schema, {
@@ -103,6 +108,11 @@ export function PaymentSheet({ document, kind, onClose }: Props) {
           label={t('payment.inPerson')}
           hint={t('payment.inPersonHint')}
         />
+      )}
+      {thanks && kind === 'payment' && left <= 0 && (
+        <Text variant="caption" color="muted">
+          {t('payment.thanks')}
+        </Text>
       )}
     </Sheet>
   );

@@ -38,7 +38,11 @@ export function Totals({ frozen }: { frozen: FrozenDocument }) {
       )}
       <ValueRow
         total
-        label={t(asksForPayment(type) && frozen.number === null ? 'totals.toPay' : 'totals.total')}
+        label={t(
+          asksForPayment(type) && (frozen.number === null || totals.deducted > 0)
+            ? 'totals.toPay'
+            : 'totals.total',
+        )}
         value={money(totals.payable)}
       />
       {rate && (

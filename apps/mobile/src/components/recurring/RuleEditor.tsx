@@ -82,7 +82,8 @@ export function RuleEditor({ rule }: { rule: RuleStart }) {
             />
             <ContentCards
               isTemplate
-              editing={{ content, frozen, change, doubts: [] }}
+              // Each invoice takes the rate of its own day.
+              editing={{ content, frozen: { ...frozen, exchangeRate: null }, change, doubts: [] }}
               review={review}
               accounts={preview.accounts}
               sheet={sheet}

@@ -6,7 +6,7 @@ import { useFormat, useToday } from '..';
 
 /** How documents are named and described, wherever they are shown. */
 export function useDocumentWords() {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const format = useFormat();
   const today = useToday();
   const typeName = (type: DocumentType) => DOCUMENT_TYPE_NAMES[type][format.language];
@@ -15,7 +15,7 @@ export function useDocumentWords() {
   function timing({ state, type, dueDate, issueDate, owed }: DocumentRow): string {
     if (state === 'draft') return t('timing.notIssued');
     if (state === 'overdue' && dueDate)
-      return t('common:deadline.late', { count: daysBetween(dueDate, today) });
+      return t('timing.late', { count: daysBetween(dueDate, today) });
     if (type === 'quote' && dueDate && state !== 'cancelled')
       return t('timing.validUntil', { day: format.shortDay(dueDate) });
     return owed > 0 && dueDate

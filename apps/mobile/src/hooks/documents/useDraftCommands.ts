@@ -50,7 +50,10 @@ export function useDraftCommands({ id, draft, shown, onBlocked, onIssued }: Opti
   async function storeOnServer(): Promise<DocumentDetail | undefined> {
     if (!online) return void toast.error(t('draft.needsConnection'));
     const saved = await store();
-    if (saved === null) leave(go.back);
+    if (saved === null) {
+      toast.error(t('draft.onlySaved'));
+      leave(go.back);
+    }
     return saved ?? undefined;
   }
 

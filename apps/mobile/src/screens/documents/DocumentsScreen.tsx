@@ -84,7 +84,7 @@ export default function DocumentsScreen() {
         </Column>
         <IconButton
           icon={ListFilter}
-          tone="brand"
+          tone={type ? 'brand' : undefined}
           filled={!!type}
           label={t('fields.type')}
           onPress={() => setChoosingType(true)}

@@ -22,7 +22,7 @@ export function Select<Value>({
   value,
   onChange,
   ...look
-}: FieldLook & ChoiceProps<Value> & { error?: string; placeholder?: string }) {
+}: FieldLook & ChoiceProps<Value> & { error?: string; placeholder?: string; icon?: null }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (

@@ -10,6 +10,7 @@ import { useDocumentWords } from '../../../hooks/documents/useDocumentWords';
 import { useMails } from '../../../hooks/documents/useMails';
 import { Button, Column, MenuButton, Row, Screen } from '../../common';
 import { MailStatus } from '../../delivery/MailStatus';
+import { ViesProof } from '../../register/ViesProof';
 import { ACTION_ICONS, type ActionName } from '../action-icons';
 import { PaymentSheet } from '../PaymentSheet';
 import { RelatedDocuments } from '../RelatedDocuments';
@@ -121,6 +122,7 @@ export function IssuedDocument({ document }: { document: DocumentDetail }) {
       <ContentCard frozen={document.frozen} />
       <Payments document={document} />
       <PayToCard document={document} />
+      {document.number !== null && <ViesProof documentId={document.id} />}
       <RelatedDocuments rows={document.related} />
       <History document={document} />
       {(sheet === 'pay' || sheet === 'refund') && (

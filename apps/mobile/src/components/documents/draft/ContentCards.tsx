@@ -66,7 +66,9 @@ export function ContentCards({
           onPress={() => onSheet('details')}
         />
       </RowGroup>
-      {typeof sheet === 'number' && <LineSheet {...editing} index={sheet} onClose={close} />}
+      {typeof sheet === 'number' && (
+        <LineSheet {...editing} index={sheet} isTemplate={isTemplate} onClose={close} />
+      )}
       {sheet === 'treatment' && (
         <TreatmentSheet {...editing} allowed={review.allowedTreatments} onClose={close} />
       )}

@@ -49,6 +49,7 @@ export function DatesCard({ content, frozen, change, doubts }: Editing) {
       <SideBySide>
         <Select
           label={t('fields.language')}
+          icon={null}
           doubtful={doubts.includes('language')}
           options={words.languages}
           value={frozen.language}

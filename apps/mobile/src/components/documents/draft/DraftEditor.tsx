@@ -3,16 +3,17 @@ import type { DocumentDetail, DraftProblem } from '@haler/contract/documents';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
-import { go, useServerInfo } from '../../../hooks';
+import { go, useFormat, useServerInfo } from '../../../hooks';
 import { useDocumentWords } from '../../../hooks/documents/useDocumentWords';
 import { useDraft, type Draft } from '../../../hooks/documents/useDraft';
 import { useDraftCommands } from '../../../hooks/documents/useDraftCommands';
 import { usePreview } from '../../../hooks/documents/usePreview';
-import { Button, Card, Input, QueryView, Screen } from '../../common';
+import { Button, QueryView, Screen } from '../../common';
 import { CustomerPicker } from '../../customers/CustomerPicker';
 import { RelatedDocuments } from '../RelatedDocuments';
 import { followsOriginal } from './choices';
 import { ContentCards, type OpenSheet } from './ContentCards';
+import { CorrectionCard } from './CorrectionCard';
 import { DatesCard } from './DatesCard';
 import { DraftFooter } from './DraftFooter';
 import { DraftNotices } from './DraftNotices';
@@ -20,7 +21,7 @@ import { Problems } from './Problems';
 import { QrPreview } from './QrPreview';
 
 /** Plain to see on the form itself, so they are named only once Issue has been tried. */
-const SELF_EVIDENT = ['customer_missing', 'lines_missing', 'reason_missing'];
+const SELF_EVIDENT = ['customer_missing', 'lines_missing', 'reason_missing', 'original_missing'];
 
 interface Props {
   id: string;
@@ -33,6 +34,7 @@ interface Props {
 export function DraftEditor({ id, start, saved: fetched, onIssued }: Props) {
   const { t } = useTranslation(['documents', 'common']);
   const words = useDocumentWords();
+  const format = useFormat();
   const draft = useDraft(id, start, fetched);
   const { content, origin, saved, change } = draft;
   const preview = usePreview(id, content, saved);
@@ -83,10 +85,13 @@ export function DraftEditor({ id, start, saved: fetched, onIssued }: Props) {
 
   const isNew = !fetched && !origin && type !== 'credit' && type !== 'paymentTax';
   const { issue } = commands;
+  // On a small phone the lines are out of sight when Issue is tapped, so the header has the total.
+  const shown = preview.data?.frozen;
+  const total = shown && lines.length > 0 && format.money(shown.totals.payable, shown.currency);
   return (
     <Screen
       title={isNew ? t(`new.${type}`) : t('draft.title')}
-      subtitle={isNew || type === 'invoice' ? undefined : words.typeName(type)}
+      subtitle={[!isNew && words.typeName(type), total].filter(Boolean).join(' · ')}
       scrollRef={scroll}
       action={
         draft.dirty &&
@@ -127,16 +132,11 @@ export function DraftEditor({ id, start, saved: fetched, onIssued }: Props) {
               }}
             />
             {type === 'credit' && (
-              <Card>
-                <Input
-                  label={t('fields.reason')}
-                  term="creditNote"
-                  hint={t('draft.reasonHint')}
-                  maxLength={500}
-                  value={content.reason ?? ''}
-                  onChangeText={reason => change({ reason: reason || null })}
-                />
-              </Card>
+              <CorrectionCard
+                content={content}
+                change={change}
+                choosesOriginal={origin !== null || content.relatedDocId === null}
+              />
             )}
             <DatesCard {...{ content, frozen, change, doubts }} />
             <ContentCards
@@ -155,7 +155,7 @@ export function DraftEditor({ id, start, saved: fetched, onIssued }: Props) {
             </ContentCards>
             <RelatedDocuments rows={saved?.related ?? []} />
             <Button
-              variant="tinted"
+              variant="secondary"
               icon={Eye}
               label={t('draft.previewPdf')}
               disabled={draft.saving}

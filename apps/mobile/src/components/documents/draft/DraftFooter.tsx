@@ -2,7 +2,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import type { DocumentType } from '@haler/core/documents';
 import { useTranslation } from 'react-i18next';
-import { useIsCramped, useLanguage } from '../../../hooks';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+import { useIsCramped, useIsWide, useLanguage } from '../../../hooks';
 import { Button, Column, IconButton, Row } from '../../common';
 
 export type Issuing = 'issue' | 'issueAndSend';
@@ -28,8 +30,9 @@ export function DraftFooter({
 }: Props) {
   const { t } = useTranslation(['documents', 'common']);
   const cramped = useIsCramped();
-  const hasShortWords = useLanguage() === 'en';
-  const stacked = canSend && (cramped || !hasShortWords);
+  const wide = useIsWide();
+  const fitsOneRow = useLanguage() === 'en' || wide;
+  const stacked = canSend && (cramped || !fitsOneRow);
   const issuing = (how: Issuing) => ({
     busy: busy === how,
     disabled: !!busy && busy !== how,
@@ -47,6 +50,7 @@ export function DraftFooter({
           icon={TriangleAlert}
           label={t('draft.toCheck', { count: problems })}
           onPress={onShowProblems}
+          style={styles.link}
         />
       )}
       <Row gap="sm">
@@ -79,3 +83,5 @@ export function DraftFooter({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginVertical: -space.sm } });

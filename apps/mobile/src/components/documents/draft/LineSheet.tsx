@@ -11,6 +11,7 @@ import {
   DecimalField,
   IconButton,
   MoneyField,
+  Row,
   SegmentedField,
   Sheet,
   SideBySide,
@@ -30,11 +31,13 @@ const schema = object({
 
 interface Props extends Editing {
   index: number;
+  /** A recurring rule's line can name the period that it is for. */
+  isTemplate?: boolean;
   onClose: () => void;
 }
 
-export function LineSheet({ content, frozen, change, index, onClose }: Props) {
-  const { t } = useTranslation(['documents', 'common']);
+export function LineSheet({ content, frozen, change, index, isTemplate, onClose }: Props) {
+  const { t } = useTranslation(['documents', 'recurring', 'common']);
   const { lines } = content;
   const [line] = useState(lines[index]);
   const [suggesting, setSuggesting] = useState(!line?.text);
@@ -107,6 +110,23 @@ export function LineSheet({ content, frozen, change, index, onClose }: Props) {
         numberOfLines={2}
         autoFocus={!line?.text}
       />
+      {isTemplate && (
+        <Row gap="sm" wrap>
+          {(['period', 'previousPeriod'] as const).map(name => (
+            <Button
+              key={name}
+              small
+              variant="tinted"
+              label={t(`recurring:insert.${name}`)}
+              onPress={() =>
+                form.setValue('text', `${form.getValues('text').trimEnd()} {${name}}`, {
+                  shouldDirty: true,
+                })
+              }
+            />
+          ))}
+        </Row>
+      )}
       {suggesting && (
         <LineSuggestions
           typed={form.watch('text')}

@@ -2,6 +2,8 @@ import type { DraftProblem } from '@haler/contract/documents';
 import { useTranslation } from 'react-i18next';
 import { Banner, Column } from '../../common';
 
+const OWN_FIXES = ['advance_unusable', 'original_missing'] as const;
+
 interface Props {
   problems: readonly DraftProblem[];
   onFix: (problem: DraftProblem) => void;
@@ -17,10 +19,7 @@ export function Problems({ problems, onFix }: Props) {
           tone={problem.blocks ? 'bad' : 'warning'}
           message={problem.text}
           action={{
-            label:
-              problem.code === 'advance_unusable'
-                ? t('fixes.dropAdvances')
-                : t(`fixes.${problem.fix}`),
+            label: t(`fixes.${OWN_FIXES.find(code => code === problem.code) ?? problem.fix}`),
             onPress: () => onFix(problem),
           }}
         />
