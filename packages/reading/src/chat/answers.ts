@@ -31,6 +31,9 @@ export function readAnswer(whole: Scan): Answer | null {
   // The Czech "no" is "well": "no tak jo".
   if (scan.language === 'cs' && said.size === 0 && scan.rest().every(token => token.key === 'no'))
     said.add('no');
+  // "Issue this invoice", "zruš tu fakturu": a verb may name what it acts on.
+  if (['issue', 'send', 'save', 'cancel', 'go'].some(verb => said.has(verb)))
+    scan.takeAll(CHAT.thisOne);
   const last = scan.takeAll(CHAT.glue).at(-1);
   if (scan.rest().length > 0 || whole.tokens.length === 0) return null;
   if (said.has('keepUnsent')) {

@@ -27,6 +27,8 @@ export interface Correction {
   recurring: Interval | null;
   discountPercent: Decimal | null;
   edits: LineEdit[];
+  /** A part of the message is about the lines, and was not understood. */
+  partial: boolean;
 }
 
 export interface ShownDraft {
@@ -35,7 +37,7 @@ export interface ShownDraft {
 
 /** The words after "not" or "instead of", up to the end of their clause, name what goes away. */
 function takeRefusedWords(scan: Scan) {
-  for (const lead of scan.all(CHAT.refusal)) {
+  for (const lead of scan.all(CHAT.refusal).filter(word => !scan.at(CHAT.remove, word.start))) {
     let end = lead.end;
     while (
       !scan.isBreak(end) &&
@@ -164,7 +166,8 @@ export function readCorrection(
     !describes && scan.each(i => amountAt(scan, i)).length === 0
       ? scan.takeAll(WORDS.language).at(-1)
       : null;
-  const correction: Correction = {
+  const edits = readLineEdits(scan, draft.lines, today);
+  const fields = {
     type: retypes ? type.value : null,
     customer,
     currency,
@@ -177,10 +180,15 @@ export function readCorrection(
     language: terms.language ?? named?.value ?? null,
     recurring: terms.recurring,
     discountPercent: discount?.percent ?? null,
-    edits: readLineEdits(scan, draft.lines, today),
   };
-  const { edits, ...fields } = correction;
-  return edits.length > 0 || Object.values(fields).some(value => value !== null)
-    ? correction
-    : null;
+  if (edits.length === 0 && Object.values(fields).every(value => value === null)) return null;
+  const aboutLines =
+    scan.first(CHAT.remove) ??
+    scan.first(CHAT.add) ??
+    scan.rest().find(token => token.kind === 'number');
+  return {
+    ...fields,
+    edits,
+    partial: edits.length === 0 && Boolean(aboutLines) && scan.rest().length > 1,
+  };
 }

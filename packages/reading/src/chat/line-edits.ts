@@ -35,7 +35,16 @@ export type LineEdit =
   | { op: 'set'; index: number | null; values: LineValues };
 
 const all = (scan: Scan): Span => ({ start: 0, end: scan.tokens.length });
-const NOISE = [CHAT.change, CHAT.field, CHAT.line, CHAT.into, CHAT.more, CHAT.by, CHAT.lower];
+const NOISE = [
+  CHAT.change,
+  CHAT.field,
+  CHAT.line,
+  CHAT.into,
+  CHAT.more,
+  CHAT.by,
+  CHAT.lower,
+  CHAT.removeFiller,
+];
 
 function wordsLeft(scan: Scan, figures: Figure[]): string {
   const copy = scan.fork();
@@ -263,15 +272,18 @@ export function readLineEdits(scan: Scan, lines: readonly ShownLine[], today: Da
       : null;
   });
   const clauses = [{ start: 0, end: 0, verb: 'set' as Verb }, ...verbs];
-  return clauses.flatMap(({ start, end, verb }, i) => {
-    const span = { start: end, end: clauses[i + 1]?.start ?? scan.tokens.length };
-    // Czech puts the verb last too: "tisk pryč".
-    const trails = verb === 'remove' && scan.fork(span).rest().length === 0;
-    return readClause(
-      scan.fork(trails ? { start: clauses[i - 1]?.end ?? 0, end: start } : span),
-      verb,
-      lines,
-      today,
-    );
+  const spanOf = (i: number) => ({
+    start: clauses[i]?.end ?? 0,
+    end: clauses[i + 1]?.start ?? scan.tokens.length,
   });
+  // The verb may come last: "tisk pryč", "take the printing off".
+  const isTrailing = (i: number) =>
+    clauses[i]?.verb === 'remove' &&
+    wordsLeft(scan.fork(spanOf(i)), []) === '' &&
+    !scan.fork(spanOf(i)).first(CHAT.line);
+  return clauses.flatMap(({ verb }, i) =>
+    isTrailing(i + 1)
+      ? []
+      : readClause(scan.fork(spanOf(isTrailing(i) ? i - 1 : i)), verb, lines, today),
+  );
 }

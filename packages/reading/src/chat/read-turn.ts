@@ -38,7 +38,7 @@ export type Intent =
   | { kind: 'expenses'; expenses: ExpenseReading[] }
   | { kind: 'expenseChange'; change: ExpenseReading }
   | { kind: 'errand'; errand: Errand }
-  /** `mayCorrect`: it looks like a change that was missed, so a yes must not follow blindly. */
+  /** `mayCorrect`: it is no question and may be a change that was missed, so a yes must not follow blindly. */
   | { kind: 'unknown'; mayCorrect: boolean };
 
 const hasAmount = (scan: Scan) => scan.each(i => amountAt(scan, i)).length > 0;
@@ -173,13 +173,7 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
   if (correction) return { kind: 'correction', correction };
   const change = open?.kind === 'expense' && !onlyAsks ? readExpenseChange(scan, today) : null;
   if (change) return { kind: 'expenseChange', change };
-  const signs = [CHAT.change, CHAT.add, CHAT.remove, CHAT.field, CHAT.refusal, WORDS.due];
-  const refuses = scan.all(CHAT.answer).some(word => ['cancel', 'no', 'wait'].includes(word.value));
-  return {
-    kind: 'unknown',
-    mayCorrect:
-      refuses || (!onlyAsks && (hasAmount(scan) || signs.some(list => scan.first<unknown>(list)))),
-  };
+  return { kind: 'unknown', mayCorrect: !onlyAsks };
 }
 
 /** What a chat message means, given what the bot last said, and the language it is written in. */

@@ -37,8 +37,7 @@ function turnContext(chat: Chat): TurnContext {
 
 async function notUnderstood(chat: Chat, mayCorrect: boolean) {
   const { task, state } = chat;
-  if (!task)
-    return chat.say(mayCorrect && state.lastDocumentId ? 'issuedIsFinal' : 'notUnderstood');
+  if (!task) return chat.say('notUnderstood');
   chat.say(task.kind === 'expense' ? 'expenseUnchanged' : 'draftUnchanged');
   // A change that was missed must not be followed by a yes to the old figures.
   if (mayCorrect && state.prompt?.asks === 'confirm') state.prompt.consent = 'none';

@@ -18,6 +18,9 @@ export const cs: ChatWords = {
     greeting: 'ahoj|čau|čus|zdravím|nazdar, dobrý den|večer, dobré ráno, jak se máš',
   },
   glue: 'prosím|ale|tak|teda|tedy|rovnou|hned|jen|jenom|pak|už|teď|takhle|klidně|zatím|taky, !a|to|ji|no',
+  thisOne:
+    'tu|tuhle|tuto|ten|tenhle|tento|celou fakturu|doklad|koncept|výdaj?, jak to? je, mi, mailem|emailem, tím pádem, takto',
+  removeFiller: 'tam|dej',
   but: 'ale|jen|jenom',
   change: `vlastně|radši|raději|oprava|pardon|promiň|omyl|spíš|spíše|ale|jen|jenom|nakonec|ne|počkej|špatně|jiný|jiného, změň|změnit|změňte|oprav|opravit|uprav|upravit|přepiš|předělej|dej|dejte|nastav|zvyš|zvedni|sniž|prodluž|posuň|zkrať|udělej|převeď to|tam|ji|ho? na?,
     udělej z toho, má|mělo|měla|mají to|tam? být|bejt, bylo|byly|je|bude|jsou to, to bylo|byly|je|bude, bylo|byly jich, myslel|myslela jsem, ať je to?, spletl|spletla jsem se`,
@@ -30,7 +33,7 @@ export const cs: ChatWords = {
   by: '!o',
   lower: 'sniž|snížit|uber|zlevni|míň|méně',
   remove:
-    'odeber|odebrat|odstraň|odstranit|smaž|smazat|vymaž|vyhoď|vyškrtni|škrtni|zruš|vynech|bez|pryč, dej pryč',
+    'nechci|nepatří|neúčtuj|nefakturuj|nedávej|vyndej|oddělej|ven, odeber|odebrat|odstraň|odstranit|smaž|smazat|vymaž|vyhoď|vyškrtni|škrtni|zruš|vynech|bez|pryč, dej pryč',
   line: 'řádek|řádku|řádky|položka|položku|položky|položce',
   position: {
     1: 'první|prvního|prvním|jednička|jedničku',

@@ -16,6 +16,9 @@ export const en = {
     greeting: `hi|hello|hey|hiya|start there|bot|haler?, good morning|afternoon|evening|day, how are you`,
   },
   glue: `please|pls|plz|and|but|then|now|just|so|well|actually|oh|ah|right|away|mate|also|too|only|anyway|i|said|you|can|could|as|is|it`,
+  thisOne:
+    'this|that|the one|invoice|draft|document|expense|receipt?, as it? is|shown, like this|that, for me, to them|him|her, to the? customer|client, by e? -? mail|email, already, all, after all',
+  removeFiller: 'take|leave|cross|knock|strike|line|can|go',
   but: 'but|and|only',
   change: `actually|instead|rather|sorry|oops|correction|change|changed|update|correct|fix|edit|modify|adjust|switch|increase|decrease|raise|lower|reduce|bump|extend|move|put|use|only|but|wait, !set|no|nope,
     make|change|set|put|update|bump|raise|lower|increase|reduce|switch|turn|convert|move it|that|this|them up|down? to|into|at?, should|must|to be|say|read, it|that should|must be|say, it|that was|is, its|thats, i meant|mean, my bad|mistake, lets say|make|do it?, wrong`,
@@ -30,7 +33,7 @@ export const en = {
   by: '!by',
   lower: 'lower|reduce|decrease|cut|drop|knock',
   remove:
-    'remove|delete|drop|without|scrap|skip|lose|exclude|cancel|minus, take out|off|away, get rid of, leave out|off',
+    'off|out|unnecessary, is? not needed, isnt needed, dont need|want|charge|include|bill for?, no need for, remove|delete|drop|without|scrap|skip|lose|exclude|cancel|minus, take out|off|away, get rid of, leave out|off',
   line: 'line|lines|item|row|position|entry',
   position: {
     1: 'first|1st|former|top',

@@ -70,7 +70,9 @@ export async function correctDraft(
     customer,
     edits: edits.filter(edit => edit !== unclear),
   });
-  if (!saved || !unclear) return presentDraft(chat, task);
+  if (correction.partial) chat.say('partlyUnderstood');
+  if (!saved || !unclear)
+    return presentDraft(chat, task, { consent: correction.partial ? 'none' : 'any' });
   const choices = task.content.lines.map((line, index) => ({
     label: line.text,
     choice: { kind: 'line' as const, edit: { ...unclear, index } },

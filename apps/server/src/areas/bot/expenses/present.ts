@@ -43,7 +43,7 @@ export async function presentExpense(
   const money = (amount: number) => chat.money(amount, currency);
   const [twin] = await findDuplicates(chat.scope, { ...fields, currency });
   const status = vatStatusOn((await getCompany(chat.scope)).vatHistory, date);
-  const checks = expenseWarnings(validate(expenseFields, fields), status, chat.scope.today());
+  const checks = expenseWarnings(validate(expenseFields, fields), status);
   const batch = chat.state.tasks.filter(
     one => one.kind === 'expense' && one.batch === task.batch,
   ).length;

@@ -196,6 +196,12 @@ export const documents = {
     uk: 'Не виставлено. Напишіть, що змінити, наприклад «зміни на 2 500», або «скасувати».',
     ru: 'Не выставлено. Напишите, что изменить, например «измени на 2 500», или «отменить».',
   },
+  partlyUnderstood: {
+    en: 'I understood only a part of that. Check what has changed.',
+    cs: 'Rozuměl jsem jen části. Zkontrolujte, co se změnilo.',
+    uk: 'Я зрозумів лише частину. Перевірте, що змінилося.',
+    ru: 'Я понял только часть. Проверьте, что изменилось.',
+  },
   whichLine: { en: 'Which line?', cs: 'Která položka?', uk: 'Який рядок?', ru: 'Какая строка?' },
   draftUnchanged: {
     en: 'I didn’t understand that, so the draft is unchanged. Try “make it 2,500”, “due in 30 days” or “add printing 450”.',
