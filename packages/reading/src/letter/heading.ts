@@ -7,8 +7,9 @@ const REFERENCE = /(?<![\w.])(?:c\. ?j\b\.?|cj\b\.?|cislo jednaci|c\. ?jednaci|j
 const OUR_MARK = /\bnase (?:znacka|zn\b\.?)/g;
 const FILE_MARK = /(?<![\w.])(?:sp(?:is)?\. ?zn(?:acka|\b\.?)|spisova znacka)/g;
 const NEXT_LABEL =
-  / {2,}|[,;|]| (?:vyrizuje|ze dne|datum|dne|sp\. ?zn|spisova|c\. ?j\b|v \w+ dne|tel\b)/;
+  / {2,}|[,;|]| (?:vyrizuje|ze dne|datum|dne|sp\. ?zn|spisova|c\. ?j\b|ve? [a-z ]+ (?:dne|\d)|\d{1,2}\. ?\d{1,2}\. ?20\d\d|tel\b)/;
 const HEADING_LINES = 40;
+const LONGEST_LINE = 300;
 const LONGEST_REFERENCE = 50;
 
 function valueAt({ text, plain }: Passage, from: number): string | null {
@@ -64,7 +65,7 @@ const DATE_LINE =
   /^ *$|, (?:dne|vydan[ao]?) $|(?:^ *|  )(?:v[e]? [a-z. \d-]{3,35},? (?:dne:? )?|datum(?: vydani| vyhotoveni)?:? *|dne: *|[a-z]{3,}(?: [a-z]+){0,2}(?: \d)?,? (?:dne )?)$/;
 
 export function readHeading(text: string, arrived: Day) {
-  const lines = text.split('\n').map(passage);
+  const lines = text.split('\n').map(line => passage(line.slice(0, LONGEST_LINE)));
   const top = lines.slice(0, HEADING_LINES);
   const office = top.find(({ plain }) => OFFICE.test(plain) && !/\bc\. ?j\b/.test(plain));
   const dates = lines.flatMap(({ plain }) =>

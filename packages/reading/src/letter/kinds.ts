@@ -1,6 +1,6 @@
 import type { Span } from '@haler/core/deadlines';
 import type { Purpose } from './terms';
-import type { Passage } from './text';
+import { passage, type Passage } from './text';
 
 export const LETTER_KINDS = [
   'fix-defects',
@@ -86,21 +86,32 @@ const TITLES: readonly Title[] = [
 const ASKS =
   /vyzyva|zadame|\bzada\b|\babyste\b|uklada|jste povin|uhradte|zaplatte|dolozte|zaslete|predlozte|podejte/;
 
-/** The kind by the letter's title, else by the envelope's subject, else by whether it asks for anything. */
-export function findKind(sentences: readonly Passage[], subject: Passage) {
-  const asks = sentences.some(({ plain }) => ASKS.test(plain));
-  const headings = sentences.flatMap(({ text, plain }, index) => {
-    if (text.length > 200 || /[a-z]{3}\.$/.test(plain)) return [];
-    // A title often runs on in a second line of capitals.
-    const own = plain.replace(/^vec: */, '');
-    return [
-      {
-        text: text.replace(/^v[eě]c: */i, ''),
-        plain: `${own} ${own.length < 12 ? (sentences[index + 1]?.plain ?? '') : ''}`,
-      },
-    ];
+/** Text from a PDF has no empty lines, so a heading is known by its own shape. */
+function headingsOf(text: string): Passage[] {
+  const lines = text
+    .split('\n')
+    .map(line =>
+      line
+        .trim()
+        .replace(/ +/g, ' ')
+        .replace(/^v[eě]c: ?/i, ''),
+    )
+    .filter(Boolean);
+  return lines.flatMap((line, index) => {
+    if (line.length > 200 || !/^\p{Lu}/u.test(line) || /\p{Ll}{3}\.$/u.test(line)) return [];
+    const next = lines[index + 1]?.slice(0, 200) ?? '';
+    const runsOn = /^\p{Ll}/u.test(next) && !/^[cč]\. ?j/.test(next);
+    const isProse = runsOn && line.length > 60 && !/^\p{Lu}{4}/u.test(line);
+    return isProse
+      ? []
+      : [passage(line.length < 12 || (runsOn && !/[.,]/.test(next)) ? `${line} ${next}` : line)];
   });
-  for (const heading of [...headings, subject]) {
+}
+
+/** The kind by the letter's title, else by the envelope's subject, else by whether it asks for anything. */
+export function findKind(text: string, sentences: readonly Passage[], subject: Passage) {
+  const asks = sentences.some(({ plain }) => ASKS.test(plain));
+  for (const heading of [...headingsOf(text), subject]) {
     const match = TITLES.find(({ title }) => title.test(heading.plain));
     if (!match) continue;
     const kind = match.kind === 'information' && asks ? 'request' : match.kind;

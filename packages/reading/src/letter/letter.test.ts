@@ -37,8 +37,15 @@ describe('the leading deadline', () => {
     ],
     [
       'Změnu jste povinen hlásit do 8 dnů od jejího vzniku. Doklad zašlete do 1. 3. 2027.',
-      '2027-03-01',
+      '2027-03-01?',
     ],
+    ['Byla Vám uložena pokuta, kterou zaplaťte do 8 dnů od doručení.', '2027-02-15'],
+    ['Příjemce vrátí dotaci do 8 dnů od doručení.', '2027-02-15'],
+    ['Místní šetření: 12.2.27 v 9:00', '2027-02-12'],
+    ['Na vyjádření máte 8 dnů. Odvolání lze podat do 30 dnů od doručení.', '2027-02-15?'],
+    ['Doklady doložte před 12. 2. 2027. Odvolání lze podat do 30 dnů od doručení.', '2027-02-12?'],
+    ['Doklady doložte do konce týdne. Odvolání lze podat do 30 dnů od doručení.', '2027-03-08?'],
+    ['Zaplaťte do tří dnů od právní moci.', '2027-02-08?'],
     ['Doklady zašlete do 10 dnů.', '2027-02-15?'],
     ['Zaplaťte do 7 dnů od odeslání této výzvy.', '2027-02-09?'],
     ['Doklady zašlete do 4. 2. 2027.', '2027-02-04?'],
@@ -128,6 +135,16 @@ test('figures survive a translation, or the translation is refused', () => {
   expect(restore('Pay 701 by 702 to 703.')).toBeNull();
   expect(restore('Pay 701 701 by 702 to 703, ref. 704.')).toBeNull();
   expect(restore('Pay 701 by 702 to 703, ref. 704, in 50 days.')).toBeNull();
+});
+
+test('a title is found in text without empty lines, as a PDF gives it', () => {
+  const text =
+    'Magistrát města Vzorova, odbor dopravních přestupků a evidence\nVýzva provozovateli vozidla k uhrazení určené částky\nVaše vozidlo stálo v zákazu.\nUrčená částka: 800 Kč';
+  expect(readLetter(text, DAYS.arrived)).toMatchObject({ kind: 'traffic-fine', amount: 80000 });
+});
+
+test('a letter crammed with dates is left to the reader', () => {
+  expect(lead('Zašlete do 1. 3. 2027 '.repeat(9000))).toBe('2027-03-01?');
 });
 
 test('any text can be read', () => {

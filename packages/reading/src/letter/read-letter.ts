@@ -1,9 +1,9 @@
 import type { Day, Minor } from '@haler/core';
-import { termEnd, type LetterDays } from '@haler/core/deadlines';
+import { termEnd, type LetterDays, type Term } from '@haler/core/deadlines';
 import { findAmount } from './amount';
 import { readHeading } from './heading';
 import { findKind, findTopic, type LetterKind, type Topic } from './kinds';
-import { findTerms, hasUnreadLimit, type StatedTerm } from './terms';
+import { findTerms, type StatedTerm } from './terms';
 import { passage, sentencesOf, tidy } from './text';
 
 /** What a letter says, apart from the days on which it came; `deadlinesOf` adds those. */
@@ -19,6 +19,8 @@ export interface LetterReading {
   amount: Minor | null;
   amountSure: boolean;
   terms: StatedTerm[];
+  /** Periods and dates that seem not to bind the reader. */
+  dismissed: Term[];
   /** The letter may hold a time limit that we could not read. */
   mayHideDeadline: boolean;
   /** The remedy that the letter offers. */
@@ -29,7 +31,6 @@ export interface LetterReading {
 
 /** Some 70 pages. The rest of a longer text is not read, and the deadline is then unsure. */
 export const MAX_LETTER_LENGTH = 200_000;
-const MOST_TERMS = 40;
 
 const TAX_OFFICE = /financni (?:urad|reditelstvi)|celni urad/;
 const TAX_CODE = /danov\w+ rad|280\/2009/;
@@ -59,7 +60,7 @@ export function readLetter(source: string, arrived: Day, subject = ''): LetterRe
   const sentences = sentencesOf(text);
   const plain = sentences.map(sentence => sentence.plain).join(' ');
   const heading = readHeading(text, arrived);
-  const { kind, title, usual } = findKind(sentences, passage(subject));
+  const { kind, title, usual } = findKind(text, sentences, passage(subject));
   const sender = passage(heading.sender ?? '').plain;
   // The general count is never the later one, so it serves whenever the Tax Code is not certain.
   const isTax =
@@ -67,12 +68,11 @@ export function readLetter(source: string, arrived: Day, subject = ''): LetterRe
     (TAX_CODE.test(plain) && (TAX_OFFICE.test(sender) || /spravce (?:dane|poplatku)/.test(plain)));
   const procedure = isTax ? 'tax' : 'general';
 
-  const stated = findTerms(sentences, {
+  const { terms, dismissed, hasUnreadLimit } = findTerms(sentences, {
     written: heading.written ?? arrived,
     isDated: heading.written !== null,
     procedure,
   });
-  const terms = stated.slice(0, MOST_TERMS);
   if (terms.length === 0 && usual) {
     const { purpose, ...period } = usual;
     terms.push({ term: { ...period, procedure }, purpose, sentence: null, sure: false });
@@ -93,10 +93,10 @@ export function readLetter(source: string, arrived: Day, subject = ''): LetterRe
     amount,
     amountSure: sure && (amount !== null || !OWING.includes(kind)),
     terms,
+    dismissed,
     mayHideDeadline:
       source.length > MAX_LETTER_LENGTH ||
-      stated.length > MOST_TERMS ||
-      hasUnreadLimit(sentences, terms) ||
+      hasUnreadLimit ||
       (terms.length === 0 && (kind !== 'information' || sentences.length < 3)),
     remedy: findRemedy(plain),
     needsForm:
@@ -120,6 +120,9 @@ export function deadlinesOf(reading: LetterReading, days: LetterDays) {
   const [first] = deadlines;
   const unsure =
     reading.mayHideDeadline ||
-    (first !== undefined && (!first.sure || first.date < days.delivered));
+    (first !== undefined &&
+      (!first.sure ||
+        first.date < days.delivered ||
+        reading.dismissed.some(term => termEnd(term, days) < first.date)));
   return { deadlines, unsure };
 }

@@ -19,7 +19,7 @@ const UNIT =
   'denni\\w*|dn(?:u|i|y|e|ech)|den|tyd(?:en|nu|ny|ne|nech|enni\\w*)|mesic(?:e|u|ich|ni\\w*)?|hodin';
 const SPAN = new RegExp(
   `(?<![\\w.,/])(?:(${COUNT}) ?(?:\\([^)]{1,30}\\) )?-?|(?<=\\b(?:do|behem|lhute) )(?=mesice|tydne)|(?=(?:mesicni|tydenni) lhut))` +
-    `(?:po sobe jdoucich )?(kalendarn\\w+ |pracovn\\w+ |prac\\. ?)?(${UNIT})\\b`,
+    `(?:po sobe jdoucich )?(kalendarn\\w+ |kal\\. ?|pracovn\\w+ |prac\\. ?)?(${UNIT})\\b`,
   'g',
 );
 
@@ -63,7 +63,7 @@ export function findSpans(plain: string): Found<Span>[] {
 // prettier-ignore
 const MONTHS = ['ledna', 'unora', 'brezna', 'dubna', 'kvetna', 'cervna', 'cervence', 'srpna', 'zari', 'rijna', 'listopadu', 'prosince'];
 const DATE = new RegExp(
-  `(?<![\\w/-])(?:(\\d{1,2})\\. ?|(konce) (?:mesice )?)(?:(\\d{1,2})\\.|(${MONTHS.join('|')})\\b)(?: ?(?:roku )?(20\\d\\d)\\b|(?!\\d))` +
+  `(?<![\\w/-])(?:(\\d{1,2})\\. ?|(konce) (?:mesice )?)(?:(\\d{1,2})(?:\\.|(?= 20\\d\\d))|(${MONTHS.join('|')})\\b)(?: ?(?:roku )?(20\\d\\d|(?<=\\.)[2-9]\\d)\\b|(?!\\d))` +
     '|\\b(20\\d\\d)-(\\d\\d)-(\\d\\d)\\b|(?<![\\w/])(\\d{1,2})/(\\d{1,2})/(20\\d\\d)(?![\\w/-])',
   'g',
 );
@@ -78,7 +78,7 @@ export function findDates(plain: string, written: Day): Found<Day>[] {
       const day = makeDay(year, month, date);
       return match[2] && isDay(day) ? endOfMonth(day) : day;
     };
-    const first = inYear(stated ? Number(stated) : yearOf(written));
+    const first = inYear(stated ? 2000 + (Number(stated) % 100) : yearOf(written));
     const day = stated || first >= written ? first : inYear(yearOf(written) + 1);
     return isDay(day) ? [found(match, day)] : [];
   });

@@ -26,14 +26,17 @@ export const tidy = (text: string) =>
     .replace(/^ *(?:stran(?:a|ka)|stránka) \d+(?: ?(?:z|\/|\(celkem) ?\d+\)?)? *\n/gim, '');
 
 const ABBREVIATION =
-  /(?:^|[ (.])(?:\p{L}|sb|odst|pism|zn|sp|cj|tj|tzn|tzv|napr|popr|prip|resp|ust|zak|ing|mgr|bc|judr|mudr|phdr|hl|ul|nam|tel|ev|vc|max|min|parc|reg|spol|cl|[ivx]+|\d{1,2})\.$/u;
+  /(?:^|[ (.])(?:\p{L}|sb|odst|pism|zn|sp|cj|tj|tzn|tzv|napr|popr|prip|resp|ust|zak|ing|mgr|bc|judr|mudr|phdr|hl|ul|nam|tel|ev|vc|max|min|parc|reg|spol|kal|prac|cl|[ivx]+|\d{1,2})\.$/u;
+const SALUTATION = /^Vážen.{1,50},$/;
+/** Longer runs are cut, which keeps the rules' time in step with the text's length. */
+const PIECES = /.{1,1000}(?= |$)|\S{1,1000}/gs;
 const SHORT_LINE = 45;
 const ITEM = /^(?:[IVX]+\.|\d{1,2}[.)]|[a-z]\)|[-–•]) +\p{Lu}/u;
 const LABEL = /^\p{Lu}[\p{L}. ()]{1,30}:/u;
 
 /** Whether a line starts something new, rather than carrying on a wrapped sentence. */
 function startsBlock(previous: string, line: string): boolean {
-  if (ITEM.test(line) || LABEL.test(line)) return true;
+  if (SALUTATION.test(previous) || ITEM.test(line) || LABEL.test(line)) return true;
   const opens = /^\p{Lu}/u.test(line);
   return (
     opens && !previous.endsWith(',') && (previous.length < SHORT_LINE || / {3}/.test(previous))
@@ -50,7 +53,10 @@ function blocksOf(text: string): string[] {
       continue;
     }
     const carriesOn = afterGap
-      ? !/[.!?]$/.test(previous) && /^[\p{Ll}\d]/u.test(line) && !ITEM.test(line)
+      ? !/[.!?]$/.test(previous) &&
+        !SALUTATION.test(previous) &&
+        /^[\p{Ll}\d]/u.test(line) &&
+        !ITEM.test(line)
       : !startsBlock(previous, line);
     if (carriesOn && blocks.length > 0) blocks.at(-1)?.push(line);
     else blocks.push([line]);
@@ -74,7 +80,10 @@ function splitBlock(block: string): string[] {
 
 /** The sentences, headings and table rows of tidied text, in order. */
 export const sentencesOf = (text: string): Passage[] =>
-  blocksOf(text).flatMap(splitBlock).map(passage);
+  blocksOf(text)
+    .flatMap(splitBlock)
+    .flatMap(sentence => sentence.match(PIECES) ?? [])
+    .map(passage);
 
 /** Joins pieces of a pattern, so that a long rule can be written and named in parts. */
 export const anyOf = (...patterns: string[]) => new RegExp(patterns.join('|'));

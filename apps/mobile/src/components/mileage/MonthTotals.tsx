@@ -24,6 +24,11 @@ export function MonthTotals({ log: { items, km, totals } }: { log: TripMonth }) 
           {t('totals.recordOnly')}
         </Text>
       )}
+      {totals.total > totals.base + totals.fuel + totals.meal && (
+        <Text variant="small" color="muted">
+          {t('totals.rounded')}
+        </Text>
+      )}
       {totals.provisional && <Banner tone="warning" message={t('totals.provisional')} />}
       <Text variant="caption" color="muted">
         {t('common:notAdviser')}

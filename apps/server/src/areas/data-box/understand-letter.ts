@@ -42,6 +42,7 @@ function combine(
       ...main.terms,
       ...others.flatMap(one => one.terms.map(term => ({ ...term, sure: false }))),
     ],
+    dismissed: all.flatMap(one => one.dismissed),
     mayHideDeadline: main.mayHideDeadline || !isWhole,
   };
 }

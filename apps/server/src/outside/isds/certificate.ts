@@ -1,13 +1,22 @@
 import { X509Certificate, createPrivateKey } from 'node:crypto';
 import forge from 'node-forge';
 
+function decrypt(bytes: Uint8Array, passphrase: string) {
+  const file = forge.asn1.fromDer(Buffer.from(bytes).toString('binary'));
+  try {
+    return forge.pkcs12.pkcs12FromAsn1(file, passphrase);
+  } catch {
+    // Newer files derive their key from the password's UTF-8 and their checksum from its UTF-16.
+    // Forge takes one spelling for both, so with "ř" in it the checksum has to be left out.
+    const unchecked = { ...file, value: file.value.slice(0, 2) };
+    return forge.pkcs12.pkcs12FromAsn1(unchecked, forge.util.encodeUtf8(passphrase));
+  }
+}
+
 // Node's own TLS refuses the RC2 encryption that Windows still uses when it exports a certificate.
 function open({ bytes, passphrase }: { bytes: Uint8Array; passphrase: string }) {
   try {
-    const file = forge.pkcs12.pkcs12FromAsn1(
-      forge.asn1.fromDer(Buffer.from(bytes).toString('binary')),
-      passphrase,
-    );
+    const file = decrypt(bytes, passphrase);
     const bags = file.safeContents.flatMap(content => content.safeBags);
     const [key] = bags.flatMap(bag => (bag.key ? [forge.pki.privateKeyToPem(bag.key)] : []));
     const chain = bags.flatMap(bag => (bag.cert ? [forge.pki.certificateToPem(bag.cert)] : []));
