@@ -25,3 +25,12 @@ export async function accessFaults(page: Page): Promise<string[]> {
       nodes.map(node => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
     );
 }
+
+/** Words that run off the screen's side or out of their box, apart from those that scroll sideways. */
+export const cutOffTexts = (page: Page): Promise<string[]> =>
+  page.evaluate(`[...document.querySelectorAll('[dir=auto]')].filter(text => {
+    if (!text.checkVisibility({ visibilityProperty: true, opacityProperty: true })) return false;
+    for (let box = text; box; box = box.parentElement) if (getComputedStyle(box).overflowX === 'auto') return false;
+    const { left, right, width } = text.getBoundingClientRect();
+    return width > 0 && (left < 0 || right > innerWidth + 1 || (text.tagName === 'DIV' && text.scrollWidth > text.clientWidth + 1));
+  }).map(text => text.textContent)`);

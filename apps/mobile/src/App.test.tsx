@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { authorize } from 'react-native-app-auth';
 import * as Keychain from 'react-native-keychain';
+import { useCameraPermission } from 'react-native-vision-camera';
 import { api, launch, onServer } from '../jest/phone';
 import { signInAs } from '../jest/system-browser';
 import { openWhenReady } from './navigation/incoming-links';
@@ -78,6 +79,26 @@ test('a denied microphone takes away only the microphone', async () => {
   expect(screen.queryByLabelText('Dictate')).toBeNull();
   fireEvent.changeText(await sentenceBox(), 'Invoice');
   expect(await sentenceBox()).toHaveDisplayValue('Invoice');
+});
+
+test('a denied camera leaves the file picker and the form', async () => {
+  const requestPermission = async () => {
+    useCameraPermission.mockReturnValue({ hasPermission: false, canRequestPermission: false });
+    return false;
+  };
+  useCameraPermission.mockReturnValue({
+    hasPermission: false,
+    canRequestPermission: true,
+    requestPermission,
+  });
+  openWhenReady('/expenses/new');
+  await launch(await onServer('owner'));
+  await press(/Take a photo/);
+
+  await screen.findByText(/The camera is not allowed/);
+  expect(screen.getByRole('button', { name: /Choose a file/ })).toBeEnabled();
+  await press(/by hand/);
+  await screen.findByRole('button', { name: /^Save/ });
 });
 
 test('denied notifications stay off; allowed ones tell when an invoice turns overdue', async () => {

@@ -12,6 +12,7 @@ import { preferencesChanged } from '../store/slices/preferences';
 import { companyChosen, sessionEnded, userLoaded } from '../store/slices/session';
 import type { Grant } from '../types/sign-in';
 import { clearNotices } from './device/notices';
+import { forgetAddress } from './device/page';
 import { returningGrant } from './device/provider';
 import { readStored, storage, writeStored } from './device/storage';
 import { readToken, writeToken } from './device/token';
@@ -124,5 +125,6 @@ export async function signOut(): Promise<boolean> {
   );
   await Promise.all((await listWaiting(userId)).map(dropWaiting));
   await end({ expired: false });
+  forgetAddress();
   return revoked;
 }

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError, isUnanswered } from '../../api/errors';
 import type { PagedQuery } from '../../hooks/common/useApiQuery';
-import { usePullToRefresh } from '../../hooks/common/useLayout';
-import { space } from '../../theme';
+import { useIsWide, usePullToRefresh } from '../../hooks/common/useLayout';
+import { sizes, space } from '../../theme';
 import { Banner } from './Banner';
 import { QueryView } from './QueryView';
 import { Skeleton } from './Skeleton';
@@ -28,10 +28,15 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>) {
   const { t } = useTranslation();
   const pull = usePullToRefresh();
+  // In a wide window the list reaches past the centred column, so that the wheel works beside it.
+  const { width } = useWindowDimensions();
+  const beside = Math.max(0, (width - (useIsWide() ? sizes.drawer : 0) - sizes.content) / 2);
   const { bottom } = useSafeAreaInsets();
   const failed = query.data !== undefined && query.error && !isUnanswered(query.error);
   return (
     <FlashList
+      style={{ marginHorizontal: -beside }}
+      contentContainerStyle={{ paddingHorizontal: beside }}
       data={query.items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}

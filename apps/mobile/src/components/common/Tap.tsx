@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -18,10 +19,18 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** Anything that can be pressed: it gives way a little, with a light haptic. */
 export function Tap({ label, onPress, style, role = 'button', ...rest }: TapProps) {
   const still = useReducedMotion();
+  // In a browser, react-native-web lets Space press buttons only.
+  const onKeyDown = (event: { key: string; preventDefault(): void }) => {
+    if (event.key !== ' ' || rest.disabled) return;
+    event.preventDefault();
+    onPress?.();
+  };
+  const toggles = Platform.OS === 'web' && ['radio', 'switch', 'checkbox'].includes(role);
   return (
     <Pressable
       role={role}
       aria-label={label}
+      {...(toggles && { onKeyDown })}
       {...rest}
       onPress={() => {
         tick();

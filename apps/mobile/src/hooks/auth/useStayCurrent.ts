@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { refreshAll } from '../../api/query-client';
+import { queryClient } from '../../api/query-client';
 import { syncWaiting } from '../../services/offline/sync';
 import { reloadUser } from '../../services/session';
 import { store } from '../../store';
@@ -44,7 +44,12 @@ export function useStayCurrent() {
 
   useEffect(() => {
     if (online) return;
-    return () => void (store.getState().connection.online && refreshAll());
+    // Only what is stale: reloading everything would never end while a single call keeps failing.
+    return () =>
+      void (
+        store.getState().connection.online &&
+        queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
+      );
   }, [online]);
 
   useEffect(() => {

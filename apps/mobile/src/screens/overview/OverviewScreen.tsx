@@ -45,7 +45,11 @@ export default function OverviewScreen() {
       ) : (
         <Banner message={t('common:noAccess.readOnly')} />
       )}
-      <WaitingList />
+      <WaitingList
+        onEdit={({ kind, id }) =>
+          go.link(kind === 'draft' ? `/documents/${id}` : `/customers/${id}/edit`)
+        }
+      />
       <QueryView query={overview} skeleton={<Skeleton cards={1} />}>
         {figures => (
           <Appear order={1}>

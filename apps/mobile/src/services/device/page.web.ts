@@ -13,3 +13,6 @@ export function setPageTitle(title: string) {
 }
 
 export const reloadPage = () => window.location.reload();
+
+/** So that the next user starts at the Overview. */
+export const forgetAddress = () => window.history.replaceState(null, '', '/');

@@ -26,6 +26,7 @@ export async function askProvider(
   provider: ServerInfo['signIn'],
   language: string,
 ): Promise<Grant | null> {
+  if (!window.isSecureContext) throw new DeviceError(i18next.t('auth:insecure'));
   const attempt = {
     state: secret(),
     codeVerifier: secret(),

@@ -100,6 +100,16 @@ test('a change made after a lost answer is not lost', async () => {
   expect(await names(owner)).toEqual(['Second']);
 });
 
+test('a form that stayed open while its record synced still saves its changes', async () => {
+  const id = randomUUID();
+  network = 'down';
+  await save('customer', id, { name: 'First', address });
+  network = 'up';
+  await syncWaiting();
+  await save('customer', id, { name: 'Second', address });
+  expect(await names(owner)).toEqual(['Second']);
+});
+
 test('a conflict overwrites nothing until the user says so', async () => {
   const { id, version } = await save('customer', randomUUID(), { name: 'First', address });
   await call(customerRoutes.update, {

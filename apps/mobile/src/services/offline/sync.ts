@@ -21,18 +21,23 @@ const refersTo = (item: Change, others: readonly WaitingItem[]) =>
       JSON.stringify(item.body).includes(other.id),
   );
 
+/** A form that stayed open while its record synced still saves as if the record were new. */
+const created = new Set<string>();
+
 async function deliver(item: Change & { revision?: number }): Promise<unknown> {
   const { id, create, update, body, version } = item;
   const edit = (from: number) =>
     update &&
     send(update, { params: paramsOf(update.path, item), body: { ...body, version: from } });
   if (version !== undefined || !create) return edit(version ?? 1);
-  const created = await send(create, {
+  const repeated = item.revision || created.has(id);
+  const answer = await send(create, {
     params: paramsOf(create.path, item),
     body: { ...body, id },
   });
+  created.add(id);
   // An earlier try may have arrived without its answer. The server then kept that try's values.
-  return item.revision && update ? edit(1) : created;
+  return repeated && update ? edit(1) : answer;
 }
 
 /** Saves on the server, or on this device when the server cannot be reached. Null means it waits. */
