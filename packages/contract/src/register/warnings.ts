@@ -74,6 +74,8 @@ const WORDING: Record<WarningCode, Wording> = {
   },
 };
 
+const SINCE: Translated = { en: 'since', cs: 'od', uk: 'з', ru: 'с' };
+
 /** A warning in plain words, the same on screens, in to-dos and in the bot. */
 export function warningText(
   warning: { code: WarningCode; since?: Day | null },
@@ -81,7 +83,9 @@ export function warningText(
 ) {
   const [title, advice] = WORDING[warning.code][language];
   return {
-    title: warning.since ? `${title} (${formatDay(warning.since, language)})` : title,
+    title: warning.since
+      ? `${title} (${SINCE[language]} ${formatDay(warning.since, language)})`
+      : title,
     advice,
   };
 }

@@ -1,7 +1,7 @@
 import { companyRoutes, type Company } from '@haler/contract/companies';
 import type { ComponentType } from 'react';
 import { useApiQuery } from '../../hooks';
-import { QueryView, Screen } from '../common';
+import { Pending, Screen } from '../common';
 
 export interface CompanyPageProps {
   title: string;
@@ -20,7 +20,7 @@ export function CompanyLoader({
   if (query.data) return <Page title={title} company={query.data} />;
   return (
     <Screen title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <Pending query={query} />
     </Screen>
   );
 }

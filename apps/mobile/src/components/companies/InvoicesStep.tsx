@@ -7,7 +7,7 @@ import type { Setup } from '../../hooks/companies/useSetup';
 import { Card, SelectField, SwitchField, TextField } from '../common';
 import { PublishedAccounts, UnpublishedWarning } from './PublishedAccounts';
 
-export function InvoicesStep({ form, prefill }: Pick<Setup, 'form' | 'prefill'>) {
+export function InvoicesStep({ form, registered: subject }: Pick<Setup, 'form' | 'registered'>) {
   const { t } = useTranslation(['companies', 'register']);
   const today = useToday();
   const { control } = form;
@@ -15,7 +15,6 @@ export function InvoicesStep({ form, prefill }: Pick<Setup, 'form' | 'prefill'>)
     control,
     name: ['iban', 'format', 'nextCounter', 'vatStatus'],
   });
-  const subject = prefill.card?.subject;
   const sample = (pattern: string) =>
     formatNumber(pattern, today, /^[1-9]\d{0,8}$/.test(counter) ? Number(counter) : 1);
   return (

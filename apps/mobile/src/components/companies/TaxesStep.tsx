@@ -6,13 +6,13 @@ import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
 import type { Setup } from '../../hooks/companies/useSetup';
 import { Banner, Card, DateField, RadioField, TextField } from '../common';
 
-export function TaxesStep({ form, prefill }: Pick<Setup, 'form' | 'prefill'>) {
+export function TaxesStep({ form, registered: subject }: Pick<Setup, 'form' | 'registered'>) {
   const { t } = useTranslation(['companies', 'register']);
   const language = useLanguage();
   const options = useCompanyOptions();
   const { control } = form;
   const [status, legalForm] = useWatch({ control, name: ['vatStatus', 'legalForm'] });
-  const registered = prefill.card?.subject?.vatStatus;
+  const registered = subject?.vatStatus;
 
   function statusChosen(chosen: VatStatus) {
     form.clearErrors(['vatStatus', 'dic']);

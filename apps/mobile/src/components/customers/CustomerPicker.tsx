@@ -82,7 +82,7 @@ export function CustomerPicker({
   return (
     <Card testID="customer-picker" style={[doubtful && styles.doubtful, !!error && styles.refused]}>
       <Tap
-        label={name ? t('picker.change', { name }) : t('picker.choose')}
+        accessibilityHint={name && t('picker.change')}
         disabled={disabled}
         onPress={() => setSheet('search')}
       >

@@ -21,9 +21,8 @@ export function HitRow({
   const { t } = useTranslation('register');
   const language = useLanguage();
   const number = hit.ico ? `IČO\u00a0${hit.ico}` : hit.number;
-  const facts = [hit.town, number, legalFormName(hit.legalForm, language)]
-    .filter(Boolean)
-    .join(' · ');
+  const kind = [legalFormName(hit.legalForm, language), hit.town].filter(Boolean).join(' · ');
+  const facts = [kind, number].filter(Boolean).join('\n');
   return (
     <Tap onPress={onPress} aria-busy={busy} style={styles.row}>
       <Row>

@@ -7,6 +7,7 @@ import { DOCUMENT_LANGUAGES } from '@haler/core';
 import { TAX_REGIMES, VAT_STATUSES } from '@haler/core/companies';
 import { NUMBER_FORMATS } from '@haler/core/documents';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, type InferType } from 'yup';
 import { call, enterCompany, newId, rules, toast, useAction, useAppForm, useLanguage } from '..';
@@ -120,9 +121,15 @@ export function useSetup() {
     else await form.handleSubmit(values => finish.mutate(values))();
   }
 
+  const subject = prefill.card?.subject;
+  // What the register said counts only while the form still names that business.
+  const registered =
+    subject?.ico === useWatch({ control: form.control, name: 'ico' }) ? subject : undefined;
+
   return {
     form,
     prefill,
+    registered,
     step,
     next,
     back: () => setStep(step - 1),

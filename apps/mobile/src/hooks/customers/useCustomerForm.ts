@@ -101,10 +101,9 @@ export function useCustomerForm(
   const version = useEditedVersion(form, { version: start.version, values: valuesAt(start) });
   const prefill = usePrefill(form, subject => ({
     kind: 'business',
-    name: subject.name,
-    ico: subject.ico ?? '',
+    ...(subject.name !== '' && { name: subject.name }),
+    ...(subject.ico && { ico: subject.ico, ownDic: subject.ownDic ?? '' }),
     dic: subject.dic ?? '',
-    ownDic: subject.ownDic ?? '',
     vatStatus: subject.vatStatus ?? '',
     ...addressPrefill(subject),
   }));

@@ -6,12 +6,15 @@ import { call, toast, useAction, useLanguage } from '..';
 
 export type Prefill<Values extends FieldValues> = Partial<Record<FieldPath<Values>, string>>;
 
+/** Some EU states disclose neither name nor address, and then only the country is known. */
 export const addressPrefill = ({ address }: RegisterSubject) => ({
-  'address.street': address.street,
-  'address.district': address.district ?? '',
-  'address.postalCode': address.postalCode,
-  'address.city': address.city,
   'address.country': address.country,
+  ...(address.city !== '' && {
+    'address.street': address.street,
+    'address.district': address.district ?? '',
+    'address.postalCode': address.postalCode,
+    'address.city': address.city,
+  }),
 });
 
 const copyOf = (values: unknown): unknown => JSON.parse(JSON.stringify(values));
@@ -37,12 +40,13 @@ export function usePrefill<Values extends FieldValues>(
       return toast.error(errorText(code, language));
     }
     const values = valuesOf(answer.subject);
-    for (const name of Object.keys(values) as FieldPath<Values>[]) {
-      const untyped = unasked
-        ? (filled.current[name] ?? get(form.formState.defaultValues, name))
-        : get(atTap, name);
+    // What an earlier fill set, and this one does not know, goes back to how the form began.
+    for (const name of Object.keys({ ...filled.current, ...values }) as FieldPath<Values>[]) {
+      const initial: unknown = get(form.formState.defaultValues, name);
+      const untyped: unknown =
+        unasked || !(name in values) ? (filled.current[name] ?? initial) : get(atTap, name);
       if (form.getValues(name) !== untyped) continue;
-      form.setValue(name, values[name] as never, { shouldDirty: true });
+      form.setValue(name, (values[name] ?? initial) as never, { shouldDirty: true });
       form.clearErrors(name);
     }
     filled.current = values;

@@ -6,7 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconTile, ItemCard, Pill, Screen, Text } from '../../components/common';
+import { EmptyState, ListRow, MenuButton, RowGroup, Screen, Text } from '../../components/common';
 import { AccountSheet } from '../../components/companies/AccountSheet';
 import { CompanyLoader, type CompanyPageProps } from '../../components/companies/CompanyLoader';
 import { accountNumber } from '../../components/register/RegisterCardView';
@@ -35,41 +35,55 @@ function Accounts({ title, company }: CompanyPageProps) {
     if (await confirm(question)) remove.mutate({ params: { accountId: id } });
   }
 
+  const currencies = [...new Set(company.accounts.map(account => account.currency))];
+  const describe = ({ isDefault, label, iban }: CompanyAccount) =>
+    [
+      isDefault && t('accounts.default'),
+      label,
+      published?.includes(iban) === false && t('accounts.notPublished'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  const actionsOf = (account: CompanyAccount) => [
+    { label: t('common:edit'), icon: Pencil, onPress: () => setOpen(account) },
+    !account.isDefault && {
+      label: t('accounts.makeDefault', { currency: account.currency }),
+      icon: Star,
+      onPress: () =>
+        update.mutate({ params: { accountId: account.id }, body: { isDefault: true } }),
+    },
+    {
+      label: t('accounts.remove'),
+      icon: Trash,
+      destructive: true,
+      onPress: () => askToRemove(account),
+    },
+  ];
+
   return (
     <Screen title={title} action={add(t('common:add'))}>
       <RegisterWarnings
         warnings={card?.warnings.filter(({ code }) => code === 'ownAccountNotPublished') ?? []}
       />
-      {company.accounts.map(account => (
-        <ItemCard
-          key={account.id}
-          left={<IconTile icon={Landmark} />}
-          title={accountNumber(account.iban)}
-          subtitle={[
-            account.currency,
-            account.label,
-            published?.includes(account.iban) === false && t('accounts.notPublished'),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          badge={account.isDefault && <Pill tone="brand" label={t('accounts.default')} />}
-          onPress={() => setOpen(account)}
-          actions={[
-            { label: t('common:edit'), icon: Pencil, onPress: () => setOpen(account) },
-            !account.isDefault && {
-              label: t('accounts.makeDefault', { currency: account.currency }),
-              icon: Star,
-              onPress: () =>
-                update.mutate({ params: { accountId: account.id }, body: { isDefault: true } }),
-            },
-            {
-              label: t('accounts.remove'),
-              icon: Trash,
-              destructive: true,
-              onPress: () => askToRemove(account),
-            },
-          ]}
-        />
+      {currencies.map(currency => (
+        <RowGroup key={currency} label={currency}>
+          {company.accounts
+            .filter(account => account.currency === currency)
+            .map(account => (
+              <ListRow
+                key={account.id}
+                title={accountNumber(account.iban)}
+                subtitle={describe(account)}
+                right={
+                  <MenuButton
+                    title={accountNumber(account.iban)}
+                    label={t('common:moreFor', { name: accountNumber(account.iban) })}
+                    actions={actionsOf(account)}
+                  />
+                }
+              />
+            ))}
+        </RowGroup>
       ))}
       {company.accounts.length === 0 ? (
         <EmptyState

@@ -20,7 +20,7 @@ import { SETUP_STEPS, useSetup } from '../../hooks/companies/useSetup';
 
 export default function SetupScreen() {
   const { t } = useTranslation(['companies', 'common', 'settings']);
-  const { form, prefill, step, next, back, finishing } = useSetup();
+  const { form, prefill, registered, step, next, back, finishing } = useSetup();
   const [byHand, setByHand] = useState(false);
   const isFirstCompany = useOptionalCompany() === undefined;
   useDiscardGuard(form.formState.isDirty && !finishing);
@@ -83,8 +83,8 @@ export default function SetupScreen() {
           onByHand={() => setByHand(true)}
         />
       )}
-      {name === 'taxes' && <TaxesStep form={form} prefill={prefill} />}
-      {name === 'invoices' && <InvoicesStep form={form} prefill={prefill} />}
+      {name === 'taxes' && <TaxesStep form={form} registered={registered} />}
+      {name === 'invoices' && <InvoicesStep form={form} registered={registered} />}
     </Screen>
   );
 }

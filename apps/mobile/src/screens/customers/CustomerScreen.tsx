@@ -1,11 +1,10 @@
 import { customerRoutes, type Customer } from '@haler/contract/customers';
-import { DOCUMENT_TYPE_NAMES, documentRoutes, type DocumentRow } from '@haler/contract/documents';
+import { documentRoutes } from '@haler/contract/documents';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import {
   IconButton,
-  ItemCard,
   MenuButton,
   PagedList,
   QueryView,
@@ -15,16 +14,9 @@ import {
 } from '../../components/common';
 import { DetailsCard, MoneyCard } from '../../components/customers/CustomerFacts';
 import { CustomerHero } from '../../components/customers/CustomerHero';
+import { DocumentCard } from '../../components/documents/DocumentCard';
 import { RegisterCardView } from '../../components/register/RegisterCardView';
-import {
-  confirm,
-  go,
-  useApiAction,
-  useFormat,
-  useMay,
-  usePagedQuery,
-  useParams,
-} from '../../hooks';
+import { confirm, go, useApiAction, useMay, usePagedQuery, useParams } from '../../hooks';
 import { useCustomer, useCustomerCard } from '../../hooks/customers/useCustomers';
 
 function Actions({ customer: { id, name } }: { customer: Customer }) {
@@ -56,19 +48,6 @@ function Actions({ customer: { id, name } }: { customer: Customer }) {
         ]}
       />
     </>
-  );
-}
-
-function DocumentCard({ row }: { row: DocumentRow }) {
-  const format = useFormat();
-  const title = `${DOCUMENT_TYPE_NAMES[row.type][format.language]} ${row.number ?? ''}`;
-  return (
-    <ItemCard
-      title={title}
-      subtitle={format.day(row.issueDate)}
-      amount={format.money(row.totalGross, row.currency)}
-      onPress={() => go.link(`/documents/${row.id}`)}
-    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, QueryView, Screen } from '../../components/common';
+import { Button, Card, Pending, Screen, Text } from '../../components/common';
 import { CustomerCards } from '../../components/customers/CustomerCards';
 import { PrefillSearch } from '../../components/register/PrefillSearch';
 import { go, useAllWaiting, useDiscardGuard, useParams } from '../../hooks';
@@ -18,6 +18,9 @@ function Editor({ start }: { start: CustomerStart }) {
       footer={<Button grow label={t('common:save')} busy={busy} onPress={save} />}
     >
       <Card>
+        <Text variant="label" color="label">
+          {t('form.refill')}
+        </Text>
         <PrefillSearch text={text} onText={setText} prefill={prefill} editing />
       </Card>
       <CustomerCards form={form} />
@@ -41,7 +44,7 @@ export default function EditCustomerScreen() {
   if (current) return <Editor start={current} />;
   return (
     <Screen title={t('edit')}>
-      <QueryView query={saved}>{() => null}</QueryView>
+      <Pending query={saved} />
     </Screen>
   );
 }

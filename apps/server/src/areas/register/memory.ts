@@ -85,41 +85,56 @@ export async function remember<T>(
   return checkedAt;
 }
 
-async function refresh<T>(asker: Asker, source: Source<T>, keys: string[]): Promise<Knowledge<T>> {
+const needsAsking = <T>(known: Knowledge<T>, keys: string[]) =>
+  keys.filter(key => known.get(key)?.stale ?? true);
+
+async function askOnce<T>(asker: Asker, source: Source<T>, keys: string[]): Promise<Knowledge<T>> {
+  // Read again: a call that has only just ended may have brought the answer.
   const known = await recallStored(asker, source, keys);
-  for (const batch of inChunks(
-    keys.filter(key => known.get(key)?.stale ?? true),
-    source.batchSize,
-  )) {
-    const answers = await source.ask(asker, batch);
-    // A register that is silent is left in peace.
-    if (answers.size === 0) break;
-    const checkedAt = await remember(asker.platform, source, answers);
-    for (const [key, value] of answers) known.set(key, { value, checkedAt, stale: false });
-  }
+  const missing = needsAsking(known, keys);
+  if (missing.length === 0) return known;
+  const answers = await source.ask(asker, missing);
+  const checkedAt = await remember(asker.platform, source, answers);
+  for (const [key, value] of answers) known.set(key, { value, checkedAt, stale: false });
   return known;
 }
 
 const inFlight = new WeakMap<Platform, Map<string, Promise<Knowledge<unknown>>>>();
 
-/** Asks the register for what is missing or old. Identical questions in flight share one call. */
-export const recall: Recall = async <T>(
+/** Identical questions in flight share one call. */
+async function askShared<T>(
   asker: Asker,
   source: Source<T>,
-  keys: readonly string[],
-) => {
+  keys: string[],
+): Promise<Knowledge<T>> {
   const flights = inFlight.get(asker.platform) ?? new Map<string, Promise<Knowledge<unknown>>>();
   inFlight.set(asker.platform, flights);
-  const wanted = [...new Set(keys)];
-  const own = wanted.filter(key => !flights.has(rowKey(source, key)));
+  const own = keys.filter(key => !flights.has(rowKey(source, key)));
   if (own.length > 0) {
-    const flight = refresh(asker, source, own).finally(() =>
+    const flight = askOnce(asker, source, own).finally(() =>
       own.forEach(key => flights.delete(rowKey(source, key))),
     );
     for (const key of own) flights.set(rowKey(source, key), flight);
   }
-  const landed = await Promise.all(wanted.flatMap(key => flights.get(rowKey(source, key)) ?? []));
-  return new Map([...new Set(landed)].flatMap(known => [...known])) as Knowledge<T>;
+  const landed = await Promise.all(
+    new Set(keys.flatMap(key => flights.get(rowKey(source, key)) ?? [])),
+  );
+  return new Map(landed.flatMap(known => [...known])) as Knowledge<T>;
+}
+
+// Not one: in VIES a single state is often down while the others answer.
+const MOST_SILENCES = 3;
+
+/** Asks the register, in batches, for whatever is missing or old. One that stays silent is left in peace. */
+export const recall: Recall = async (asker, source, keys) => {
+  const known = await recallStored(asker, source, keys);
+  let silences = 0;
+  for (const batch of inChunks(needsAsking(known, [...new Set(keys)]), source.batchSize)) {
+    for (const [key, answer] of await askShared(asker, source, batch)) known.set(key, answer);
+    silences = needsAsking(known, batch).length === batch.length ? silences + 1 : 0;
+    if (silences === MOST_SILENCES) break;
+  }
+  return known;
 };
 
 export const recallOne = async <T>(asker: Asker, source: Source<T>, key: string) =>

@@ -1,0 +1,460 @@
+import { companyRoutes } from '@haler/contract/companies';
+import { customerRoutes } from '@haler/contract/customers';
+import { registerRoutes } from '@haler/contract/register';
+import { todoRoutes } from '@haler/contract/todos';
+import { addDays } from '@haler/core';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { ARES } from '../../outside/ares/client';
+import {
+  MADE_UP,
+  MADE_UP_ABROAD,
+  detailsOf,
+  madeUpCompany,
+  madeUpIco,
+  madeUpSeat,
+} from '../../outside/registers/made-up-subjects';
+import { VAT_REGISTER } from '../../outside/vat-register/client';
+import { VIES } from '../../outside/vies/client';
+import { TEST_ADDRESS, TEST_IBAN, startTestServer, type TestUser } from '../../testing';
+import { openBooks } from '../../testing/books';
+import { customers } from '../customers/tables';
+import { supplierWarnings } from '.';
+import { doctor } from './doctor';
+import { USER_QUOTAS } from './manners';
+import { watchRegisters } from './watch';
+
+const server = await startTestServer({ LOG_LEVEL: 'silent' });
+afterAll(() => server.close());
+const { platform } = server;
+const [ares, vat, vies] = await Promise.all([
+  server.standIn(ARES),
+  server.standIn(VAT_REGISTER),
+  server.standIn(VIES),
+]);
+
+let user: TestUser;
+const forgetCalls = () => [ares, vat, vies].forEach(one => (one.calls.length = 0));
+const later = (days: number) => server.travel(addDays(server.clock.today(), days));
+
+// Each test starts on a later day, with no stored answers and every rate window closed.
+beforeEach(async () => {
+  await later(2);
+  await platform.outside.clearFaults();
+  await platform.db.query('delete from register_answers');
+  Object.assign(vat.system, { statusCode: 0 });
+  Object.assign(vies.system, { error: null, refusesRequester: false });
+  forgetCalls();
+  user = await server.owner();
+});
+
+const search = (query: string) => user.call(registerRoutes.search, { body: { query } });
+const lookUp = (number: string) => user.call(registerRoutes.lookup, { body: { number } });
+const save = (number: string) => user.call(registerRoutes.saveCustomer, { body: { number } });
+const watch = () => watchRegisters.run(platform, undefined, { isLast: true });
+const todos = async () =>
+  (await user.call(todoRoutes.list)).items.filter(todo => /^(register|vies)/.test(todo.id));
+const changeOf = (todo: { link: string }) => ({
+  params: { changeId: todo.link.split('/').at(-1)! },
+});
+const codes = (warnings: { code: string }[]) => warnings.map(warning => warning.code);
+
+function publish(subject: ReturnType<typeof madeUpCompany>) {
+  for (const register of [ares, vat]) register.system.subjects.set(subject.ico, subject);
+  return subject;
+}
+
+describe('the search', () => {
+  const { nordCorp, nordicTrade, cafe, payingFreelancer } = MADE_UP;
+  test.each([
+    [nordCorp.ico.replace(/(...)(..)/, '$1 $2 '), [nordCorp.name]],
+    [`CZ${nordCorp.ico}`, [nordCorp.name]],
+    [payingFreelancer.dic!, [payingFreelancer.name]],
+    ['nord', [nordCorp.name, nordicTrade.name]],
+    ['nord, Brno', [nordicTrade.name]],
+    ['nord brno', [nordicTrade.name]],
+    ['kavarna u zdar', [cafe.name]],
+    ['GR 999999990', [MADE_UP_ABROAD.greek.name]],
+  ])('finds %s', async (query, names) => {
+    expect((await search(query)).hits.map(hit => hit.name)).toEqual(names);
+  });
+
+  test.each([
+    ['stavby', 'tooMany'],
+    ['Nikdo Takový', 'notFound'],
+    [madeUpIco(999), 'notFound'],
+    ['DE111111111', 'notFound'],
+    ['CZ699009801', 'personalNumber'],
+    ['no', 'tooShort'],
+  ])('says why %s has no hits', async (query, outcome) => {
+    expect(await search(query)).toMatchObject({ outcome, hits: [] });
+  });
+
+  test('brings whole subjects, so choosing a hit needs no second call', async () => {
+    await lookUp((await search('Nord Corp')).hits[0].number);
+    expect(ares.calls).toHaveLength(1);
+  });
+});
+
+describe('the lookup', () => {
+  test('gives all that a form needs', async () => {
+    expect((await lookUp(MADE_UP.agency.ico)).subject).toMatchObject({
+      name: 'Lípa Digital s.r.o.',
+      address: { street: 'Lipová 14', postalCode: '602 00', city: 'Brno' },
+      dic: `CZ${MADE_UP.agency.ico}`,
+      vatStatus: 'payer',
+      legalForm: '112',
+      registerNote:
+        'Zapsáno v obchodním rejstříku vedeném Krajským soudem v Brně, oddíl C, vložka 98014.',
+      taxOffice: '461',
+      publishedAccounts: MADE_UP.agency.accounts,
+    });
+    expect(vat.calls[0].body).toContain(`<dic>${MADE_UP.agency.ico}</dic>`);
+  });
+
+  // prettier-ignore
+  test.each([
+    ['an ended registration leaves no VAT number', MADE_UP.inLiquidation, { dic: null, vatStatus: 'nonPayer' }],
+    ['a group member has the group’s', MADE_UP.groupMember, { dic: 'CZ699009801', ownDic: MADE_UP.groupMember.dic, vatGroup: true }],
+    ['an identified person is no payer', MADE_UP.cafe, { vatStatus: 'identified', fileNumber: 'C 98005/KSOS' }],
+    ['the VAT register overrules ARES', MADE_UP.staleInAres, { dic: MADE_UP.staleInAres.dic, vatStatus: 'payer' }],
+    ['a sole trader needs no file mark', MADE_UP.freelancer, { dic: null, warnings: [], taxOffice: '451', registerNote: 'Fyzická osoba zapsaná v živnostenském rejstříku.' }],
+    ['a person’s DIČ is not their IČO', MADE_UP.payingFreelancer, { dic: 'CZ8013139992' }],
+  ])('%s', async (_, { ico }, expected) => {
+    expect((await lookUp(ico)).subject).toMatchObject(expected);
+  });
+
+  test('tries an IČO that fails its check digit, and doubts it only if ARES does not know it', async () => {
+    const odd = publish({ ...madeUpCompany(500, 'Starý podnik'), ico: '00970001' });
+    expect(await lookUp('970001')).toMatchObject({ subject: { name: odd.name }, warnings: [] });
+    expect(codes((await lookUp('970002')).warnings)).toEqual(['notInRegister', 'icoCheckDigit']);
+  });
+
+  test('sends a Slovak customer to VIES, even when their IČO is also a Czech one', async () => {
+    const body = {
+      name: 'Tatra',
+      ico: MADE_UP.ended.ico,
+      dic: MADE_UP_ABROAD.slovak.vatNumber,
+      address: { ...TEST_ADDRESS, country: 'SK' },
+    };
+    const { id } = await user.call(customerRoutes.create, { body });
+    expect(
+      await user.call(registerRoutes.customerCard, { params: { customerId: id } }),
+    ).toMatchObject({ subject: { vatStatus: 'payer' }, warnings: [], change: null });
+    expect([ares.calls.length, vat.calls.length]).toEqual([0, 0]);
+  });
+
+  test('saves a customer once, however many taps race', async () => {
+    const saved = await Promise.all(
+      [MADE_UP.nordCorp.ico, `CZ${MADE_UP.nordCorp.ico}`, MADE_UP.nordCorp.ico].map(save),
+    );
+    expect(new Set(saved.map(one => one.id)).size).toBe(1);
+    expect(saved[0]).toMatchObject(detailsOf(MADE_UP.nordCorp));
+    const refusal = (number: string) =>
+      user.refusal(registerRoutes.saveCustomer, { body: { number } });
+    expect((await refusal(MADE_UP_ABROAD.german.vatNumber)).code).toBe('register_hides_name');
+    expect((await refusal(madeUpIco(999))).code).toBe('register_not_found');
+  });
+});
+
+describe('warnings', () => {
+  test.each([
+    ['inLiquidation', MADE_UP.inLiquidation],
+    ['ended', MADE_UP.ended],
+    ['insolvencyRecord', MADE_UP.insolvent],
+    ['unreliablePayer', MADE_UP.unreliable],
+  ])('%s is on the card and on the draft, and blocks nothing', async (code, subject) => {
+    const books = await openBooks(user, detailsOf(subject));
+    const draft = await books.draft();
+    expect(draft.review).toMatchObject({
+      canIssue: true,
+      problems: expect.arrayContaining([expect.objectContaining({ code: `register.${code}` })]),
+    });
+    expect(
+      codes(
+        (
+          await user.call(registerRoutes.customerCard, {
+            params: { customerId: books.customer.id },
+          })
+        ).warnings,
+      ),
+    ).toEqual([code]);
+  });
+
+  test('a payer is told of a supplier who is unreliable, or whose account is not published', async () => {
+    const payer = await (await server.owner({ vatPayer: true })).scope();
+    const { ico } = MADE_UP.unreliable;
+    expect(codes(await supplierWarnings(payer, { ico, iban: '1000000005/0100' }))).toEqual([
+      'unreliablePayer',
+    ]);
+    expect(codes(await supplierWarnings(payer, { ico, iban: TEST_IBAN }))).toEqual([
+      'unreliablePayer',
+      'accountNotPublished',
+    ]);
+    expect(
+      codes(await supplierWarnings(payer, { dic: MADE_UP.payingFreelancer.dic, iban: TEST_IBAN })),
+    ).toEqual(['accountNotPublished']);
+  });
+});
+
+describe('an outage', () => {
+  test.each(['down', 'maintenance', 'limited', 'malformed'] as const)(
+    '%s is unknown, and is not remembered',
+    async fault => {
+      ares.fault = vies.fault = fault;
+      const outcomes = [
+        await lookUp(MADE_UP.studio.ico),
+        await search('studio'),
+        await lookUp(MADE_UP_ABROAD.slovak.vatNumber),
+      ];
+      expect(outcomes.map(one => one.outcome)).toEqual(['unknown', 'unknown', 'unknown']);
+      ares.fault = null;
+      expect((await lookUp(MADE_UP.studio.ico)).outcome).toBe('found');
+    },
+  );
+
+  test('of the VAT register leaves the status unknown, and the rest filled in', async () => {
+    vat.system.statusCode = 2;
+    expect((await lookUp(MADE_UP.nordCorp.ico)).subject).toMatchObject({
+      name: 'Nord Corp s.r.o.',
+      vatStatus: null,
+      publishedAccounts: null,
+    });
+  });
+
+  test('shows the older answer with its date', async () => {
+    const { checkedAt } = await lookUp(MADE_UP.unreliable.ico);
+    await later(3);
+    ares.fault = vat.fault = 'down';
+    expect(await lookUp(MADE_UP.unreliable.ico)).toMatchObject({
+      outcome: 'found',
+      stale: true,
+      checkedAt,
+      warnings: [{ code: 'unreliablePayer' }],
+    });
+  });
+
+  test('holds up no invoice, and is not called at every edit of its draft', async () => {
+    ares.fault = 'down';
+    const books = await openBooks(user, detailsOf(MADE_UP.nordCorp));
+    await books.draft();
+    expect((await books.issued()).number).not.toBeNull();
+    expect(ares.calls).toHaveLength(1);
+  });
+
+  test('is logged without the question', async () => {
+    const warn = vi.spyOn(platform.log, 'warn');
+    vat.fault = 'down';
+    await search('CZ8013139992');
+    expect(warn.mock.calls).toEqual([
+      [{ register: 'VAT register', reason: 'no connection' }, 'a register gave no answer'],
+    ]);
+    warn.mockRestore();
+  });
+
+  test('is what the doctor reports', async () => {
+    const lines: string[] = [];
+    vies.system.error = 'IP_BLOCKED';
+    await expect(
+      doctor.run({ platform, args: [], print: line => lines.push(line) }),
+    ).rejects.toThrow('1 of 4');
+    expect(lines.filter(line => line.includes('NO ANSWER'))).toEqual([
+      expect.stringMatching(/^VIES .*IP_BLOCKED/),
+    ]);
+  });
+});
+
+describe('good manners', () => {
+  test('100 identical lookups at once make one call, and the answer lasts a day', async () => {
+    ares.delayMs = 50;
+    const cards = await Promise.all(
+      Array.from({ length: 100 }, () => lookUp(MADE_UP.nordCorp.ico)),
+    );
+    expect(cards.filter(card => card.subject?.vatStatus === 'payer')).toHaveLength(100);
+    await lookUp(MADE_UP.nordCorp.ico);
+    expect([ares.calls.length, vat.calls.length]).toEqual([1, 1]);
+    await later(2);
+    await lookUp(MADE_UP.nordCorp.ico);
+    expect(ares.calls).toHaveLength(2);
+  });
+
+  const useUp = async (key: string, [max, seconds]: [number, number]) => {
+    for (let used = 0; used < max; used++)
+      await platform.limits.take({ key: `register:${key}:${seconds}`, max, seconds });
+  };
+
+  test('one user’s limit stops their calls and nobody else’s', async () => {
+    await useUp(user.user.id, USER_QUOTAS[0]);
+    expect((await lookUp(MADE_UP.studio.ico)).outcome).toBe('unknown');
+    expect(ares.calls).toEqual([]);
+    user = await server.user();
+    expect((await lookUp(MADE_UP.studio.ico)).outcome).toBe('found');
+  });
+
+  test('the operator’s limit stops everyone’s', async () => {
+    await useUp('ARES', [250, 60]);
+    expect((await lookUp(MADE_UP.studio.ico)).outcome).toBe('unknown');
+    expect(ares.calls).toEqual([]);
+  });
+});
+
+describe('VIES proof', () => {
+  async function invoiceAbroad(dic: string) {
+    user = await server.owner({ vatPayer: true });
+    const books = await openBooks(user, { dic, address: { ...TEST_ADDRESS, country: 'DE' } });
+    const document = books.on(await books.issued());
+    return async () => {
+      await platform.jobs.drain({ early: true });
+      return (await user.call(registerRoutes.viesProof, document)).proof;
+    };
+  }
+
+  test('is kept with a reverse-charge invoice, also when VIES answers only later', async () => {
+    vies.system.error = 'MS_MAX_CONCURRENT_REQ';
+    const proof = await invoiceAbroad(MADE_UP_ABROAD.german.vatNumber);
+    expect(await proof()).toMatchObject({ valid: null });
+    vies.system.error = null;
+    expect(await proof()).toMatchObject({
+      valid: true,
+      consultationNumber: expect.stringMatching(/^WAPI/),
+      checkedAt: expect.stringContaining(server.clock.today()),
+    });
+  });
+
+  test('is asked for again without the requester when VIES refuses them', async () => {
+    vies.system.refusesRequester = true;
+    expect(await (await invoiceAbroad(MADE_UP_ABROAD.german.vatNumber))()).toMatchObject({
+      valid: true,
+      consultationNumber: null,
+    });
+  });
+
+  test('of a number that is not valid becomes a to-do', async () => {
+    expect(await (await invoiceAbroad('DE111111111'))()).toMatchObject({ valid: false });
+    expect(await todos()).toMatchObject([
+      { urgency: 'high', link: expect.stringMatching(/^\/documents\//) },
+    ]);
+  });
+});
+
+describe('the watch', () => {
+  test('raises a change after a week, which one tap applies to the customer and to no issued document', async () => {
+    const old = publish(madeUpCompany(600, 'Staré Jméno s.r.o.'));
+    const books = await openBooks(user, detailsOf(old));
+    const invoice = await books.issued();
+    await watch();
+    publish({
+      ...old,
+      name: 'Nové Jméno s.r.o.',
+      seat: madeUpSeat('Nová', 1, 60200, 'Brno'),
+      vat: 'payer',
+      dic: `CZ${old.ico}`,
+    });
+    await later(6);
+    await watch();
+    expect(await todos()).toEqual([]);
+
+    await later(2);
+    await watch();
+    const [todo] = await todos();
+    expect(todo.reason).toBe(
+      `Staré Jméno s.r.o., Zkušební 600, 120 00 Praha 2, Not a VAT payer → Nové Jméno s.r.o., Nová 1, 602 00 Brno, VAT payer, CZ${old.ico}`,
+    );
+    const customer = () =>
+      user.call(customerRoutes.get, { params: { customerId: books.customer.id } });
+    expect((await customer()).name).toBe(old.name);
+
+    await user.call(registerRoutes.applyChange, changeOf(todo));
+    expect(await customer()).toMatchObject({
+      name: 'Nové Jméno s.r.o.',
+      address: { city: 'Brno' },
+      vatStatus: 'payer',
+    });
+    expect((await books.get(invoice)).frozen.customer?.name).toBe(old.name);
+    await watch();
+    expect(await todos()).toEqual([]);
+  });
+
+  test('does not mind spelling, nor raise again what was turned down, until it changes once more', async () => {
+    const subject = publish(madeUpCompany(601, 'Žlutý Dům, s.r.o.'));
+    await user.call(customerRoutes.create, {
+      body: { ...detailsOf(subject), name: 'zluty dum sro', address: TEST_ADDRESS },
+    });
+    await watch();
+    const [todo] = await todos();
+    expect(
+      Object.keys((await user.call(registerRoutes.getChange, changeOf(todo))).registered),
+    ).toEqual(['address']);
+    await user.call(registerRoutes.dismissChange, changeOf(todo));
+    await later(8);
+    await watch();
+    expect(await todos()).toEqual([]);
+
+    publish({ ...subject, seat: madeUpSeat('Jiná', 2, 60200, 'Brno') });
+    await later(8);
+    await watch();
+    expect(await todos()).toHaveLength(1);
+  });
+
+  test('never overwrites the VAT status that the user stated, and tells a payer of an unpublished account', async () => {
+    user = await server.owner({ ...detailsOf(MADE_UP.nordCorp), vatStatus: 'nonPayer', dic: null });
+    const company = () => user.call(companyRoutes.get);
+    await watch();
+    const [todo] = await todos();
+    expect([todo.urgency, (await company()).vatPayer]).toEqual(['high', false]);
+    const member = await server.join(user, 'member');
+    expect((await member.refusal(registerRoutes.applyChange, changeOf(todo))).status).toBe(403);
+
+    const vatFrom = addDays(server.clock.today(), -5);
+    await user.call(registerRoutes.applyChange, { ...changeOf(todo), body: { vatFrom } });
+    expect(await company()).toMatchObject({
+      dic: MADE_UP.nordCorp.dic,
+      vatHistory: [{ from: vatFrom, status: 'payer' }],
+    });
+    await watch();
+    expect(await todos()).toMatchObject([{ link: '/settings/accounts' }]);
+    await user.call(companyRoutes.addAccount, {
+      body: { iban: MADE_UP.nordCorp.accounts![0], isDefault: true },
+    });
+    await watch();
+    expect(await todos()).toEqual([]);
+  });
+
+  test('takes an outage for no change, and tries again within hours', async () => {
+    const subject = publish(madeUpCompany(602, 'Plátce s.r.o.', { vat: 'payer' }));
+    await save(subject.ico);
+    publish({ ...subject, vat: 'ended' });
+    await later(8);
+    vat.system.statusCode = 3;
+    await watch();
+    expect(await todos()).toEqual([]);
+    vat.system.statusCode = 0;
+    await server.travel(new Date(server.clock.now().getTime() + 2 * 3_600_000));
+    await watch();
+    expect(await todos()).toMatchObject([
+      { reason: `VAT payer, CZ${subject.ico} → Not a VAT payer` },
+    ]);
+  });
+
+  test('checks 1,000 Czech customers in at most 25 calls', async () => {
+    await watch();
+    const subjects = Array.from({ length: 1000 }, (_, n) =>
+      publish(madeUpCompany(1000 + n, `Firma ${n} s.r.o.`, { vat: 'payer' })),
+    );
+    const shared = {
+      companyId: user.companyId,
+      kind: 'business' as const,
+      country: 'CZ',
+      automaticReminders: true,
+      sortKey: '',
+      searchText: '',
+    };
+    await platform.db.unrestricted(tx =>
+      tx.insert(customers).values(subjects.map(one => ({ ...shared, ...detailsOf(one) }))),
+    );
+    publish({ ...subjects[777], name: 'Přejmenovaná s.r.o.' });
+    forgetCalls();
+    await watch();
+    expect([ares.calls.length, vat.calls.length, vies.calls.length]).toEqual([10, 10, 0]);
+    expect(await todos()).toMatchObject([{ reason: 'Firma 777 s.r.o. → Přejmenovaná s.r.o.' }]);
+  });
+});
