@@ -1,4 +1,4 @@
-import { DOCUMENT_LANGUAGES, MAX_AMOUNT } from '@haler/core';
+import { DOCUMENT_LANGUAGES, MAX_AMOUNT, sumBy } from '@haler/core';
 import {
   DOCUMENT_TYPES,
   EXEMPT_SECTIONS,
@@ -38,6 +38,12 @@ const isWithinLimit = (lines: z.infer<typeof draftLine>[]) =>
     lines.reduce((size, line) => size + Math.abs(Number(line.qty) * line.unitPrice), 0) > MAX_AMOUNT
   );
 
+/** About a hundred pages. Printing more would hold up every other request. */
+const MAX_PRINTED_ROWS = 5000;
+const fitsOnPaper = (lines: z.infer<typeof draftLine>[]) =>
+  sumBy(lines, ({ text }) => text.split(/[\n\r\u2028\u2029]/).length + text.length / 50) <=
+  MAX_PRINTED_ROWS;
+
 const auto = <T extends z.ZodType>(field: T) => field.nullable().default(null);
 
 /** What the user decides. A null is filled in from the company, the customer and the day of issue. */
@@ -45,7 +51,12 @@ export const draftContent = z.object({
   type: documentType.default('invoice'),
   customerId: auto(id),
   /** A credit note's may be entered with a minus or without. */
-  lines: z.array(draftLine).max(MAX_LINES).refine(isWithinLimit, 'too_large').default([]),
+  lines: z
+    .array(draftLine)
+    .max(MAX_LINES)
+    .refine(isWithinLimit, 'too_large')
+    .refine(fitsOnPaper, 'too_long')
+    .default([]),
   currency: auto(currency),
   priceMode: auto(z.enum(PRICE_MODES)),
   language: auto(z.enum(DOCUMENT_LANGUAGES)),

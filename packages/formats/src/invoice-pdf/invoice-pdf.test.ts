@@ -88,6 +88,11 @@ describe('what a document prints', () => {
 });
 
 describe('page breaks', () => {
+  it('are not forced by line breaks in the footer', async () => {
+    const seller = { ...examples.long.seller, registerNote: 'a\n'.repeat(200) };
+    expect((await read(exampleDocument({ seller }))).pages).toHaveLength(1);
+  });
+
   it('lose nothing, repeat the column heads and print the total once, at the end', async () => {
     const { pages, text } = await read(examples.long);
     for (const row of examples.long.lines.flatMap(line => line.text.split('\n')))

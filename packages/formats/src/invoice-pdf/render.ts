@@ -35,7 +35,7 @@ export async function renderInvoicePdf(
   { logo, publicUrl }: InvoicePdfOptions = {},
 ): Promise<Buffer> {
   const { language, number, seller } = document;
-  const registerNote = wrap(seller.registerNote, STYLES.label, FOOTER_WIDTH);
+  const registerNote = wrap(seller.registerNote?.replace(/\s+/g, ' '), STYLES.label, FOOTER_WIDTH);
   const link = wrap(publicUrl, STYLES.label, FOOTER_WIDTH);
   const sheet = new Sheet({
     title: `${documentTitles(document)[0]} ${number ?? label('draft', language)}`,

@@ -57,8 +57,8 @@ export function LineSheet({ content, frozen, change, index, isTemplate, onClose 
   ]);
 
   function finish(next: DraftContent['lines']) {
-    if (!draftContent.shape.lines.safeParse(next).success)
-      return form.setError('unitPrice', { message: 'too_large' });
+    const message = draftContent.shape.lines.safeParse(next).error?.issues[0]?.message;
+    if (message) return form.setError(message === 'too_long' ? 'text' : 'unitPrice', { message });
     change({ lines: next });
     onClose();
   }
