@@ -9,7 +9,7 @@ export interface AreaEvent<Payload, Reply = void> {
 
 export interface Listener {
   event: object;
-  listen: (scope: Scope, payload: never) => unknown;
+  listen: (scope: Scope, payloads: never[]) => Promise<unknown[]>;
 }
 
 export const defineEvent = <Payload, Reply = void>(name: string): AreaEvent<Payload, Reply> => ({
@@ -19,18 +19,40 @@ export const defineEvent = <Payload, Reply = void>(name: string): AreaEvent<Payl
 export const on = <Payload, Reply>(
   event: AreaEvent<Payload, Reply>,
   listen: (scope: Scope, payload: Payload) => Reply | Promise<Reply>,
-): Listener => ({ event, listen });
+): Listener => ({
+  event,
+  async listen(scope, payloads) {
+    const replies: Reply[] = [];
+    for (const payload of payloads) replies.push(await listen(scope, payload));
+    return replies;
+  },
+});
+
+/** For an event that can come by the thousand, as a statement's payments do: one call for them all. */
+export const onAll = <Payload>(
+  event: AreaEvent<Payload>,
+  listen: (scope: Scope, payloads: Payload[]) => Promise<void>,
+): Listener => ({
+  event,
+  listen: (scope, payloads) => listen(scope, payloads).then(() => []),
+});
 
 /** Runs the listeners in turn, inside the caller's transaction if it has one, and gives their replies. */
-export async function emit<Payload, Reply>(
+export async function emitAll<Payload, Reply>(
+  scope: Scope,
+  event: AreaEvent<Payload, Reply>,
+  payloads: Payload[],
+): Promise<Reply[]> {
+  const replies: unknown[][] = [];
+  for (const listener of scope.platform.areas.flatMap(area => area.listeners ?? [])) {
+    if (listener.event === event && payloads.length > 0)
+      replies.push(await listener.listen(scope, payloads as never[]));
+  }
+  return replies.flat() as Reply[];
+}
+
+export const emit = <Payload, Reply>(
   scope: Scope,
   event: AreaEvent<Payload, Reply>,
   payload: Payload,
-): Promise<Reply[]> {
-  const replies: Reply[] = [];
-  for (const listener of scope.platform.areas.flatMap(area => area.listeners ?? [])) {
-    if (listener.event === event)
-      replies.push((await listener.listen(scope, payload as never)) as Reply);
-  }
-  return replies;
-}
+) => emitAll(scope, event, [payload]);

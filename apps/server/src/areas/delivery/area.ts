@@ -9,7 +9,7 @@ import { publicPages } from './public-page/pages';
 import { mailsOf, toOutgoingMail } from './queue';
 import { remindAll, sendAutomaticReminders } from './reminders';
 import { remindCustomer, sendDocument } from './send';
-import { thankForPayment } from './thank-you';
+import { thankForPayment, thankTheRest } from './thank-you';
 import { failedMailTodos } from './todos';
 
 export const deliveryArea: Area = {
@@ -32,7 +32,7 @@ export const deliveryArea: Area = {
     handle(routes.saveText, ({ scope, body }) => saveMailText(scope, body)),
   ],
   pages: publicPages,
-  jobs: [deliverMail, sendAutomaticReminders],
+  jobs: [deliverMail, sendAutomaticReminders, thankTheRest],
   listeners: [thankForPayment],
   todos: failedMailTodos,
 };
