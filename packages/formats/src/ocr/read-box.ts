@@ -10,6 +10,9 @@ export interface BoxText {
   certainty: number;
 }
 
+/** A score that needs no second reading. */
+export const SURE = 0.9;
+
 const HEIGHT = 48;
 const MAX_WIDTH = 2400;
 /** The model was trained on Chinese, and is slow to see a space. */
@@ -60,8 +63,7 @@ function decode(values: Float32Array, steps: number, alphabet: string[]): BoxTex
   const signs: { sign: string; chance: number }[] = [];
   let previous = 0;
   for (let step = 0; step < steps; step++) {
-    const chanceOf = (sign: number) =>
-      values[step * alphabet.length + sign] ?? 0;
+    const chanceOf = (sign: number) => values[step * alphabet.length + sign] ?? 0;
     let best = classes.reduce((most, one) => (chanceOf(one) > chanceOf(most) ? one : most), 0);
     if (best === 0 && chanceOf(space) > SPACE_THRESHOLD) best = space;
     const last = signs.at(-1);

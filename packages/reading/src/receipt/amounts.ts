@@ -43,6 +43,15 @@ const toSummary = (rows: VatCandidate[]): Summary => ({
 const plainRows = (rows: readonly ExpenseVatRow[]) =>
   rows.map(({ rate, base, vat }) => ({ rate, base, vat })).sort((a, b) => a.rate - b.rate);
 
+const currencyOf = (total: TotalCandidate) => total.figures.find(one => one.currency)?.currency;
+
+/** A euro, dollar or pound is worth about 20 to 30 crowns, which shows even where OCR lost a sign. */
+function mayBeConverted(a: TotalCandidate, b: TotalCandidate): boolean {
+  const [first, second] = [currencyOf(a), currencyOf(b)];
+  const ratio = Math.max(a.value / b.value, b.value / a.value);
+  return first !== second && ((!!first && !!second) || (ratio > 19 && ratio < 32));
+}
+
 /** The items above a till's total add up to it, which no misread digit would survive. */
 function itemsAddUp(figures: readonly Figure[], total: TotalCandidate): boolean {
   const end = total.figures[0]?.row.index ?? 0;
@@ -123,7 +132,11 @@ function isProven(
   return rows.every(row => {
     if (row.rate > 0 && row.points < 1) return false;
     if (row.proof === 'sum' || (sheet.exact && row.printed)) return true;
-    return sumIsPrinted && (row.printed || row.proof === 'rate');
+    // A base that was worked out must not contradict one that is printed.
+    const contradicted = figures.some(
+      one => one.row === row.row && one.value !== row.base && Math.abs(one.value - row.base) < 100,
+    );
+    return sumIsPrinted && (row.printed || (row.proof === 'rate' && !contradicted));
   });
 }
 
@@ -177,6 +190,8 @@ export function findAmounts(
     others.some(
       other => best.points - other.points < CLOSE && (rivals.includes(other) || !summary),
     ),
+    // The same sum may be there in another currency, at a rate that was not made out.
+    unexplained.some(other => other.total.named && mayBeConverted(other.total, total)),
     // Something larger is called the total too, and nothing on the paper says why.
     unexplained.some(other => other.total.named && other.total.value > total.value),
     !total.named && unexplained.some(other => other.total.named && !other.summary),

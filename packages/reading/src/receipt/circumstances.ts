@@ -47,6 +47,9 @@ export function findSign(sheet: Sheet, total: readonly Figure[]): Finding<1 | -1
   return { value: 1, sure: !lost };
 }
 
+export const namesSeveralCurrencies = (sheet: Sheet) =>
+  new Set(sheet.rows.flatMap(row => currenciesIn(row.plain))).size > 1;
+
 export function findCurrency(
   sheet: Sheet,
   total: readonly Figure[],
@@ -66,14 +69,16 @@ export function findCurrency(
     };
   }
   const local = currencyOfCountry(country);
+  // With no sign at the total, one further down may belong to a conversion.
+  const above = sheet.rows.slice(0, total[0]?.row.index).flatMap(row => currenciesIn(row.plain));
   const value =
-    highest(named, code => named.filter(one => one === code).length + Number(code === local) / 2) ??
-    local;
-  if (value === null) return null;
+    highest(above, code => above.filter(one => one === code).length) ?? local ?? named[0];
+  if (!value) return null;
+  const stated = named.length > 0 || value === 'CZK' || !sheet.exact;
   return {
     value,
     sure:
-      named.every(code => code === value) && (named.length > 0 || value === 'CZK' || !sheet.exact),
+      stated && named.every(code => code === value) && (sheet.exact || value === (local ?? value)),
   };
 }
 

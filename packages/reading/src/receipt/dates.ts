@@ -163,6 +163,11 @@ export function findDates(sheet: Sheet, { today, american, european }: DateConte
     taxable.length === 0 &&
       dates.some(differs) &&
       sheet.cells.some(cell => taxableLabel.test(cell.plain)),
+    !sheet.exact &&
+      taxable.length === 0 &&
+      sheet.cells.some(cell => says(cell.plain, 'taxableDate')),
+    // A date inside a sentence may be about anything, and OCR may have missed the real one.
+    !sheet.exact && rivals === plain && /[a-z]{3} [a-z]{2}/.test(chosen.cell.plain),
     // On a scanned invoice, a date whose label was not made out may be the taxable one.
     !sheet.exact && taxable.length === 0 && issued.length > 0 && plain.some(differs),
     issueDate !== null && Math.abs(daysBetween(chosen.day, issueDate)) > 45,

@@ -9,6 +9,7 @@ import {
   guessCategory,
   isTitled,
   mentions,
+  namesSeveralCurrencies,
 } from './circumstances';
 import { printedRates } from './conversions';
 import { findDates } from './dates';
@@ -68,7 +69,7 @@ export function readReceipt(paper: Paper, { buyer, today }: ReceiptContext): Rec
     supplierDic: supplier.dic?.sure === false,
     number: number?.sure === false,
     date: !(dates.date ?? MISSING).sure,
-    currency: !(currency ?? MISSING).sure,
+    currency: !(currency ?? MISSING).sure || (!total?.sure && namesSeveralCurrencies(sheet)),
     totalGross: !(total ?? MISSING).sure || !sign.sure,
     vatRows: !vatRows.sure || (chargesVat && !sign.sure),
     // Only the user knows whether it was goods or a service, and whose VAT a foreign seller took.

@@ -70,6 +70,17 @@ describe('the total and the VAT summary', () => {
     expect(read(`${SHOP}\nCelkem  30,00\nCena je včetně 12 % DPH`).vatRows).toEqual([]);
   });
 
+  test('a total in two currencies is the first one, and doubtful without the rate', () => {
+    const invoice = `${INVOICE}\nCelkem  121,00 EUR\nZáklad 2 450,00 Kč, DPH 21 % 514,50 Kč, celkem 2 964,50 Kč`;
+    expect(read(invoice).doubtful).toEqual(expect.arrayContaining(['totalGross', 'currency']));
+    expect(read(`${invoice}\nKurz 24,500`)).toMatchObject({
+      currency: 'EUR',
+      fxRate: '24.500',
+      totalGross: 12100,
+      vatRows: rows([21, 10000, 2100]),
+    });
+  });
+
   test('two totals that nothing explains are doubtful', () => {
     expect(read(`${SHOP}\nCelkem  300,00\nCelkem  450,00`).doubtful).toContain('totalGross');
     expect(read(`${SHOP}\nCelkem  300,00`, { qrCodes: ['SPD*1.0*AM:450.00'] }).doubtful).toContain(

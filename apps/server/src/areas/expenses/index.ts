@@ -1,12 +1,6 @@
 export { correctExpense, voidExpense } from './change-expense';
 export { findDuplicates, rememberedCategory } from './hints';
-export {
-  expensesByMonth,
-  getExpense,
-  listExpenses,
-  readExpenses,
-  summarizeExpenses,
-} from './list-expenses';
+export { getExpense, listExpenses, readExpenses, summarizeExpenses } from './list-expenses';
 export { proposeExpense } from './propose-expense';
 export { getReadingQuota } from './quota';
 export { readFileText, readIsdocFile, readReceiptFile } from './reader/workers';

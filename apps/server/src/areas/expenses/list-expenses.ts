@@ -1,14 +1,29 @@
 import { day, id, instant } from '@haler/contract';
 import type { Expense, ExpenseFilter, ExpenseSummary } from '@haler/contract/expenses';
 import { foldedWords, negate, parseAmount, sumBy, type Period } from '@haler/core';
-import { and, between, desc, eq, gte, inArray, isNotNull, isNull, like, lte, or, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  like,
+  lte,
+  or,
+  sql,
+} from 'drizzle-orm';
 import * as z from 'zod';
 import { found, readCursor, toPage, type Scope } from '../../platform';
 import { standing, toExpense } from './rows';
 import { expenses } from './tables';
 
 export async function getExpense(scope: Scope, expenseId: string): Promise<Expense> {
-  const [row] = await scope.transact(tx => tx.select().from(expenses).where(eq(expenses.id, expenseId)));
+  const [row] = await scope.transact(tx =>
+    tx.select().from(expenses).where(eq(expenses.id, expenseId)),
+  );
   return toExpense(found(row));
 }
 
@@ -16,7 +31,10 @@ function searched(search: string) {
   const amount = parseAmount(search);
   // Folded words hold only letters and digits, so they carry no pattern signs.
   const words = and(...foldedWords(search).map(word => like(expenses.searchText, `%${word}%`)));
-  return or(words, amount === null ? undefined : inArray(expenses.totalGross, [amount, negate(amount)]));
+  return or(
+    words,
+    amount === null ? undefined : inArray(expenses.totalGross, [amount, negate(amount)]),
+  );
 }
 
 const matching = (scope: Scope, { from, to, search, category, state }: ExpenseFilter) =>
@@ -33,7 +51,10 @@ const matching = (scope: Scope, { from, to, search, category, state }: ExpenseFi
 
 const sortKey = z.tuple([day, instant, id]);
 
-export async function listExpenses(scope: Scope, query: ExpenseFilter & { limit: number; cursor?: string }) {
+export async function listExpenses(
+  scope: Scope,
+  query: ExpenseFilter & { limit: number; cursor?: string },
+) {
   const last = readCursor(query.cursor, sortKey);
   const older =
     last &&
@@ -61,16 +82,20 @@ export async function readExpenses(scope: Scope, period: Period, by: 'date' | 'p
   return rows.map(toExpense);
 }
 
-const crowns = sql`coalesce(sum(${expenses.totalCzk}), 0)`.mapWith(Number);
-
-export async function summarizeExpenses(scope: Scope, filter: ExpenseFilter): Promise<ExpenseSummary> {
+export async function summarizeExpenses(
+  scope: Scope,
+  filter: ExpenseFilter,
+): Promise<ExpenseSummary> {
   const groups = await scope.transact(tx =>
     tx
       .select({
         category: expenses.category,
         count: sql`count(*)`.mapWith(Number),
-        totalCzk: crowns,
-        unpaid: sql`coalesce(sum(${expenses.totalCzk}) filter (where ${expenses.paidDate} is null), 0)`.mapWith(Number),
+        totalCzk: sql`sum(${expenses.totalCzk})`.mapWith(Number),
+        unpaid:
+          sql`coalesce(sum(${expenses.totalCzk}) filter (where ${expenses.paidDate} is null), 0)`.mapWith(
+            Number,
+          ),
       })
       .from(expenses)
       .where(matching(scope, filter))
@@ -84,17 +109,4 @@ export async function summarizeExpenses(scope: Scope, filter: ExpenseFilter): Pr
       .map(({ category, totalCzk }) => ({ category, totalCzk }))
       .sort((a, b) => b.totalCzk - a.totalCzk),
   };
-}
-
-/** Crowns with VAT for each month that has any. */
-export function expensesByMonth(scope: Scope, period: Period) {
-  const month = sql<string>`to_char(${expenses.date}, 'YYYY-MM')`;
-  return scope.transact(tx =>
-    tx
-      .select({ month, totalCzk: crowns })
-      .from(expenses)
-      .where(matching(scope, period))
-      .groupBy(month)
-      .orderBy(month),
-  );
 }

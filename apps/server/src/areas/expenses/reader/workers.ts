@@ -6,8 +6,13 @@ import type { Outcome, PaperTasks } from './papers.worker';
 
 type Worker = WorkerClient<PaperTasks>;
 
+export const RECEIPT_IDLE_SECONDS = 60;
+
 // Three processes of one program, so that a long letter delays no receipt, and OCR no picture.
-export const receiptWorker: Worker = new WorkerClient('papers', { timeoutSeconds: 60, idleSeconds: 60 });
+export const receiptWorker: Worker = new WorkerClient('papers', {
+  timeoutSeconds: 60,
+  idleSeconds: RECEIPT_IDLE_SECONDS,
+});
 const letterWorker: Worker = new WorkerClient('papers', { timeoutSeconds: 300, idleSeconds: 10 });
 const quickWorker: Worker = new WorkerClient('papers', { timeoutSeconds: 20, idleSeconds: 30 });
 
@@ -27,7 +32,10 @@ async function ask<T>(worker: Worker, call: (worker: Worker) => Promise<Outcome<
     throw error instanceof WorkerStopped ? new AppError('reader_busy') : error;
   });
   if ('value' in outcome) return outcome.value;
-  throw new AppError(ERRORS[outcome.fault], { megapixels: MAX_PAPER_MEGAPIXELS, pages: MAX_PAPER_PAGES });
+  throw new AppError(ERRORS[outcome.fault], {
+    megapixels: MAX_PAPER_MEGAPIXELS,
+    pages: MAX_PAPER_PAGES,
+  });
 }
 
 // Each refuses with a `paper_*` or `reader_busy` error. Call them outside a transaction.
@@ -37,9 +45,12 @@ export const readReceiptFile = (bytes: Uint8Array, context: ReceiptContext) =>
   ask(receiptWorker, worker => worker.call('receipt', { bytes, ...context }));
 
 /** The text of a PDF or picture, with Czech diacritics. A scan takes seconds a page. */
-export const readFileText = (bytes: Uint8Array) => ask(letterWorker, worker => worker.call('text', bytes));
+export const readFileText = (bytes: Uint8Array) =>
+  ask(letterWorker, worker => worker.call('text', bytes));
 
 /** The ISDOC that a file is or carries; null if it has none. */
-export const readIsdocFile = (bytes: Uint8Array) => ask(quickWorker, worker => worker.call('isdoc', bytes));
+export const readIsdocFile = (bytes: Uint8Array) =>
+  ask(quickWorker, worker => worker.call('isdoc', bytes));
 
-export const drawFile = (bytes: Uint8Array) => ask(quickWorker, worker => worker.call('picture', bytes));
+export const drawFile = (bytes: Uint8Array) =>
+  ask(quickWorker, worker => worker.call('picture', bytes));
