@@ -59,7 +59,7 @@ test('a dictated sentence becomes an issued invoice', async () => {
     { number: null, totalGross: 1_240_000 },
   ]);
 
-  await press('Issue invoice');
+  await press(/^Issue( invoice)?$/);
   await waitFor(async () =>
     expect((await api(owner, '/documents')).items).toMatchObject([
       { state: 'issued', totalGross: 1_240_000 },

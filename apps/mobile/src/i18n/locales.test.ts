@@ -8,7 +8,7 @@ const LOCALES = join(__dirname, 'locales');
 const PLURAL = /_(one|few|many|other)$/;
 /** Words that Czech, or all four languages, write as English does. */
 const SHARED =
-  /\b(Haler|Basic|Pro|Team|Matrix|E-mail|Logo|Limit|Export|Import|Model|Text|Web|Chat|Bot|Hybrid|Software|Marketing|Plus|Excel|Pohoda|Money|Fio|kWh|km|[A-Z\dČ]{2,})(?!\p{L})/gu;
+  /\b(Client ID|Haler|Basic|Pro|Team|Matrix|E-mail|Logo|Limit|Export|Import|Model|Text|Web|Chat|Bot|Hybrid|Software|Marketing|Plus|Excel|Pohoda|Money|Fio|kWh|km|[A-Z\dČ]{2,})(?!\p{L})/gu;
 /** Czech would have to decline the name. */
 const WITHOUT_NAME = ['cs overview.hello'];
 
