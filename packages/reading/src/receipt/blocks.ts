@@ -10,9 +10,12 @@ export interface Heading {
 }
 
 const BLOCK_ROWS = 9;
+const MOST_HEADINGS = 20;
 
 /** A heading such as "Odběratel:" starts its cell; the word inside a sentence is none. */
-export const findHeadings = (sheet: Sheet): Heading[] =>
+export const findHeadings = (sheet: Sheet): Heading[] => allHeadings(sheet).slice(0, MOST_HEADINGS);
+
+const allHeadings = (sheet: Sheet): Heading[] =>
   sheet.cells.flatMap(cell =>
     (['supplier', 'buyer'] as const).flatMap(role => {
       const match = matcherOf(role).exec(cell.plain);

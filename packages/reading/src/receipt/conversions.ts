@@ -3,7 +3,7 @@ import { says } from './phrases';
 import type { Sheet } from './sheet';
 
 const RATE_FORMULA = /\b1 ?([a-z]{3}|€) ?=|cnb|(czk|kc) ?\/ ?(eur|usd|gbp|€)/;
-const RATE = /(?<![\d.,])(\d{1,3}[.,] ?\d{2,6})(?!\d|\.\d| ?%)/g;
+const RATE = /(?<![\d.,])(\d{1,3}[.,] ?\d{1,6})(?!\d|\.\d| ?%)/g;
 
 /** The exchange rates that the paper names. */
 export function printedRates(sheet: Sheet): Decimal[] {

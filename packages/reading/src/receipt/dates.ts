@@ -126,16 +126,20 @@ interface DateContext {
 /** The date of an expense is its taxable date, and failing that the day the paper was made out. */
 export function findDates(sheet: Sheet, { today, american, european }: DateContext): PaperDates {
   const dates = sheet.cells.flatMap(cell =>
-    datesIn(cell.plain).map((date): PrintedDate => ({
-      ...date,
-      day: american ? (date.swapped ?? date.day) : date.day,
-      cell,
-      kinds: labelKinds(sheet, cell, date),
-      timed: /\d ?: ?\d\d/.test(cell.row.plain),
-    })),
+    datesIn(cell.plain)
+      .slice(0, 4)
+      .map((date): PrintedDate => ({
+        ...date,
+        day: american ? (date.swapped ?? date.day) : date.day,
+        cell,
+        kinds: labelKinds(sheet, cell, date),
+        timed: /\d ?: ?\d\d/.test(cell.row.plain),
+      })),
   );
   const ofKind = (kind: Kind) => dates.filter(date => date.kinds.includes(kind));
-  const copies = (date: PrintedDate) => dates.filter(other => other.day === date.day).length;
+  const counts = new Map<Day, number>();
+  for (const { day } of dates) counts.set(day, (counts.get(day) ?? 0) + 1);
+  const copies = (date: PrintedDate) => counts.get(date.day) ?? 0;
   const plain = dates.filter(date => date.kinds.every(kind => kind === 'plainDate'));
   const [taxable, issued] = [ofKind('taxableDate'), ofKind('issueDate')];
   const named = plain.filter(date => date.kinds.length > 0);
@@ -168,8 +172,8 @@ export function findDates(sheet: Sheet, { today, american, european }: DateConte
       sheet.cells.some(cell => says(cell.plain, 'taxableDate')),
     // A date inside a sentence may be about anything, and OCR may have missed the real one.
     !sheet.exact && rivals === plain && /[a-z]{3} [a-z]{2}/.test(chosen.cell.plain),
-    // On a scanned invoice, a date whose label was not made out may be the taxable one.
-    !sheet.exact && taxable.length === 0 && issued.length > 0 && plain.some(differs),
+    // A date whose label is unknown, or was not made out, may be the taxable one.
+    taxable.length === 0 && issued.length > 0 && (sheet.exact ? named : plain).some(differs),
     issueDate !== null && Math.abs(daysBetween(chosen.day, issueDate)) > 45,
     daysBetween(today, chosen.day) > 31 || daysBetween(chosen.day, today) > 3650,
   ];

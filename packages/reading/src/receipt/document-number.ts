@@ -38,7 +38,11 @@ function codesOf(sheet: Sheet, cell: Cell) {
         match[0] === cell.text ? labelPoints(cellAbove(sheet, cell)?.plain ?? '') - 0.5 : 0;
       // A card terminal's slip, further down, has an "invoice" number of its own.
       const onSlip = /merchant|terminal|batch/.test(cell.row.plain);
-      return { value: match[0], cell, points: onSlip ? 0 : beside || above };
+      // Whatever the title says, a code that stands alone right under it is the paper's own.
+      const title =
+        match[0] === cell.text && cell.row.index === 1 ? sheet.rows[0]?.plain : undefined;
+      const underTitle = title !== undefined && says(title, 'documentName') && !/\d{3}/.test(title);
+      return { value: match[0], cell, points: onSlip ? 0 : underTitle ? 3 : beside || above };
     });
 }
 

@@ -15,8 +15,14 @@ const MOST = 12;
 const near = (a: Minor, b: Minor) =>
   a === b || (Math.abs(a - b) < 100 && (a % 100 === 0 || b % 100 === 0));
 
-/** `prices` are the amounts that something calls a sum; only they can explain another. */
-export function explainer(sheet: Sheet, figures: readonly Figure[], prices: readonly Minor[]) {
+/** `prices` are the amounts that something calls a sum; only they can explain another.
+ * `totals` are those of them that a label calls a total. */
+export function explainer(
+  sheet: Sheet,
+  figures: readonly Figure[],
+  prices: readonly Minor[],
+  totals: readonly Minor[],
+) {
   const money = figures.filter(figure => figure.isMoney && figure.isLast && figure.value >= 100);
   const labelled = (...meanings: Meaning[]) =>
     money.filter(({ label }) => says(label, ...meanings)).slice(0, MOST);
@@ -60,11 +66,13 @@ export function explainer(sheet: Sheet, figures: readonly Figure[], prices: read
           asked.some(one => one.value === price && one.row.index > rowOf(amount)) &&
           differsBy(price, discounts, 1),
       ],
-      // A conversion is printed after the amount that it converts.
+      // Of a sum in two currencies, the one called the total counts, or else the first.
       [
         'conversion',
         price =>
-          rowOf(price) < rowOf(amount) &&
+          (totals.includes(price) === totals.includes(amount)
+            ? rowOf(price) < rowOf(amount)
+            : totals.includes(price)) &&
           rates.some(
             rate => isConversion(price, amount, rate) || isConversion(amount, price, rate),
           ),

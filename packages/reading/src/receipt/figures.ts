@@ -1,7 +1,15 @@
 import { MAX_AMOUNT, type Minor } from '@haler/core';
 import { currencyBeside } from './currencies';
 import { datesIn } from './dates';
-import { cellAbove, hasWords, textBefore, type Cell, type Row, type Sheet } from './sheet';
+import {
+  bothEnds,
+  cellAbove,
+  hasWords,
+  textBefore,
+  type Cell,
+  type Row,
+  type Sheet,
+} from './sheet';
 
 /** A number that may be money. */
 export interface Figure {
@@ -18,6 +26,10 @@ export interface Figure {
   /** It ends a run of figures, as the sum with VAT ends a row of a table. */
   isLast: boolean;
 }
+
+/** Figures are tried in pairs, so their number bounds the work. */
+const MAX_FIGURES = 700;
+const MAX_IN_CELL = 8;
 
 const PERCENT = /(?<![\d.,])(\d\d?(?:[.,] ?\d\d?)?) ?(?:%|[$x8](?= ?dph))/g;
 const NOT_MONEY = /\d\d? ?: ?\d\d(?::\d\d)?(?![.,]?\d)|[a-z]*\d+(?:[-/]\d+)+(?![.,]\d)/g;
@@ -49,7 +61,7 @@ function withOnlyAmounts(plain: string): string {
 function figuresOfCell(sheet: Sheet, cell: Cell): Figure[] {
   const text = withOnlyAmounts(cell.plain);
   const following = cell.row.cells[cell.row.cells.indexOf(cell) + 1]?.plain ?? '';
-  return [...text.matchAll(NUMBER)].flatMap(match => {
+  return [...text.matchAll(NUMBER)].slice(-MAX_IN_CELL).flatMap(match => {
     const [printed, whole = '', cents, tenths] = match;
     const after = text.slice(match.index + printed.length);
     const before = textBefore(cell, match.index);
@@ -88,7 +100,10 @@ function labelOf(sheet: Sheet, cell: Cell, before: string): string {
 }
 
 export function findFigures(sheet: Sheet): Figure[] {
-  const figures = sheet.cells.flatMap(cell => figuresOfCell(sheet, cell));
+  const figures = bothEnds(
+    sheet.cells.flatMap(cell => figuresOfCell(sheet, cell)),
+    MAX_FIGURES,
+  );
   return figures.map((figure, i) => {
     const next = figures[i + 1];
     const continued = next?.row === figure.row && next.label === figure.label;

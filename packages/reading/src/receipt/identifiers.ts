@@ -7,7 +7,7 @@ export interface Identifier {
 }
 
 const ICO_LABEL =
-  /(?<![a-z])(?:[il1] ?c ?[o0]?|[il1][eo](?=[ .:])|ident[a-z]* ?.?islo|(?:company|business) (?:id|no|number)|(?:reg|registration|id)\.? ?(?:no|number))[ .:)/]*(?:dic[ .:]*)?$/;
+  /(?<![a-z])(?:[il1] ?c ?[o0]?|[il1][eo](?=[ .:])|ident[a-z]* ?.?islo|firmen-id|(?:company|business) (?:id|no|number)|(?:reg|registration|id)\.? ?(?:no|number))[ .:)/]*(?:dic[ .:]*)?$/;
 const EIGHT_DIGITS =
   /(?<![\d.,/-])(?:\d{6,8}|\d{3} \d{2} \d{3}|\d{3} \d{3} \d{2}|\d{2} \d{3} \d{3}|\d{2} \d{2} \d{2} \d{2}|\d{4} \d{4}|(?:\d ?){7}\d)(?![\d]|[.,/-]\d)/g;
 // OCR reads the Z of CZ as 2, 7 or a slash.

@@ -81,6 +81,17 @@ describe('the total and the VAT summary', () => {
     });
   });
 
+  test('a summary in crowns above the total in euros is the conversion', () => {
+    const summaries =
+      'Sazba  Základ  DPH\n21 %  2 450,00  514,50  2 964,50\n21 %  100,00  21,00  121,00';
+    const receipt = read(`${INVOICE}\n${summaries}\nK úhradě  121,00 EUR\nKurz: 1 EUR = 24,5 CZK`);
+    expect(receipt).toMatchObject({
+      currency: 'EUR',
+      totalGross: 12100,
+      vatRows: rows([21, 10000, 2100]),
+    });
+  });
+
   test('two totals that nothing explains are doubtful', () => {
     expect(read(`${SHOP}\nCelkem  300,00\nCelkem  450,00`).doubtful).toContain('totalGross');
     expect(read(`${SHOP}\nCelkem  300,00`, { qrCodes: ['SPD*1.0*AM:450.00'] }).doubtful).toContain(

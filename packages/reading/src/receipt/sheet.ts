@@ -33,9 +33,13 @@ export interface Finding<T> {
 /** Below this, OCR's own doubt about a digit is worth passing on. */
 export const CERTAIN = 0.85;
 
-const MAX_ROWS = 600;
+const MAX_ROWS = 300;
 const MAX_CELLS_IN_ROW = 20;
 const MAX_CELL_LENGTH = 300;
+
+/** The middle of a very long paper is items; its parties and sums stand at the two ends. */
+export const bothEnds = <T>(items: readonly T[], most: number) =>
+  items.filter((_, i) => i < most / 2 || i >= items.length - most / 2);
 
 function toCell(cell: PrintedCell, row: Row): Cell {
   const text = cell.text.slice(0, MAX_CELL_LENGTH).replace(/[−–—]/g, '-').replace(/\s/g, ' ');
@@ -45,9 +49,7 @@ function toCell(cell: PrintedCell, row: Row): Cell {
 
 export function toSheet(pages: readonly PrintedPage[], exact: boolean): Sheet {
   const all = pages.flatMap((lines, page) => lines.map(line => ({ line, page })));
-  // The middle of a very long paper is items; its parties and sums stand at the two ends.
-  const kept = all.filter((_, i) => i < MAX_ROWS / 2 || i >= all.length - MAX_ROWS / 2);
-  const rows = kept.map(({ line, page }, index) => {
+  const rows = bothEnds(all, MAX_ROWS).map(({ line, page }, index) => {
     const row: Row = { index, page, top: line.top, cells: [], plain: '' };
     row.cells = line.cells.slice(-MAX_CELLS_IN_ROW).map(cell => toCell(cell, row));
     row.plain = row.cells.map(cell => cell.plain).join(' ');

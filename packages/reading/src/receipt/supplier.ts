@@ -2,7 +2,7 @@ import { hasValidIcoCheckDigit, vatNumberCountry } from '@haler/core';
 import { findHeadings, roleOf } from './blocks';
 import { findIcos, findVatNumbers, isSameNumber, type Identifier } from './identifiers';
 import { phraseMatcher } from './phrases';
-import { CERTAIN, highest, type Finding, type Sheet } from './sheet';
+import { bothEnds, CERTAIN, highest, type Finding, type Sheet } from './sheet';
 import { findSupplierName } from './supplier-name';
 import type { Buyer } from './types';
 
@@ -79,7 +79,10 @@ export function findSupplier(sheet: Sheet, buyer: Buyer): Supplier {
   const headed = (one: Identifier) => Number(role(one) === 'supplier');
   const isOwn = ({ value }: Identifier) =>
     [buyer.ico, buyer.dic].some(own => own && isSameNumber(value, own));
-  const [allIcos, allVatNumbers] = [findIcos(sheet), findVatNumbers(sheet)];
+  const [allIcos, allVatNumbers] = [
+    bothEnds(findIcos(sheet), 40),
+    bothEnds(findVatNumbers(sheet), 40),
+  ];
   const own = [...allIcos, ...allVatNumbers].filter(isOwn);
   // Once the buyer's own number is found, any other belongs to somebody else, wherever it stands.
   const isOthers = (one: Identifier) => !isOwn(one) && (own.length > 0 || role(one) !== 'buyer');

@@ -70,6 +70,7 @@ export function findTotalCandidates(
     sheet,
     figures,
     prices.map(one => one.value),
+    prices.filter(one => one.named).map(one => one.value),
   );
   const explained = candidates.map(one => ({ ...one, excuse: explain(one.value) }));
   return explained.map(one => ({

@@ -50,7 +50,9 @@ function candidatesFor(vat: Figure, rate: number, ratePoints: number, money: rea
       other !== vat &&
       (ratePoints >= 2 || Math.abs(other.row.index - vat.row.index) <= NEARBY_ROWS),
   );
-  const isPrinted = (value: Minor) => near.some(other => other.value === value);
+  let values: Set<Minor> | undefined;
+  const isPrinted = (value: Minor) =>
+    (values ??= new Set(near.map(other => other.value))).has(value);
   const found: VatCandidate[] = [];
   for (const other of near) {
     const sameRow = other.row === vat.row;
@@ -78,7 +80,10 @@ function candidatesFor(vat: Figure, rate: number, ratePoints: number, money: rea
       add(vat.value, other.value - vat.value, false, null);
     }
   }
-  return found.filter(one => one.vat > 0 && one.points >= 0);
+  return found
+    .filter(one => one.vat > 0 && one.points >= 0)
+    .sort((a, b) => b.points - a.points)
+    .slice(0, 4);
 }
 
 function untaxedCandidates(money: readonly Figure[]): VatCandidate[] {

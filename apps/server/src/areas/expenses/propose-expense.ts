@@ -22,6 +22,7 @@ function acceptable(receipt: Receipt, fileId: string) {
     supplierName: receipt.supplierName ?? '',
     currency: receipt.currency ?? 'CZK',
     category: receipt.category ?? 'other',
+    claimVat: !receipt.warnings.includes('notATaxDocument'),
   };
   const refused = proposalFields.safeParse(given).error?.issues.map(issue => issue.path[0]) ?? [];
   const kept = Object.entries(given).filter(([field]) => !refused.includes(field));

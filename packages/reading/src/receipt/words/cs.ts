@@ -37,7 +37,8 @@ export const cs: ReceiptWords = {
   documentName:
     'faktur*, doklad*, dokl, účtenk*, účet, paragon*, prodejk*, účt, dobropis*, vyúčtování, stvrzenk*',
   numberSign: 'číslo, č',
-  taxableDate: 'DUZP, DUP, UZP, plnění, zdanit*, zdan',
+  taxableDate:
+    'DUZP, DUP, UZP, plnění, zdanit*, zdan, přijetí platby, přijetí úplaty, důvodu opravy, provedení opravy',
   issueDate: 'vystav*, vyhotov*, datum prodeje, datum dokladu, datum nákupu',
   dueDate: 'splatn*, zaplaťte do, uhraďte do',
   paidDate: 'uhrazeno, zaplaceno, datum úhrady, datum platby',

@@ -28,7 +28,7 @@ export const de: ReceiptWords = {
   buyer: 'kunde, rechnungsempfänger, rechnungsadresse, rechnungsanschrift, empfänger, käufer',
   documentName: 'rechnung*, beleg*, bon, quittung*, gutschrift*',
   numberSign: 'nummer, nr',
-  taxableDate: 'leistungsdatum, lieferdatum',
+  taxableDate: 'leistungsdatum, lieferdatum, zahlungseingang*, korrekturgrund*',
   issueDate: 'rechnungsdatum, belegdatum, ausstellungsdatum',
   dueDate: 'fällig*, zahlbar bis, zahlungsziel',
   paidDate: 'bezahlt am',

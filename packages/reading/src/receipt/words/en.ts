@@ -32,7 +32,8 @@ export const en: ReceiptWords = {
     'bill to, billed to, invoice to, sold to, ship to, customer, buyer, client, billing address, purchaser',
   documentName: 'invoice, receipt, credit note, document, bill',
   numberSign: 'number, no, nr, ID',
-  taxableDate: 'taxable supply, date of supply, supply date, tax point, taxable date, tax date',
+  taxableDate:
+    'taxable supply, date of supply, supply date, tax point, taxable date, tax date, payment received, reason arose, date of correction',
   issueDate:
     'date of issue, issue date, invoice date, issued, receipt date, document date, billing date, credit note date',
   dueDate: 'due, pay by, payable by',

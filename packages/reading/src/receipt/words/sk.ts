@@ -27,7 +27,7 @@ export const sk: ReceiptWords = {
   buyer: 'odberateľ, kupujúci',
   documentName: 'bloček',
   numberSign: 'poradové číslo',
-  taxableDate: 'dátum dodania, dodanie, plnenia',
+  taxableDate: 'dátum dodania, dodanie, plnenia, prijatia platby, dôvodu opravy',
   issueDate: 'vyhotoven*',
   dueDate: 'splatnos*',
   paidDate: 'dátum úhrady',
