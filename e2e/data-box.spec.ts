@@ -91,7 +91,7 @@ test('a PDF is added with its dates, corrected, and shown on the Overview', asyn
   await button(page, 'Save').click();
   await expect(page.getByTestId('deadline')).toHaveText(formatDay(corrected, 'en'));
   await page.goto('/');
-  await expect(page.getByText(/unpaid debt.*3,355/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Object if you disagree.*Vzorová/ })).toBeVisible();
 });
 
 test('an accountant reads a letter, and can neither fetch nor change it', async ({

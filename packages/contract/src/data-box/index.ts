@@ -1,3 +1,4 @@
+import { isBoxId } from '@haler/core/replies';
 import * as z from 'zod';
 import { day, email, id, instant, money, page, pageQuery, requiredText, version } from '../fields';
 import { storedFile } from '../files';
@@ -8,25 +9,7 @@ export type LetterState = (typeof LETTER_STATES)[number];
 export const MAX_LETTER_BYTES = 30 * 1024 * 1024;
 export const MAX_CERTIFICATE_BYTES = 64 * 1024;
 
-const BOX_LETTERS = 'abcdefghijkmnpqrstuvwxyz23456789';
-
-/** The Luhn mod 32 character that ends a data box ID. */
-export function boxCheckCharacter(firstSix: string): string {
-  const total = [...firstSix].reduce((sum, letter, index) => {
-    const value = BOX_LETTERS.indexOf(letter) * (index % 2 === 1 ? 2 : 1);
-    return sum + Math.floor(value / 32) + (value % 32);
-  }, 0);
-  return BOX_LETTERS.charAt((32 - (total % 32)) % 32);
-}
-
-export const boxId = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .refine(
-    typed => /^[a-km-np-z2-9]{7}$/.test(typed) && boxCheckCharacter(typed.slice(0, 6)) === typed[6],
-    'invalid_box_id',
-  );
+export const boxId = z.string().trim().toLowerCase().refine(isBoxId, 'invalid_box_id');
 
 export const dataBoxSettings = z.object({
   connection: z

@@ -33,13 +33,26 @@ const piecesOf = (node: AsnType): Uint8Array[] =>
     ? [node.valueBlock.valueHexView]
     : childrenOf(node).flatMap(piecesOf);
 
+function decode(bytes: Uint8Array): AsnType | undefined {
+  const limits = { maxNodes: MOST_PIECES, maxContentLength: MAX_ZFO_BYTES };
+  try {
+    const { offset, result } = fromBER(bytes, {
+      ...limits,
+      parseEmbedded: false,
+      copyInput: false,
+    });
+    return offset < 0 ? undefined : result;
+  } catch {
+    // The library throws on some damage, such as a broken time, and reports the rest.
+    return undefined;
+  }
+}
+
 /** The content of a CMS SignedData (RFC 5652). The seal is kept in the file, but not verified. */
 function signedContent(bytes: Uint8Array): Buffer {
-  const limits = { maxNodes: MOST_PIECES, maxContentLength: MAX_ZFO_BYTES };
-  const { offset, result } = fromBER(bytes, { ...limits, parseEmbedded: false, copyInput: false });
-  const signedData = childrenOf(childrenOf(result)[1])[0];
+  const signedData = childrenOf(childrenOf(decode(bytes))[1])[0];
   const content = childrenOf(childrenOf(signedData)[2])[1];
-  if (offset < 0 || !content) throw new ZfoError('The file is not a whole data box message (ZFO)');
+  if (!content) throw new ZfoError('The file is not a whole data box message (ZFO)');
   return Buffer.concat(piecesOf(content));
 }
 

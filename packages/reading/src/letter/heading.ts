@@ -62,7 +62,7 @@ function labelled(lines: readonly Passage[], label: RegExp): string | null {
 const OFFICE =
   /urad|\bsoud\b|sprava\b|pojistovna|magistrat|inspek|ministerstvo|reditelstvi|policie|stanice|exekutor|kancelar/;
 const DATE_LINE =
-  /^ *$|, (?:dne|vydan[ao]?) $|(?:^ *|  )(?:v[e]? [a-z. \d-]{3,35},? (?:dne:? )?|datum(?: vydani| vyhotoveni)?:? *|dne: *|[a-z]{3,}(?: [a-z]+){0,2}(?: \d)?,? (?:dne )?)$/;
+  /^ *$|, (?:dne|vydan[ao]?) $|(?:^ *| {2})(?:v[e]? [a-z. \d-]{3,35},? (?:dne:? )?|datum(?: vydani| vyhotoveni)?:? *|dne: *|[a-z]{3,}(?: [a-z]+){0,2}(?: \d)?,? (?:dne )?)$/;
 
 export function readHeading(text: string, arrived: Day) {
   const lines = text.split('\n').map(line => passage(line.slice(0, LONGEST_LINE)));
@@ -75,7 +75,7 @@ export function readHeading(text: string, arrived: Day) {
         value <= arrived &&
         DATE_LINE.test(lead) &&
         !/\b(?:ze|ke|do|od)\b/.test(lead.split('  ').at(-1) ?? '') &&
-        /^(?: *$|  |, c\. ?j)/.test(plain.slice(end))
+        /^(?: *$| {2}|, c\. ?j)/.test(plain.slice(end))
       );
     }),
   );

@@ -38,7 +38,7 @@ const TITLES: readonly Title[] = [
     usual: days(5, 'act'),
   },
   {
-    title: /^vyzva.{0,90}kontrolni\w* hlaseni/,
+    title: /^vyzva.{0,90}kontrolni\w* hlaseni|^vyzva ke zmene, doplneni/,
     kind: 'control-statement',
     usual: days(17, 'act', 'arrival'),
   },
@@ -104,7 +104,7 @@ function headingsOf(text: string): Passage[] {
     const isProse = runsOn && line.length > 60 && !/^\p{Lu}{4}/u.test(line);
     return isProse
       ? []
-      : [passage(line.length < 12 || (runsOn && !/[.,]/.test(next)) ? `${line} ${next}` : line)];
+      : [passage(line.length < 12 || (runsOn && !next.includes('.')) ? `${line} ${next}` : line)];
   });
 }
 

@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 import { recorderOf } from '../../services/trip-recorder';
 import { useCompany, useMe } from '../common/useSession';
 
+export type { Recording } from '../../services/trip-recorder';
+
 export function useTripRecorder() {
   const recorder = recorderOf(useMe().id, useCompany().id);
   const state = useSyncExternalStore(recorder.subscribe, () => recorder.state);

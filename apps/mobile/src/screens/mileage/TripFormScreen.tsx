@@ -30,8 +30,7 @@ import {
   useToday,
 } from '../../hooks';
 import { useTripForm } from '../../hooks/mileage/useTripForm';
-import { useTripRecorder } from '../../hooks/mileage/useTripRecorder';
-import type { Recording } from '../../services/trip-recorder';
+import { useTripRecorder, type Recording } from '../../hooks/mileage/useTripRecorder';
 
 const MEALS = (['0', '1', '2', '3'] as const).map(value => ({ value, label: value }));
 

@@ -1,7 +1,12 @@
 import type { Translated } from '@haler/core';
 
 const en = {
-  letter: 'Official letter',
+  read: 'Read an official letter',
+  act: 'Answer an official letter',
+  pay: 'Pay as the letter demands',
+  object: 'Object if you disagree',
+  payOrObject: 'Pay or object',
+  appear: 'Attend an official appointment',
   checkDate: 'Check the date in the letter.',
   checkLetter: 'Check whether the letter sets a deadline.',
   replied: 'You have replied. Mark it as done once it is settled.',
@@ -21,7 +26,12 @@ const en = {
 export const TEXTS: Translated<typeof en> = {
   en,
   cs: {
-    letter: 'Úřední dopis',
+    read: 'Přečtěte si úřední dopis',
+    act: 'Vyřiďte úřední dopis',
+    pay: 'Zaplaťte podle dopisu',
+    object: 'Pokud nesouhlasíte, braňte se',
+    payOrObject: 'Zaplaťte, nebo se braňte',
+    appear: 'Dostavte se na úřad',
     checkDate: 'Ověřte datum v dopise.',
     checkLetter: 'Ověřte, zda dopis nestanoví lhůtu.',
     replied: 'Odpověděli jste. Až bude věc uzavřena, označte ji jako vyřízenou.',
@@ -38,7 +48,12 @@ export const TEXTS: Translated<typeof en> = {
     turnOff: 'Tyto e-maily lze vypnout v nastavení datové schránky.',
   },
   uk: {
-    letter: 'Офіційний лист',
+    read: 'Прочитайте офіційний лист',
+    act: 'Дайте відповідь на лист',
+    pay: 'Сплатіть за листом',
+    object: 'Оскаржте, якщо не згодні',
+    payOrObject: 'Сплатіть або оскаржте',
+    appear: 'З’явіться за викликом',
     checkDate: 'Перевірте дату в листі.',
     checkLetter: 'Перевірте, чи не встановлює лист строку.',
     replied: 'Ви відповіли. Коли справу закрито, позначте її як завершену.',
@@ -55,7 +70,12 @@ export const TEXTS: Translated<typeof en> = {
     turnOff: 'Ці листи можна вимкнути в налаштуваннях скриньки.',
   },
   ru: {
-    letter: 'Официальное письмо',
+    read: 'Прочитайте официальное письмо',
+    act: 'Ответьте на письмо',
+    pay: 'Оплатите по письму',
+    object: 'Обжалуйте, если не согласны',
+    payOrObject: 'Оплатите или обжалуйте',
+    appear: 'Явитесь по вызову',
     checkDate: 'Проверьте дату в письме.',
     checkLetter: 'Проверьте, не устанавливает ли письмо срок.',
     replied: 'Вы ответили. Когда дело закрыто, отметьте его как завершённое.',

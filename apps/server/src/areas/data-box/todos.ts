@@ -1,7 +1,6 @@
 import { errorText } from '@haler/contract';
 import type { Todo } from '@haler/contract/todos';
 import { addDays } from '@haler/core';
-import { explainLetter } from '@haler/reading/letter';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Scope } from '../../platform';
 import { findBox } from './settings';
@@ -17,34 +16,36 @@ export const openLetters = (scope: Scope) =>
       .where(and(eq(letters.companyId, scope.companyId), ne(letters.state, 'done'))),
   );
 
+const SOON_DAYS = 14;
+
 // A reply does not end a deadline: a request for more time can be refused.
 function letterTodos(scope: Scope, letter: LightLetter): Todo[] {
-  const { language } = scope.actor;
-  const texts = TEXTS[language];
-  const { watched, deadline, deadlineUnsure } = datesOf(letter);
-  const isSettled = letter.state !== 'new' && !deadlineUnsure && letter.reading.amount === null;
-  if (!deadline && isSettled) return [];
-  const doubt = deadlineUnsure ? (deadline ? texts.checkDate : texts.checkLetter) : '';
-  const reason =
-    letter.state === 'replied'
-      ? texts.replied
-      : `${explainLetter(letter.reading, language).summary} ${doubt}`.trim();
+  const texts = TEXTS[scope.actor.language];
+  const { watched, deadlines, deadline, deadlineUnsure } = datesOf(letter);
+  const owes = letter.reading.amount !== null;
+  const isNotice = !deadline && !deadlineUnsure && !owes;
+  if (isNotice && letter.state !== 'new') return [];
+  const isReplied = letter.state === 'replied';
+  const doubt = deadlineUnsure && (deadline ? texts.checkDate : texts.checkLetter);
+  const reason = [isReplied ? texts.replied : doubt, letter.sender || letter.subject]
+    .filter(Boolean)
+    .join(' ');
   // The leading deadline, and once it has passed the next one too.
   const next = watched.find(day => day >= scope.today());
-  return [...new Set([deadline, next ?? deadline])].map(dueDate => ({
-    id: `letter:${letter.id}:${dueDate ?? 'read'}`,
-    icon: 'letter',
-    urgency:
-      letter.state === 'replied'
-        ? 'normal'
-        : letter.state === 'new' || !dueDate || dueDate <= addDays(scope.today(), 14)
-          ? 'high'
-          : 'normal',
-    title: letter.sender || texts.letter,
-    reason,
-    dueDate,
-    link: `/data-box/${letter.id}`,
-  }));
+  return [...new Set([deadline, next ?? deadline])].map(dueDate => {
+    const purpose = (deadlines.find(one => one.date === dueDate) ?? deadlines[0])?.purpose;
+    const isPressing =
+      !dueDate || letter.state === 'new' || dueDate <= addDays(scope.today(), SOON_DAYS);
+    return {
+      id: `letter:${letter.id}:${dueDate ?? 'read'}`,
+      icon: 'letter',
+      urgency: isNotice ? 'low' : isPressing && !isReplied ? 'high' : 'normal',
+      title: texts[purpose ?? (owes ? 'pay' : 'read')],
+      reason,
+      dueDate,
+      link: `/data-box/${letter.id}`,
+    };
+  });
 }
 
 async function connectionTodos(scope: Scope): Promise<Todo[]> {
