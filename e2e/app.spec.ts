@@ -46,9 +46,9 @@ test('a first day: sign in, set up, say a sentence, issue, and see it on the Ove
 
   await expect(page.getByText('Issue your first invoice')).toBeVisible();
   await say(page, 'Invoice Nord Corp CZK 12,400 for translation, due in 14 days');
-  await expect(page.getByTestId('customer-picker')).toContainText('Nord Corp s.r.o.');
-  const match = button(page.getByTestId('customer-picker'), /^Nord Corp s\.r\.o\./);
-  if (await match.count()) await match.click();
+  const picker = page.getByTestId('customer-picker');
+  await button(picker, /^Nord Corp s\.r\.o\./).click();
+  await expect(picker).toContainText('Checked in the business register');
   await button(page, 'Issue invoice').click();
   await expect(button(page, 'Mark paid')).toBeVisible();
   await page.goBack();
@@ -188,7 +188,8 @@ test('a wide window works by keyboard, and Back asks before typed work is lost',
 
   await page.goBack();
   await expect(heading(page, 'Discard your changes?')).toBeVisible();
-  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').press('Enter');
+  await expect(heading(page, 'Discard your changes?')).toBeHidden();
   await expect(box(page, 'Name')).toHaveValue('Typed Ltd');
   await button(page, 'Save').press('Enter');
   await expect

@@ -49,7 +49,7 @@ export function FigureTiles({ figures }: { figures: Overview }) {
           ]}
         >
           <IconTile icon={icon} tone={tone} filled size={30} />
-          <Text variant="caption" color="muted" grow={stacked} style={!stacked && styles.label}>
+          <Text variant="caption" color="muted" style={stacked ? styles.besideIcon : styles.label}>
             {t(`figures.${figure}`, { month: format.shortMonth(figures.today) })}
           </Text>
           <View>
@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
   tile: { padding: 10, borderRadius: radius.lg, borderWidth: 1, borderColor: colors.hairline },
   third: { flex: 1 },
-  wide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wide: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  besideIcon: { flexGrow: 1 },
   label: { marginTop: space.sm },
   sum: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   right: { justifyContent: 'flex-end' },

@@ -18,7 +18,7 @@ import { FigureTiles } from '../../components/overview/FigureTiles';
 import { LimitMeters } from '../../components/overview/LimitMeters';
 import { SentenceCard } from '../../components/overview/SentenceCard';
 import { TodoBell, TodoSection } from '../../components/overview/Todos';
-import { go, useCompany, useFormat, useMay, useMe, useToday } from '../../hooks';
+import { go, refreshAll, useCompany, useFormat, useMay, useMe, useToday } from '../../hooks';
 import { useOverview } from '../../hooks/overview/useOverview';
 import { useEntries } from '../../navigation/entries';
 import { componentOf } from '../../navigation/scene';
@@ -36,6 +36,11 @@ export default function OverviewScreen() {
   const title = name ? t('hello', { name }) : t('helloNameless');
   const subtitle = me.companies.length > 1 || !mayWrite ? company.name : t('month', { month });
 
+  const started = overview.data?.checklist.hasIssuedDocument;
+  const checklist = overview.data && company.role === 'owner' && (
+    <Checklist facts={overview.data.checklist} />
+  );
+
   return (
     <Screen title={title} subtitle={subtitle} headerRight={<TodoBell />}>
       {mayWrite ? (
@@ -50,10 +55,10 @@ export default function OverviewScreen() {
           go.link(kind === 'draft' ? `/documents/${id}` : `/customers/${id}/edit`)
         }
       />
-      <QueryView query={overview} skeleton={<Skeleton cards={1} />}>
+      <QueryView query={{ ...overview, refetch: refreshAll }} skeleton={<Skeleton cards={1} />}>
         {figures => (
           <Appear order={1}>
-            {figures.checklist.hasIssuedDocument || !mayWrite ? (
+            {started || !mayWrite ? (
               <FigureTiles figures={figures} />
             ) : (
               <Card>
@@ -70,6 +75,7 @@ export default function OverviewScreen() {
         )}
       </QueryView>
       <TodoSection />
+      {!started && checklist}
       {overview.data && <LimitMeters figures={overview.data} />}
       {cards.map(({ load }, index) => {
         const AreaCard = componentOf(load);
@@ -81,7 +87,8 @@ export default function OverviewScreen() {
           </CrashGuard>
         );
       })}
-      {overview.data && company.role === 'owner' && <Checklist facts={overview.data.checklist} />}
+
+      {started && checklist}
       <Text variant="caption" color="muted" align="center">
         {t('common:notAdviser')}
       </Text>
