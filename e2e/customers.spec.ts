@@ -84,6 +84,19 @@ test('the search says when the register is down, limited, garbled, slow or has t
   await expect(page.getByText('Soumrak Logistika')).toBeHidden();
 });
 
+test('a German VAT number, which discloses no name, keeps nothing of the business filled in before', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, await server.owner(), '/customers/new');
+  await page.getByRole('searchbox').fill(MADE_UP.cafe.ico);
+  await expect(field(page, 'Name')).toHaveValue(MADE_UP.cafe.name);
+  await page.getByRole('searchbox').fill('de 999 999 995');
+  await expect(field(page, 'VAT number')).toHaveValue('DE999999995');
+  for (const name of ['Name', 'Town', 'Company number'])
+    await expect(field(page, name)).toHaveValue('');
+});
+
 test('an unknown name in a sentence brings register matches, and one tap saves the customer', async ({
   page,
   server,

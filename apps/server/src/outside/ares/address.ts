@@ -22,7 +22,10 @@ export const aresSeat = z.object({
 });
 export type AresSeat = z.infer<typeof aresSeat>;
 
-const isCzech = (seat: AresSeat) => (seat.kodStatu ?? 'CZ') === 'CZ';
+export const countryOf = (seat: AresSeat) =>
+  /^[A-Z]{2}$/.exec(seat.kodStatu?.toUpperCase() ?? '')?.[0] ?? 'CZ';
+
+const isCzech = (seat: AresSeat) => countryOf(seat) === 'CZ';
 
 // Prague's town is its postal district, not the borough or the administrative district.
 const townOf = (seat: AresSeat) =>

@@ -117,6 +117,12 @@ describe('an answer', () => {
     });
   });
 
+  test('loses characters that cannot be stored', () => {
+    expect(
+      readSubjectAnswer(reply({ ico: '98000012', obchodniJmeno: 'Vzor\u0000 \ud800🌳' })),
+    ).toMatchObject({ value: { name: 'Vzor 🌳' } });
+  });
+
   test('skips hits without an IČO', () => {
     const rows = [
       { icoId: 'ARES_1', obchodniJmeno: 'Bez' },

@@ -2,7 +2,7 @@ import { normalizeDic, normalizeIco, type Address, type Day } from '@haler/core'
 import { isNaturalPerson } from '@haler/core/register';
 import * as z from 'zod';
 import { addressFromLines } from '../registers/address-from-lines';
-import { aresSeat, readSeat } from './address';
+import { aresSeat, countryOf, readSeat } from './address';
 
 const words = z.string().nullish();
 
@@ -80,7 +80,7 @@ export function readSubject(row: AresRow): AresSubject | null {
     ico,
     name,
     addressLines: lines,
-    address: addressFromLines(withoutCountry, /^[A-Z]{2}$/.exec(seat.kodStatu ?? '')?.[0] ?? 'CZ'),
+    address: addressFromLines(withoutCountry, countryOf(seat)),
     region: seat.kodKraje ?? (seat.nazevObce === 'Praha' ? 19 : null),
     dic,
     groupDic,

@@ -23,9 +23,13 @@ export const unknown = (reason: string): Unknown => ({ outcome: 'unknown', reaso
 export const unreadable = ({ status }: Reply) =>
   unknown(status === 200 ? 'unreadable answer' : `HTTP ${status}`);
 
+// The database refuses a NUL or half a surrogate pair, and one would fail a whole batch.
+const storable = (_key: string, value: unknown) =>
+  typeof value === 'string' ? value.replace(/(?![\n\t])[\p{Cc}\p{Cs}]/gu, '') : value;
+
 export function jsonOf({ body }: Reply): unknown {
   try {
-    return JSON.parse(body);
+    return JSON.parse(body, storable);
   } catch {
     return undefined;
   }
