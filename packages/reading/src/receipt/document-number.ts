@@ -39,9 +39,15 @@ function codesOf(sheet: Sheet, cell: Cell) {
       // A card terminal's slip, further down, has an "invoice" number of its own.
       const onSlip = /merchant|terminal|batch/.test(cell.row.plain);
       // Whatever the title says, a code that stands alone right under it is the paper's own.
-      const title =
-        match[0] === cell.text && cell.row.index === 1 ? sheet.rows[0]?.plain : undefined;
-      const underTitle = title !== undefined && says(title, 'documentName') && !/\d{3}/.test(title);
+      const title = sheet.rows
+        .slice(0, Math.min(cell.row.index, 3))
+        .map(row => row.plain)
+        .join(' ');
+      const underTitle =
+        match[0] === cell.text &&
+        cell.row.index <= 2 &&
+        says(title, 'documentName', 'proforma') &&
+        !/\d{3}/.test(title);
       return { value: match[0], cell, points: onSlip ? 0 : underTitle ? 3 : beside || above };
     });
 }

@@ -1,8 +1,13 @@
-import { expenseFields, expenseVatRow, type ExpenseFields, type ExpenseProposal } from '@haler/contract/expenses';
+import {
+  expenseFields,
+  expenseVatRow,
+  type ExpenseFields,
+  type ExpenseProposal,
+} from '@haler/contract/expenses';
 import { DECIMAL_PATTERN, MAX_AMOUNT, type Day } from '@haler/core';
 import {
   EXPENSE_CATEGORIES,
-  EXPENSE_PAYMENT_METHODS,
+  type EXPENSE_PAYMENT_METHODS,
   isReverseCharge,
   PURCHASE_TREATMENTS,
   signedLikeTotal,
@@ -32,11 +37,15 @@ export const expenseSchema = object({
   paidDate: rules.optionalText(shape.paidDate),
   paymentMethod: string<(typeof EXPENSE_PAYMENT_METHODS)[number]>().nullable().defined(),
   currency: rules.text(shape.currency),
-  fxRate: rules.optionalDecimal().when('currency', ([currency], rule) =>
-    currency === 'CZK' ? rules.optionalText() : rule.concat(rules.optionalText(shape.fxRate)),
-  ),
+  fxRate: rules
+    .optionalDecimal()
+    .when('currency', ([currency], rule) =>
+      currency === 'CZK' ? rules.optionalText() : rule.concat(rules.optionalText(shape.fxRate)),
+    ),
   totalGross: rules.money().notOneOf([0], 'required'),
-  vatRows: array(object({ rate: numeric(expenseVatRow.shape.rate), base: rules.money(), vat: rules.money() })).defined(),
+  vatRows: array(
+    object({ rate: numeric(expenseVatRow.shape.rate), base: rules.money(), vat: rules.money() }),
+  ).defined(),
   vatTreatment: rules.oneOf(PURCHASE_TREATMENTS),
   reverseChargeRate: numeric(shape.reverseChargeRate),
   claimVat: rules.flag(),
@@ -85,7 +94,8 @@ export const toFields = (values: ExpenseValues, initial: InitialExpense): Expens
   supplierIco: values.supplierIco || null,
   supplierDic: values.supplierDic || null,
   // The country was read with the supplier, and means nothing once that is somebody else.
-  supplierCountry: values.supplierDic === (initial.supplierDic ?? '') ? initial.supplierCountry : null,
+  supplierCountry:
+    values.supplierDic === (initial.supplierDic ?? '') ? initial.supplierCountry : null,
   number: values.number || null,
   issueDate: initial.issueDate,
   dueDate: values.dueDate || null,
@@ -101,11 +111,16 @@ export const isAmount = (value: unknown): value is number =>
   Number.isInteger(value) && Math.abs(Number(value)) <= MAX_AMOUNT;
 
 /** The figures of a form that is still being typed; null while they cannot be worked out. */
-export function amountsSoFar(values: ExpenseValues, bankRate: string | undefined): ExpenseAmounts | null {
+export function amountsSoFar(
+  values: ExpenseValues,
+  bankRate: string | undefined,
+): ExpenseAmounts | null {
   const fxRate = values.currency === 'CZK' ? null : values.fxRate || bankRate;
   const privatePercent = shape.privatePercent.safeParse(Number(values.privatePercent)).data;
-  if (!isAmount(values.totalGross) || privatePercent === undefined || fxRate === undefined) return null;
-  if (fxRate !== null && !(DECIMAL_PATTERN.test(fxRate) && shape.fxRate.safeParse(fxRate).success)) return null;
+  if (!isAmount(values.totalGross) || privatePercent === undefined || fxRate === undefined)
+    return null;
+  if (fxRate !== null && !(DECIMAL_PATTERN.test(fxRate) && shape.fxRate.safeParse(fxRate).success))
+    return null;
   const rows = values.vatRows.map(toRow).filter(row => expenseVatRow.safeParse(row).success);
   return {
     ...values,
