@@ -11,7 +11,9 @@ import { expensesErrors } from './expenses/errors';
 import { mileageErrors } from './mileage/errors';
 import { recurringErrors } from './recurring/errors';
 import { registerErrors } from './register/errors';
+import { salesRecordsErrors } from './sales-records/errors';
 import { tableErrors } from './table/errors';
+import { taxesErrors } from './taxes/errors';
 
 export const ERRORS = {
   ...accountErrors,
@@ -27,5 +29,7 @@ export const ERRORS = {
   ...mileageErrors,
   ...recurringErrors,
   ...registerErrors,
+  ...salesRecordsErrors,
   ...tableErrors,
+  ...taxesErrors,
 };

@@ -18,7 +18,9 @@ import { overviewArea } from './overview/area';
 import { ratesArea } from './rates/area';
 import { recurringArea } from './recurring/area';
 import { registerArea } from './register/area';
+import { salesRecordsArea } from './sales-records/area';
 import { sentencesArea } from './sentences/area';
+import { taxesArea } from './taxes/area';
 import { todosArea } from './todos/area';
 
 export const AREAS: readonly Area[] = [
@@ -41,6 +43,8 @@ export const AREAS: readonly Area[] = [
   ratesArea,
   recurringArea,
   registerArea,
+  salesRecordsArea,
   sentencesArea,
+  taxesArea,
   todosArea,
 ];

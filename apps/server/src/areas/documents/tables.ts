@@ -98,6 +98,9 @@ export const documents = pgTable(
     index('documents_overpaid_index')
       .on(table.companyId, table.seq)
       .where(sql`balance < 0`),
+    index('documents_eu_index')
+      .on(table.companyId, table.taxableDate)
+      .where(sql`frozen->>'treatment' in ('euService', 'euGoods')`),
     index('documents_sent_index')
       .on(table.companyId, table.sentAt)
       .where(sql`sent_at is not null`),

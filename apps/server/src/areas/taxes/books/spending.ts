@@ -1,0 +1,52 @@
+import type { Company } from '@haler/contract/companies';
+import type { FigureSource } from '@haler/contract/taxes';
+import { yearPeriod } from '@haler/core';
+import { vatStatusOn } from '@haler/core/companies';
+import { expenseFigures } from '@haler/core/expenses';
+import { crowns, monthKey } from '@haler/core/taxes';
+import type { Scope } from '../../../platform';
+import { readExpenses } from '../../expenses';
+import { getTripMonth } from '../../mileage';
+
+/** Income Tax Act §26(2): dearer equipment is depreciated. */
+const ASSET_ABOVE = crowns(80_000);
+
+/** Food and drink (§25(1)(t)) and long-term assets are `excluded`. */
+export async function readSpending(
+  scope: Scope,
+  { vatHistory }: Company,
+  year: number,
+  by: 'date' | 'paidDate',
+) {
+  const deductible: FigureSource[] = [];
+  const excluded: FigureSource[] = [];
+  for (const expense of await readExpenses(scope, yearPeriod(year), by)) {
+    const { id, category, supplierName, date } = expense;
+    const status = vatStatusOn(vatHistory, date);
+    const price = expenseFigures({ ...expense, privatePercent: 0 }, status).cost;
+    const counts =
+      category !== 'meals' && !(category === 'equipment' && Math.abs(price) > ASSET_ABOVE);
+    const source = {
+      link: `/expenses/${id}`,
+      title: supplierName,
+      date: expense[by] ?? date,
+      amount: expenseFigures(expense, status).cost,
+      vat: null,
+    };
+    (counts ? deductible : excluded).push(source);
+  }
+  for (let month = 1; month <= 12; month++) {
+    for (const { date, from, to, allowance } of (await getTripMonth(scope, monthKey(year, month)))
+      .items) {
+      if (allowance.total > 0)
+        deductible.push({
+          link: '/mileage',
+          title: `${from} – ${to}`,
+          date,
+          amount: allowance.total,
+          vat: null,
+        });
+    }
+  }
+  return { deductible, excluded };
+}

@@ -1,0 +1,3 @@
+export { getVatReturn, readVatEntries } from './books/vat';
+export { getTaxYear } from './get-year';
+export { getProfile as getTaxProfile } from './profile';
