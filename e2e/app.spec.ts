@@ -49,7 +49,7 @@ test('a first day: sign in, set up, say a sentence, issue, and see it on the Ove
   const picker = page.getByTestId('customer-picker');
   await button(picker, /^Nord Corp s\.r\.o\./).click();
   await expect(picker).toContainText('Checked in the business register');
-  await button(page, 'Issue invoice').click();
+  await button(page, /^Issue( invoice)?$/).click();
   await expect(button(page, 'Mark paid')).toBeVisible();
   await page.goBack();
   await expect(page.getByTestId('figure-unpaid')).toContainText('12,400');

@@ -15,6 +15,7 @@ export const APP_SECTIONS = [
   'occasional-income',
   'recurring',
   'register',
+  'sales-records',
   'settings',
   'setup',
   'taxes',

@@ -71,6 +71,7 @@
             <data android:pathPrefix="/occasional-income" />
             <data android:pathPrefix="/recurring" />
             <data android:pathPrefix="/register" />
+            <data android:pathPrefix="/sales-records" />
             <data android:pathPrefix="/settings" />
             <data android:pathPrefix="/setup" />
             <data android:pathPrefix="/taxes" />
