@@ -38,7 +38,7 @@ const PAGE_HEAD = new Html(`<style>
 .figure{font-size:30px;font-weight:700;color:#1E5BAC;margin:0}.good{color:#15803D;font-weight:600}
 .row{display:flex;gap:12px;align-items:center;justify-content:space-between;padding:8px 0;border-top:1px solid #E5EAF2}
 .row>b{text-align:right;flex-shrink:0;max-width:60%}.row small{display:block}.lines{white-space:pre-line}
-.row button{width:auto;min-height:44px;margin:0;flex:none}.qr{display:block;margin:0 auto;image-rendering:pixelated}
+.row button{width:auto;min-height:44px;margin:0;flex:none}.qr{display:block;margin:0 auto}
 </style><script src="/i/copy.js" defer></script>`);
 
 export const COPY_SCRIPT = `for (const button of document.querySelectorAll('[data-copy]')) {
@@ -64,8 +64,8 @@ export function publicPageView(document: IssuedDocument, { qrImage, payOptions }
   const copyRow = (name: string, value: string, copied = value.replace(/\s/g, '')) =>
     html`<div class="row">
       <span><small class="muted">${name}</small><b>${value}</b></span>
-      <button class="quiet" data-copy="${copied}" aria-label="${WORDS.copy[locale]}: ${name}">
-        ${WORDS.copy[locale]}
+      <button class="quiet" data-copy="${copied}" aria-label="${word('copy')}: ${name}">
+        ${WORDS.copy[language === 'bilingual' ? 'en' : locale]}
       </button>
     </div>`;
   const partyCard = (key: 'supplier' | 'customer', party: Party) => {
