@@ -1,3 +1,4 @@
+import { draftContent } from '@haler/contract/documents';
 import { addMonths, monthOf, yearOf } from '@haler/core';
 import type { TaxForm } from '@haler/core/taxes';
 import { createDraft, issueDocument } from '../../../apps/server/src/areas/documents';
@@ -7,7 +8,6 @@ import { getForm } from '../../../apps/server/src/areas/taxes/view-form';
 import { eet } from '../../../apps/server/src/outside/eet';
 import { madeUpCertificate } from '../../../apps/server/src/outside/isds/made-up-certificate';
 import type { SampleWriter } from '../writer';
-import { draftContent } from '@haler/contract/documents';
 
 const FILE_KINDS = {
   vatReturn: 'dphdp3',

@@ -9,7 +9,9 @@ import { mileageScreens } from '../screens/mileage/routes';
 import { overviewScreens } from '../screens/overview/routes';
 import { recurringScreens } from '../screens/recurring/routes';
 import { registerScreens } from '../screens/register/routes';
+import { salesRecordsScreens } from '../screens/sales-records/routes';
 import { settingsScreens } from '../screens/settings/routes';
+import { taxesScreens } from '../screens/taxes/routes';
 import type { ScreenArea } from './screen-area';
 
 export const SCREEN_AREAS: readonly ScreenArea[] = [
@@ -24,5 +26,7 @@ export const SCREEN_AREAS: readonly ScreenArea[] = [
   overviewScreens,
   recurringScreens,
   registerScreens,
+  salesRecordsScreens,
   settingsScreens,
+  taxesScreens,
 ];

@@ -8,6 +8,13 @@ export const taxesErrors = {
     uk: 'Перевірте кількість цифр.',
     ru: 'Проверьте количество цифр.',
   },
+  tax_invalid_birth_number: {
+    status: 400,
+    en: 'This birth number has a typing mistake.',
+    cs: 'V rodném čísle je překlep.',
+    uk: 'В особистому номері є помилка.',
+    ru: 'В личном номере есть опечатка.',
+  },
   tax_months_reversed: {
     status: 400,
     en: 'The last month cannot be before the first.',

@@ -100,13 +100,14 @@ const taxForm = formKey.extend({
 export type TaxFormView = z.infer<typeof taxForm>;
 
 const source = z.object({
+  id: z.string(),
   link: z.string(),
   date: day,
   title: z.string(),
   amount: total,
   vat: total.nullable(),
 });
-export type FigureSource = z.infer<typeof source>;
+export type FigureSource = Omit<z.infer<typeof source>, 'id'>;
 
 const TAXES = `${COMPANY}/taxes` as const;
 const reviewed = formKey.extend({ fingerprint: z.string().max(64) });

@@ -17,10 +17,14 @@ const digits = (pattern: RegExp) =>
 const amount = money.min(0).default(0);
 const months = z.int().min(1).max(12);
 
-export const personFields = {
+/** It is also a payment's symbol, so a slip matters. Nine-digit numbers have no check digit. */
+const hasBirthCheckDigit = (number: string) =>
+  number.length !== 10 || (Number(number.slice(0, 9)) % 11) % 10 === Number(number[9]);
+
+const personFields = {
   firstName: text(20).default(''),
   lastName: text(36).default(''),
-  birthNumber: digits(/^\d{9,10}$/),
+  birthNumber: digits(/^\d{9,10}$/).refine(hasBirthCheckDigit, 'tax_invalid_birth_number'),
 };
 
 export const taxProfile = z.object({

@@ -17,6 +17,7 @@ import {
 } from '../../hooks';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
 import { Button, DateField, MoneyField, SegmentedField, Sheet, SwitchField, Text } from '../common';
+import { DutyNotice } from '../sales-records/DutyNotice';
 
 const schema = object({
   amount: rules.money().test(asInContract(newPayment.shape.amount)),
@@ -114,6 +115,7 @@ export function PaymentSheet({ document, kind, onClose }: Props) {
           {t('payment.thanks')}
         </Text>
       )}
+      {(form.watch('method') === 'cash' || form.watch('inPerson')) && <DutyNotice linked={false} />}
     </Sheet>
   );
 }

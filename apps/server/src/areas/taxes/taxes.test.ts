@@ -389,7 +389,7 @@ test('a reviewed return is sent once, and a later change leads to a correction',
   await server.platform.jobs.drain();
   expect((await todos()).map(one => one.id)).not.toContain('tax:changed:vatReturn:2026-12');
 
-  const basic = await server.owner(PAYER);
+  const basic = await server.owner({ ...PAYER, plan: 'basic' });
   expect(await basic.refusal(taxRoutes.file, first)).toMatchObject({ status: 402 });
 });
 

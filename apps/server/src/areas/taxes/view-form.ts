@@ -46,7 +46,8 @@ export async function listSources(
   const { lines } = await draftForm(await openForm(scope, query));
   const sources: FigureSource[] =
     found(lines.find(line => line.key === query.line)).sources?.() ?? [];
-  return toPage(sources.slice(start, start + query.limit + 1), query.limit, () => [
-    start + query.limit,
-  ]);
+  const rows = sources
+    .slice(start, start + query.limit + 1)
+    .map((source, at) => ({ ...source, id: String(start + at) }));
+  return toPage(rows, query.limit, () => [start + query.limit]);
 }

@@ -9,6 +9,7 @@ import { useDocumentCommands } from '../../../hooks/documents/useDocumentCommand
 import { useDocumentWords } from '../../../hooks/documents/useDocumentWords';
 import { useMails } from '../../../hooks/documents/useMails';
 import { Button, Column, MenuButton, Row, Screen } from '../../common';
+import { DocumentRecords } from '../../sales-records/DocumentRecords';
 import { MailStatus } from '../../delivery/MailStatus';
 import { ViesProof } from '../../register/ViesProof';
 import { ACTION_ICONS, type ActionName } from '../action-icons';
@@ -121,6 +122,9 @@ export function IssuedDocument({ document }: { document: DocumentDetail }) {
       <NextSteps document={document} onWriteOff={commands.writeOff} />
       <ContentCard frozen={document.frozen} />
       <Payments document={document} />
+      {(document.type === 'cashReceipt' || document.payments.some(one => one.inPerson)) && (
+        <DocumentRecords documentId={document.id} />
+      )}
       <PayToCard document={document} />
       {document.number !== null && <ViesProof documentId={document.id} />}
       <RelatedDocuments rows={document.related} />

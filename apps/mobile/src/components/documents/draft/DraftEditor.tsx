@@ -9,6 +9,7 @@ import { useDraft, type Draft } from '../../../hooks/documents/useDraft';
 import { useDraftCommands } from '../../../hooks/documents/useDraftCommands';
 import { usePreview } from '../../../hooks/documents/usePreview';
 import { Button, QueryView, Screen } from '../../common';
+import { DutyNotice } from '../../sales-records/DutyNotice';
 import { CustomerPicker } from '../../customers/CustomerPicker';
 import { RelatedDocuments } from '../RelatedDocuments';
 import { followsOriginal } from './choices';
@@ -112,6 +113,7 @@ export function DraftEditor({ id, start, saved: fetched, onIssued }: Props) {
       }
     >
       <DraftNotices origin={origin} isEmpty={lines.length === 0} conflict={draft.conflict} />
+      {type === 'cashReceipt' && <DutyNotice />}
       <QueryView query={preview}>
         {({ frozen, review }) => (
           <>

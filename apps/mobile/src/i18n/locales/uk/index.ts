@@ -11,7 +11,9 @@ import mileage from './mileage.json';
 import overview from './overview.json';
 import recurring from './recurring.json';
 import register from './register.json';
+import salesRecords from './sales-records.json';
 import settings from './settings.json';
+import taxes from './taxes.json';
 import terms from './terms.json';
 
 export default {
@@ -28,6 +30,8 @@ export default {
   overview,
   recurring,
   register,
+  salesRecords,
   settings,
+  taxes,
   terms,
 };
