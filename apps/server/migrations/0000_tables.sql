@@ -820,6 +820,7 @@ CREATE INDEX "other_bank_mail_company_id_at_index" ON "other_bank_mail" USING bt
 CREATE INDEX "bot_conversations_user_id_index" ON "bot_conversations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bot_conversations_company_id_index" ON "bot_conversations" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "bot_turns_conversation_id_seq_index" ON "bot_turns" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "bot_turns_at_index" ON "bot_turns" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "bot_turns_company_id_index" ON "bot_turns" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "card_attempts_document_id_index" ON "card_attempts" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "card_attempts_due_index" ON "card_attempts" USING btree ("ask_at") WHERE sealed_merchant is not null;--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { bankScreens } from '../screens/bank/routes';
+import { botScreens } from '../screens/bot/routes';
 import { companiesScreens } from '../screens/companies/routes';
 import { customersScreens } from '../screens/customers/routes';
 import { dataBoxScreens } from '../screens/data-box/routes';
@@ -16,6 +17,7 @@ import type { ScreenArea } from './screen-area';
 
 export const SCREEN_AREAS: readonly ScreenArea[] = [
   bankScreens,
+  botScreens,
   companiesScreens,
   customersScreens,
   dataBoxScreens,

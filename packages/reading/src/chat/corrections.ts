@@ -29,6 +29,8 @@ export interface Correction {
   edits: LineEdit[];
   /** A part of the message is about the lines, and was not understood. */
   partial: boolean;
+  /** It says that something is wrong, so if it changes nothing, it is a no. */
+  protests: boolean;
 }
 
 export interface ShownDraft {
@@ -127,6 +129,7 @@ export function readCorrection(
 ): Correction | null {
   const scan = whole.fork();
   const { today } = context;
+  scan.take({ start: 0, end: scan.skip(0, CHAT.aside) });
   takeRefusedWords(scan);
   const removesVat = scan
     .all(CHAT.remove)
@@ -141,7 +144,9 @@ export function readCorrection(
     if (
       ['yes', 'go', 'issue', 'send', 'thanks', 'keepUnsent'].includes(word.value) &&
       (word.start === 0 || scan.isBreak(word.end)) &&
-      !scan.at(CHAT.change, word.start)
+      !scan.at(CHAT.change, word.start) &&
+      !scan.before(WORDS.number, word.start) &&
+      !(scan.tokens[word.start]?.key === 'k' && word.start > 0)
     )
       scan.take(word);
   }
@@ -186,9 +191,11 @@ export function readCorrection(
     scan.first(CHAT.remove) ??
     scan.first(CHAT.add) ??
     scan.rest().find(token => token.kind === 'number');
+  const protests = whole.all(CHAT.answer).some(word => word.value === 'no');
   return {
     ...fields,
     edits,
+    protests,
     partial: edits.length === 0 && Boolean(aboutLines) && scan.rest().length > 1,
   };
 }

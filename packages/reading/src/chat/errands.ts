@@ -114,7 +114,7 @@ export function readErrand(whole: Scan, { today, directory }: SentenceContext): 
   if (!amount && (sums || period || isShort)) {
     const span = scan.first(CHAT.ever) && !period ? { from: '1990-01-01', to: today } : period;
     if (has('spent'))
-      return { kind: 'spent', period: span, category: scan.first(CHAT.category)?.value ?? null };
+      return { kind: 'spent', period: span, category: whole.first(CHAT.category)?.value ?? null };
     if (has('invoiced', 'received'))
       return { kind: has('invoiced') ? 'invoiced' : 'received', period: span, customer };
   }

@@ -5,6 +5,7 @@ import { dayAt } from '../sentence/dates';
 import { readLines } from '../sentence/lines';
 import { describe } from '../sentence/lines/description';
 import { amountAt } from '../sentence/money';
+import type { Phrases } from '../sentence/phrases';
 import type { Scan } from '../sentence/scan';
 import { takeVat } from '../sentence/vat';
 import { WORDS } from '../sentence/words';
@@ -18,6 +19,8 @@ export interface ExpenseReading {
   date?: Day;
   supplier?: string;
   ico?: string;
+  dic?: string;
+  number?: string;
   description?: string;
   category?: ExpenseCategory;
   vatRate?: number;
@@ -53,7 +56,28 @@ function takeSupplier(scan: Scan): string | undefined {
   return scan.take(found ?? null)?.name.replace(/(?<=\p{L}{3})\.$/u, '');
 }
 
+/** "Document number FV-2027/14", "DIČ CZ27074358": the code runs on until a space. */
+function takeCode(scan: Scan, markers: Phrases<true>): string | undefined {
+  const marker = scan.first(markers);
+  if (!marker) return undefined;
+  const start = scan.skip(
+    marker.end + (scan.isSign(marker.end, ':') ? 1 : 0),
+    WORDS.link,
+    CHAT.change,
+    CHAT.into,
+  );
+  let end = start + 1;
+  while (scan.free(end)?.glued && !scan.isSign(end, ',;')) end++;
+  const code = scan.free(start) ? scan.slice({ start, end }).replace(/\.$/, '') : '';
+  if (!/\d/.test(code) || code.length > 60) return undefined;
+  scan.take({ start: marker.start, end });
+  return code;
+}
+
 function takeCircumstances(scan: Scan, today: Day): ExpenseReading {
+  const ico = takeIco(scan) ?? undefined;
+  const dic = takeCode(scan, CHAT.taxNumber);
+  const number = takeCode(scan, CHAT.paperNumber);
   const unpaid = scan.takeAll(CHAT.unpaid).length > 0;
   const [day] = scan
     .each(i => {
@@ -66,7 +90,9 @@ function takeCircumstances(scan: Scan, today: Day): ExpenseReading {
   const [vat] = takeVat(scan);
   return {
     date: day?.value,
-    ico: takeIco(scan) ?? undefined,
+    ico,
+    dic,
+    number,
     method: scan.takeAll(CHAT.method)[0]?.value,
     paid: unpaid ? false : undefined,
     vatRate: vat?.rate ?? (vat?.mode === 'gross' || vat?.mode === 'net' ? 21 : undefined),

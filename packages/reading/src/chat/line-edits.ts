@@ -172,7 +172,7 @@ function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: 
       line => line.unitPrice === figure?.minor || Number(line.qty) * 100 === figure?.minor,
     );
   const counted = lines.flatMap((line, i) =>
-    line.qty !== '1' && figures.some(figure => figure.unit ?? figure.per) ? [i] : [],
+    line.qty !== '1' && scan.first(WORDS.unit) ? [i] : [],
   );
   const guesses = [
     numbered,
@@ -210,7 +210,10 @@ function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: 
   }
   if (verb === 'add') return additions(scan, today);
 
-  const marked = scan.first(CHAT.change) !== null;
+  const fields = scan.all(CHAT.field).map(word => word.value);
+  const marked = scan.first(CHAT.change) !== null || fields.length > 0;
+  // The total of several lines cannot be put on one of them.
+  if (figure && index === null && (figure.isTotal || fields.includes('total'))) return [];
   if (figure) {
     const isOtherWork =
       words !== '' && named === null && numbered === null && values.unitPrice !== undefined;
@@ -232,8 +235,9 @@ function renaming(scan: Scan, index: number | null, named: boolean, marked: bool
   const into = scan
     .all(CHAT.into)
     .find(word => (field ? word.start >= field.end : named && marked));
-  const lead =
-    into ?? field ?? (marked ? (scan.first(WORDS.for) ?? scan.first(WORDS.about)) : null);
+  const about = scan.first(WORDS.for) ?? scan.first(WORDS.about);
+  const opens = about !== null && scan.tokens[about.start] === scan.rest()[0];
+  const lead = into ?? field ?? (marked || opens ? about : null);
   if (!lead) return [];
   const old = scan.all(CHAT.old).find(word => word.start > lead.end);
   const text = describe(scan, {
@@ -253,7 +257,7 @@ export function readLineEdits(scan: Scan, lines: readonly ShownLine[], today: Da
     if (verb) return { ...verb, verb: (add ? 'add' : 'remove') as Verb };
     const joint = scan.isSign(i, ',;') ? { start: i, end: i + 1 } : scan.at(WORDS.and, i);
     if (!joint || (scan.at(CHAT.add, joint.end) ?? scan.at(CHAT.remove, joint.end))) return null;
-    if (i === 0)
+    if (scan.fork({ start: 0, end: i }).rest().length === 0 && !scan.isSign(i, ',;'))
       return hasFigure(0, scan.tokens.length) && !scan.at(CHAT.change, joint.end)
         ? { ...joint, verb: 'add' as Verb }
         : null;

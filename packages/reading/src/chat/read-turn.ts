@@ -27,7 +27,7 @@ export interface TurnContext extends SentenceContext {
 }
 
 export type Intent =
-  | { kind: 'answer'; answer: Answer }
+  | { kind: 'answer'; answer: Answer; thanks: boolean }
   | { kind: 'choice'; index: number }
   /** `replaces`: it was said as a correction of the open draft. */
   | { kind: 'document'; reading: SentenceReading; replaces: boolean }
@@ -40,6 +40,8 @@ export type Intent =
   | { kind: 'errand'; errand: Errand }
   /** `mayCorrect`: it is no question and may be a change that was missed, so a yes must not follow blindly. */
   | { kind: 'unknown'; mayCorrect: boolean };
+
+const LONGEST_REMARK = 80;
 
 const hasAmount = (scan: Scan) => scan.each(i => amountAt(scan, i)).length > 0;
 const isSaved = ({ customer }: SentenceReading) =>
@@ -59,7 +61,7 @@ function withoutLeadIn(scan: Scan): Scan {
       : (scan.at(CHAT.change, start) ?? scan.at(CHAT.aside, start) ?? scan.at(CHAT.but, start));
     const agrees =
       ['yes', 'no', 'thanks'].includes(scan.at(CHAT.answer, start)?.value ?? '') &&
-      scan.isSign(start + 1, ',!');
+      (scan.isSign(start + 1, ',!') || scan.tokens[start]?.dot);
     if (!word && !agrees && !scan.isSign(start, ',!-'))
       return scan.fork({ start, end: scan.tokens.length });
     start = word?.end ?? start + 1;
@@ -117,9 +119,19 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
   const position = readPosition(scan, choices.length);
   if (position !== null) return { kind: 'choice', index: position };
   const answer = readAnswer(scan);
-  if (answer) return { kind: 'answer', answer };
+  if (answer)
+    return {
+      kind: 'answer',
+      answer,
+      thanks: scan.all(CHAT.answer).some(word => word.value === 'thanks'),
+    };
 
   const reading = readDocument(withoutLeadIn(scan), context);
+  // Only a list of lines is this long.
+  if (scan.tokens.length > LONGEST_REMARK)
+    return reading.understood && reading.namesType
+      ? { kind: 'document', reading, replaces: false }
+      : { kind: 'unknown', mayCorrect: true };
   const priced = reading.lines.length > 0;
   const hasCustomer = isSaved(reading) || reading.customer.name !== null;
   const described = reading.lines.some(line => line.text) || reading.unpriced !== '';
@@ -136,7 +148,8 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
       (errand?.kind === 'company'
         ? isSaved(reading) || !scan.first(WORDS.party)
         : context.asked === 'text' && errand?.kind !== 'help'));
-  if (errand && !yields) return { kind: 'errand', errand };
+  const marksUnpaid = open?.kind === 'expense' && !isQuestion(scan) && scan.first(CHAT.unpaid);
+  if (errand && !yields && !marksUnpaid) return { kind: 'errand', errand };
 
   const adds =
     open?.kind === 'document' && scan.at(CHAT.add, scan.skip(0, CHAT.but)) && !reading.namesType;

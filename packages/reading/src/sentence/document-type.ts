@@ -6,6 +6,8 @@ export type SentenceType = 'invoice' | 'advance' | 'credit' | 'quote' | 'cashRec
 
 export interface TypeReading extends Match<SentenceType> {
   doubtful: boolean;
+  /** False for a word such as "doklad", which other words may narrow. */
+  isExact: boolean;
   /** Every place that names the document: "bill Nord Corp, a pro forma". */
   mentions: Span[];
 }
@@ -14,6 +16,16 @@ export interface TypeReading extends Match<SentenceType> {
 function describes(scan: Scan, word: Span): boolean {
   const place = scan.skipBack(word.start, WORDS.article);
   return Boolean(scan.before(WORDS.about, place) ?? scan.before(WORDS.for, place));
+}
+
+/** "For preparing the price quote": lower-case words lead back to a "for". */
+function continuesDescription(scan: Scan, word: Span): boolean {
+  let start = word.start;
+  while (scan.free(start - 1)?.kind === 'word' && !scan.tokens[start - 1]?.capital) {
+    if (scan.before(WORDS.create, start) ?? scan.before(WORDS.link, start)) return false;
+    if (describes(scan, { start: start--, end: word.end })) return true;
+  }
+  return false;
 }
 
 /** Whether only asking words, such as "please make a", stand between two places. */
@@ -56,7 +68,7 @@ export function findType(scan: Scan): TypeReading | null {
     head.value === 'invoice'
       ? others.find(word =>
           sure.includes(word)
-            ? !describes(scan, word)
+            ? !describes(scan, word) && !continuesDescription(scan, word)
             : word.start >= head.end && adjoins(scan, head.end, word.start),
         )
       : undefined;
@@ -91,6 +103,7 @@ export function findType(scan: Scan): TypeReading | null {
   );
   return {
     ...chosen,
+    isExact: sure.includes(chosen),
     doubtful: chosen.value === 'invoice' ? others.length > 0 : isUnsure,
     mentions: [head, chosen, ...repeats, ...refused],
   };

@@ -60,7 +60,14 @@ function dueAt(scan: Scan, start: number, today: Day, from: Day): Match<Day> | n
   const length = scan.tokens[start]?.key === 'a' ? null : lengthAt(scan, start, from);
   const trailing = length && scan.at(WORDS.dueAfter, length.end);
   // In "za 3 dny splatnost 14 dní" the word belongs to what follows it.
-  if (length && trailing && !dueAt(scan, trailing.start, today, from)) {
+  if (
+    length &&
+    trailing &&
+    !(
+      scan.at(WORDS.due, trailing.start) &&
+      termAt(scan, afterColon(scan, trailing.end), today, from)
+    )
+  ) {
     return { ...length, end: trailing.end };
   }
   return netDaysAt(scan, start, from);
@@ -82,8 +89,10 @@ function unmarkedDueAt(scan: Scan, start: number, today: Day, from: Day): Match<
     (token, i) => i >= end && token.kind === 'number' && scan.free(i),
   );
   if (!until && !within && (pricedLater || !scan.isBreak(end))) return null;
-  const isRange = scan.each(i => (i < start ? dayAt(scan, i, { today, lean: 'behind' }) : null));
-  if (until && isRange.some(day => day.end === start)) return null;
+  const isRange = [1, 2, 3].some(
+    back => dayAt(scan, start - back, { today, lean: 'behind' })?.end === start,
+  );
+  if (until && isRange) return null;
   return scan.at(WORDS.rate, end) ? null : { ...term, start, end };
 }
 

@@ -127,8 +127,8 @@ export function numeralAt(scan: Scan, start: number, { grouped = true } = {}): N
     const started = end > start;
     const half = started ? scan.at(WORDS.andHalf, end) : null;
     const point = started ? scan.at(WORDS.point, end) : null;
-    const places = point && numeralAt(scan, point.end);
-    if (half || (places && scan.at(WORDS.number, places.start))) {
+
+    if (half || (point && scan.at(WORDS.number, point.end))) {
       const [place] = point ? wordsAt(scan, point.end) : [];
       const fraction = place ? place.value / 10 ** String(place.value / ONE).length : ONE / 2;
       sum.open += sum.open === 0 && sum.closed > 0 ? (sum.lastScale / ONE) * fraction : fraction;
@@ -148,7 +148,7 @@ export function numeralAt(scan: Scan, start: number, { grouped = true } = {}): N
     const short = scan.tokens[next]?.key.length === 1 && !scan.tokens[next]?.glued;
     if (short && (sum.total >= 1000 * ONE || scan.at(WORDS.original, next))) break;
     // In "five hundred and two hundred for travel" the "and" parts two prices.
-    if (and && scan.at(WORDS.scale, first.end) && sum.closed === 0) break;
+    if (and && scan.at(WORDS.scale, first.end)?.value === '100' && sum.closed === 0) break;
     going = parts.every(part => sum.add(part));
     if (going) end = first.end;
   }

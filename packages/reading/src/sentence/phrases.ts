@@ -62,7 +62,11 @@ export class Phrases<T> {
     for (let i = start; nodes.length > 0; i++) {
       const key = keyAt(i);
       if (key === null) break;
-      nodes = nodes.flatMap(node => children(node, key));
+      nodes =
+        nodes.length === 1 && nodes[0]
+          ? children(nodes[0], key)
+          : nodes.flatMap(node => children(node, key));
+      if (nodes.length === 0) break;
       const meaning = nodes
         .flatMap(node => node.meanings)
         .find(({ only }) => only === null || only === language);

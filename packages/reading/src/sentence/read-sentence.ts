@@ -34,6 +34,7 @@ export interface SentenceReading {
   priceMode: PriceMode | null;
   vatRate: number | null;
   reverseCharge: boolean;
+  variableSymbol: string | null;
   language: DocumentLanguage | null;
   recurring: Interval | null;
   /** The invoice that a credit note corrects. */
@@ -60,8 +61,19 @@ function otherBusiness(scan: Scan, type: TypeReading | null) {
   const asks = asksAt(opening) && !scan.tokens[opening + 1]?.glued;
   const words = scan
     .all(WORDS.otherBusiness)
+    .filter(word => !(scan.isSign(word.start - 1, '-') && scan.tokens[word.start]?.glued))
     .filter(word => !type?.mentions.some(span => span.start < word.end && word.start < span.end));
   return { asks, words };
+}
+
+/** With no known word for a document, one that opens the sentence before "for" may be such a word. */
+function mayNameType(scan: Scan): boolean {
+  const first = scan.skip(0, WORDS.filler, WORDS.create, WORDS.article);
+  const leadsCustomer =
+    scan.free(first)?.kind === 'word' &&
+    scan.tokens[first + 1] !== undefined &&
+    !scan.free(first + 1);
+  return leadsCustomer || scan.first(WORDS.looseType) !== null;
 }
 
 function takeEmail(scan: Scan): string | null {
@@ -100,6 +112,12 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
       end: span.end,
     });
   }
+  const cash = scan.all(WORDS.cash).find(({ end }) => !scan.at(WORDS.commonName, end)) ?? null;
+  if (cash && (!type?.isExact || type.value === 'cashReceipt'))
+    scan.take({ ...cash, start: scan.skipBack(cash.start, WORDS.link) });
+  const otherInterval = scan.take(
+    scan.all(WORDS.otherInterval).find(({ end }) => scan.isBreak(end)) ?? null,
+  );
   const errands = other.words.filter(word => scan.free(word.start));
   const { lines, unpriced, currencies, per, doubtful } = readLines(scan, today, terms.vat);
 
@@ -113,11 +131,22 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
   const parted = (from: number, to: number) =>
     scan.tokens.slice(from, to).some(token => token.dot || ',;:-'.includes(token.key));
   const isErrand = errands.some(({ start }) => {
-    if (!type) return !described(start);
+    // After the price, "lunch" and "call" describe; "paid" never does.
+    if (!type)
+      return (
+        !described(start) &&
+        (scan.at(WORDS.moneyTalk, start) !== null ||
+          !scan.tokens.slice(0, start).some(token => token.kind === 'number'))
+      );
     if (start > type.start) return !priced && !described(start);
     // "Just got back from the site, bill them 4,700" only tells a story first.
     return !(priced && (asked || parted(start, type.start))) && type.value !== 'cashReceipt';
   });
+  const opensWithVerb = scan.at(WORDS.create, scan.skip(0, WORDS.filler)) !== null;
+  // Thinking aloud may open with a question, and still end in an order.
+  const asks =
+    other.asks &&
+    !(priced && asked && type && parted(0, type.start) && !scan.text.trimEnd().endsWith('?'));
   const wanted = type
     ? priced ||
       saved ||
@@ -126,7 +155,10 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
       (type.start === 0 && customer.name !== null) ||
       scan.rest().length === 0
     : priced &&
-      (saved || (customer.name !== null && lines.some(line => line.text) && currencies.length > 0));
+      (saved ||
+        (customer.name !== null &&
+          lines.some(line => line.text) &&
+          (currencies.length > 0 || opensWithVerb)));
 
   const allCurrencies = new Set([...currencies, ...(terms.currency ? [terms.currency] : [])]);
   const stray = scan
@@ -136,7 +168,7 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
   const rates = new Set(terms.vat.flatMap(phrase => phrase.rate ?? []));
   const impliedInterval = per === 'month' ? 'monthly' : per === 'year' ? 'yearly' : null;
   const doubts: Record<SentenceField, boolean> = {
-    type: type?.doubtful ?? scan.first(WORDS.looseType) !== null,
+    type: (type?.doubtful ?? mayNameType(scan)) || (cash !== null && type?.value !== 'cashReceipt'),
     customer: customer.doubtful,
     lines: doubtful || allCurrencies.size > 1,
     currency: allCurrencies.size > 1,
@@ -146,11 +178,14 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
         : terms.dueDate < (terms.issueDate ?? today),
     vat: modes.size > 1,
     language: terms.otherLanguage,
-    recurring: terms.recurring === null && impliedInterval !== null,
+    recurring: terms.recurring === null && (impliedInterval ?? otherInterval) !== null,
   };
   return {
-    understood: wanted && !other.asks && !isErrand,
-    type: type?.value ?? 'invoice',
+    understood: wanted && !asks && !isErrand,
+    type:
+      cash && !type?.isExact && (type?.value ?? 'invoice') === 'invoice'
+        ? 'cashReceipt'
+        : (type?.value ?? 'invoice'),
     namesType: type !== null,
     customer,
     lines,
@@ -164,6 +199,7 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
     priceMode: [...modes][0] ?? null,
     vatRate: rates.size === 1 ? ([...rates][0] ?? null) : null,
     reverseCharge: terms.reverseCharge,
+    variableSymbol: terms.variableSymbol,
     language: terms.language,
     recurring: terms.recurring ?? impliedInterval,
     originalNumber,

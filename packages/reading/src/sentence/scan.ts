@@ -4,6 +4,26 @@ import type { Match, Phrases, Span } from './phrases';
 import { tokenize, type Token } from './tokens';
 import { guessLanguage, respell } from './words';
 
+/** Rules skip from many places, so a longer run would cost time with the square of its length. */
+const LONGEST_RUN = 8;
+
+function walk(
+  from: number,
+  lists: Phrases<unknown>[],
+  step: (phrases: Phrases<unknown>, i: number) => number | undefined,
+) {
+  let place = from;
+  for (let steps = 0; steps < LONGEST_RUN; steps++) {
+    const next = lists.reduce<number | undefined>(
+      (found, phrases) => found ?? step(phrases, place),
+      undefined,
+    );
+    if (next === undefined) break;
+    place = next;
+  }
+  return place;
+}
+
 /** A text being read. Each rule takes the tokens that it explains, and later rules see the rest. */
 export class Scan {
   readonly tokens: Token[];
@@ -61,22 +81,14 @@ export class Scan {
     return this.all(phrases)[0] ?? null;
   }
 
-  /** The position after any run of these phrases. */
-  skip(i: number, ...lists: Phrases<unknown>[]): number {
-    for (const phrases of lists) {
-      const match = this.at(phrases, i);
-      if (match) return this.skip(match.end, ...lists);
-    }
-    return i;
+  /** The position after a run of these phrases. */
+  skip(start: number, ...lists: Phrases<unknown>[]): number {
+    return walk(start, lists, (phrases, i) => this.at(phrases, i)?.end);
   }
 
-  /** The position before any run of these phrases. */
+  /** The position before a run of these phrases. */
   skipBack(end: number, ...lists: Phrases<unknown>[]): number {
-    for (const phrases of lists) {
-      const match = this.before(phrases, end);
-      if (match) return this.skipBack(match.start, ...lists);
-    }
-    return end;
+    return walk(end, lists, (phrases, i) => this.before(phrases, i)?.start);
   }
 
   isSign(i: number, signs: string): boolean {

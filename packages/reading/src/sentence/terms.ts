@@ -16,6 +16,7 @@ export interface Terms {
   dueIsTerm: boolean;
   vat: VatPhrase[];
   reverseCharge: boolean;
+  variableSymbol: string | null;
   language: DocumentLanguage | null;
   /** A language was asked for that no document is printed in. */
   otherLanguage: boolean;
@@ -39,8 +40,19 @@ function languageAt(scan: Scan, start: number, type: Span | null): Match<Documen
   const match = { start, end: noun?.end ?? said.end, value: said.value };
   if (match.end === type?.start) return match;
   if (scan.at(WORDS.languageWork, match.end)) return null;
-  const setOff = scan.isSign(start - 1, ',;(') && scan.isBreak(match.end);
+  const setOff = scan.isSign(start - 1, ',;(-') && scan.isBreak(scan.skip(match.end, WORDS.filler));
   return lead || said === alone || setOff ? match : null;
+}
+
+function takeSymbol(scan: Scan): string | null {
+  for (const { start, end } of scan.all(WORDS.symbol)) {
+    const place = scan.isSign(end, ':') ? end + 1 : end;
+    const digits = scan.free(place)?.text ?? '';
+    if (!/^\d{1,10}$/.test(digits) || scan.at(WORDS.currency, place + 1)) continue;
+    scan.take({ start, end: place + 1 });
+    return digits;
+  }
+  return null;
 }
 
 function takeOtherLanguage(scan: Scan): boolean {
@@ -106,6 +118,7 @@ export function takeTerms(scan: Scan, today: Day, type: Span | null = null): Ter
   return {
     issueDate,
     taxableDate: takeMarkedDay(scan, WORDS.supplied, today),
+    variableSymbol: takeSymbol(scan),
     reverseCharge: scan.take(scan.first(WORDS.reverseCharge)) !== null,
     recurring: takeRepetition(scan, type),
     ...takeDueDate(scan, today, issueDate ?? today),

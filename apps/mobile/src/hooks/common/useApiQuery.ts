@@ -59,6 +59,7 @@ export interface PagedQuery<Item, Page = unknown> {
   /** The first page, with whatever it carries beside its items; undefined until it has loaded. */
   data: Page | undefined;
   error: Error | null;
+  hasMore: boolean;
   loadingMore: boolean;
   loadMore: () => void;
   refetch: () => unknown;
@@ -85,6 +86,7 @@ export function usePagedQuery<R extends Route>(
     items: useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]),
     data: pages?.[0] as Answer<R> | undefined,
     error: query.error,
+    hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
     refetch: query.refetch,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { botRoutes } from '@haler/contract/bot';
 import { handle, type Area } from '../../platform';
 import { converse } from './converse';
+import { forgetOldTurns } from './forget-old';
 import { announceDeadlines, announcePayment, setNotices, wantsNotices } from './notices';
 import { appPlace, listTurns } from './store';
 
@@ -20,5 +21,5 @@ export const botArea: Area = {
     }),
   ],
   listeners: [announcePayment],
-  jobs: [announceDeadlines],
+  jobs: [announceDeadlines, forgetOldTurns],
 };

@@ -13,8 +13,10 @@ export async function present(chat: Chat, consent: Consent = 'any'): Promise<voi
 }
 
 /** After an aside, the open summary is shown again, so that a yes always follows what it confirms. */
-export const resume = (chat: Chat) =>
-  present(chat, chat.state.prompt?.consent === 'any' ? 'any' : 'verb');
+export async function resume(chat: Chat): Promise<void> {
+  await present(chat, chat.state.prompt?.consent === 'any' ? 'any' : 'verb');
+  if (chat.state.prompt) chat.state.prompt.afterAside = true;
+}
 
 /** Goes on to whatever waits behind a finished task. A doubled yes must not confirm that too. */
 export function moveOn(chat: Chat, finished: Task): Promise<void> {

@@ -45,7 +45,11 @@ async function notUnderstood(chat: Chat, mayCorrect: boolean) {
 }
 
 async function act(chat: Chat, intent: Intent, text: string): Promise<void> {
-  if (intent.kind === 'answer') return answer(chat, intent.answer);
+  if (intent.kind === 'answer') {
+    // After an aside, "great, thanks" is for the answer and not for the summary below it.
+    const onlyThanks = intent.answer === 'yes' && intent.thanks && chat.state.prompt?.afterAside;
+    return answer(chat, onlyThanks ? 'thanks' : intent.answer);
+  }
   if (intent.kind === 'choice') return choose(chat, intent.index);
   if (chat.task?.kind === 'errand') {
     if (intent.kind === 'email') return addressErrand(chat, chat.task, intent.text);

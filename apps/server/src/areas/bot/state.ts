@@ -74,6 +74,7 @@ export interface Prompt {
   day: Day;
   asks: 'confirm' | 'customer' | 'price' | 'text' | 'email' | 'choice';
   consent: Consent;
+  afterAside?: boolean;
   choices: { label: string; choice: Choice }[];
   actions: Action[];
 }

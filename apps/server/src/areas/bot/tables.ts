@@ -33,7 +33,11 @@ export const botTurns = pgTable(
     said: jsonb().$type<BotTurn['said']>(),
     replies: jsonb().$type<BotReply[]>().notNull(),
   },
-  table => [index().on(table.conversationId, table.seq), index().on(table.companyId)],
+  table => [
+    index().on(table.conversationId, table.seq),
+    index().on(table.at),
+    index().on(table.companyId),
+  ],
 ).enableRLS();
 
 export const botPreferences = pgTable('bot_preferences', {

@@ -62,6 +62,7 @@ export function toContent(reading: SentenceReading, today: Day): DraftContent {
     // An amount in a sentence is what the customer pays, unless it says "plus VAT".
     priceMode: reading.priceMode ?? 'gross',
     language: reading.language,
+    variableSymbol: reading.variableSymbol,
     issueDate: reading.issueDate,
     taxableDate: reading.taxableDate,
     ...dueFields(reading.dueDate, reading.issueDate ?? today, reading.dueIsTerm),

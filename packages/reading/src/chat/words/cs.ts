@@ -19,7 +19,7 @@ export const cs: ChatWords = {
   },
   glue: 'prosím|ale|tak|teda|tedy|rovnou|hned|jen|jenom|pak|už|teď|takhle|klidně|zatím|taky, !a|to|ji|no',
   thisOne:
-    'tu|tuhle|tuto|ten|tenhle|tento|celou fakturu|doklad|koncept|výdaj?, jak to? je, mi, mailem|emailem, tím pádem, takto',
+    'tu|tuhle|tuto|ten|tenhle|tento|celou fakturu|doklad|koncept|výdaj?, jak to? je, mailem|emailem, tím pádem, takto',
   removeFiller: 'tam|dej',
   but: 'ale|jen|jenom',
   change: `vlastně|radši|raději|oprava|pardon|promiň|omyl|spíš|spíše|ale|jen|jenom|nakonec|ne|počkej|špatně|jiný|jiného, změň|změnit|změňte|oprav|opravit|uprav|upravit|přepiš|předělej|dej|dejte|nastav|zvyš|zvedni|sniž|prodluž|posuň|zkrať|udělej|převeď to|tam|ji|ho? na?,
@@ -72,7 +72,8 @@ export const cs: ChatWords = {
       'vyhledej|vyhledat|ověř|prověř|dohledej|aresu|rejstřík*|lustruj, najdi|zjisti firmu|společnost|ičo?, kdo je|má, informace o, co je za firmu',
     repeat:
       'jako minule|posledně|obvykle|vždy|vždycky|naposledy, stejn* fakturu? jako, to? samé|samý jako?, totéž jako?, zopakuj|zkopíruj|duplikuj, jako minulý měsíc',
-    likewise: 'to? samé pro, totéž pro, stejn* fakturu? pro',
+    likewise:
+      'stejnou částku|cenu pro?, ještě jednu pro, to? samé pro, totéž pro, stejn* fakturu? pro',
     convert:
       'vyfakturuj tu? nabídku, fakturu z té? nabídky, z té? nabídky udělej? fakturu, převeď nabídku na fakturu, vyúčtuj zálohu',
     draft:
@@ -87,6 +88,8 @@ export const cs: ChatWords = {
   spend: `utratil*|koupil*|nakoupil*|výdaj|výdaje|výdajů|náklad|nákladů|nákup|natankoval*|tankoval*, zaplatil*|platil*|dal|dala jsem|jsme, jsem|jsme zaplatil*|platil*|dal|dala, stál* mě|mne|nás, mě|nás stál*`,
   spendLoosely: 'zaplatil*|platil*|zaplaceno|účtenka|účtenku|stál|stálo|stála',
   expenseFiller: 'přidej|zapiš|ulož|zaeviduj|nový|jsem|jsme|si|do|jako|bylo',
+  paperNumber: 'číslo dokladu|účtenky|faktury',
+  taxNumber: 'dič',
   seller: '!v|ve|u|od|z',
   method: { card: 'kartou', cash: 'hotově, v hotovosti', transfer: 'převodem' },
   unpaid: 'nezaplacen*|neuhrazen*, ještě? není zaplacen*',

@@ -2,7 +2,7 @@
 export const en = {
   answer: {
     yes: `yes|yeah|yea|yep|yup|yess|ya|y|ok|okay|okey|k|kk|sure|correct|right|exactly|perfect|great|good|fine|alright|absolutely|definitely|affirmative|agreed|super|excellent|awesome|lovely|lgtm,
-      that|this|it|everything|all? looks|sounds|seems|is|thats|its all? good|great|fine|right|correct|ok|okay|perfect to? me?, all good|correct|right|fine|set, of course, spot on, thats it, that works, works for me, sure thing, no changes|problem`,
+      that|this|it|everything|all? looks|sounds|seems|is|thats|its all? good|great|fine|right|correct|ok|okay|perfect to? me?, all good|correct|right|fine|set, of course, spot on, thats it, that works, works for me, sure thing, no changes|problem, why not`,
     go: `go ahead|on, go, go for it, do it, proceed, confirm|confirmed|approve|approved it?, lets go, lets do it, make it so, go ahead with it|that`,
     issue: `issue|finalise|finalize|create|publish|book|generate it|that|this?, issue|finalise|finalize|create the|this|that invoice|quote|document|draft|receipt|advance, issue the credit note, ready to issue`,
     send: `send|email|mail|ship|fire it|that? out|off|over?, send|email|mail it|that? to? them|him|her, send|email it|that? to the customer|client, send|email the|this invoice|quote, e - mail it?`,
@@ -21,7 +21,7 @@ export const en = {
   removeFiller: 'take|leave|cross|knock|strike|line|can|go',
   but: 'but|and|only',
   change: `actually|instead|rather|sorry|oops|correction|change|changed|update|correct|fix|edit|modify|adjust|switch|increase|decrease|raise|lower|reduce|bump|extend|move|put|use|only|but|wait, !set|no|nope,
-    make|change|set|put|update|bump|raise|lower|increase|reduce|switch|turn|convert|move it|that|this|them up|down? to|into|at?, should|must|to be|say|read, it|that should|must be|say, it|that was|is, its|thats, i meant|mean, my bad|mistake, lets say|make|do it?, wrong`,
+    make|change|set|put|update|bump|raise|lower|increase|reduce|switch|turn|convert|move it|that|this|them up|down? to|into|at?, should|must|to be|say|read, it|that should|must be|say, it|that was|is, its|thats, i meant|mean, my bad|mistake, mistake|typo|error|forgot|agreed|apologies, lets say|make|do it?, wrong`,
   /** Before the value that is being replaced. */
   old: 'not|isnt|wasnt, instead of, rather than, !from',
   /** Between the old value and the new. */
@@ -70,7 +70,8 @@ export const en = {
     send: 'send|email|mail|forward',
     lookUp: `look up, lookup|ares, who is|are, search|check|verify|find for|the? company|firm|ico|register|business?, info|information|details about|on|for, business? register, tell me about`,
     repeat: `same as|like, the? same invoice|thing|again, repeat|duplicate|copy the|my? last|previous, as|like last time|month, as usual, the usual, duplicate`,
-    likewise: 'the? same one|thing|invoice? for|to',
+    likewise:
+      'the? same amount|price|sum|work for|to, another one for|to, the? same one|thing|invoice? for|to',
     convert:
       'convert|turn the|that|this? quote|advance into|to an|a? final? invoice, invoice the|that quote, make|create an? invoice from|for the|that quote, accepted the quote, final invoice for|from the|that advance',
     draft:
@@ -89,6 +90,8 @@ export const en = {
   /** A purchase, unless a saved customer is the one who paid. */
   spendLoosely: 'paid|cost|receipt from?',
   expenseFiller: 'add|log|record|save|note|new|put|down|ive|have|just|was|on|as',
+  paperNumber: 'document|receipt|invoice number|no',
+  taxNumber: 'dic, vat|tax number|id',
   seller: '!at|from',
   method: {
     card: 'by|with|on my|the? credit|debit|company? card',

@@ -109,11 +109,24 @@ export class Directory {
     const forms = isCyrillic(key) ? [sound, ...stems] : [key];
     for (const form of forms.filter(one => one.length >= 3)) {
       const starting = this.byEdge.get(`^${form.charAt(0)}`) ?? [];
+      // A word that exists is no slip, but it may be the beginning of a longer name.
+      if (this.byWord.has(form))
+        offer(
+          starting.filter(word => word.startsWith(form)),
+          FIT.prefix,
+        );
       const near = [...starting, ...(this.byEdge.get(`${form.slice(-2)}$`) ?? [])];
       offer(
         near.filter(word => word.length >= 4 && isTypoOf(form, word)),
         FIT.typo,
       );
+      // "Service" for "Servis": the same word in another language.
+      const stem = form.slice(0, Math.max(5, form.length - 2));
+      if (form.length >= 6)
+        offer(
+          starting.filter(word => word.startsWith(stem) && word.length <= stem.length + 2),
+          FIT.skeleton,
+        );
       if (form === forms[0])
         offer(
           starting.filter(word => word.startsWith(form)),

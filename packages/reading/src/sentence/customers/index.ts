@@ -104,6 +104,8 @@ function rivalsOf(scan: Scan, best: Mention, mentions: Mention[]): string[] {
 /** "Petr Svoboda" is not Petr Dvořák, though one word fits. */
 function namesSomebodyElse(scan: Scan, run: NameRun, best: Mention): boolean {
   if (!overlap(run, best)) return run.marked && !best.whole && run.weight > PLACE.named;
+  // In lower case, the words after a surname describe the work: "kučera výměna pneu".
+  if (!run.marked && best.hasLastWord && run.start === best.start) return false;
   const extra = scan.tokens.filter(
     (token, i) =>
       i >= run.start && i < run.end && (i < best.start || i >= best.end) && token.kind === 'word',

@@ -5,12 +5,16 @@ import { WORDS } from '../words';
 import { FIT, isJoiner, type Directory, type Entry } from './directory';
 import { legalFormAt, type Places } from './places';
 
+const MOST_NAMESAKES = 40;
+
 /** A stretch of the sentence that may mean a saved customer. */
 export interface Mention extends Span {
   id: string;
   /** How many of the name's words were said. */
   said: number;
   whole: boolean;
+  /** The name's last word, such as a surname, is among them. */
+  hasLastWord?: boolean;
   /** The mean fit of those words. */
   fit: number;
   /** Null where no legal form was said. */
@@ -81,26 +85,45 @@ function follow(
     end,
     said,
     whole: left.length === 0,
+    hasLastWord: left.at(-1) !== entry.words.at(-1),
     fit: total / said,
   });
 }
 
+/** Hundreds may be called "Studio …", so the words that follow pick among them. */
+function entriesWith(directory: Directory, word: string, following: () => string[]): Entry[] {
+  const entries = directory.withWord(word);
+  if (entries.length <= MOST_NAMESAKES) return entries;
+  const rarer = following().filter(next => directory.withWord(next).length < entries.length);
+  const narrowed = rarer.flatMap(next =>
+    directory.withWord(next).filter(entry => entry.words.includes(word)),
+  );
+  return [
+    ...directory.withWholeName(word),
+    ...narrowed.slice(0, MOST_NAMESAKES),
+    ...entries.slice(0, 3),
+  ];
+}
+
 /** Every way in which the text may name a saved customer. */
 export function findMentions(scan: Scan, directory: Directory, places: Places): Mention[] {
-  const known: Map<string, number>[] = [];
-  const fitsAt = (i: number) => (known[i] ??= directory.wordsLike(scan.free(i)?.key ?? ''));
+  const known = new Map<string, Map<string, number>>();
+  const fitsAt = (i: number) => {
+    const key = scan.free(i)?.key ?? '';
+    const fits = known.get(key) ?? directory.wordsLike(key);
+    known.set(key, fits);
+    return fits;
+  };
   const mentions: Mention[] = [];
   scan.tokens.forEach((token, start) => {
     if (!scan.free(start) || token.kind === 'sign') return;
     const plain = places.isPlain(start);
-    const entries = new Set<Entry>();
-    for (const [word, fit] of plain
-      ? fitsAt(start)
-      : directory.withWord(token.key).length > 0
-        ? [[token.key, FIT.exact] as const]
-        : []) {
-      if (fit > 0) for (const entry of directory.withWord(word)) entries.add(entry);
-    }
+    const words = plain ? [...fitsAt(start).keys()] : [token.key];
+    const entries = new Set(
+      words.flatMap(word =>
+        entriesWith(directory, word, () => [1, 2].flatMap(n => [...fitsAt(start + n).keys()])),
+      ),
+    );
     for (const entry of entries) {
       const mention = follow(scan, entry, start, fitsAt);
       // A word of the grammar or a number names nobody alone, unless it is the whole name.

@@ -86,7 +86,7 @@ export class Places {
   weigh(start: number): number {
     const { scan } = this;
     const lead = this.leadOf(start);
-    const introduced = scan.all(WORDS.party).some(word => word.start >= lead && word.end <= start);
+    const introduced = scan.before(WORDS.party, start) !== null;
     let place = scan.skipBack(lead, WORDS.filler);
     if (scan.isSign(place - 1, ':,-')) place--;
     const afterType =

@@ -59,7 +59,7 @@ export function stemsOf(key: string): string[] {
 /** The stems that a name's word takes when declined: Pavel, Pavla; Olga, Olze. */
 export function nameStemsOf(sound: string): string[] {
   const stem = sound.replace(/(?<=..)[aeiou]+$/, '');
-  const fleeting = stem.replace(/(?<=..)[eo]([klnst])$/, '$1');
+  const fleeting = stem.replace(/(?<=..)[eo]([klnst])$/, '$1').replace(/(.)\1$/, '$1');
   return [
     ...new Set([
       sound,

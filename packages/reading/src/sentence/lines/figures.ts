@@ -87,7 +87,7 @@ function isPartOfWord(scan: Scan, { start, end, isMoney, numeral }: Amount): boo
 }
 
 function sizeFit({ value, form }: Amount['numeral']): number {
-  if (form === 'bare' && value >= 1e7) return -3;
+  if (form === 'bare' && value >= (value % 100 === 0 ? 1e7 : 1e6)) return -3;
   if (value >= 100) return form === 'bare' ? (value % 10 === 0 ? 2 : 1) : 4;
   return value < 10 ? -3 : -1;
 }
@@ -250,7 +250,15 @@ export function findFigures(scan: Scan, today: Day): Figure[] {
     const splits =
       parts && (isPartOfWord(scan, alone) || scan.before(WORDS.numbered, start) !== null);
     const amount = splits ? alone : grouped;
-    const unsure = parts && scan.before(WORDS.label, start) !== null;
+    // "A few thousand": the word that says how many is not one that we know.
+    const leads = [WORDS.for, WORDS.about, WORDS.rate, WORDS.price, WORDS.and];
+    const vague =
+      scan.at(WORDS.scale, start) !== null &&
+      !scan.isBreak(start - 1) &&
+      !leads.some(list => scan.before(list, start));
+    // "Twelve fifty" may be 12.50 or 1,250.
+    const runsOn = amount.numeral.form === 'words' && scan.before(WORDS.number, start) !== null;
+    const unsure = vague || runsOn || (parts && scan.before(WORDS.label, start) !== null);
     const figure = isPartOfWord(scan, amount) ? null : figureOf(scan, amount, today, unsure);
     return { start, end: amount.end, figure };
   });

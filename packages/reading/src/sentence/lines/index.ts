@@ -1,4 +1,5 @@
 import {
+  MAX_AMOUNT,
   negate,
   normalizeDecimal,
   percentOf,
@@ -57,6 +58,8 @@ function multiplies(scan: Scan, { price, quantity }: Group): { yes: boolean; sur
   const hasTimes =
     scan.before(WORDS.times, quantity.asQuantity.end) ??
     scan.at(WORDS.times, quantity.asQuantity.start);
+  if (price.amount.minor * quantity.amount.numeral.value > MAX_AMOUNT)
+    return { yes: false, sure: false };
   if (price.isTotal) return { yes: false, sure: true };
   if (price.isRate || quantity.amount.numeral.value === 1) return { yes: true, sure: true };
   const linked = (i: number) => Boolean(scan.before(WORDS.for, i) ?? scan.before(WORDS.about, i));
@@ -80,8 +83,9 @@ function lineOf(scan: Scan, group: Group) {
     !scan.tokens[price.amount.start - 1]?.glued;
   const reduces =
     scan.all(WORDS.discount).some(within) || scan.all(WORDS.minus).some(within) || dashed;
+  const unitWord = counted?.unit ? scan.slice(counted.unit) : '';
   const line: SentenceLine = {
-    text: text || (counted?.unit ? scan.slice(counted.unit) : ''),
+    text: text || (unitWord.length > 3 ? unitWord : ''),
     qty: counted?.amount.numeral.exact ?? '1',
     unit: counted ? (counted.unit?.value ?? price.per) : null,
     unitPrice: reduces && group.start > 0 ? negate(price.amount.minor) : price.amount.minor,

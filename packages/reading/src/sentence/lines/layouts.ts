@@ -107,7 +107,13 @@ function arrange(scan: Scan, cuts: Span[], prices: Figure[], quantities: Figure[
       quantity.amount.numeral.value > price.amount.numeral.value
     )
       score -= 1;
-    if (prices.length > 1 && !hasText(start, end) && !quantity && !price.isTotal) score -= 3;
+    if (
+      prices.length > 1 &&
+      !hasText(start, end) &&
+      !quantity &&
+      !(price.isTotal && prices.length > 2)
+    )
+      score -= 3;
     groups.push({ start, end, price, quantity });
     start = end;
   }

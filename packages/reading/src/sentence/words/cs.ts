@@ -4,10 +4,10 @@ export const cs: Words = {
   type: {
     invoice: `konečn*|koncov*|běžn*|ostr*|vyúčtovací|normální? faktura|fakturu|faktury|fakturka|fakturku|fakturou|faktuře|fakturace|fa|fv|fakt|fra, daňový doklad,
       vyfakturuj*|vyfakturov*|fakturuj*|fakturovat|nafakturuj*|nafakturovat|naúčtuj*|naúčtovat|vyúčtuj*|vyúčtovat|účtuj*|účtovat`,
-    advance: `zálohov* faktur*|list|fa, zálohovk*|zálohovou|zálohová, proform* faktur*?, pro form* faktur*?, faktur* na zálohu, výzv* k platbě|úhradě, o zálohu`,
-    credit: `dobropis*, opravn* daňov*? doklad*|faktur*, storno faktur*|doklad`,
+    advance: `předfaktur*, před faktur*, zálohový doklad, zálohov* faktur*|list|fa, zálohovk*|zálohovou|zálohová, proform* faktur*?, pro form* faktur*?, faktur* na zálohu, výzv* k platbě|úhradě, o zálohu`,
+    credit: `kreditní not*, dobropis*, opravn* daňov*? doklad*|faktur*, storno faktur*|doklad`,
     quote: `cenov* nabídk*|kalkulac*|návrh|odhad, nacenění|naceň|naceňte|nacenit|cenovk*`,
-    cashReceipt: `příjmov* pokladní? doklad*, pokladní příjmov*? doklad*|stvrzenk*, příjmák*|příjmovk*|ppd|paragon*|stvrzenk*,
+    cashReceipt: `pokladní lístek|blok, pokladňák*, příjmov* pokladní? doklad*, pokladní příjmov*? doklad*|stvrzenk*, příjmák*|příjmovk*|ppd|paragon*|stvrzenk*,
       doklad|potvrzení o|na|za přijetí|přijaté|platbě|zaplacení|úhradě? v? hotovost*|hotově, hotovostní doklad|faktur*`,
   },
   looseType: {
@@ -20,9 +20,10 @@ export const cs: Words = {
   },
   not: 'ne|nechci|nedělej|nevystavuj|neposílej|nepotřebuju|nepotřebuji|žádnou|žádná|žádný|nikoli|nikoliv|místo|namísto',
   notNeeded: 'není|netřeba|nechci|nedělej|nepotřebuju|nepotřebuji potřeba|nutná|třeba?',
-  create: `požádej|vyžádej|vystav|vystavit|vystavte|vystavíš|vystavím|udělej*|udělat|uděláš|vytvoř|vytvořit|vytvořte|připrav|připravit|připravte|připravíš|napiš*|napsat|vypiš*|vypsat|pošli|pošlete|poslat|zašli|zaslat|
+  cash: 'hotově|hotovost|hotovosti|keš, na ruku',
+  create: `bych|bychom poslal*|vystavil*|udělal*|připravil*|vytvořil*|napsal*, požádej|vyžádej|vystav|vystavit|vystavte|vystavíš|vystavím|udělej*|udělat|uděláš|vytvoř|vytvořit|vytvořte|připrav|připravit|připravte|připravíš|napiš*|napsat|vypiš*|vypsat|pošli|pošlete|poslat|zašli|zaslat|
     založ|založit|hoď|hodit|sepiš|vygeneruj|nachystej|nastav|nastavit|nová|novou|nový|zadej|dej`,
-  filler: `prosím tě|vás?, ahoj|čau|zdravím|díky|dík|děkuji|děkuju|hele|ehm|eee|takže|teda|tedy|jo|ještě|rychle|potřebuju|potřebuji|potřeboval*|chci|chtěl*|bych|bys|byste|můžeš|můžete|mohl*|musím|taky|také|prosímtě, !mi|nám|jim|mu|jí|no|tak|to|si|ať|teď|je|bude, dobrý den|večer`,
+  filler: `rád|ráda|rádi, prosím tě|vás?, ahoj|čau|zdravím|díky|dík|děkuji|děkuju|hele|ehm|eee|takže|teda|tedy|jo|ještě|rychle|potřebuju|potřebuji|potřeboval*|chci|chtěl*|bych|bys|byste|můžeš|můžete|mohl*|musím|taky|také|prosímtě, !mi|nám|jim|mu|jí|no|tak|to|si|ať|teď|je|bude, dobrý den|večer`,
   article: '!ten|tu|toho|tomu|té|jednu',
   and: '!a|i, a ještě|taky|také|pak|navíc, a? k tomu, dále|navíc|pak',
   to: '!pro|od, na firmu|společnost|jméno|klienta|zákazníka|pana|paní',
@@ -39,6 +40,8 @@ export const cs: Words = {
   numbered: 'č|číslo|verze',
   number: {
     0: 'nula',
+    0.25: 'čtvrt',
+    0.75: 'třičtvrtě, tři čtvrtě',
     0.5: '!půl',
     1: 'jeden|jedna|jedno|jednu|jednoho|jedné',
     1.5: '',
@@ -231,6 +234,8 @@ export const cs: Words = {
     yearly: 'každý|každej rok, ročně|každoročně, jednou za rok, jednou ročně',
   },
   repeatLoosely: { monthly: 'měsíční', quarterly: 'čtvrtletní|kvartální', yearly: 'roční' },
+  otherInterval:
+    'týdně|pololetně|půlročně, každý týden, každé dva|2 týdny|měsíce, každého půl roku',
   recurring: 'opakovan*|opakovat|opakuj*|opakování|pravidelně|pravidelná|pravidelnou se?',
   language: {
     cs: 'češtině|češtiny|čeština|českém|českou|česká',
@@ -251,8 +256,10 @@ export const cs: Words = {
     'ukrajinsky|rusky|polsky|francouzsky|španělsky|italsky, v|ve ukrajinštině|ruštině|polštině|francouzštině|španělštině|italštině',
   languageNoun: 'jazyce|verzi|verze',
   languageWork: 'překlad*|lekc*|kurz*|text*|článk*|článek|výuk*|tlumočení|titulky|konverzac*',
+  symbol: 's? variabilní* symbol*, var sym*, variabilka',
   original: 'k|ke|na|za faktuře|fakturu|fa|dokladu č|číslo?',
   question: `kolik|kdo|kdy|kde|proč|jak|jaký|jaká|jaké|jakou|který|která|které|komu|co, mám|máme|můžu|umíš|lze|dá|jde, už, řekni`,
+  moneyTalk: 'zaplatil*|zaplacen*|uhradil*|uhrazen*|dluží|dluh*|přišlo|přišla|poslal*',
   otherBusiness: `dluží|dluh*|zaplatil*|zaplacen*|nezaplat*|nezaplacen*|uhradil*|uhrazen*|neuhra*|upomín*|upomeň|připomeň*|zruš*|smaž*|smazat|stornuj|ukaž*|zobraz*|najdi|vyhledej|otevři|označ*|stáhni|zkontroluj|
     utratil*|koupil*|výdaj*|přišla|přišlo|dostal*|poslal*|zavol*|volal*|schůzk*|špatně|nevystavuj|neposílej|nechci|nefakturuj|později, po splatnosti, díky|děkuji|děkuju za`,
   spelling: 'faktura fakturu vyfakturuj splatnost dobropis zalohova nabidka',

@@ -2,7 +2,7 @@
 export const en = {
   type: {
     invoice: `final|regular|normal|standard|tax|vat|sales? invoice, invoice|invoices|invoicing|inv, !bill|billing|charge`,
-    advance: `advance|deposit|prepayment|upfront|proforma|preliminary payment? invoice|bill|request,
+    advance: `pre -? invoice, prepay|retainer|booking invoice, part -? payment invoice, advance|deposit|prepayment|upfront|proforma|preliminary payment? invoice|bill|request,
       pro -? forma invoice?, proforma, down payment invoice|request, payment request, for? a|an advance|deposit|prepayment payment? of, request for? a|an? advance|deposit|prepayment`,
     credit: `credit -? note|memo|invoice, creditnote, corrective tax? invoice|document, refund note|invoice`,
     quote: `price|cost quote|quotation|offer|estimate|proposal, quotation`,
@@ -18,8 +18,9 @@ export const en = {
   },
   not: 'no|not|never, no need for, dont|not need|want|make|send, instead of, rather than, forget|skip',
   notNeeded: 'is? not needed|necessary, isnt needed',
+  cash: 'cash',
   create: `ask|request|create|make|issue|prepare|draft|write|generate|raise|send|new|give|produce|start, !do, draw|write|make|set|whip up|out, put together, send out|over`,
-  filler: `please|pls|plz|kindly|hi|hello|hey|thanks|thx|cheers|ok|okay|um|umm|uh|uhm|er|erm|hmm|just|quick|quickly|also|yeah|right|alright|asap|like|basically|actually|maybe, !so|me|us|i|we|now|well|them|him|her|it|its|be,
+  filler: `please|pls|plz|kindly|hi|hello|hey|thanks|thx|cheers|ok|okay|um|umm|uh|uhm|er|erm|hmm|just|quick|quickly|also|yeah|right|alright|asap|like|basically|actually|maybe, !so|they|me|us|i|we|now|well|them|him|her|it|its|be,
     what i|we need|want is, how about, thank you, good morning|afternoon|evening, hi|hello|hey there|haler, can|could|would|will you|u|we|i, i|we need|want|have|wanna|gotta to?, id|wed like to?,
     i|we would like to?, need to?, lets, let us|me, go ahead and, time to, for me, help me, it|that is|was|should|will be?, thats|should, i|we did|worked, dont forget to, you know`,
   article: '!a|an|the|my|our|their|his|some|another',
@@ -51,6 +52,8 @@ export const en = {
     '#|№|nr|number|version|windows|iphone|ios|android|playstation|php|phase|sprint|chapter|week|room, !no',
   number: {
     0: 'zero',
+    0.25: 'a? quarter of? a',
+    0.75: 'three quarters of? a',
     0.5: 'half a|an?',
     1: 'one',
     1.5: '',
@@ -253,6 +256,9 @@ export const en = {
   },
   /** These repeat the document unless they describe a line: "monthly report". */
   repeatLoosely: { monthly: 'monthly', quarterly: 'quarterly', yearly: 'yearly|annual' },
+  /** No rule repeats this often. */
+  otherInterval:
+    'weekly|biweekly|fortnightly, every|each other|two|2? week|weeks, twice a year|month, every six|6|two|2|other month|months',
   recurring: 'recurring|repeating|repeat|repeats|repeated|recurs|regularly it?, make it recurring',
   language: {
     cs: 'czech',
@@ -270,8 +276,10 @@ export const en = {
   /** After these, a language describes the work: "translation in German". */
   languageWork:
     'translation*|lesson*|course*|text|texts|article*|tutoring|interpreting|subtitles|copy|voiceover|tour|tours|class|classes',
+  symbol: 'with? variable symbol, vs',
   original: 'to|for|against|on|of the? invoice|inv no|number|nr|#?',
   question: `how|what|whats|when|who|whos|whom|why|where|wheres|which, !is|are|was|were|did|does|has|have|am|should|any, do i|you|we|they, can|could you tell|show|check|explain|find|list, tell me`,
+  moneyTalk: 'paid|pays|owe|owes|owed|owing|unpaid|overdue|outstanding|received|spent',
   /** Talk about documents and money that asks for no new document. */
   otherBusiness: `owe|owes|owed|owing|paid|pays|unpaid|overdue|outstanding|remind|reminder|chase|cancel|delete|remove|void|show|list|find|search|open|mark|resend|download|export|check|
     spent|bought|expense|received|got|sent|forgot|call|called|meeting|meet|lunch|said|says|wrong|already|yet|status|lost|hate|love|later, look up, thanks for, thank you for, dont|not|never`,

@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import bank from './bank.json';
+import bot from './bot.json';
 import common from './common.json';
 import companies from './companies.json';
 import customers from './customers.json';
@@ -19,6 +20,7 @@ import terms from './terms.json';
 export default {
   auth,
   bank,
+  bot,
   common,
   companies,
   customers,

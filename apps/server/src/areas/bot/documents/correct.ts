@@ -65,11 +65,21 @@ export async function correctDraft(
     edit => edit.op !== 'add' && edit.index === null && task.content.lines.length > 0,
   );
   const customer = correction.customer && (await withRegistered(chat.scope, correction.customer));
+  const before = JSON.stringify(task.content);
   const saved = await change(chat, task, {
     ...correction,
     customer,
     edits: edits.filter(edit => edit !== unclear),
   });
+  if (
+    saved &&
+    !unclear &&
+    correction.protests &&
+    JSON.stringify(task.content) === before &&
+    task.content.customerId
+  ) {
+    return chat.ask({ text: chat.text('askDraftChange') }, { asks: 'confirm', consent: 'none' });
+  }
   if (correction.partial) chat.say('partlyUnderstood');
   if (!saved || !unclear)
     return presentDraft(chat, task, { consent: correction.partial ? 'none' : 'any' });

@@ -14,6 +14,7 @@ const DOUBTS: Record<string, TextKey> = {
   dueDate: 'checkDueDate',
   vat: 'checkVat',
   language: 'checkLanguage',
+  recurring: 'checkRecurring',
 };
 
 function lineRow(chat: Chat, line: PricedLine, currency: string) {
@@ -46,6 +47,7 @@ export function draftCard(
     content.taxableDate && chat.text('supplied', { date: chat.day(content.taxableDate) }),
     dueDate && chat.text(type === 'quote' ? 'validUntil' : 'due', { date: chat.day(dueDate) }),
     content.language && chat.text(`language_${content.language}`),
+    content.variableSymbol && `VS ${content.variableSymbol}`,
     origin?.recurring && chat.text(origin.recurring),
   ];
   const saidVat = content.priceMode === 'net' || frozen.treatment !== 'nonPayer';

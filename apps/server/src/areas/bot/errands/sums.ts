@@ -21,7 +21,7 @@ async function forEachAsked(
   if (namesStranger(chat, customer)) return;
   const ids = customerIds(customer);
   const lines = ids.length === 0 ? [await tell()] : [];
-  for (const id of ids) lines.push(`${chat.context.directory.nameOf(id)}. ${await tell(id)}`);
+  for (const id of ids) lines.push(`${chat.context.directory.nameOf(id)} · ${await tell(id)}`);
   chat.replies.push({ text: lines.join('\n') });
 }
 

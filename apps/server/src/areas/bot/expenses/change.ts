@@ -28,6 +28,8 @@ export function changeExpense(task: ExpenseTask, said: ExpenseReading): void {
   set('currency', said.currency);
   set('supplierName', said.supplier?.slice(0, 200));
   set('supplierIco', said.ico);
+  set('supplierDic', said.dic);
+  set('number', said.number);
   if (said.total !== undefined || said.vatRate !== undefined) {
     // Printed VAT of several rates cannot be spread over a new total, so it is dropped.
     set('vatRows', rate && fields.totalGross ? [vatRowFromGross(fields.totalGross, rate)] : []);

@@ -49,6 +49,8 @@ export async function presentExpense(
   ).length;
   const facts = [
     fields.supplierName,
+    doubtful.includes('supplierIco') && fields.supplierIco && `IČO ${fields.supplierIco}`,
+    doubtful.includes('supplierDic') && fields.supplierDic && `DIČ ${fields.supplierDic}`,
     fields.number,
     fields.description,
     chat.day(date),

@@ -100,6 +100,12 @@ export const documents = {
     uk: 'Документ може бути чеською, англійською, німецькою або словацькою.',
     ru: 'Документ может быть на чешском, английском, немецком или словацком.',
   },
+  checkRecurring: {
+    en: 'Check the repetition: it can be monthly, quarterly or yearly.',
+    cs: 'Zkontrolujte opakování: může být měsíční, čtvrtletní nebo roční.',
+    uk: 'Перевірте повторення: воно може бути щомісячним, щоквартальним або щорічним.',
+    ru: 'Проверьте повторение: оно может быть ежемесячным, ежеквартальным или ежегодным.',
+  },
   askIssue: {
     en: 'Issue it? Say yes, or tell me what to change.',
     cs: 'Vystavit? Napište ano, nebo co mám změnit.',

@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readTurn } from '.';
+import { Directory } from '../sentence';
+
+const directory = new Directory([
+  { id: 'vltava', name: 'Vltava Print s.r.o.' },
+  { id: 'depot', name: 'Depo 33 s.r.o.' },
+]);
+const idle = { today: '2027-03-10', directory, language: 'en' };
+const lines = [
+  { text: 'Editing', qty: '6', unitPrice: 90000 },
+  { text: 'Printing', qty: '1', unitPrice: 45000 },
+];
+const drafting = { ...idle, open: { kind: 'document', lines } };
+const intent = (text, context = drafting) => readTurn(text, context).intent;
+
+test.each([
+  ['yes please', 'yes'],
+  ['👍', 'yes'],
+  ['no tak jo', 'yes'],
+  ['выстави этот счёт', 'issue'],
+  ['issue it but don’t send it', 'issue'],
+  ['ano, vystav a pošli', 'send'],
+  ['yes?', 'wait'],
+  ['yes, but', 'wait'],
+  ['yes wait', 'wait'],
+  ['да нет', 'no'],
+  ['не треба', 'cancel'],
+  ['don’t issue it', 'cancel'],
+])('answer: %s', (text, answer) => expect(intent(text)).toMatchObject({ kind: 'answer', answer }));
+
+test.each([
+  ['yes, but 8 hours', { edits: [{ op: 'set', index: 0, values: { qty: '8' } }] }],
+  ['500 not 450', { edits: [{ op: 'set', index: 1, values: { unitPrice: 50000 } }] }],
+  ['add 2 more hours', { edits: [{ op: 'set', index: 0, values: { qty: '8' } }] }],
+  ['it’s 2.5k', { edits: [{ op: 'set', index: null, values: { unitPrice: 250000 } }] }],
+  [
+    'take the printing off and add postage 90',
+    {
+      edits: [
+        { op: 'remove', index: 1 },
+        { op: 'add', line: { text: 'postage', unitPrice: 9000 } },
+      ],
+    },
+  ],
+  ['not Vltava Print, Depo 33', { customer: { id: 'depot' }, edits: [] }],
+  ['udělej z toho nabídku v eurech', { type: 'quote', currency: 'EUR' }],
+  ['30 days', { dueDate: '2027-04-09', edits: [] }],
+  ['in euros, and remove the thingy', { currency: 'EUR', partial: true }],
+])('correction: %s', (text, correction) =>
+  expect(intent(text)).toMatchObject({ kind: 'correction', correction }),
+);
+
+test.each([
+  ['kdo mi dluží?', { kind: 'owed' }],
+  [
+    'how much did I invoice in Q4?',
+    { kind: 'invoiced', period: { from: '2026-10-01', to: '2026-12-31' } },
+  ],
+  [
+    'скільки я витратив на таксі минулого місяця',
+    { kind: 'spent', category: 'travel', period: { from: '2027-02-01', to: '2027-02-28' } },
+  ],
+  ['send me invoice 2027-012', { kind: 'fetch', number: '2027-012' }],
+  [
+    'Depo 33 paid 500 yesterday',
+    { kind: 'paid', customer: { id: 'depot' }, amount: 50000, date: '2027-03-09' },
+  ],
+  ['напомни Vltava Print', { kind: 'remind', customer: { id: 'vltava' } }],
+  ['look up 270 74 358', { kind: 'lookUp' }],
+])('errand: %s', (text, errand) => expect(intent(text)).toMatchObject({ kind: 'errand', errand }));
+
+test('words of errands inside a description do not make it one', () => {
+  expect(intent('Invoice Depo 33 900 for reminder e-mails and paid ads', idle).kind).toBe(
+    'document',
+  );
+});
+
+test('an expense is read with its supplier, day and category', () => {
+  expect(intent('bought toner at Papírna for 12.50 euros on Monday', idle)).toMatchObject({
+    expenses: [
+      { total: 1250, currency: 'EUR', supplier: 'Papírna', date: '2027-03-08', category: 'office' },
+    ],
+  });
+});
+
+test('a paper’s number is not taken for its total', () => {
+  const { change } = intent('the document number is FV-2027/14', {
+    ...idle,
+    open: { kind: 'expense' },
+  });
+  expect(change).toEqual({ number: 'FV-2027/14' });
+});
+
+test('the language follows the words, and stays when they fit any', () => {
+  const language = (text, before) => readTurn(text, { ...drafting, language: before }).language;
+  expect([
+    language('kdo mi dluží', 'en'),
+    language('хто мені винен', 'ru'),
+    language('сколько я потратил', 'uk'),
+  ]).toEqual(['cs', 'uk', 'ru']);
+  expect([language('ok', 'cs'), language('8500', 'uk')]).toEqual(['cs', 'uk']);
+});
+
+test('a yes beside any number is never a plain answer, and nothing throws', () => {
+  const words =
+    'yes ok issue but no make it add remove to not hours % , due total more by paid same Depo 33 printing'.split(
+      ' ',
+    );
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom(...words), { maxLength: 8 }),
+      fc.nat(99999),
+      (parts, number) => {
+        expect(intent(`${parts.join(' ')} ${number}`).kind).not.toBe('answer');
+      },
+    ),
+    { numRuns: 200 },
+  );
+});
