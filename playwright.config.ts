@@ -14,6 +14,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
+    serviceWorkers: 'block',
     launchOptions: CHROMIUM,
   },
 });
