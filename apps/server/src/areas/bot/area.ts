@@ -3,7 +3,7 @@ import { botRoutes } from '@haler/contract/bot';
 import { handle, type Area } from '../../platform';
 import { converse } from './converse';
 import { forgetOldTurns } from './forget-old';
-import { announceDeadlines, announcePayment, setNotices, wantsNotices } from './notices';
+import { announceDeadlines, announcePayments, setNotices, wantsNotices } from './notices';
 import { appPlace, listTurns } from './store';
 
 export const botArea: Area = {
@@ -20,6 +20,6 @@ export const botArea: Area = {
       return body;
     }),
   ],
-  listeners: [announcePayment],
+  listeners: [announcePayments],
   jobs: [announceDeadlines, forgetOldTurns],
 };

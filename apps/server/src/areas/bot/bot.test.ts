@@ -243,6 +243,8 @@ test('a channel without buttons gets numbers, files and a choice of company', as
   ).toContain('recordings');
   await send({ text: 'switch to Druhá dílna' });
   expect(textOf(await send({ text: LOGO }))).toContain('1. Issue\n2. Issue and send\n3. Discard');
+  await send({ text: 'yes', seenPrompt: 'an older one' });
+  expect(await other.issued()).toEqual([]);
   const { replies } = await send({ text: '1' });
   expect([await own.issued(), await other.issued()]).toEqual([[], [2000]]);
   expect(

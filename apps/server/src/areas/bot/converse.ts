@@ -38,6 +38,11 @@ export interface Incoming extends Place {
   button?: string;
   /** The channel has no buttons: replies number them, and a typed number presses one. */
   numbered?: boolean;
+  /**
+   * The question that the sender had seen: its buttons' id up to the colon, or null.
+   * A yes to another one only shows the summary again.
+   */
+  seenPrompt?: string | null;
 }
 
 /** Access is checked at every turn. Someone who has left a company continues in another of theirs. */
@@ -71,6 +76,8 @@ async function takeTurn(
   if (taken) return toTurn(taken);
 
   const state = conversation?.companyId === scope.companyId ? conversation.state : emptyState();
+  const { seenPrompt = state.prompt?.id } = incoming;
+  if (state.prompt && seenPrompt !== state.prompt.id) state.prompt.consent = 'none';
   const context = { today: scope.today(), directory: await loadDirectory(scope) };
   const chat = new Chat(scope, state, turnId, context, incoming.numbered ?? false);
   chat.speak(conversation?.language ?? scope.actor.language);

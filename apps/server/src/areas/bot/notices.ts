@@ -12,7 +12,7 @@ import {
   defineJob,
   emit,
   forEachCompany,
-  on,
+  onAll,
   openScope,
   type Platform,
   type Scope,
@@ -96,30 +96,41 @@ export interface Notice {
 }
 
 /** Tells the company's owner and members who have turned notices on. Safe inside a transaction. */
-export async function sendNotice(scope: Scope, { key, text }: Notice): Promise<void> {
+export async function sendNotice(scope: Scope, ...notices: Notice[]): Promise<void> {
+  if (notices.length === 0) return;
   for (const { userId, language } of await listeners(scope.platform, scope.companyId)) {
-    await deliver(
-      scope,
-      userId,
-      language,
-      key,
-      typeof text === 'function' ? text(language) : text[language],
-    );
+    for (const { key, text } of notices) {
+      await deliver(
+        scope,
+        userId,
+        language,
+        key,
+        typeof text === 'function' ? text(language) : text[language],
+      );
+    }
   }
 }
 
+/** A statement that settles more invoices than this is announced in one message. */
+const MOST_ANNOUNCED = 5;
+
 /** A payment that the user has just marked by hand is no news. */
-export const announcePayment = on(documentPaid, async (scope, { document, cause, payment }) => {
-  if (cause !== 'payment' || payment?.source === 'manual') return;
-  const { id, number, customerName, totalGross, currency } = document;
+export const announcePayments = onAll(documentPaid, async (scope, events) => {
+  const notices = events
+    .filter(({ cause, payment }) => cause === 'payment' && payment?.source !== 'manual')
+    .map(({ document: { id, number, customerName, totalGross, currency } }) => ({
+      key: `paid:${id}`,
+      text: (language: UiLanguage) =>
+        fill(TEXTS.noticePaid[language], {
+          number,
+          name: customerName ?? '',
+          amount: formatMoney(totalGross, currency, language, { short: true }),
+        }),
+    }));
+  if (notices.length <= MOST_ANNOUNCED) return sendNotice(scope, ...notices);
   await sendNotice(scope, {
-    key: `paid:${id}`,
-    text: language =>
-      fill(TEXTS.noticePaid[language], {
-        number,
-        name: customerName ?? '',
-        amount: formatMoney(totalGross, currency, language, { short: true }),
-      }),
+    key: notices.map(notice => notice.key).join(),
+    text: language => fill(TEXTS.noticeManyPaid[language], { count: notices.length }),
   });
 });
 

@@ -122,6 +122,12 @@ export const conversation = {
     uk: 'Оплачено: {number}, {name}, {amount}.',
     ru: 'Оплачено: {number}, {name}, {amount}.',
   },
+  noticeManyPaid: {
+    en: '{count} invoices have been paid.',
+    cs: 'Bylo zaplaceno {count} faktur.',
+    uk: 'Оплачено рахунків: {count}.',
+    ru: 'Оплачено счетов: {count}.',
+  },
   noticeDeadline: {
     en: 'Deadline {date}: {title}. {reason}',
     cs: 'Termín {date}: {title}. {reason}',
