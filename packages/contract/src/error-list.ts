@@ -8,6 +8,7 @@ import { dataBoxErrors } from './data-box/errors';
 import { deliveryErrors } from './delivery/errors';
 import { documentsErrors } from './documents/errors';
 import { expensesErrors } from './expenses/errors';
+import { exportsErrors } from './exports/errors';
 import { mileageErrors } from './mileage/errors';
 import { recurringErrors } from './recurring/errors';
 import { registerErrors } from './register/errors';
@@ -26,6 +27,7 @@ export const ERRORS = {
   ...deliveryErrors,
   ...documentsErrors,
   ...expensesErrors,
+  ...exportsErrors,
   ...mileageErrors,
   ...recurringErrors,
   ...registerErrors,

@@ -10,6 +10,7 @@ import { dataBoxArea } from './data-box/area';
 import { deliveryArea } from './delivery/area';
 import { documentsArea } from './documents/area';
 import { expensesArea } from './expenses/area';
+import { exportsArea } from './exports/area';
 import { filesArea } from './files/area';
 import { mailboxArea } from './mailbox/area';
 import { mileageArea } from './mileage/area';
@@ -35,6 +36,7 @@ export const AREAS: readonly Area[] = [
   deliveryArea,
   documentsArea,
   expensesArea,
+  exportsArea,
   filesArea,
   mailboxArea,
   mileageArea,

@@ -140,6 +140,7 @@ export function parseIsdocInvoice(root: XmlElement): IsdocInvoice {
       amountAt(sums, 'AlreadyClaimedTaxInclusiveAmount') + amountAt(sums, 'PaidDepositsAmount'),
     payable: amountAt(sums, 'PayableAmount'),
     paymentMethod: PAYMENT_METHODS[Number(textAt(payment, 'PaymentMeansCode'))] ?? null,
+    isReceipt: detail('DocumentID') === number,
     variableSymbol: detail('VariableSymbol'),
     iban: parseBankAccount(detail('IBAN') ?? `${detail('ID')}/${detail('BankCode')}`),
     originalNumber: textAt(descendants(root, 'OriginalDocumentReference')[0], 'ID'),

@@ -69,6 +69,8 @@ export interface IsdocInvoice {
   advances: Minor;
   payable: Minor;
   paymentMethod: 'transfer' | 'cash' | 'card' | null;
+  /** It names a till's receipt as its payment, and asks for no transfer. */
+  isReceipt: boolean;
   variableSymbol: string | null;
   iban: string | null;
   /** The document that a credit or debit note corrects. */

@@ -1,0 +1,63 @@
+import type { Day, Decimal, Minor } from '@haler/core';
+import type {
+  DocumentType,
+  Party,
+  PaymentMethod,
+  RateTotal,
+  VatTreatment,
+} from '@haler/core/documents';
+import type { ExpenseCategory, PurchaseTreatment } from '@haler/core/expenses';
+
+/** `base` and `vat` are those of the whole line. */
+export interface ExchangeLine extends RateTotal {
+  text: string;
+  qty: Decimal;
+  unit: string | null;
+}
+
+export interface ExchangeSums {
+  /** The whole supply. What carries no VAT is under rate 0. */
+  rates: RateTotal[];
+  rounding: Minor;
+  /** Advances that were deducted, positive. One that was not taxed is under rate 0. */
+  advances: RateTotal[];
+}
+
+/** A sale or a purchase as it travels between programs. A credit note's amounts are negative. */
+export interface ExchangeDocument extends ExchangeSums {
+  side: 'issued' | 'received';
+  type: DocumentType;
+  /** The issuer's own number. A receipt may have none. */
+  number: string | null;
+  issueDate: Day;
+  taxableDate?: Day | null;
+  dueDate?: Day | null;
+  currency: string;
+  fxRate?: Decimal | null;
+  /** The customer of a sale, or the supplier of a purchase. */
+  party: Party | null;
+  subject: string;
+  lines: ExchangeLine[];
+  treatment?: VatTreatment | PurchaseTreatment | null;
+  variableSymbol?: string | null;
+  orderNumber?: string | null;
+  originalNumber?: string | null;
+  paymentMethod?: PaymentMethod | null;
+  /** Null is unpaid. Left out, the file does not say. */
+  paid?: { date: Day | null; amount: Minor } | null;
+  /** Voided with no credit note. */
+  cancelled?: boolean;
+  category?: ExpenseCategory | null;
+  claimVat?: boolean;
+  privatePercent?: number;
+}
+
+export interface ExportedDocument extends ExchangeDocument {
+  id: string;
+  czk: ExchangeSums;
+}
+
+export interface ExchangeCustomer extends Party {
+  phone?: string | null;
+  note?: string | null;
+}

@@ -1,0 +1,2 @@
+export { fromIsdoc } from './from-isdoc';
+export * from './read-upload';

@@ -1,0 +1,2 @@
+export { isMoneyRoot, readMoney } from './read';
+export { writeMoney } from './write';

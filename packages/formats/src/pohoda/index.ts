@@ -1,0 +1,2 @@
+export { isPohodaRoot, readPohoda } from './read';
+export { writePohoda } from './write';

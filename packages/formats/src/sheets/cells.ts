@@ -1,0 +1,74 @@
+import type { DateOrder, SheetField, SheetMapping } from '@haler/core/sheets';
+import { badValue, wordReader } from '../exchange';
+import {
+  amountReader,
+  currencyIn,
+  dateReader,
+  decimalReader,
+  type CellReader,
+  type Row,
+  type Table,
+} from '../table';
+
+const DATES: SheetField[] = ['issueDate', 'taxableDate', 'dueDate', 'paidDate'];
+const AMOUNTS: SheetField[] = ['total', 'net', 'vat', 'paidAmount', 'owed'];
+/** The user's answer counts like a cell that can be read only one way. */
+const PROOFS = { dayFirst: '31/01/2000', monthFirst: '01/31/2000' };
+
+export const YES = ['ano', 'yes', 'true', 'pravda', '1', 'x', 'a', 'y'];
+export const NO = ['ne', 'no', 'false', 'nepravda', '0', 'n'];
+const readFlag = wordReader({ yes: YES, no: NO });
+
+export type Cells = ReturnType<ReturnType<typeof cellReader>>;
+
+/** Reads a row's cells by their meaning. Null is an empty cell, or a column that the sheet lacks. */
+export function cellReader(
+  { header, rows }: Table,
+  { columns }: SheetMapping,
+  dateOrder: DateOrder | null,
+) {
+  const textIn = (row: Row, field: SheetField) => {
+    // The apostrophe that keeps a text from running as a formula is no part of it.
+    const cell = row.cells[columns[field] ?? -1]?.replace(/^'(?=[=+\-@])/, '');
+    return cell && !/^[-–—]$/.test(cell) ? cell : null;
+  };
+  const all = (fields: SheetField[]) =>
+    rows.flatMap(row => fields.flatMap(field => textIn(row, field) ?? []));
+  const readDay = dateReader(dateOrder ? [PROOFS[dateOrder]] : all(DATES));
+  const readAmount = amountReader(all(AMOUNTS));
+  // No exchange rate or percentage runs into thousands, so "24,335" has decimals.
+  const readRate: CellReader<string> = (cell, line) =>
+    decimalReader(['0.5'])(cell.replace(',', '.').replace(/ ?%$/, ''), line);
+  const headed = currencyIn(header.cells[columns.total ?? columns.net ?? -1] ?? '');
+
+  return (row: Row) => {
+    const text = (field: SheetField) => textIn(row, field);
+    const by =
+      <T>(read: CellReader<T>) =>
+      (field: SheetField) => {
+        const cell = text(field);
+        return cell === null ? null : read(cell, row.line);
+      };
+    /** A word that is not known is refused, since a guess could change the books. */
+    const word = <T>(field: SheetField, read: (cell: string) => T | null) => {
+      const cell = text(field);
+      const meaning = cell === null ? null : read(cell);
+      if (cell !== null && meaning === null) throw badValue(cell);
+      return meaning;
+    };
+    return {
+      has: (field: SheetField) => columns[field] !== undefined,
+      text,
+      word,
+      day: by(readDay),
+      amount: by(readAmount),
+      rate: by(readRate),
+      flag: (field: SheetField) => word(field, readFlag),
+      currency: () =>
+        word('currency', currencyIn) ??
+        currencyIn(text('total') ?? text('net') ?? '') ??
+        headed ??
+        'CZK',
+    };
+  };
+}

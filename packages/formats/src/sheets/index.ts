@@ -1,0 +1,2 @@
+export { readSheet, type SheetChoices, type SheetOutline } from './read-sheet';
+export { writeCustomersCsv, writeDocumentsCsv } from './write';

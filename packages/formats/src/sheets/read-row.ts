@@ -1,0 +1,107 @@
+import type { Minor } from '@haler/core';
+import {
+  EXPENSE_CATEGORIES,
+  EXPENSE_CATEGORY_NAMES,
+  type ExpenseCategory,
+} from '@haler/core/expenses';
+import type { SheetKind } from '@haler/core/sheets';
+import {
+  paidWhenLeft,
+  partyFrom,
+  payableOf,
+  readMethod,
+  readTreatment,
+  readType,
+  required,
+  withSignOfType,
+  wordReader,
+  type Content,
+  type ExchangeDocument,
+  type Names,
+} from '../exchange';
+import { NO, YES, type Cells } from './cells';
+import { rowSums } from './row-sums';
+
+// prettier-ignore
+export const STATE_WORDS = {
+  paid: ['Uhrazeno', 'Paid', 'Uhrazená', 'Uhrazena', 'Uhrazen', 'Zaplaceno', 'Zaplacená', 'Zaplacen', 'Přeplaceno', 'Přeplatek', 'Overpaid', 'Settled', 'OK', ...YES],
+  partPaid: ['Částečně uhrazeno', 'Part paid', 'Částečně uhrazená', 'Částečně uhrazeno a po splatnosti', 'Částečně zaplaceno', 'Partially paid', 'Partly paid', 'Partial'],
+  unpaid: ['Neuhrazeno', 'Unpaid', 'Neuhrazená', 'Neuhrazeno a po splatnosti', 'Nezaplaceno', 'Nezaplacená', 'Po splatnosti', 'Vystaveno', 'Vystavená', 'Odesláno', 'Odeslaná', 'Čeká na platbu', 'Čeká', 'Nedobytná', 'Not paid', 'Open', 'Issued', 'Sent', 'Overdue', 'Due', 'Late', 'Pending', 'Outstanding', 'Awaiting payment', 'Uncollectible', ...NO],
+  cancelled: ['Stornováno', 'Cancelled', 'Storno', 'Stornovaná', 'Stornována', 'Zrušeno', 'Zrušená', 'Canceled', 'Void', 'Voided'],
+} satisfies Record<string, Names>;
+
+const readState = wordReader(STATE_WORDS);
+const readCategory = wordReader(
+  Object.fromEntries(
+    EXPENSE_CATEGORIES.map(one => [one, [one, ...Object.values(EXPENSE_CATEGORY_NAMES[one])]]),
+  ) as Record<ExpenseCategory, string[]>,
+);
+
+const partyOf = ({ text }: Cells) =>
+  partyFrom({
+    name: text('name'),
+    ico: text('ico'),
+    dic: text('dic'),
+    street: text('street'),
+    city: text('city'),
+    postalCode: text('postalCode'),
+    country: text('country'),
+    email: text('email'),
+  });
+
+/** The state is trusted over what is left to pay, which Fakturoid does not clear. */
+function paidOf(cells: Cells, payable: Minor): ExchangeDocument['paid'] {
+  const [state, date] = [cells.word('state', readState), cells.day('paidDate')];
+  const [given, left] = [cells.amount('paidAmount'), cells.amount('owed')];
+  if (given) return { date, amount: payable < 0 ? -Math.abs(given) : given };
+  if (state === 'paid') return { date, amount: payable };
+  if (left !== null && (left !== 0 || state === null)) return paidWhenLeft(payable, left, date);
+  if (state === 'partPaid') return required<never>(null, 'import_no_total');
+  if (date !== null && state === null) return { date, amount: payable };
+  return (['state', 'paidDate', 'paidAmount'] as const).some(cells.has) ? null : undefined;
+}
+
+export function readRow(cells: Cells, kind: SheetKind): Content {
+  const party = partyOf(cells);
+  if (kind === 'customers') {
+    return {
+      customer: {
+        ...required(party, 'import_no_name'),
+        phone: cells.text('phone'),
+        note: cells.text('note'),
+      },
+    };
+  }
+  const taxableDate = cells.day('taxableDate');
+  const issueDate = required(cells.day('issueDate') ?? taxableDate, 'import_no_date');
+  const { vatDoubt, ...sums } = rowSums(cells, taxableDate ?? issueDate);
+  const isReverse =
+    cells.flag('isReverseCharge') === 'yes' && (party?.address.country ?? 'CZ') === 'CZ';
+  const currency = cells.currency();
+  const document = withSignOfType({
+    ...sums,
+    issueDate,
+    taxableDate,
+    party,
+    currency,
+    side: kind === 'expenses' ? 'received' : 'issued',
+    type:
+      cells.flag('isAdvance') === 'yes' ? 'advance' : (cells.word('type', readType) ?? 'invoice'),
+    number: cells.text('number'),
+    dueDate: cells.day('dueDate'),
+    fxRate: currency === 'CZK' ? null : cells.rate('fxRate'),
+    subject: cells.text('subject') ?? '',
+    lines: [],
+    treatment: cells.word('treatment', readTreatment) ?? (isReverse ? 'domesticReverse' : null),
+    variableSymbol: cells.text('variableSymbol'),
+    orderNumber: cells.text('orderNumber'),
+    originalNumber: cells.text('originalNumber'),
+    paymentMethod: readMethod(cells.text('paymentMethod')),
+    paid: paidOf(cells, payableOf(sums)),
+    cancelled: readState(cells.text('state')) === 'cancelled',
+    category: readCategory(cells.text('category')),
+    claimVat: cells.flag('claimVat') !== 'no',
+    privatePercent: Number(cells.rate('privatePercent')),
+  });
+  return { document, vatDoubt };
+}

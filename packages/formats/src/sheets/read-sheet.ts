@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import type { DateOrder, SheetMapping } from '@haler/core/sheets';
+import { entryAt, required, type Entry } from '../exchange';
+import { columnKey, findTable, type Row } from '../table';
+import { cellReader, type Cells } from './cells';
+import { readRow } from './read-row';
+import { headerScore, suggestMapping } from './suggest-mapping';
+
+const MOST_COLUMNS = 200;
+
+export interface SheetChoices {
+  /** By each outline's `key`. A sheet without one takes the suggested mapping. */
+  mappings: Record<string, SheetMapping>;
+  dateOrder: DateOrder | null;
+}
+
+export interface SheetOutline extends SheetMapping {
+  /** The same for all sheets with this header. */
+  key: string;
+  file: string;
+  headers: { name: string; example: string }[];
+}
+
+function isMapped({ kind, columns }: SheetMapping): boolean {
+  const { name, number, issueDate, taxableDate, total, net, baseHigh } = columns;
+  if (kind === 'customers') return name !== undefined;
+  return (
+    (issueDate ?? taxableDate) !== undefined &&
+    (total ?? net ?? baseHigh) !== undefined &&
+    (kind === 'expenses' || number !== undefined)
+  );
+}
+
+/** A sum or a remark under the table. A row with a date or a party is always reported. */
+function isFooter(row: Row, { text }: Cells, { kind }: SheetMapping): boolean {
+  if (kind === 'customers') return false;
+  if (/\d/.test(text('issueDate') ?? text('taxableDate') ?? ''))
+    return row.cells.filter(Boolean).length === 1;
+  const saysSum = row.cells.some(cell =>
+    /^(celkem|celkovy|soucet|suma|total|totals|sum|grand total|subtotal|mezisoucet)\b/.test(
+      columnKey(cell),
+    ),
+  );
+  const isBare = text('name') === null && text('number') === null;
+  return (
+    saysSum || isBare || (row.cells.filter(Boolean).length === 1 && /\s/.test(row.cells.join('')))
+  );
+}
+
+export function readSheet(
+  rows: Row[],
+  file: string,
+  choices: SheetChoices,
+): { outline: SheetOutline; entries: Entry[] } {
+  const table = required(findTable(rows, headerScore), 'import_unknown_file');
+  const suggested = suggestMapping(table, file);
+  const key = createHash('sha256')
+    .update([suggested.kind, ...table.keys].join('|'))
+    .digest('hex')
+    .slice(0, 16);
+  const mapping = choices.mappings[key] ?? suggested;
+  const headers = table.header.cells.slice(0, MOST_COLUMNS).map((name, column) => ({
+    name: name.slice(0, 80),
+    example:
+      table.rows
+        .slice(0, 50)
+        .find(row => row.cells[column])
+        ?.cells[column]?.slice(0, 40) ?? '',
+  }));
+  const outline = { ...mapping, key, file, headers };
+  if (!isMapped(mapping))
+    return { outline, entries: [{ line: null, problem: { code: 'import_columns', values: {} } }] };
+
+  const cellsOf = cellReader(table, mapping, choices.dateOrder);
+  const entries = table.rows.flatMap(row => {
+    const cells = cellsOf(row);
+    return isFooter(row, cells, mapping)
+      ? []
+      : entryAt(row.line, () => readRow(cells, mapping.kind));
+  });
+  return { outline, entries };
+}

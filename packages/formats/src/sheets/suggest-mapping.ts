@@ -1,0 +1,95 @@
+import {
+  FIELDS_OF_SHEET,
+  SHEET_FIELDS,
+  type SheetField,
+  type SheetKind,
+  type SheetMapping,
+} from '@haler/core/sheets';
+import { columnKey, currencyIn, findColumn, type Table } from '../table';
+import { COLUMN_NAMES, CUSTOMER, PAID_NAMES, SUPPLIER } from './column-names';
+
+/** "Total (CZK)" and "Částka v Kč" are "total" and "castka". The sign in "DPH %" is kept as a word. */
+function nameKey(name: string): string {
+  const words = columnKey(name.replace(/%/g, ' procent ')).split(' ');
+  const hasUnit = words.length > 1 && currencyIn(words.at(-1) ?? '') !== null;
+  return (hasUnit ? words.slice(0, -1) : words).join(' ').replace(/ (v|in)$/, '');
+}
+
+const keysOf = (names: readonly string[]) => names.map(nameKey);
+const [SUPPLIER_KEYS, CUSTOMER_KEYS, PAID_KEYS] = [
+  keysOf(SUPPLIER),
+  keysOf(CUSTOMER),
+  keysOf(PAID_NAMES),
+];
+const KEYS = new Map(SHEET_FIELDS.map(field => [field, keysOf(COLUMN_NAMES[field])]));
+const KNOWN = new Set([...KEYS.values(), SUPPLIER_KEYS, CUSTOMER_KEYS].flat());
+
+/** The header has the most known names. A sheet in another language starts at its first full row. */
+export function headerScore(keys: string[]): number {
+  const known = new Set(keys.map(nameKey).filter(key => KNOWN.has(key))).size;
+  return known >= 2 ? known * 10_000 : keys.filter(Boolean).length;
+}
+
+function kindOf(keys: string[], title: string): SheetKind {
+  const has = (names: readonly string[] = []) => findColumn(keys, names) !== undefined;
+  const hasField = (field: SheetField) => has(KEYS.get(field));
+  if (
+    !hasField('total') &&
+    !hasField('net') &&
+    (hasField('name') || has(CUSTOMER_KEYS)) &&
+    !hasField('issueDate')
+  )
+    return 'customers';
+  if (has(CUSTOMER_KEYS)) return 'documents';
+  // iDoklad heads its received invoices like its issued ones, so the file's name and title count too.
+  const saysExpenses = /\b(prijat|naklad|vydaj|expense|received|purchase)/.test(columnKey(title));
+  return has(SUPPLIER_KEYS) || hasField('category') || saysExpenses ? 'expenses' : 'documents';
+}
+
+function meaningOfPaid(cells: string[]): SheetField {
+  const filled = cells.filter(Boolean);
+  if (filled.every(cell => /^[01]$/.test(cell) || !/\d/.test(cell))) return 'state';
+  return filled.some(cell => /\d[-./] ?\w+[-./] ?\d{2,4}\b(?![.,]\d)/.test(cell))
+    ? 'paidDate'
+    : 'paidAmount';
+}
+
+export function suggestMapping({ header, above, rows }: Table, fileName: string): SheetMapping {
+  const keys = header.cells.map(nameKey);
+  const kind = kindOf(
+    keys,
+    [fileName.split('/').at(-1), ...above.slice(0, 3).flatMap(row => row.cells)].join(' '),
+  );
+  const fields: readonly SheetField[] = FIELDS_OF_SHEET[kind];
+  const cellsOf = (column: number) => rows.map(row => row.cells[column] ?? '');
+  const columns: SheetMapping['columns'] = {};
+  for (const field of fields) {
+    const party = field === 'name' ? (kind === 'expenses' ? SUPPLIER_KEYS : CUSTOMER_KEYS) : [];
+    const column = findColumn(keys, [...party, ...(KEYS.get(field) ?? [])]);
+    if (column !== undefined) columns[field] = column;
+  }
+  if (kind === 'customers') return { kind, columns };
+
+  const paid = findColumn(keys, PAID_KEYS);
+  if (paid !== undefined) columns[meaningOfPaid(cellsOf(paid))] ??= paid;
+  const { vat, dueDate, total } = columns;
+  const vatCells = vat === undefined ? [] : cellsOf(vat).filter(Boolean);
+  if (
+    vatCells.length > 0 &&
+    vatCells.every(cell => /%$|^(0|10|12|15|21|0[.,](1|12|15|21))$/.test(cell)) &&
+    vatCells.some(cell => cell !== '0')
+  ) {
+    columns.vatRate ??= vat;
+    delete columns.vat;
+  }
+  // "Splatnost" can also count days.
+  if (dueDate !== undefined && cellsOf(dueDate).every(cell => /^\d{0,3}( ?d\D*)?$/.test(cell)))
+    delete columns.dueDate;
+  if (total === undefined && columns.net === undefined && columns.owed !== undefined) {
+    columns.total = columns.owed;
+    delete columns.owed;
+  }
+  if (kind === 'documents' && columns.variableSymbol !== undefined)
+    columns.number ??= columns.variableSymbol;
+  return { kind, columns };
+}
