@@ -65,7 +65,7 @@ test('a calendar entry is marked as done, and an accountant only reads', async (
 }) => {
   const owner = await server.owner({ plan: 'pro', taxRegime: 'standard' });
   await openApp(page, owner, '/taxes');
-  await expect(page.getByText('Haler is not a tax adviser.')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Haler is not a tax adviser.')).toBeVisible();
   const entry = button(page, /^Health insurance advance/).first();
   const [title] = /Health insurance advance, \w+ \d{4}/.exec(await entry.innerText());
   await entry.click();

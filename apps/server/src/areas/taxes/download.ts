@@ -33,7 +33,7 @@ export async function pdfFile(
   const { words, company, profile, form, period, scope } = context;
   const { language, say } = words;
   const lines = linesOf(context, prepared);
-  const { balance } = prepared.draft.figures;
+  const { balance } = prepared;
   const amount = (value: Minor | null) => (value === null ? '' : formatAmount(value, language));
   const hasVat = lines.some(line => line.vat !== null);
   const figures = (one: { amount: Minor; vat: Minor | null }) => [

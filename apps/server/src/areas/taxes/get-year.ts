@@ -1,6 +1,7 @@
 import type { Company } from '@haler/contract/companies';
 import type { TaxEvent, TaxYear } from '@haler/contract/taxes';
 import { yearOf } from '@haler/core';
+import type { TaxRegime } from '@haler/core/companies';
 import { TAX_FORMS, periodDays, taxParameters, type TaxForm } from '@haler/core/taxes';
 import type { Scope } from '../../platform';
 import { getCompany } from '../companies';
@@ -63,6 +64,20 @@ async function toEvent(
 const incomeOf = async (scope: Scope, year: number) =>
   sumOfSources((await readReceipts(scope, year)).sources);
 
+/** On the flat rate the return is there only to compare with. */
+const ANNUAL: Record<TaxRegime, TaxForm[]> = {
+  flat: ['incomeTax'],
+  standard: ['incomeTax', 'social', 'health'],
+  company: ['companyTax'],
+};
+
+async function annualForms(scope: Scope, company: Company, year: number) {
+  const { regime } = (await getProfile(scope, year, company)).profile;
+  return taxParameters(year)
+    ? ANNUAL[regime].map(form => ({ form, period: String(year), changed: false }))
+    : [];
+}
+
 export async function getTaxYear(scope: Scope, year: number): Promise<TaxYear> {
   const words = wordsIn(scope.actor.language);
   const company = await getCompany(scope);
@@ -85,20 +100,11 @@ export async function getTaxYear(scope: Scope, year: number): Promise<TaxYear> {
         })
       : null;
 
-  const annual: TaxForm[] =
-    profile.regime === 'company'
-      ? ['companyTax']
-      : profile.regime === 'flat'
-        ? ['incomeTax']
-        : ['incomeTax', 'social', 'health'];
   const outdated = await readOutdated(scope);
-  const forms = [year - 1, year]
-    .flatMap(one =>
-      taxParameters(one) ? annual.map(form => ({ form, period: String(one), changed: false })) : [],
-    )
-    .filter(
-      ({ form, period }) => !outdated.some(one => one.form === form && one.period === period),
-    );
+  const forms = [
+    ...(await annualForms(scope, company, year - 1)),
+    ...(await annualForms(scope, company, year)),
+  ].filter(({ form, period }) => !outdated.some(one => one.form === form && one.period === period));
   return {
     events,
     flat: status?.flat ?? null,

@@ -138,6 +138,8 @@ test('a flat-rate trader’s 2026', async () => {
     flatTotal: 109_944,
   });
 
+  expect(await figures('incomeTax', '2026')).not.toHaveProperty('balance');
+
   expect((await year(2027)).events[1].payment.qr).toBeNull();
   await saveProfile(2027);
   const [notice, january] = (await year(2027)).events;
@@ -342,6 +344,25 @@ test('a payer’s 2026', async () => {
     'pdf',
   );
   expect(Buffer.from(pdf.bytes).toString('latin1', 0, 5)).toBe('%PDF-');
+});
+
+test('a company’s estimate counts what it sold, paid or not', async () => {
+  const { books, spend, figures, form } = await business({ ...PAYER, taxRegime: 'company' }, 2026, {
+    regime: 'company',
+    otherExpenses: kc(100_000),
+    paidTax: kc(30_000),
+  });
+  await books.issued({ ...dated('2026-12-15'), priceMode: 'net', lines: work(500_900) });
+  await spend('2026-12-16', 24_200, taxedAt(20_000, { paidDate: null }));
+  await spend('2026-12-17', 121_000, taxedAt(100_000, { category: 'equipment' }));
+  expect(await figures('companyTax', '2026')).toMatchObject({
+    profit: 380_900,
+    excluded: 100_000,
+    taxBase: 380_000,
+    tax: 79_800,
+    balance: 49_800,
+  });
+  expect(await form('companyTax', '2026')).toMatchObject({ hasXml: false, canFile: false });
 });
 
 test('a reviewed return is sent once, and a later change leads to a correction', async () => {

@@ -32,7 +32,6 @@ export async function getForm(scope: Scope, key: FormKey): Promise<TaxFormView> 
       ...line,
       traced: line.sources !== undefined,
     })),
-    balance: draft.figures.balance,
     recipient: draft.recipient,
     canFile: (hasXml && isNew) || unsettled !== undefined,
   };

@@ -20,6 +20,7 @@ export async function readSpending(
 ) {
   const deductible: FigureSource[] = [];
   const excluded: FigureSource[] = [];
+  const claimed = { carCosts: false, tripFuel: false };
   for (const expense of await readExpenses(scope, yearPeriod(year), by)) {
     const { id, category, supplierName, date } = expense;
     const status = vatStatusOn(vatHistory, date);
@@ -34,10 +35,12 @@ export async function readSpending(
       vat: null,
     };
     (counts ? deductible : excluded).push(source);
+    claimed.carCosts ||= category === 'car' && source.amount > 0;
   }
   for (let month = 1; month <= 12; month++) {
     for (const { date, from, to, allowance } of (await getTripMonth(scope, monthKey(year, month)))
       .items) {
+      claimed.tripFuel ||= allowance.fuel > 0;
       if (allowance.total > 0)
         deductible.push({
           link: '/mileage',
@@ -48,5 +51,5 @@ export async function readSpending(
         });
     }
   }
-  return { deductible, excluded };
+  return { deductible, excluded, mayCountFuelTwice: claimed.carCosts && claimed.tripFuel };
 }

@@ -187,9 +187,9 @@ export async function draftAnnualForm(
 ): Promise<FormDraft> {
   const { scope, words, company, profile, year } = context;
   const { sources, unconverted } = await readReceipts(scope, year);
-  const { deductible, excluded } = profile.realExpenses
+  const { deductible, excluded, mayCountFuelTwice } = profile.realExpenses
     ? await readSpending(scope, company, year, 'paidDate')
-    : { deductible: [], excluded: [] };
+    : { deductible: [], excluded: [], mayCountFuelTwice: false };
   const figures = annualFigures(law, profile, {
     income: sumOfSources(sources),
     spent: sumOfSources(deductible),
@@ -209,5 +209,12 @@ export async function draftAnnualForm(
   const missingRates = unconverted
     .slice(0, 1)
     .map(({ title, link }) => words.note('blocking', 'noRate', { name: title }, link));
-  return { ...part, notes: [...missingRates, ...part.notes] };
+  return {
+    ...part,
+    notes: [
+      ...missingRates,
+      ...(mayCountFuelTwice ? [words.note('warning', 'fuelTwice')] : []),
+      ...part.notes,
+    ],
+  };
 }

@@ -11,7 +11,12 @@ export async function draftCompanyTax(
 ): Promise<FormDraft> {
   const { scope, words, company, profile, year } = context;
   const sales = await readSales(scope, year);
-  const { deductible, excluded } = await readSpending(scope, company, year, 'date');
+  const { deductible, excluded, mayCountFuelTwice } = await readSpending(
+    scope,
+    company,
+    year,
+    'date',
+  );
   const [revenue, costs] = [sumOfSources(sales), sumOfSources(deductible) + profile.otherExpenses];
   const tax = companyTax(law, revenue - costs);
   return {
@@ -31,7 +36,10 @@ export async function draftCompanyTax(
       plainLine(words, 'advancesPaid', profile.paidTax, words.say('fromProfile')),
     ],
     figures: { digest: digestOf([revenue, costs]), balance: tax - profile.paidTax },
-    notes: [words.note('warning', 'estimateOnly')],
+    notes: [
+      words.note('warning', 'estimateOnly'),
+      ...(mayCountFuelTwice ? [words.note('warning', 'fuelTwice')] : []),
+    ],
     needs: [],
     recipient: null,
     isBalanceDoubtful: true,

@@ -58,10 +58,7 @@ export async function draftForm(context: FormContext): Promise<FormDraft> {
       };
 }
 
-function fileObstacles(
-  { form, year, words, company, profile }: FormContext,
-  draft: FormDraft,
-): TaxNote[] {
+function fileObstacles({ form, year, words, profile }: FormContext, draft: FormDraft): TaxNote[] {
   if (!draft.toXml) return [];
   if (!editionOf(form, year)) return [words.note('blocking', 'noEdition', { year })];
   const missing = draft.needs
@@ -98,7 +95,14 @@ export async function prepareForm(context: FormContext) {
     last !== undefined && last.figures.digest !== draft.figures.digest && !blocks(draft.notes);
 
   const timing = [
-    ...(isDue ? [] : [words.note('blocking', 'notDue')]),
+    ...(isDue
+      ? []
+      : [
+          words.note(
+            'blocking',
+            profile.regime === 'flat' && !isVatForm(form) ? 'onlyToCompare' : 'notDue',
+          ),
+        ]),
     ...(today > periodDays(period).to ? [] : [words.note('blocking', 'periodOpen')]),
   ];
   const obstacles = isDue ? fileObstacles(context, draft) : [];
@@ -133,6 +137,7 @@ export async function prepareForm(context: FormContext) {
     notes,
     hasXml,
     isNew,
+    balance: isDue ? draft.figures.balance : null,
     canMarkFiled: isNew && !unsettled && Boolean(toXml) && !blocks([...timing, ...draft.notes]),
     fingerprint: digestOf([
       draft.figures,

@@ -55,10 +55,10 @@ export const FIGURES = {
     ru: '{percent} % доходов до 2 000 000 CZK.',
   },
   howRealExpenses: {
-    en: 'Expenses paid in the year, trip allowances, and {amount} from your tax profile.',
-    cs: 'Výdaje zaplacené během roku, cestovní náhrady a {amount} z daňového profilu.',
-    uk: 'Сплачені за рік витрати, компенсації за поїздки та {amount} з податкового профілю.',
-    ru: 'Оплаченные за год расходы, компенсации за поездки и {amount} из налогового профиля.',
+    en: 'Expenses paid in the year, trip allowances, and {amount} from your tax profile. Enter wages and depreciation there.',
+    cs: 'Výdaje zaplacené během roku, cestovní náhrady a {amount} z daňového profilu. Mzdy a odpisy zadejte tam.',
+    uk: 'Сплачені за рік витрати, компенсації за поїздки та {amount} з податкового профілю. Зарплати й амортизацію внесіть туди.',
+    ru: 'Оплаченные за год расходы, компенсации за поездки и {amount} из налогового профиля. Зарплаты и амортизацию внесите туда.',
   },
   howCosts: {
     en: 'The year’s expenses, trip allowances, and {amount} from the tax profile. Enter wages and depreciation there.',

@@ -32,6 +32,18 @@ export const NOTES = {
     uk: 'Цю форму за цей період подавати не потрібно.',
     ru: 'Эту форму за этот период подавать не нужно.',
   },
+  onlyToCompare: {
+    en: 'On the flat rate you file no return, so this is only a comparison. If you must file one, change that year’s tax profile.',
+    cs: 'V paušálním režimu přiznání nepodáváte, jde jen o srovnání. Musíte-li ho podat, změňte daňový profil daného roku.',
+    uk: 'На паушальному податку декларацію не подають, це лише порівняння. Якщо мусите подати, змініть профіль того року.',
+    ru: 'На паушальном налоге декларацию не подают, это лишь сравнение. Если нужно подать, измените профиль того года.',
+  },
+  fuelTwice: {
+    en: 'Both trip allowances for fuel and car expenses are counted. The same fuel may count only once: mark such receipts as 100% private.',
+    cs: 'Započteny jsou náhrady za palivo i výdaje na auto. Totéž palivo lze uplatnit jen jednou: takové účtenky označte jako 100% soukromé.',
+    uk: 'Враховано і компенсації за пальне, і витрати на авто. Те саме пальне враховують лише раз: позначте такі чеки як на 100 % приватні.',
+    ru: 'Учтены и компенсации за топливо, и расходы на авто. Одно и то же топливо учитывают лишь раз: отметьте такие чеки как на 100 % личные.',
+  },
   periodOpen: {
     en: 'The period is not over, so these are the figures so far.',
     cs: 'Období neskončilo, částky jsou průběžné.',
