@@ -3,13 +3,15 @@ import type { CustomerReading, Interval, SentenceContext, SentenceType } from '.
 import { takeCustomer } from '../sentence/customers';
 import { dayAt, lengthAt } from '../sentence/dates';
 import { findType } from '../sentence/document-type';
+import { mayBeSaved } from '../sentence/is-request';
 import { takePercentOff } from '../sentence/lines';
 import { amountAt } from '../sentence/money';
 import type { Scan } from '../sentence/scan';
 import { takeTerms } from '../sentence/terms';
 import type { PriceMode } from '../sentence/vat';
 import { WORDS } from '../sentence/words';
-import { readLineEdits, type LineEdit, type ShownLine } from './line-edits';
+import { readLineEdits, type LineEdit } from './line-edits';
+import type { ShownLine } from './line-values';
 import { CHAT } from './words';
 
 /** What a message changes in a draft. Null leaves a field as it is. */
@@ -83,11 +85,16 @@ function takeLooseDueDate(scan: Scan, today: Day, draft: ShownDraft): Day | null
     WORDS.create,
   );
   if (!dueWord && rest.rest().length > 0) return null;
-  const stale = scan.each(i =>
-    scan.before(CHAT.old, i) ? (lengthAt(scan, i, today) ?? amountAt(scan, i)) : null,
-  );
-  for (const span of [term, dueWord, ...(dueWord ? stale : [])]) scan.take(span);
+  scan.take(term);
+  scan.take(dueWord);
   return term.value;
+}
+
+/** The "not 14" of "due in 30 days, not 14", unless another number makes it an old price. */
+function takeOldTerm(scan: Scan, today: Day) {
+  const [amount, another] = scan.each(i => amountAt(scan, i));
+  if (amount && !another && scan.before(CHAT.old, amount.start))
+    scan.take(lengthAt(scan, amount.start, today) ?? amount);
 }
 
 function takeNewCustomer(
@@ -105,18 +112,15 @@ function takeNewCustomer(
   };
   const trial = scan.fork();
   const customer = attempt(trial);
-  const saved = customer.id !== null || customer.ico !== null || customer.candidates.length > 0;
   const introduced =
     fields.some(word => word.value === 'customer') ||
     (/^\p{Lu}/u.test(customer.name ?? '') &&
       (scan.first(WORDS.to) ?? scan.first(WORDS.for)) &&
       !scan.first(CHAT.add) &&
       scan.each(i => amountAt(scan, i)).length === 0);
-  if (
-    saved
-      ? customer.doubtful && customer.id !== null && !introduced && scan.first(CHAT.add)
-      : !(customer.name && introduced)
-  )
+  // In "add studio hire" a word of a name only describes the new line.
+  const isChance = customer.doubtful && customer.id !== null && scan.first(CHAT.add) !== null;
+  if (!(introduced ? mayBeSaved(customer) || customer.name : mayBeSaved(customer) && !isChance))
     return null;
   return attempt(scan);
 }
@@ -160,11 +164,7 @@ export function readCorrection(
   for (const span of type?.mentions ?? []) scan.take(span);
   const terms = takeTerms(scan, today, type);
   const dueDate = terms.dueDate ?? (describes ? null : takeLooseDueDate(scan, today, draft));
-  if (terms.dueDate)
-    for (const span of scan.each(i =>
-      scan.before(CHAT.old, i) ? (lengthAt(scan, i, today) ?? amountAt(scan, i)) : null,
-    ))
-      if (scan.each(i => amountAt(scan, i)).length < 2) scan.take(span);
+  if (dueDate) takeOldTerm(scan, today);
   const discount = takePercentOff(scan);
   const currency = terms.currency ?? scan.all(WORDS.currency).at(-1)?.value ?? null;
   const named =

@@ -6,6 +6,7 @@ import {
   type SentenceReading,
 } from '../sentence';
 import { takeCustomer } from '../sentence/customers';
+import { mayBeSaved } from '../sentence/is-request';
 import { describe } from '../sentence/lines/description';
 import { amountAt } from '../sentence/money';
 import { Scan } from '../sentence/scan';
@@ -44,8 +45,11 @@ export type Intent =
 const LONGEST_REMARK = 80;
 
 const hasAmount = (scan: Scan) => scan.each(i => amountAt(scan, i)).length > 0;
-const isSaved = ({ customer }: SentenceReading) =>
-  customer.id !== null || customer.ico !== null || customer.candidates.length > 0;
+const isSaved = ({ customer }: SentenceReading) => mayBeSaved(customer);
+const hasCustomer = (reading: SentenceReading) =>
+  isSaved(reading) || reading.customer.name !== null;
+const isDescribed = ({ lines, unpriced }: SentenceReading) =>
+  unpriced !== '' || lines.some(line => line.text);
 const isCorrecting = (scan: Scan) =>
   scan.all(CHAT.change).some(word => word.start <= 3 && !scan.at(WORDS.create, word.start)) ||
   scan.first(CHAT.refusal) !== null;
@@ -83,6 +87,41 @@ function isPurchase(scan: Scan, reading: SentenceReading, context: TurnContext):
   if (scan.first(CHAT.spendLoosely) && !type)
     return !(context.open && isCorrecting(scan)) && !/\d{7}/.test(scan.text);
   return !context.open && !reading.namesType && scan.first(CHAT.category) !== null;
+}
+
+/** An errand's word may as well describe a line or correct what is open. */
+function onlySoundsLike(
+  errand: Errand,
+  scan: Scan,
+  reading: SentenceReading,
+  { open, asked }: TurnContext,
+): boolean {
+  const isWhole =
+    reading.understood &&
+    reading.namesType &&
+    reading.lines.length > 0 &&
+    hasCustomer(reading) &&
+    isDescribed(reading);
+  if (isWhole && errand.kind !== 'repeat') return true;
+  if (!open || isQuestion(scan)) return false;
+  if (open.kind === 'expense' && scan.first(CHAT.unpaid)) return true;
+  // "Switch to euros", "switch to Nord Corp".
+  if (errand.kind === 'company') return isSaved(reading) || !scan.first(WORDS.party);
+  return asked === 'text' && errand.kind !== 'help';
+}
+
+/** Beside an open draft, only a sentence that stands on its own starts another. */
+function startsDocument(
+  scan: Scan,
+  reading: SentenceReading,
+  { open, asked }: TurnContext,
+): boolean {
+  if (!reading.understood || open?.kind !== 'document') return reading.understood;
+  const adds = scan.at(CHAT.add, scan.skip(0, CHAT.but)) !== null;
+  if (reading.namesType ? !hasCustomer(reading) : adds || !isSaved(reading)) return false;
+  const [priced, described] = [reading.lines.length > 0, isDescribed(reading)];
+  if (isCorrecting(scan)) return priced && described;
+  return reading.namesType ? priced || described || !asked : priced && described && !asked;
 }
 
 /** The answer to the bot's own question. */
@@ -132,44 +171,16 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
     return reading.understood && reading.namesType
       ? { kind: 'document', reading, replaces: false }
       : { kind: 'unknown', mayCorrect: true };
-  const priced = reading.lines.length > 0;
-  const hasCustomer = isSaved(reading) || reading.customer.name !== null;
-  const described = reading.lines.some(line => line.text) || reading.unpriced !== '';
   const correcting = open !== undefined && isCorrecting(scan);
-  const isWhole = reading.understood && reading.namesType && priced && hasCustomer && described;
-
-  if (isPurchase(scan, reading, context) && !(open?.kind === 'expense' && correcting))
+  if (isPurchase(scan, reading, context) && !(open?.kind === 'expense' && correcting)) {
     return { kind: 'expenses', expenses: readExpenses(scan, today) };
+  }
   const errand = readErrand(scan, context);
-  const yields =
-    (isWhole && errand?.kind !== 'repeat') ||
-    (open &&
-      !isQuestion(scan) &&
-      (errand?.kind === 'company'
-        ? isSaved(reading) || !scan.first(WORDS.party)
-        : context.asked === 'text' && errand?.kind !== 'help'));
-  const marksUnpaid = open?.kind === 'expense' && !isQuestion(scan) && scan.first(CHAT.unpaid);
-  if (errand && !yields && !marksUnpaid) return { kind: 'errand', errand };
-
-  const adds =
-    open?.kind === 'document' && scan.at(CHAT.add, scan.skip(0, CHAT.but)) && !reading.namesType;
-  const isNew =
-    reading.understood &&
-    !adds &&
-    (open?.kind !== 'document' ||
-      (hasCustomer &&
-        (reading.namesType || isSaved(reading)) &&
-        (correcting
-          ? priced && described
-          : reading.namesType
-            ? priced || described || !context.asked
-            : priced && described && !context.asked)));
-  if (isNew)
-    return {
-      kind: 'document',
-      reading,
-      replaces: open?.kind === 'document' && (correcting || context.asked !== undefined),
-    };
+  if (errand && !onlySoundsLike(errand, scan, reading, context)) return { kind: 'errand', errand };
+  if (startsDocument(scan, reading, context)) {
+    const replaces = open?.kind === 'document' && (correcting || context.asked !== undefined);
+    return { kind: 'document', reading, replaces };
+  }
 
   const label =
     choices.length > 0 && !hasAmount(scan.fork()) && !isSaved(reading)

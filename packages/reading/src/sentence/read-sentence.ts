@@ -1,6 +1,7 @@
 import type { Day, DocumentLanguage, UiLanguage } from '@haler/core';
 import { takeCustomer, type CustomerReading, type Directory } from './customers';
-import { findType, takeOriginalNumber, type SentenceType, type TypeReading } from './document-type';
+import { findType, takeOriginalNumber, type SentenceType } from './document-type';
+import { isRequest } from './is-request';
 import { readLines, type SentenceLine } from './lines';
 import { Scan } from './scan';
 import { takeTerms, type Interval } from './terms';
@@ -50,22 +51,6 @@ export interface SentenceContext {
   language?: UiLanguage;
 }
 
-/** A question, or talk about a document that exists. Asked before any rule takes its words. */
-function otherBusiness(scan: Scan, type: TypeReading | null) {
-  const asksAt = (i: number) =>
-    (scan.at(WORDS.question, i)?.end ?? 0) >= (scan.at(WORDS.filler, i)?.end ?? 1);
-  let opening = 0;
-  while (!asksAt(opening) && (scan.isSign(opening, ',!') || scan.at(WORDS.filler, opening))) {
-    opening = scan.at(WORDS.filler, opening)?.end ?? opening + 1;
-  }
-  const asks = asksAt(opening) && !scan.tokens[opening + 1]?.glued;
-  const words = scan
-    .all(WORDS.otherBusiness)
-    .filter(word => !(scan.isSign(word.start - 1, '-') && scan.tokens[word.start]?.glued))
-    .filter(word => !type?.mentions.some(span => span.start < word.end && word.start < span.end));
-  return { asks, words };
-}
-
 /** With no known word for a document, one that opens the sentence before "for" may be such a word. */
 function mayNameType(scan: Scan): boolean {
   const first = scan.skip(0, WORDS.filler, WORDS.create, WORDS.article);
@@ -96,14 +81,13 @@ function takeEmail(scan: Scan): string | null {
 
 /** Reads a text that the caller has begun to scan. */
 export function readDocument(scan: Scan, { today, directory }: SentenceContext): SentenceReading {
+  const whole = scan.fork();
   const email = takeEmail(scan);
   const named = findType(scan);
-  const other = otherBusiness(scan, named);
   const originalNumber = named?.value === 'credit' ? takeOriginalNumber(scan) : null;
   const customer = takeCustomer(scan, directory, named?.mentions);
   // The word may have been part of the name: "Invoice Credit Plus".
   const type = named && scan.free(named.start) ? named : findType(scan);
-  const asked = type !== null && scan.all(WORDS.create).some(word => word.start < type.start);
   for (const span of type?.mentions ?? []) scan.take(span);
   const terms = takeTerms(scan, today, type);
   for (const span of type?.mentions ?? []) {
@@ -118,47 +102,8 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
   const otherInterval = scan.take(
     scan.all(WORDS.otherInterval).find(({ end }) => scan.isBreak(end)) ?? null,
   );
-  const errands = other.words.filter(word => scan.free(word.start));
-  const { lines, unpriced, currencies, per, doubtful } = readLines(scan, today, terms.vat);
-
-  const priced = lines.length > 0;
-  const saved = customer.id !== null || customer.candidates.length > 0 || customer.ico !== null;
-  const described = (start: number) =>
-    scan.tokens.some(
-      (_, i) =>
-        i < start && i > (type?.start ?? 0) && (scan.at(WORDS.for, i) ?? scan.at(WORDS.about, i)),
-    );
-  const parted = (from: number, to: number) =>
-    scan.tokens.slice(from, to).some(token => token.dot || ',;:-'.includes(token.key));
-  const isErrand = errands.some(({ start }) => {
-    // After the price, "lunch" and "call" describe; "paid" never does.
-    if (!type)
-      return (
-        !described(start) &&
-        (scan.at(WORDS.moneyTalk, start) !== null ||
-          !scan.tokens.slice(0, start).some(token => token.kind === 'number'))
-      );
-    if (start > type.start) return !priced && !described(start);
-    // "Just got back from the site, bill them 4,700" only tells a story first.
-    return !(priced && (asked || parted(start, type.start))) && type.value !== 'cashReceipt';
-  });
-  const opensWithVerb = scan.at(WORDS.create, scan.skip(0, WORDS.filler)) !== null;
-  // Thinking aloud may open with a question, and still end in an order.
-  const asks =
-    other.asks &&
-    !(priced && asked && type && parted(0, type.start) && !scan.text.trimEnd().endsWith('?'));
-  const wanted = type
-    ? priced ||
-      saved ||
-      originalNumber !== null ||
-      asked ||
-      (type.start === 0 && customer.name !== null) ||
-      scan.rest().length === 0
-    : priced &&
-      (saved ||
-        (customer.name !== null &&
-          lines.some(line => line.text) &&
-          (currencies.length > 0 || opensWithVerb)));
+  const read = readLines(scan, today, terms.vat);
+  const { lines, unpriced, currencies, per, doubtful } = read;
 
   const allCurrencies = new Set([...currencies, ...(terms.currency ? [terms.currency] : [])]);
   const stray = scan
@@ -181,7 +126,12 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
     recurring: terms.recurring === null && (impliedInterval ?? otherInterval) !== null,
   };
   return {
-    understood: wanted && !asks && !isErrand,
+    understood: isRequest(whole, scan, {
+      type,
+      customer,
+      lines: read,
+      namesOriginal: originalNumber !== null,
+    }),
     type:
       cash && !type?.isExact && (type?.value ?? 'invoice') === 'invoice'
         ? 'cashReceipt'

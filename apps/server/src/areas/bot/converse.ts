@@ -45,21 +45,26 @@ export interface Incoming extends Place {
   seenPrompt?: string | null;
 }
 
-/** Access is checked at every turn. Someone who has left a company continues in another of theirs. */
+/**
+ * Access is checked at every turn. Someone who has left a company, or whose client's plan has
+ * lapsed, continues in the first one that still opens.
+ */
 async function enter(
   platform: Platform,
-  { userId, companyId: first }: Incoming,
+  { userId, companyId }: Incoming,
   known: Conversation | null,
 ) {
-  const open = (companyId: string) => openScope(platform, { userId, companyId, via: 'bot' });
-  const wanted = known?.companyId ?? first;
-  const scope =
-    wanted &&
-    (await open(wanted).catch((error: unknown) => {
-      if (error instanceof AppError && error.code === 'not_found') return null;
+  const open = (companyId: string) =>
+    openScope(platform, { userId, companyId, via: 'bot' }).catch((error: unknown) => {
+      if (error instanceof AppError && ['not_found', 'plan_limit'].includes(error.code))
+        return null;
       throw error;
-    }));
-  return scope || open(found((await listMemberships(platform, userId))[0]).id);
+    });
+  const wanted = known?.companyId ?? companyId;
+  let scope = wanted ? await open(wanted) : null;
+  for (const { id } of scope ? [] : await listMemberships(platform, userId))
+    scope ??= await open(id);
+  return found(scope);
 }
 
 async function takeTurn(

@@ -6,6 +6,7 @@ import type { Match, Span } from '../phrases';
 import type { Scan } from '../scan';
 import { WORDS } from '../words';
 import type { Words } from '../words/en';
+import { czechRateSign, isPartOfWord, perAt, skipTaken } from './neighbours';
 
 export type Unit = keyof Words['unit'];
 export type Role = 'price' | 'quantity' | 'text';
@@ -25,65 +26,6 @@ export interface Figure {
   fits: Partial<Record<Role, number>>;
   /** "Room 12 800" could also be 12,800. */
   unsure: boolean;
-}
-
-/** "per hour", "/h", "a day", "each", "za kus", "per person". */
-function perAt(scan: Scan, start: number): Match<Unit | null> | null {
-  const each =
-    scan.at(WORDS.each, start) ??
-    scan.at(WORDS.repeat, start) ??
-    scan.at(WORDS.repeatLoosely, start);
-  const lead = scan.at(WORDS.per, start) ?? scan.at(WORDS.one, start);
-  const unit = lead && scan.at(WORDS.unit, lead.end);
-  // "za hodinu konzultace" and "a day trip" say what is sold, though the sum is the same.
-  if (unit) return { start, end: unit.end, value: unit.value };
-  if (each && (!lead || each.end >= lead.end)) return { start, end: each.end, value: null };
-  if (!lead || scan.free(lead.end)?.kind !== 'word') return null;
-  const noun = scan.tokens[lead.end]?.key ?? '';
-  // "4 lekce, 500 za lekci": the noun was counted before.
-  const counted = scan.tokens.some(
-    (token, i) =>
-      i < start &&
-      i > 0 &&
-      token.key.slice(0, 4) === noun.slice(0, 4) &&
-      [1, 2].some(
-        back => scan.free(i - back)?.kind === 'number' || scan.at(WORDS.number, i - back),
-      ),
-  );
-  const plainlyPer = ['/', 'per'].includes(scan.tokens[start]?.key ?? '') || lead.end > start + 1;
-  return counted || plainlyPer ? { start, end: lead.end + 1, value: null } : null;
-}
-
-/** "A4", "3D", "3-day", "COVID-19", "2nd", "256 GB", "50%". */
-function isPartOfWord(scan: Scan, { start, end, isMoney, numeral }: Amount): boolean {
-  if (isMoney) return false;
-  const before = scan.free(start - 1);
-  const after = scan.free(end);
-  const gluedBefore =
-    scan.tokens[start]?.glued &&
-    before &&
-    !before.dot &&
-    (before.kind === 'word' || (before.key === '-' && before.glued && numeral.value < 100));
-  if (gluedBefore && !scan.before(WORDS.times, start) && !scan.before(WORDS.rate, start))
-    return true;
-  if (scan.at(WORDS.measure, end) ?? scan.at(WORDS.percent, end)) return true;
-  if (
-    numeral.form === 'bare' &&
-    numeral.value <= 31 &&
-    scan.tokens[start]?.dot &&
-    after &&
-    !after.capital &&
-    after.kind !== 'sign'
-  )
-    return true;
-  if (/^\d\d?\.\d\d?$/.test(scan.tokens[start]?.text ?? '') && scan.tokens[start]?.dot && after)
-    return true;
-  if (!after?.glued || scan.tokens[end - 1]?.dot) return false;
-  if (after.key === '-') return scan.free(end + 1)?.glued === true && numeral.value < 100;
-  return (
-    after.kind === 'word' &&
-    !(scan.at(WORDS.unit, end) ?? scan.at(WORDS.times, end) ?? scan.at(WORDS.each, end))
-  );
 }
 
 function sizeFit({ value, form }: Amount['numeral']): number {
@@ -179,17 +121,6 @@ function figureOf(scan: Scan, amount: Amount, today: Day, unsure: boolean): Figu
 
 const rateFollows = (scan: Scan, i: number) =>
   scan.at(WORDS.rate, i) !== null || scan.isSign(i, ',');
-
-/** "à" is written in any language, and folds to the English article. */
-const czechRateSign = (scan: Scan, end: number) =>
-  /^[àá]$/i.test(scan.free(end - 1)?.text ?? '') ? { start: end - 1, end } : null;
-
-/** "900 bez DPH za hodinu": the phrase about VAT is already taken. */
-function skipTaken(scan: Scan, start: number): number {
-  let i = start;
-  while (scan.tokens[i] && !scan.free(i)) i++;
-  return i;
-}
 
 /** "An hour and a half", "2 hours 30 minutes", "1:30 h". */
 function durationAt(scan: Scan, start: number): Figure | null {

@@ -65,6 +65,8 @@ export async function correctDraft(
     edit => edit.op !== 'add' && edit.index === null && task.content.lines.length > 0,
   );
   const customer = correction.customer && (await withRegistered(chat.scope, correction.customer));
+  // An address that was given for one customer must not follow the draft to another.
+  if (customer && task.content.customerId) Object.assign(task, { to: undefined, send: false });
   const before = JSON.stringify(task.content);
   const saved = await change(chat, task, {
     ...correction,

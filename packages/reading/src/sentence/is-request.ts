@@ -1,0 +1,95 @@
+import type { CustomerReading } from './customers';
+import type { TypeReading } from './document-type';
+import type { LinesReading } from './lines';
+import type { Scan } from './scan';
+import { WORDS } from './words';
+
+export const mayBeSaved = ({ id, ico, candidates }: CustomerReading) =>
+  id !== null || ico !== null || candidates.length > 0;
+
+interface Findings {
+  type: TypeReading | null;
+  customer: CustomerReading;
+  lines: LinesReading;
+  namesOriginal: boolean;
+}
+
+/** "Hi, how much…" asks; "can you" and "how about" only lead to a request. */
+function opensWithQuestion(whole: Scan): boolean {
+  const asksAt = (i: number) =>
+    (whole.at(WORDS.question, i)?.end ?? 0) >= (whole.at(WORDS.filler, i)?.end ?? 1);
+  let opening = 0;
+  while (!asksAt(opening) && (whole.isSign(opening, ',!') || whole.at(WORDS.filler, opening))) {
+    opening = whole.at(WORDS.filler, opening)?.end ?? opening + 1;
+  }
+  return asksAt(opening) && !whole.tokens[opening + 1]?.glued;
+}
+
+const hasVerb = (whole: Scan, type: TypeReading) =>
+  whole.all(WORDS.create).some(word => word.start < type.start);
+
+const areParted = (scan: Scan, from: number, to: number) =>
+  scan.tokens.slice(from, to).some(token => token.dot || ',;:-'.includes(token.key));
+
+/** Whether a word such as "paid" or "remind" is what the text is about, and not part of a line. */
+function isOtherBusiness(
+  whole: Scan,
+  rest: Scan,
+  start: number,
+  { type, lines }: Findings,
+): boolean {
+  const priced = lines.lines.length > 0;
+  const hyphenated = rest.isSign(start - 1, '-') && rest.tokens[start]?.glued;
+  const described = rest.tokens.some(
+    (_, i) =>
+      i < start && i > (type?.start ?? 0) && (rest.at(WORDS.for, i) ?? rest.at(WORDS.about, i)),
+  );
+  if (hyphenated) return false;
+  if (!type) {
+    // After the price, "lunch" and "call" describe; "paid" never does.
+    const afterPrice = rest.tokens.slice(0, start).some(token => token.kind === 'number');
+    return !described && (!afterPrice || rest.at(WORDS.moneyTalk, start) !== null);
+  }
+  if (start > type.start) return !priced && !described;
+  // "Just got back from the site, bill them 4,700" only tells a story first.
+  const endsInOrder = priced && (hasVerb(whole, type) || areParted(rest, start, type.start));
+  return !endsInOrder && type.value !== 'cashReceipt';
+}
+
+/** Without a word for a document, it takes a price and somebody to pay it. */
+function saysEnough(
+  whole: Scan,
+  rest: Scan,
+  { type, customer, lines, namesOriginal }: Findings,
+): boolean {
+  const priced = lines.lines.length > 0;
+  if (type) {
+    const isTerse = (type.start === 0 && customer.name !== null) || rest.rest().length === 0;
+    return priced || mayBeSaved(customer) || namesOriginal || hasVerb(whole, type) || isTerse;
+  }
+  const isOrder =
+    lines.currencies.length > 0 || whole.at(WORDS.create, whole.skip(0, WORDS.filler)) !== null;
+  return (
+    priced &&
+    (mayBeSaved(customer) ||
+      (customer.name !== null && isOrder && lines.lines.some(line => line.text)))
+  );
+}
+
+/** Whether the text asks for a new document. `whole` is the scan before any rule, `rest` after. */
+export function isRequest(whole: Scan, rest: Scan, findings: Findings): boolean {
+  const { type, lines } = findings;
+  // Thinking aloud may open with a question, and still end in an order.
+  const endsInOrder =
+    type &&
+    lines.lines.length > 0 &&
+    hasVerb(whole, type) &&
+    areParted(whole, 0, type.start) &&
+    whole.tokens.at(-1)?.key !== '?';
+  if (opensWithQuestion(whole) && !endsInOrder) return false;
+  const others = whole.all(WORDS.otherBusiness).filter(word => rest.free(word.start));
+  return (
+    saysEnough(whole, rest, findings) &&
+    !others.some(word => isOtherBusiness(whole, rest, word.start, findings))
+  );
+}
