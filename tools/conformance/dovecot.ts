@@ -1,11 +1,11 @@
 // Debian's Dovecot (package dovecot-imapd) on loopback, with one mailbox in a scratch folder.
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { chmod, chown, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { ImapFlow } from 'imapflow';
-import { eventually, freePort } from '../programs';
+import { freePort } from '../programs';
+import { startProgram } from './start-program';
 
 const AUTHSERV_ID = 'mail.haler.test';
 const AUTH = { user: 'inbox', pass: 'secret' };
@@ -71,18 +71,12 @@ service imap-login {
     }
   }
 
-  async function launch() {
-    const env = { PATH: `${process.env.PATH}:/usr/sbin` };
-    const child = spawn('dovecot', ['-F', '-c', config], { env, stdio: 'inherit' });
-    await once(child, 'spawn');
-    const ended = once(child, 'exit');
-    const halt = async () => void (child.kill(), await ended);
-    await eventually(() => session(async () => true).catch(() => false)).catch(async error => {
-      await halt();
-      throw error;
+  const launch = () =>
+    startProgram('dovecot', ['-F', '-c', config], {
+      env: { PATH: `${process.env.PATH}:/usr/sbin` },
+      stdio: 'inherit',
+      ready: () => session(async () => true),
     });
-    return halt;
-  }
   let halt = await launch();
 
   return {

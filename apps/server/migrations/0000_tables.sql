@@ -122,6 +122,50 @@ CREATE TABLE "card_gateways" (
 );
 --> statement-breakpoint
 ALTER TABLE "card_gateways" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "chat_link_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_link_codes_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "chat_link_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "chat_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"company_id" uuid,
+	"channel" text NOT NULL,
+	"place" text NOT NULL,
+	"sender" text NOT NULL,
+	"linked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_links_place_sender_unique" UNIQUE("place","sender")
+);
+--> statement-breakpoint
+ALTER TABLE "chat_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "matrix_devices" (
+	"account" text PRIMARY KEY NOT NULL,
+	"holder" uuid NOT NULL,
+	"sealed_state" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "matrix_devices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "matrix_keys" (
+	"name_hash" text PRIMARY KEY NOT NULL,
+	"account" text NOT NULL,
+	"sealed_record" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "matrix_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "matrix_queue" (
+	"key" text PRIMARY KEY NOT NULL,
+	"seq" bigserial NOT NULL,
+	"room_id" text NOT NULL,
+	"sealed_work" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "matrix_queue" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "company_accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -753,6 +797,11 @@ ALTER TABLE "bot_turns" ADD CONSTRAINT "bot_turns_company_id_companies_id_fk" FO
 ALTER TABLE "card_attempts" ADD CONSTRAINT "card_attempts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_attempts" ADD CONSTRAINT "card_attempts_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_gateways" ADD CONSTRAINT "card_gateways_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_link_codes" ADD CONSTRAINT "chat_link_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_link_codes" ADD CONSTRAINT "chat_link_codes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_links" ADD CONSTRAINT "chat_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_links" ADD CONSTRAINT "chat_links_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matrix_keys" ADD CONSTRAINT "matrix_keys_account_matrix_devices_account_fk" FOREIGN KEY ("account") REFERENCES "public"."matrix_devices"("account") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_accounts" ADD CONSTRAINT "company_accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_logo_file_id_files_id_fk" FOREIGN KEY ("logo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -824,6 +873,9 @@ CREATE INDEX "bot_turns_at_index" ON "bot_turns" USING btree ("at");--> statemen
 CREATE INDEX "bot_turns_company_id_index" ON "bot_turns" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "card_attempts_document_id_index" ON "card_attempts" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "card_attempts_due_index" ON "card_attempts" USING btree ("ask_at") WHERE sealed_merchant is not null;--> statement-breakpoint
+CREATE INDEX "chat_links_user_id_index" ON "chat_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_links_company_id_index" ON "chat_links" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "matrix_queue_room_id_seq_index" ON "matrix_queue" USING btree ("room_id","seq") WHERE sealed_work is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "company_accounts_company_id_iban_currency_index" ON "company_accounts" USING btree ("company_id","iban","currency");--> statement-breakpoint
 CREATE UNIQUE INDEX "company_accounts_company_id_currency_index" ON "company_accounts" USING btree ("company_id","currency") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "customers_company_id_sort_key_id_index" ON "customers" USING btree ("company_id","sort_key","id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { accountErrors } from './account/errors';
 import { bankErrors } from './bank/errors';
 import { cardsErrors } from './cards/errors';
+import { channelsErrors } from './channels/errors';
 import { commonErrors } from './common/errors';
 import { companiesErrors } from './companies/errors';
 import { customersErrors } from './customers/errors';
@@ -20,6 +21,7 @@ export const ERRORS = {
   ...accountErrors,
   ...bankErrors,
   ...cardsErrors,
+  ...channelsErrors,
   ...commonErrors,
   ...companiesErrors,
   ...customersErrors,

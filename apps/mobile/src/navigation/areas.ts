@@ -1,5 +1,6 @@
 import { bankScreens } from '../screens/bank/routes';
 import { botScreens } from '../screens/bot/routes';
+import { channelsScreens } from '../screens/channels/routes';
 import { companiesScreens } from '../screens/companies/routes';
 import { customersScreens } from '../screens/customers/routes';
 import { dataBoxScreens } from '../screens/data-box/routes';
@@ -18,6 +19,7 @@ import type { ScreenArea } from './screen-area';
 export const SCREEN_AREAS: readonly ScreenArea[] = [
   bankScreens,
   botScreens,
+  channelsScreens,
   companiesScreens,
   customersScreens,
   dataBoxScreens,

@@ -4,6 +4,7 @@ import { appLinksArea } from './app-links/area';
 import { bankArea } from './bank/area';
 import { botArea } from './bot/area';
 import { cardsArea } from './cards/area';
+import { channelsArea } from './channels/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
 import { dataBoxArea } from './data-box/area';
@@ -30,6 +31,7 @@ export const AREAS: readonly Area[] = [
   bankArea,
   botArea,
   cardsArea,
+  channelsArea,
   companiesArea,
   customersArea,
   dataBoxArea,

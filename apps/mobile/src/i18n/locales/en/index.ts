@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import bank from './bank.json';
 import bot from './bot.json';
+import channels from './channels.json';
 import common from './common.json';
 import companies from './companies.json';
 import customers from './customers.json';
@@ -21,6 +22,7 @@ export default {
   auth,
   bank,
   bot,
+  channels,
   common,
   companies,
   customers,
