@@ -14,6 +14,18 @@ CREATE TABLE "sign_in_codes" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_in_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "assistant_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "assistant_tokens_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "assistant_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "bank_connections" (
 	"account_id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -507,6 +519,33 @@ CREATE TABLE "readings" (
 );
 --> statement-breakpoint
 ALTER TABLE "readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "import_records" (
+	"company_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"state" text NOT NULL,
+	"kind" text,
+	"shown" jsonb NOT NULL,
+	"remark" jsonb,
+	"planned" jsonb,
+	CONSTRAINT "import_records_import_id_position_pk" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "import_records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"state" text NOT NULL,
+	"files" jsonb NOT NULL,
+	"choices" jsonb NOT NULL,
+	"questions" jsonb NOT NULL,
+	"sheets" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "mail_addresses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -779,6 +818,8 @@ CREATE TABLE "scheduled_runs" (
 );
 --> statement-breakpoint
 ALTER TABLE "scheduled_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "assistant_tokens" ADD CONSTRAINT "assistant_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_tokens" ADD CONSTRAINT "assistant_tokens_member_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."members"("company_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_connections" ADD CONSTRAINT "bank_connections_account_id_company_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."company_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_connections" ADD CONSTRAINT "bank_connections_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_matches" ADD CONSTRAINT "bank_matches_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -832,6 +873,10 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_document_id_documents_id_fk" FOR
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "readings" ADD CONSTRAINT "readings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_records" ADD CONSTRAINT "import_records_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_records" ADD CONSTRAINT "import_records_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taken_mails" ADD CONSTRAINT "taken_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -860,6 +905,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIG
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "assistant_tokens_company_id_user_id_index" ON "assistant_tokens" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE INDEX "bank_connections_company_id_index" ON "bank_connections" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "bank_matches_transaction_id_index" ON "bank_matches" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "bank_matches_document_id_index" ON "bank_matches" USING btree ("document_id");--> statement-breakpoint
@@ -908,6 +954,8 @@ CREATE INDEX "expenses_company_id_supplier_ico_index" ON "expenses" USING btree 
 CREATE INDEX "expenses_company_id_supplier_key_index" ON "expenses" USING btree ("company_id","supplier_key");--> statement-breakpoint
 CREATE INDEX "expenses_company_id_file_hash_index" ON "expenses" USING btree ("company_id","file_hash");--> statement-breakpoint
 CREATE INDEX "expenses_file_id_index" ON "expenses" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "import_records_import_id_state_position_index" ON "import_records" USING btree ("import_id","state","position");--> statement-breakpoint
+CREATE INDEX "imports_company_id_created_at_index" ON "imports" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "taken_mails_company_id_index" ON "taken_mails" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "trips_company_id_date_index" ON "trips" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "trips_company_id_route_index" ON "trips" USING btree ("company_id","route");--> statement-breakpoint
@@ -927,6 +975,7 @@ CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> st
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_company_id_hash_index" ON "files" USING btree ("company_id","hash");--> statement-breakpoint
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
+CREATE POLICY "company_rows" ON "assistant_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "bank_connections" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "bank_matches" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "bank_transactions" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
@@ -954,6 +1003,8 @@ CREATE POLICY "company_rows" ON "documents" AS PERMISSIVE FOR ALL TO public USIN
 CREATE POLICY "company_rows" ON "payments" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "expenses" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "readings" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "import_records" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "imports" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "mail_addresses" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "taken_mails" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "trips" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { accountErrors } from './account/errors';
+import { assistantErrors } from './assistant/errors';
 import { bankErrors } from './bank/errors';
 import { cardsErrors } from './cards/errors';
 import { channelsErrors } from './channels/errors';
@@ -10,6 +11,7 @@ import { deliveryErrors } from './delivery/errors';
 import { documentsErrors } from './documents/errors';
 import { expensesErrors } from './expenses/errors';
 import { exportsErrors } from './exports/errors';
+import { importsErrors } from './imports/errors';
 import { mileageErrors } from './mileage/errors';
 import { recurringErrors } from './recurring/errors';
 import { registerErrors } from './register/errors';
@@ -19,6 +21,7 @@ import { taxesErrors } from './taxes/errors';
 
 export const ERRORS = {
   ...accountErrors,
+  ...assistantErrors,
   ...bankErrors,
   ...cardsErrors,
   ...channelsErrors,
@@ -30,6 +33,7 @@ export const ERRORS = {
   ...documentsErrors,
   ...expensesErrors,
   ...exportsErrors,
+  ...importsErrors,
   ...mileageErrors,
   ...recurringErrors,
   ...registerErrors,

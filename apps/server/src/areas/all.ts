@@ -1,6 +1,7 @@
 import type { Area } from '../platform';
 import { accountArea } from './account/area';
 import { appLinksArea } from './app-links/area';
+import { assistantArea } from './assistant/area';
 import { bankArea } from './bank/area';
 import { botArea } from './bot/area';
 import { cardsArea } from './cards/area';
@@ -13,6 +14,7 @@ import { documentsArea } from './documents/area';
 import { expensesArea } from './expenses/area';
 import { exportsArea } from './exports/area';
 import { filesArea } from './files/area';
+import { importsArea } from './imports/area';
 import { mailboxArea } from './mailbox/area';
 import { mileageArea } from './mileage/area';
 import { operationsArea } from './operations/area';
@@ -28,6 +30,7 @@ import { todosArea } from './todos/area';
 export const AREAS: readonly Area[] = [
   accountArea,
   appLinksArea,
+  assistantArea,
   bankArea,
   botArea,
   cardsArea,
@@ -40,6 +43,7 @@ export const AREAS: readonly Area[] = [
   expensesArea,
   exportsArea,
   filesArea,
+  importsArea,
   mailboxArea,
   mileageArea,
   operationsArea,

@@ -12,6 +12,7 @@ export type ImportErrorCode =
   | 'import_no_number'
   | 'import_no_date'
   | 'import_no_total'
+  | 'import_no_paid_amount'
   | 'import_no_name'
   | 'import_bad_value'
   | 'import_sums_differ'

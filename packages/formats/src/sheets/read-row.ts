@@ -6,6 +6,7 @@ import {
 } from '@haler/core/expenses';
 import type { SheetKind } from '@haler/core/sheets';
 import {
+  ImportError,
   paidWhenLeft,
   partyFrom,
   payableOf,
@@ -56,7 +57,7 @@ function paidOf(cells: Cells, payable: Minor): ExchangeDocument['paid'] {
   if (given) return { date, amount: payable < 0 ? -Math.abs(given) : given };
   if (state === 'paid') return { date, amount: payable };
   if (left !== null && (left !== 0 || state === null)) return paidWhenLeft(payable, left, date);
-  if (state === 'partPaid') return required<never>(null, 'import_no_total');
+  if (state === 'partPaid') throw new ImportError('import_no_paid_amount');
   if (date !== null && state === null) return { date, amount: payable };
   return (['state', 'paidDate', 'paidAmount'] as const).some(cells.has) ? null : undefined;
 }

@@ -1,0 +1,130 @@
+import type { NewExpense } from '@haler/contract/expenses';
+import { foldedWords } from '@haler/core';
+import { and, eq, inArray } from 'drizzle-orm';
+import { v5 as uuidOf } from 'uuid';
+import { inChunks, type Scope } from '../../platform';
+import { documents } from '../documents/tables';
+import { expenses } from '../expenses/tables';
+import { customerKey, findSavedCustomers } from './match-customers';
+import type { PlannedRecord } from './plan-records';
+
+function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items)
+    if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
+  return groups;
+}
+
+const markKnown = (record: PlannedRecord) =>
+  Object.assign(record, { state: 'known', planned: null, remark: null });
+
+async function markDocuments(scope: Scope, records: PlannedRecord[]) {
+  const all = records.flatMap(record =>
+    record.planned?.kind === 'documents' ? { record, document: record.planned.document } : [],
+  );
+  const saved = new Map<string, string>();
+  for (const numbers of inChunks([...new Set(all.map(one => one.document.number))])) {
+    const { type, number, issueDate, totalGross, currency, companyId } = documents;
+    const rows = await scope.transact(tx =>
+      tx
+        .select({ type, number, issueDate, totalGross, currency })
+        .from(documents)
+        .where(and(eq(companyId, scope.companyId), inArray(number, numbers))),
+    );
+    for (const row of rows)
+      saved.set(`${row.type} ${row.number}`, `${row.issueDate} ${row.totalGross} ${row.currency}`);
+  }
+  for (const [key, twins] of groupBy(
+    all,
+    ({ document }) => `${document.type} ${document.number}`,
+  )) {
+    const factsOf = ({ shown }: PlannedRecord) => `${shown.date} ${shown.total} ${shown.currency}`;
+    const agree = new Set(twins.map(one => factsOf(one.record))).size === 1;
+    // Of one document in several files, the lines come from one and the paid state from another.
+    const best = twins.find(one => one.record.hasLines) ?? twins[0];
+    const stated = twins.find(one => one.record.saysPaid)?.document;
+    const pdfFileId = twins.find(one => one.document.pdfFileId)?.document.pdfFileId;
+    if (best)
+      Object.assign(
+        best.document,
+        { pdfFileId },
+        stated && { paid: stated.paid, cancelled: stated.cancelled },
+      );
+    for (const { record, document } of twins) {
+      if (saved.has(key) ? saved.get(key) !== factsOf(record) : !agree) {
+        Object.assign(record, {
+          state: 'bad',
+          planned: null,
+          remark: { code: 'import_number_taken', values: { number: document.number } },
+        });
+      } else if (saved.has(key) || record !== best?.record) markKnown(record);
+    }
+  }
+}
+
+type Purchase = Pick<NewExpense, 'number' | 'date' | 'totalGross' | 'supplierName'>;
+
+/** Programs spell a supplier's name in many ways, so it counts only where there is no number. */
+const purchaseKey = ({ number, date, totalGross, supplierName }: Purchase) =>
+  [
+    date.slice(0, 4),
+    totalGross,
+    ...(number ? foldedWords(number) : [date, ...foldedWords(supplierName ?? '')]),
+  ].join(' ');
+
+/** Two equal tickets in one file are two expenses; the same ones in another file or in the books are not more. */
+async function markExpenses(scope: Scope, records: PlannedRecord[]) {
+  const all = records.flatMap(record =>
+    record.planned?.kind === 'expenses' ? { record, expense: record.planned.expense } : [],
+  );
+  const saved: Purchase[] = [];
+  for (const totals of inChunks([...new Set(all.map(one => one.expense.totalGross))])) {
+    const { number, date, totalGross, supplierName, companyId } = expenses;
+    const rows = await scope.transact(tx =>
+      tx
+        .select({ number, date, totalGross, supplierName })
+        .from(expenses)
+        .where(and(eq(companyId, scope.companyId), inArray(totalGross, totals))),
+    );
+    for (const row of rows) saved.push(row);
+  }
+  const inBooks = groupBy(saved, purchaseKey);
+  for (const [key, twins] of groupBy(all, one => purchaseKey(one.expense))) {
+    const taken: NewExpense[] = [];
+    for (const ofFile of groupBy(twins, one => one.record.shown.file).values()) {
+      ofFile.forEach(({ record, expense }, at) => {
+        const first = (taken[at] ??= expense);
+        first.fileId ??= expense.fileId;
+        first.paidDate ??= expense.paidDate;
+        // The id makes saving repeatable, even by two imports at once.
+        expense.id = uuidOf(`${scope.companyId} ${key} ${at}`, uuidOf.URL);
+        if (first !== expense || at < (inBooks.get(key)?.length ?? 0)) markKnown(record);
+      });
+    }
+  }
+}
+
+async function markCustomers(scope: Scope, records: PlannedRecord[]) {
+  const all = records.flatMap(record =>
+    record.planned?.kind === 'customers' ? { record, customer: record.planned.customer } : [],
+  );
+  const seen = new Set(
+    (
+      await findSavedCustomers(
+        scope,
+        all.map(one => one.customer),
+      )
+    ).keys(),
+  );
+  for (const { record, customer } of all) {
+    if (seen.has(customerKey(customer))) markKnown(record);
+    seen.add(customerKey(customer));
+  }
+}
+
+/** Marks what is in the books already, or earlier in the same import. */
+export async function markKnownRecords(scope: Scope, records: PlannedRecord[]): Promise<void> {
+  await markDocuments(scope, records);
+  await markExpenses(scope, records);
+  await markCustomers(scope, records);
+}
