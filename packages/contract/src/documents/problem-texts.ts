@@ -63,16 +63,34 @@ export const PROBLEM_TEXTS: Record<ProblemCode, Translated> = {
     ru: 'По одной из ставок НДС сумма превышает остаток исходного документа. Проверьте позиции.',
   },
   payment_tax_pending: {
-    en: 'The advance was paid in an earlier month. Issue the tax document for that payment first.',
-    cs: 'Záloha byla uhrazena v dřívějším měsíci. Nejprve vystavte daňový doklad k přijaté platbě.',
-    uk: 'Аванс сплачено в одному з попередніх місяців. Спершу виставте податковий документ на цей платіж.',
-    ru: 'Аванс оплачен в одном из прошлых месяцев. Сначала выставьте налоговый документ на этот платёж.',
+    en: 'The advance was paid earlier. Issue the tax document for that payment first.',
+    cs: 'Záloha byla uhrazena dříve. Nejprve vystavte daňový doklad k přijaté platbě.',
+    uk: 'Аванс сплачено раніше. Спершу виставте податковий документ на цей платіж.',
+    ru: 'Аванс оплачен раньше. Сначала выставьте налоговый документ на этот платёж.',
   },
   advance_unusable: {
     en: 'An advance here is already deducted elsewhere, or has another customer or currency. Start again from the advance invoice.',
     cs: 'Záloha už je odečtena jinde, nebo má jiného odběratele či měnu. Začněte znovu ze zálohové faktury.',
     uk: 'Аванс уже зараховано деінде, або він має іншого клієнта чи валюту. Почніть знову з авансового рахунку.',
     ru: 'Аванс уже зачтён в другом счёте, или у него другой клиент либо валюта. Начните заново с авансового счёта.',
+  },
+  payer_by_law: {
+    en: 'Your turnover has made you a VAT payer by this date, registered or not. Set that status before you issue, or the VAT will come out of your own pocket.',
+    cs: 'Kvůli obratu jste k tomuto dni plátcem DPH i bez registrace. Před vystavením si tento stav nastavte, jinak daň zaplatíte ze svého.',
+    uk: 'Через оборот на цю дату ви вже платник ПДВ, навіть без реєстрації. Вкажіть цей статус перед виставленням, інакше сплатите ПДВ власним коштом.',
+    ru: 'Из-за оборота на эту дату вы уже плательщик НДС, даже без регистрации. Укажите этот статус перед выставлением, иначе заплатите НДС за свой счёт.',
+  },
+  agreed_without_vat: {
+    en: 'This was priced before you became a VAT payer. VAT is now due on the whole job, also on an advance paid before then. Check that the total is what you agreed.',
+    cs: 'Cena pochází z doby před registrací k DPH. Daň se teď odvádí z celého plnění, i z dříve zaplacené zálohy. Zkontrolujte, zda částka odpovídá dohodě.',
+    uk: 'Ціну визначено до того, як ви стали платником ПДВ. Тепер ПДВ сплачується з усієї роботи, зокрема з раніше сплаченого авансу. Перевірте, чи сума відповідає домовленості.',
+    ru: 'Цена определена до того, как вы стали плательщиком НДС. Теперь НДС платится со всей работы, включая ранее оплаченный аванс. Проверьте, соответствует ли сумма договорённости.',
+  },
+  exchange_rate_provisional: {
+    en: 'VAT takes the exchange rate of the taxable date, which the Czech National Bank publishes at about 14:30 that day. Issue after that, or this keeps the previous rate.',
+    cs: 'Pro DPH platí kurz ke dni plnění, který ČNB vyhlašuje ten den kolem 14:30. Vystavte doklad až poté, jinak na něm zůstane předchozí kurz.',
+    uk: 'Для ПДВ діє курс на дату постачання, який Чеський національний банк оголошує того дня близько 14:30. Виставте документ пізніше, інакше в ньому лишиться попередній курс.',
+    ru: 'Для НДС действует курс на дату поставки, который Чешский национальный банк объявляет в тот день около 14:30. Выставьте документ позже, иначе в нём останется предыдущий курс.',
   },
   total_zero: {
     en: 'The total is zero. Check the prices.',

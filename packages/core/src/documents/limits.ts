@@ -24,7 +24,8 @@ const within = (days: readonly DayAmount[], { from, to }: Period) =>
 
 function turnoverMeter(days: readonly DayAmount[], period: Period, alertFrom: Minor): LimitMeter {
   const amount = sumBy(within(days, period), one => one.amount);
-  const level = amount >= alertFrom ? 'alert' : amount * 5 >= VAT_TURNOVER_LIMIT * 4 ? 'warning' : 'ok';
+  const level =
+    amount >= alertFrom ? 'alert' : amount * 5 >= VAT_TURNOVER_LIMIT * 4 ? 'warning' : 'ok';
   return { ...period, amount, limit: VAT_TURNOVER_LIMIT, level };
 }
 
@@ -35,25 +36,30 @@ function exceededOn(days: readonly DayAmount[], limit: Minor): Day | null {
   return inOrder.find(({ amount }) => (running += amount) > limit)?.day ?? null;
 }
 
-/** §6 and §94, in force since 2025. */
-function dutyToRegister(days: readonly DayAmount[], year: number) {
+/** §6 and §94, in force since 2025. Who has applied already has ten more days from the upper limit. */
+function dutyToRegister(days: readonly DayAmount[], year: number, hasApplied: boolean) {
   const ofYear = within(days, yearPeriod(year));
   const first = exceededOn(ofYear, VAT_TURNOVER_LIMIT);
   if (!first) return null;
   const upper = exceededOn(ofYear, VAT_TURNOVER_UPPER_LIMIT);
   const payerFrom = upper ? addDays(upper, 1) : makeDay(year + 1, 1, 1);
-  return { exceededOn: first, applyBy: addWorkingDays(first, 10), payerFrom };
+  return {
+    exceededOn: first,
+    applyBy: addWorkingDays((hasApplied && upper) || first, 10),
+    payerFrom,
+  };
 }
 
 /** `days` is the turnover of each day since the start of last year. */
-export function vatTurnoverWatch(days: readonly DayAmount[], today: Day) {
+export function vatTurnoverWatch(days: readonly DayAmount[], today: Day, hasApplied = false) {
   const year = yearOf(today);
   const twelveMonths = { from: addDays(addMonths(today, -12), 1), to: today };
   return {
     rolling: turnoverMeter(days, twelveMonths, VAT_TURNOVER_LIMIT),
     calendarYear: turnoverMeter(days, yearPeriod(year), VAT_TURNOVER_LIMIT + 1),
     // Last year's turnover still binds someone who has not registered.
-    mustRegister: dutyToRegister(days, year - 1) ?? dutyToRegister(days, year),
+    mustRegister:
+      dutyToRegister(days, year - 1, hasApplied) ?? dutyToRegister(days, year, hasApplied),
   };
 }
 

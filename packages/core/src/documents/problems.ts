@@ -31,12 +31,18 @@ export interface Circumstances {
   accountCurrency?: string | null;
   /** A credit note's original, with the credit notes that it already has. */
   corrected?: readonly FrozenDocument[];
-  /** An advance was paid in an earlier month, and its tax document is still a draft. */
+  /** An advance was paid too early for the invoice to cover, and its tax document is still a draft. */
   paymentTaxPending?: boolean;
   /** A chosen advance is deducted elsewhere, or is in another currency or of another customer. */
   advanceUnusable?: boolean;
   /** Another open document has the typed variable symbol. */
   symbolInUse?: boolean;
+  /** It follows a document from before the seller charged VAT. */
+  agreedWithoutVat?: boolean;
+  /** ČNB has not published the taxable date's list yet. */
+  rateProvisional?: boolean;
+  /** The day from which turnover makes the seller a payer, registered or not. */
+  payerByLawFrom?: Day | null;
 }
 
 interface Rule {
@@ -120,6 +126,22 @@ const RULES = {
   payment_tax_pending: blocks('openRelated', (_, books) => books.paymentTaxPending),
   advance_unusable: blocks('openRelated', (_, books) => books.advanceUnusable),
 
+  payer_by_law: warns(
+    'editCompany',
+    (d, { payerByLawFrom }) =>
+      payerByLawFrom &&
+      d.treatment === 'nonPayer' &&
+      d.type !== 'credit' &&
+      (d.taxableDate ?? d.issueDate) >= payerByLawFrom,
+  ),
+  agreed_without_vat: warns(
+    'lines',
+    (d, books) => books.agreedWithoutVat && d.totals.vat > 0 && d.type !== 'paymentTax',
+  ),
+  exchange_rate_provisional: warns(
+    'fxRate',
+    (d, books) => books.rateProvisional && isTaxDocument(d),
+  ),
   total_zero: warns('lines', d => d.lines.length > 0 && d.totals.gross === 0),
   seller_address_missing: warns('editCompany', d => isIncomplete(d.seller.address)),
   register_note_missing: warns('editCompany', d => !d.seller.registerNote),

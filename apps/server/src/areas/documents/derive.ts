@@ -178,12 +178,9 @@ export const correctDocument = (
 ) =>
   derive(scope, wrongId, 'correct', id, async (tx, source) => {
     const wrong = requireIssued(source);
-    await issueDraft(
-      scope,
-      tx,
-      await insertDraft(scope, tx, await creditFor(tx, wrong, reason)),
-      null,
-    );
+    // The mistake is undone in its own period (§43), which would otherwise hold the supply twice.
+    const credit = { ...(await creditFor(tx, wrong, reason)), taxableDate: wrong.taxableDate };
+    await issueDraft(scope, tx, await insertDraft(scope, tx, credit), null);
     return {
       ...reusableContent(wrong),
       taxableDate: wrong.taxableDate,

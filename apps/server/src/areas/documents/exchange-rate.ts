@@ -11,10 +11,10 @@ export const needsRate = ({ type, currency, fxRate, relatedDocId }: DraftContent
 export async function lookUpRate(
   scope: Scope,
   content: DraftContent,
-): Promise<ExchangeRate | null> {
+): Promise<(ExchangeRate & { provisional: boolean }) | null> {
   const { currency } = content;
   if (!currency || !needsRate(content)) return null;
   const { issueDate, taxableDate } = datesOf(content, scope.today());
   const found = await getRate(scope.platform, currency, taxableDate ?? issueDate);
-  return found && { rate: found.rate, date: found.validFor };
+  return found && { rate: found.rate, date: found.validFor, provisional: found.provisional };
 }

@@ -34,6 +34,9 @@ export {
   readDailySums,
   salesByMonth,
   summarizeDocuments,
+  watchTurnover,
 } from './sums';
+export { findUntaxedAdvances, missesVat } from './vat-gaps';
+export { readVatShifts, vatInPayment } from './vat-in-payments';
 export type { IssuedDocument, StoredDocument, StoredPayment } from './tables';
 export { undoPayment } from './undo-payment';

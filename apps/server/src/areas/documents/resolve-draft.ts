@@ -74,10 +74,14 @@ export async function resolveDraft(
     accountCurrency: accountOf(company, content, parts.currency)?.currency,
     paymentTaxPending: needsTaxDocumentFirst(advances, parts.taxableDate ?? today),
     advanceUnusable: usable.length < advanceIds.length,
+    agreedWithoutVat: [related, ...advances.advances].some(
+      one => one?.frozen.treatment === 'nonPayer',
+    ),
     symbolInUse: await isSymbolOpen(tx, scope.companyId, content.variableSymbol),
   };
+  const exchangeRate = parts.exchangeRate ?? (rate && { rate: rate.rate, date: rate.date });
   const freeze = (given: Partial<DocumentParts> = {}) =>
-    freezeDocument({ ...parts, exchangeRate: parts.exchangeRate ?? rate, ...given }, corrected);
+    freezeDocument({ ...parts, exchangeRate, ...given }, corrected);
   return { frozen: freeze(), freeze, choice, circumstances, customer, related, advances };
 }
 

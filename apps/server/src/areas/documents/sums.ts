@@ -5,9 +5,12 @@ import {
   monthPeriod,
   startOfMonth,
   sumBy,
+  makeDay,
+  yearOf,
   type Minor,
   type Period,
 } from '@haler/core';
+import { vatTurnoverWatch } from '@haler/core/documents';
 import { and, between, eq, gte, inArray, lte, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Scope } from '../../platform';
 import { dailySums, documentSums, documents, type Measure } from './tables';
@@ -106,6 +109,14 @@ export const readDailySums = (scope: Scope, measures: Measure[], { from, to }: P
         and(eq(companyId, scope.companyId), inArray(measure, measures), between(day, from, to)),
       );
   });
+
+/** `hasApplied`: the seller has registered for VAT from a later day. */
+export async function watchTurnover(scope: Scope, hasApplied = false) {
+  const today = scope.today();
+  const year = yearOf(today);
+  const twoYears = { from: makeDay(year - 1, 1, 1), to: makeDay(year, 12, 31) };
+  return vatTurnoverWatch(await readDailySums(scope, ['turnover'], twoYears), today, hasApplied);
+}
 
 /** By the day that they were really issued on, so that an earlier date on them changes nothing. */
 export async function invoicesThisMonth(scope: Scope): Promise<number> {

@@ -1,9 +1,9 @@
 import type { Company } from '@haler/contract/companies';
 import type { Overview } from '@haler/contract/overview';
-import { makeDay, yearOf } from '@haler/core';
-import { occasionalIncomeMeter, vatTurnoverWatch } from '@haler/core/documents';
+import { yearOf } from '@haler/core';
+import { occasionalIncomeMeter } from '@haler/core/documents';
 import type { Scope } from '../../platform';
-import { readDailySums } from '../documents';
+import { watchTurnover } from '../documents';
 import { occasionalIncomeOf } from './occasional-income';
 
 export async function getMeters(
@@ -12,16 +12,12 @@ export async function getMeters(
 ): Promise<Pick<Overview, 'vatTurnover' | 'occasionalIncome'>> {
   const today = scope.today();
   const year = yearOf(today);
-  const twoYears = { from: makeDay(year - 1, 1, 1), to: makeDay(year, 12, 31) };
-  const watch = company.vatPayer
-    ? null
-    : vatTurnoverWatch(await readDailySums(scope, ['turnover'], twoYears), today);
+  const registeredFrom = company.vatHistory.find(
+    change => change.status === 'payer' && change.from > today,
+  )?.from;
+  const watch = company.vatPayer ? null : await watchTurnover(scope, registeredFrom !== undefined);
   const payerFrom = watch?.mustRegister?.payerFrom;
-  const hasRegistered =
-    payerFrom &&
-    company.vatHistory.some(
-      change => change.status === 'payer' && change.from > today && change.from <= payerFrom,
-    );
+  const hasRegistered = payerFrom && registeredFrom && registeredFrom <= payerFrom;
   return {
     vatTurnover: watch && hasRegistered ? { ...watch, mustRegister: null } : watch,
     occasionalIncome:
