@@ -26,6 +26,7 @@ test.each([
   ['yes, but', 'wait'],
   ['yes wait', 'wait'],
   ['да нет', 'no'],
+  ['the amount is wrong', 'no'],
   ['не треба', 'cancel'],
   ['don’t issue it', 'cancel'],
 ])('answer: %s', (text, answer) => expect(intent(text)).toMatchObject({ kind: 'answer', answer }));
@@ -75,6 +76,13 @@ test('words of errands inside a description do not make it one', () => {
   expect(intent('Invoice Depo 33 900 for reminder e-mails and paid ads', idle).kind).toBe(
     'document',
   );
+});
+
+test('a lead-in is no part of the new draft', () => {
+  expect(intent('actually, forget it. Invoice Depo 33 700 for hosting')).toMatchObject({
+    replaces: true,
+    reading: { lines: [{ text: 'hosting' }] },
+  });
 });
 
 test('an expense is read with its supplier, day and category', () => {

@@ -63,12 +63,11 @@ function withoutLeadIn(scan: Scan): Scan {
     const word = isOwnWord
       ? null
       : (scan.at(CHAT.change, start) ?? scan.at(CHAT.aside, start) ?? scan.at(CHAT.but, start));
-    const agrees =
-      ['yes', 'no', 'thanks'].includes(scan.at(CHAT.answer, start)?.value ?? '') &&
-      (scan.isSign(start + 1, ',!') || scan.tokens[start]?.dot);
-    if (!word && !agrees && !scan.isSign(start, ',!-'))
-      return scan.fork({ start, end: scan.tokens.length });
-    start = word?.end ?? start + 1;
+    const answer = scan.at(CHAT.answer, start);
+    const isSetOff = answer && (scan.isSign(answer.end, ',!') || scan.tokens[answer.end - 1]?.dot);
+    const lead = isSetOff ? answer : word;
+    if (!lead && !scan.isSign(start, ',!-')) return scan.fork({ start, end: scan.tokens.length });
+    start = lead?.end ?? start + 1;
   }
 }
 
@@ -83,6 +82,10 @@ function isPurchase(scan: Scan, reading: SentenceReading, context: TurnContext):
         (!scan.first(CHAT.howMuch) && scan.at(CHAT.errand, verb.start)?.value !== 'spent') ||
         (scan.first(CHAT.category) !== null && !scan.first(CHAT.howMuch)))
     );
+  // In "lunch with Nord Corp, paid 640" it is not the customer who paid.
+  const [bought, paid] = [scan.first(CHAT.category), scan.first(CHAT.spendLoosely)];
+  if (!type && bought && paid && bought.start < paid.start && scan.isSign(paid.start - 1, ','))
+    return hasAmount(scan);
   if (isSaved(reading) || !hasAmount(scan) || (type && !scan.first(CHAT.category))) return false;
   if (scan.first(CHAT.spendLoosely) && !type)
     return !(context.open && isCorrecting(scan)) && !/\d{7}/.test(scan.text);
@@ -133,7 +136,10 @@ function readReply(scan: Scan, reading: SentenceReading, context: TurnContext): 
   if (asked === 'price' && reading.lines.length > 0 && !scan.first(CHAT.add))
     return { kind: 'priced', reading };
   if (
-    asked === 'text' &&
+    (asked === 'text' ||
+      (asked === 'price' &&
+        context.open?.kind === 'document' &&
+        context.open.lines.length === 0)) &&
     !isCorrecting(scan) &&
     reading.dueDate === null &&
     scan.rest().some(token => token.kind === 'word') &&
@@ -197,6 +203,18 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
   if (correction) return { kind: 'correction', correction };
   const change = open?.kind === 'expense' && !onlyAsks ? readExpenseChange(scan, today) : null;
   if (change) return { kind: 'expenseChange', change };
+  // "The amount is wrong" and "change the due date" are a no, with the new value still to come.
+  const namesField = scan.first(CHAT.field) ?? scan.first(WORDS.due);
+  if (
+    open &&
+    namesField &&
+    scan.first(CHAT.change) &&
+    !onlyAsks &&
+    scan.rest().length <= 5 &&
+    !hasAmount(scan)
+  ) {
+    return { kind: 'answer', answer: 'no', thanks: false };
+  }
   return { kind: 'unknown', mayCorrect: !onlyAsks };
 }
 

@@ -67,6 +67,11 @@ test('asks for one missing thing at a time, then issues and mails on request', a
   expect(server.mail.to(email)).toHaveLength(1);
 });
 
+test('the work may be named before its price', async () => {
+  const { say } = await open();
+  expect(await say('invoice', 'Depo 33', 'design', '900 euros')).toContain('Design: 900 EUR');
+});
+
 test.each([
   ['a cancel', [LOGO, 'cancel', 'yes'], []],
   ['a no', [LOGO, 'no', 'yes'], []],

@@ -172,6 +172,9 @@ export function findFigures(scan: Scan, today: Day): Figure[] {
       !/^\d{3}\b/.test(scan.free(date.end)?.text ?? '')
     )
       return { ...date, figure: null };
+    // In "2 half days" the half is what is counted.
+    if (scan.at(WORDS.number, start)?.value === '0.5' && numeralAt(scan, start - 1)?.end === start)
+      return null;
     const duration = durationAt(scan, start);
     if (duration) return { ...duration.asQuantity, figure: duration };
     const grouped = amountAt(scan, start);

@@ -63,7 +63,12 @@ function multiplies(scan: Scan, { price, quantity }: Group): { yes: boolean; sur
   if (price.isTotal) return { yes: false, sure: true };
   if (price.isRate || quantity.amount.numeral.value === 1) return { yes: true, sure: true };
   const linked = (i: number) => Boolean(scan.before(WORDS.for, i) ?? scan.before(WORDS.about, i));
-  if (hasTimes) return { yes: true, sure: !linked(price.amount.start) };
+  // "2 x banner, 4,400" may give the price of both.
+  if (hasTimes)
+    return {
+      yes: true,
+      sure: !linked(price.amount.start) && !scan.isSign(price.amount.start - 1, ',='),
+    };
   if (price.amount.start < quantity.amount.start)
     return { yes: false, sure: linked(quantity.amount.start) };
   const foreign = price.amount.currency !== null && price.amount.currency !== 'CZK';

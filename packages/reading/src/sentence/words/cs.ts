@@ -23,7 +23,7 @@ export const cs: Words = {
   cash: 'hotově|hotovost|hotovosti|keš, na ruku',
   create: `bych|bychom poslal*|vystavil*|udělal*|připravil*|vytvořil*|napsal*, požádej|vyžádej|vystav|vystavit|vystavte|vystavíš|vystavím|udělej*|udělat|uděláš|vytvoř|vytvořit|vytvořte|připrav|připravit|připravte|připravíš|napiš*|napsat|vypiš*|vypsat|pošli|pošlete|poslat|zašli|zaslat|
     založ|založit|hoď|hodit|sepiš|vygeneruj|nachystej|nastav|nastavit|nová|novou|nový|zadej|dej`,
-  filler: `rád|ráda|rádi, prosím tě|vás?, ahoj|čau|zdravím|díky|dík|děkuji|děkuju|hele|ehm|eee|takže|teda|tedy|jo|ještě|rychle|potřebuju|potřebuji|potřeboval*|chci|chtěl*|bych|bys|byste|můžeš|můžete|mohl*|musím|taky|také|prosímtě, !mi|nám|jim|mu|jí|no|tak|to|si|ať|teď|je|bude, dobrý den|večer`,
+  filler: `nejsem|nejsme plátce|plátci dph?, neplátce dph?, mi? dluží, dělal|dělala|udělal|udělala|dokončil|dokončila jsem, rád|ráda|rádi, prosím tě|vás?, ahoj|čau|zdravím|díky|dík|děkuji|děkuju|hele|ehm|eee|takže|teda|tedy|jo|ještě|rychle|potřebuju|potřebuji|potřeboval*|chci|chtěl*|bych|bys|byste|můžeš|můžete|mohl*|musím|taky|také|prosímtě, !mi|nám|jim|mu|jí|no|tak|to|si|ať|teď|je|bude, dobrý den|večer`,
   article: '!ten|tu|toho|tomu|té|jednu',
   and: '!a|i, a ještě|taky|také|pak|navíc, a? k tomu, dále|navíc|pak',
   to: '!pro|od, na firmu|společnost|jméno|klienta|zákazníka|pana|paní',

@@ -20,7 +20,7 @@ export const en = {
   notNeeded: 'is? not needed|necessary, isnt needed',
   cash: 'cash',
   create: `ask|request|create|make|issue|prepare|draft|write|generate|raise|send|new|give|produce|start, !do, draw|write|make|set|whip up|out, put together, send out|over`,
-  filler: `please|pls|plz|kindly|hi|hello|hey|thanks|thx|cheers|ok|okay|um|umm|uh|uhm|er|erm|hmm|just|quick|quickly|also|yeah|right|alright|asap|like|basically|actually|maybe, !so|they|me|us|i|we|now|well|them|him|her|it|its|be,
+  filler: `he|she, needs|has to be? billed|invoiced|charged, owes|owe me|us, i|we|ive|weve just? finished|delivered|completed|done, im not vat registered, im not a vat payer, please|pls|plz|kindly|hi|hello|hey|thanks|thx|cheers|ok|okay|um|umm|uh|uhm|er|erm|hmm|just|quick|quickly|also|yeah|right|alright|asap|like|basically|actually|maybe, !so|they|me|us|i|we|now|well|them|him|her|it|its|be,
     what i|we need|want is, how about, thank you, good morning|afternoon|evening, hi|hello|hey there|haler, can|could|would|will you|u|we|i, i|we need|want|have|wanna|gotta to?, id|wed like to?,
     i|we would like to?, need to?, lets, let us|me, go ahead and, time to, for me, help me, it|that is|was|should|will be?, thats|should, i|we did|worked, dont forget to, you know`,
   article: '!a|an|the|my|our|their|his|some|another',

@@ -118,6 +118,10 @@ type Reply = Extract<Intent, { kind: 'customer' | 'priced' | 'text' | 'email' }>
 export async function fillDraft(chat: Chat, task: DocumentTask, reply: Reply): Promise<void> {
   const { lines } = task.content;
   if (reply.kind === 'customer') return correctDraft(chat, task, { customer: reply.customer });
+  if (reply.kind === 'text' && lines.length === 0) {
+    const line = { text: reply.text, qty: '1', unit: null, unitPrice: 0, vatRate: null };
+    return applyEdit(chat, task, { op: 'add', line });
+  }
   if (reply.kind !== 'priced') {
     if (reply.kind === 'text')
       return applyEdit(chat, task, {
