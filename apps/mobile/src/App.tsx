@@ -18,6 +18,7 @@ import { SignInScreen } from './screens/auth/SignInScreen';
 import { startCrashReports } from './services/device/crash-reports';
 import { followNotices } from './services/device/notices';
 import { setPageLanguage } from './services/device/page';
+import { watchPurchases } from './services/purchases';
 import { restoreSession } from './services/session';
 import { store, useAppState } from './store';
 import { colors } from './theme';
@@ -28,6 +29,7 @@ followNotices();
 function SignedIn() {
   useStayCurrent();
   useScheduledNotices();
+  useEffect(watchPurchases, []);
   return <Navigator />;
 }
 

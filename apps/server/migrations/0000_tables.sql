@@ -178,6 +178,12 @@ CREATE TABLE "matrix_queue" (
 );
 --> statement-breakpoint
 ALTER TABLE "matrix_queue" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "closings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"delete_on" date NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "closings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "company_accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -566,6 +572,18 @@ CREATE TABLE "taken_mails" (
 );
 --> statement-breakpoint
 ALTER TABLE "taken_mails" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"language" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_companyId_email_unique" UNIQUE("company_id","email")
+);
+--> statement-breakpoint
+ALTER TABLE "invitations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "trips" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -614,6 +632,24 @@ CREATE TABLE "occasional_income" (
 );
 --> statement-breakpoint
 ALTER TABLE "occasional_income" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "plan_lapses" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"plan" text NOT NULL,
+	"ended_on" date NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "plan_lapses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"source" text NOT NULL,
+	"reference" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	"renews" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "subscriptions_source_reference_pk" PRIMARY KEY("source","reference")
+);
+--> statement-breakpoint
+ALTER TABLE "subscriptions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "rate_lists" (
 	"key" text PRIMARY KEY NOT NULL,
 	"valid_for" date NOT NULL,
@@ -843,6 +879,7 @@ ALTER TABLE "chat_link_codes" ADD CONSTRAINT "chat_link_codes_company_id_compani
 ALTER TABLE "chat_links" ADD CONSTRAINT "chat_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_links" ADD CONSTRAINT "chat_links_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matrix_keys" ADD CONSTRAINT "matrix_keys_account_matrix_devices_account_fk" FOREIGN KEY ("account") REFERENCES "public"."matrix_devices"("account") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closings" ADD CONSTRAINT "closings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_accounts" ADD CONSTRAINT "company_accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_logo_file_id_files_id_fk" FOREIGN KEY ("logo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -880,10 +917,14 @@ ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_addresses" ADD CONSTRAINT "mail_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taken_mails" ADD CONSTRAINT "taken_mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occasional_income" ADD CONSTRAINT "occasional_income_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_lapses" ADD CONSTRAINT "plan_lapses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_rules" ADD CONSTRAINT "recurring_rules_template_doc_id_documents_id_fk" FOREIGN KEY ("template_doc_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_runs" ADD CONSTRAINT "recurring_runs_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -957,10 +998,12 @@ CREATE INDEX "expenses_file_id_index" ON "expenses" USING btree ("file_id");--> 
 CREATE INDEX "import_records_import_id_state_position_index" ON "import_records" USING btree ("import_id","state","position");--> statement-breakpoint
 CREATE INDEX "imports_company_id_created_at_index" ON "imports" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "taken_mails_company_id_index" ON "taken_mails" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "trips_company_id_date_index" ON "trips" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "trips_company_id_route_index" ON "trips" USING btree ("company_id","route");--> statement-breakpoint
 CREATE INDEX "vehicles_company_id_index" ON "vehicles" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "occasional_income_company_id_date_id_index" ON "occasional_income" USING btree ("company_id","date","id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "recurring_rules_company_id_index" ON "recurring_rules" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "recurring_rules_next_date_index" ON "recurring_rules" USING btree ("next_date");--> statement-breakpoint
 CREATE INDEX "recurring_runs_company_id_index" ON "recurring_runs" USING btree ("company_id");--> statement-breakpoint
@@ -1007,6 +1050,7 @@ CREATE POLICY "company_rows" ON "import_records" AS PERMISSIVE FOR ALL TO public
 CREATE POLICY "company_rows" ON "imports" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "mail_addresses" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "taken_mails" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "company_rows" ON "invitations" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "trips" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "company_rows" ON "occasional_income" AS PERMISSIVE FOR ALL TO public USING (company_id = any ((select string_to_array(current_setting('haler.companies', true), ',')::uuid[])::uuid[]));--> statement-breakpoint

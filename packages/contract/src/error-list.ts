@@ -3,6 +3,7 @@ import { assistantErrors } from './assistant/errors';
 import { bankErrors } from './bank/errors';
 import { cardsErrors } from './cards/errors';
 import { channelsErrors } from './channels/errors';
+import { closingErrors } from './closing/errors';
 import { commonErrors } from './common/errors';
 import { companiesErrors } from './companies/errors';
 import { customersErrors } from './customers/errors';
@@ -12,7 +13,9 @@ import { documentsErrors } from './documents/errors';
 import { expensesErrors } from './expenses/errors';
 import { exportsErrors } from './exports/errors';
 import { importsErrors } from './imports/errors';
+import { membersErrors } from './members/errors';
 import { mileageErrors } from './mileage/errors';
+import { plansErrors } from './plans/errors';
 import { recurringErrors } from './recurring/errors';
 import { registerErrors } from './register/errors';
 import { salesRecordsErrors } from './sales-records/errors';
@@ -25,6 +28,7 @@ export const ERRORS = {
   ...bankErrors,
   ...cardsErrors,
   ...channelsErrors,
+  ...closingErrors,
   ...commonErrors,
   ...companiesErrors,
   ...customersErrors,
@@ -34,7 +38,9 @@ export const ERRORS = {
   ...expensesErrors,
   ...exportsErrors,
   ...importsErrors,
+  ...membersErrors,
   ...mileageErrors,
+  ...plansErrors,
   ...recurringErrors,
   ...registerErrors,
   ...salesRecordsErrors,

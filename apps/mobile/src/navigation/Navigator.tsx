@@ -8,11 +8,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SideMenu } from '../components/frame/SideMenu';
 import { TabBar } from '../components/frame/TabBar';
 import { useIsWide } from '../hooks/common/useLayout';
-import { useOptionalCompany } from '../hooks/common/useSession';
+import { useMe, useOptionalCompany } from '../hooks/common/useSession';
 import { noteScreen } from '../services/device/crash-reports';
 import { colors, sizes } from '../theme';
 import { SCREEN_AREAS } from './areas';
-import { linkScreens, navigationRef } from './go';
+import { currentLink, go, linkScreens, navigationRef } from './go';
 import { incomingLinks } from './incoming-links';
 import { sceneFor } from './scene';
 
@@ -76,6 +76,8 @@ function fetchOfflineScreens() {
 
 export function Navigator() {
   const hasCompany = useOptionalCompany() !== undefined;
+  const { companies } = useMe();
+  const isOnlyAccountant = hasCompany && companies.every(({ role }) => role === 'accountant');
   const pinned = useIsWide() && hasCompany;
   useEffect(() => {
     const timer = Platform.OS === 'web' ? setTimeout(fetchOfflineScreens, 500) : undefined;
@@ -87,6 +89,7 @@ export function Navigator() {
       linking={linking}
       theme={theme}
       documentTitle={{ enabled: false }}
+      onReady={() => isOnlyAccountant && currentLink() === '/' && go.link('/clients')}
       onStateChange={() => noteScreen(navigationRef.getCurrentRoute()?.name ?? '')}
     >
       <Drawer.Navigator

@@ -1,14 +1,18 @@
+import { accountantScreens } from '../screens/accountant/routes';
 import { bankScreens } from '../screens/bank/routes';
 import { botScreens } from '../screens/bot/routes';
 import { channelsScreens } from '../screens/channels/routes';
+import { closingScreens } from '../screens/closing/routes';
 import { companiesScreens } from '../screens/companies/routes';
 import { customersScreens } from '../screens/customers/routes';
 import { dataBoxScreens } from '../screens/data-box/routes';
 import { deliveryScreens } from '../screens/delivery/routes';
 import { documentsScreens } from '../screens/documents/routes';
 import { expensesScreens } from '../screens/expenses/routes';
+import { membersScreens } from '../screens/members/routes';
 import { mileageScreens } from '../screens/mileage/routes';
 import { overviewScreens } from '../screens/overview/routes';
+import { plansScreens } from '../screens/plans/routes';
 import { recurringScreens } from '../screens/recurring/routes';
 import { registerScreens } from '../screens/register/routes';
 import { salesRecordsScreens } from '../screens/sales-records/routes';
@@ -17,17 +21,21 @@ import { taxesScreens } from '../screens/taxes/routes';
 import type { ScreenArea } from './screen-area';
 
 export const SCREEN_AREAS: readonly ScreenArea[] = [
+  accountantScreens,
   bankScreens,
   botScreens,
   channelsScreens,
+  closingScreens,
   companiesScreens,
   customersScreens,
   dataBoxScreens,
   deliveryScreens,
   documentsScreens,
   expensesScreens,
+  membersScreens,
   mileageScreens,
   overviewScreens,
+  plansScreens,
   recurringScreens,
   registerScreens,
   salesRecordsScreens,

@@ -10,11 +10,12 @@ export type EntryOf<Name extends Slot> = NonNullable<ScreenArea[Name]>[number];
 export function useEntries<Name extends Slot>(slot: Name): EntryOf<Name>[] {
   const me = useMe();
   const company = useOptionalCompany();
-  if (!company) return [];
-  const shown = ({ needs = 'read', feature, when }: Placed) =>
-    roleMay(company.role, needs) &&
-    (!feature || planHas(company.plan, feature)) &&
-    (when?.({ me, company }) ?? true);
+  const shown = ({ needs = 'read', feature, when, withoutCompany }: Placed) =>
+    !company
+      ? withoutCompany
+      : roleMay(company.role, needs) &&
+        (!feature || planHas(company.plan, feature)) &&
+        (when?.({ me, company }) ?? true);
   return SCREEN_AREAS.flatMap((area): EntryOf<Name>[] => area[slot] ?? [])
     .filter(shown)
     .sort((a, b) => a.order - b.order);

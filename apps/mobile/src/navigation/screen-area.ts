@@ -37,6 +37,8 @@ export interface Placed {
   needs?: Permission;
   /** Hidden on plans without this feature. */
   feature?: PlanFeature;
+  /** Also shown to a user who has no company. */
+  withoutCompany?: boolean;
   when?: (context: { me: Me; company: Membership }) => boolean;
 }
 

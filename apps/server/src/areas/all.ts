@@ -1,11 +1,13 @@
 import type { Area } from '../platform';
 import { accountArea } from './account/area';
+import { accountantArea } from './accountant/area';
 import { appLinksArea } from './app-links/area';
 import { assistantArea } from './assistant/area';
 import { bankArea } from './bank/area';
 import { botArea } from './bot/area';
 import { cardsArea } from './cards/area';
 import { channelsArea } from './channels/area';
+import { closingArea } from './closing/area';
 import { companiesArea } from './companies/area';
 import { customersArea } from './customers/area';
 import { dataBoxArea } from './data-box/area';
@@ -16,9 +18,11 @@ import { exportsArea } from './exports/area';
 import { filesArea } from './files/area';
 import { importsArea } from './imports/area';
 import { mailboxArea } from './mailbox/area';
+import { membersArea } from './members/area';
 import { mileageArea } from './mileage/area';
 import { operationsArea } from './operations/area';
 import { overviewArea } from './overview/area';
+import { plansArea } from './plans/area';
 import { ratesArea } from './rates/area';
 import { recurringArea } from './recurring/area';
 import { registerArea } from './register/area';
@@ -29,12 +33,14 @@ import { todosArea } from './todos/area';
 
 export const AREAS: readonly Area[] = [
   accountArea,
+  accountantArea,
   appLinksArea,
   assistantArea,
   bankArea,
   botArea,
   cardsArea,
   channelsArea,
+  closingArea,
   companiesArea,
   customersArea,
   dataBoxArea,
@@ -45,9 +51,11 @@ export const AREAS: readonly Area[] = [
   filesArea,
   importsArea,
   mailboxArea,
+  membersArea,
   mileageArea,
   operationsArea,
   overviewArea,
+  plansArea,
   ratesArea,
   recurringArea,
   registerArea,

@@ -134,6 +134,7 @@ test.each(ROLES.flatMap(role => PLANS.map(plan => [role, plan])))(
     const expected = route => {
       if (role === 'accountant' && !planHas(plan, 'accountantAccess')) return 402;
       if (!MAY[role].includes(route.access)) return 403;
+      if (role === 'member' && plan !== 'team' && route.access === 'write') return 402;
       return route.feature && !planHas(plan, route.feature) ? 402 : null;
     };
     const wrong = [];

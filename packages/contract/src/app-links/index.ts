@@ -7,10 +7,12 @@ export const APP_ID = 'cz.haler.app';
 export const APP_SECTIONS = [
   'bank',
   'bot',
+  'clients',
   'customers',
   'data-box',
   'documents',
   'expenses',
+  'invitations',
   'mileage',
   'occasional-income',
   'recurring',

@@ -11,13 +11,29 @@ export function StatePill({ state }: Pick<LetterRow, 'state'>) {
   return <Pill tone={TONES[state]} filled={state === 'new'} label={t(`states.${state}`)} />;
 }
 
-export function LetterCard({ letter }: { letter: LetterRow }) {
+interface Props {
+  letter: LetterRow;
+  /** In a list that spans companies. */
+  recipient?: string;
+  onPress?: () => void;
+}
+
+export function LetterCard({
+  letter,
+  recipient,
+  onPress = () => go.to('Letter', { id: letter.id }),
+}: Props) {
   const { t } = useTranslation('dataBox');
   const format = useFormat();
   const isReading = letter.content === 'reading';
   const isOpen = letter.state !== 'done' && !isReading;
   return (
-    <Card gap="sm" onPress={() => go.to('Letter', { id: letter.id })}>
+    <Card gap="sm" onPress={onPress}>
+      {recipient && (
+        <Text variant="label" color="brand">
+          {recipient}
+        </Text>
+      )}
       <Row align="flex-start">
         <Text grow variant="strong" numberOfLines={2}>
           {letter.sender || letter.subject}

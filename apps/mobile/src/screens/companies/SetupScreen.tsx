@@ -15,11 +15,12 @@ import {
 import { IdentityStep } from '../../components/companies/IdentityStep';
 import { InvoicesStep } from '../../components/companies/InvoicesStep';
 import { TaxesStep } from '../../components/companies/TaxesStep';
+import ReceivedInvitations from '../../components/members/ReceivedInvitations';
 import { go, useDiscardGuard, useOptionalCompany } from '../../hooks';
 import { SETUP_STEPS, useSetup } from '../../hooks/companies/useSetup';
 
 export default function SetupScreen() {
-  const { t } = useTranslation(['companies', 'common', 'settings']);
+  const { t } = useTranslation(['companies', 'common', 'settings', 'accountant']);
   const { form, prefill, registered, step, next, back, finishing } = useSetup();
   const [byHand, setByHand] = useState(false);
   const isFirstCompany = useOptionalCompany() === undefined;
@@ -28,6 +29,7 @@ export default function SetupScreen() {
   const name = SETUP_STEPS[step] ?? 'identity';
   const progress = t('setup.step', { step: step + 1 });
   const showsFields = byHand || prefill.card !== null;
+  const mayJoinInstead = isFirstCompany && !showsFields;
   const isLast = step === SETUP_STEPS.length - 1;
   const footer = showsFields && (
     <>
@@ -61,6 +63,7 @@ export default function SetupScreen() {
       headerRight={<LanguagePill />}
       footer={footer}
     >
+      {mayJoinInstead && <ReceivedInvitations />}
       <ProgressBar
         label={t('setup.title')}
         value={step + 1}
@@ -81,6 +84,13 @@ export default function SetupScreen() {
           prefill={prefill}
           showsFields={showsFields}
           onByHand={() => setByHand(true)}
+        />
+      )}
+      {mayJoinInstead && (
+        <Button
+          variant="secondary"
+          label={t('accountant:noCompany')}
+          onPress={() => go.link('/clients')}
         />
       )}
       {name === 'taxes' && <TaxesStep form={form} registered={registered} />}

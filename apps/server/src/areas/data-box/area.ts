@@ -9,6 +9,7 @@ import { listLetters } from './list-letters';
 import { mailLetter, remindOfDeadlines } from './mail-letter';
 import { markReplied, replyPdf, sendReply } from './send-reply';
 import { changeSettings, getSettings } from './settings';
+import { stopCopies } from './stop-copies';
 import { getLetterRow } from './store-letter';
 import { takeInLetter } from './take-in-letter';
 import { dataBoxTodos } from './todos';
@@ -54,7 +55,7 @@ export const dataBoxArea: Area = {
     remindOfDeadlines,
     translateLetter,
   ],
-  listeners: [markReplied],
+  listeners: [markReplied, stopCopies],
   todos: dataBoxTodos,
   settings: [translationSettings],
   demo: { order: 60, seed: async world => (await import('./demo')).seedLetters(world) },

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { lockKey } from '../database/database';
 import type { Platform } from '../platform';
 import { audit } from './audit';
+import { companyPlan, olderCompanies } from './company-plan';
 import { requireRoomFor } from './require';
 import { openScope, type Scope } from './scope';
 import { companies, members, users } from './tables';
@@ -56,6 +57,7 @@ export async function listMemberships(platform: Platform, userId: string): Promi
         role: members.role,
         plan: users.plan,
         planEndsAt: users.planEndsAt,
+        older: olderCompanies,
       })
       .from(members)
       .innerJoin(companies, eq(companies.id, members.companyId))
@@ -67,6 +69,6 @@ export async function listMemberships(platform: Platform, userId: string): Promi
     id: row.id,
     name: row.name,
     role: row.role,
-    plan: planOf(platform, row),
+    plan: companyPlan(platform, row).plan,
   }));
 }

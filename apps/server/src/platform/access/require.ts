@@ -12,10 +12,17 @@ import {
 import { AppError } from '../errors';
 import type { Scope } from './scope';
 
+const limitReached = (plan: Plan, limit: PlanLimit) =>
+  new AppError('plan_limit', { limit, max: PLAN_TERMS[plan].limits[limit] ?? 0 });
+
 /** Routes are checked by the gate; use cases that the bot or assistant can reach call this too. */
-export function requirePermission({ actor }: Scope, permission: Permission): void {
+export function requirePermission({ actor, plan, pausedBy }: Scope, permission: Permission): void {
   if (!roleMay(actor.role, permission))
     throw new AppError(actor.role === 'accountant' ? 'read_only' : 'owner_only');
+  // Payments and letters that arrive by themselves are still recorded in a paused company.
+  if (!pausedBy || permission === 'read' || actor.via === 'system') return;
+  // Its owner can still remove people and disconnect services.
+  if (permission === 'write' || pausedBy === 'members') throw limitReached(plan, pausedBy);
 }
 
 export function requireFeature({ plan }: { plan: Plan }, feature: PlanFeature): void {
@@ -24,9 +31,13 @@ export function requireFeature({ plan }: { plan: Plan }, feature: PlanFeature): 
 }
 
 /** Count `used` under a lock, or calls that race will pass the limit together. */
-export function requireRoomFor({ plan }: { plan: Plan }, limit: PlanLimit, used: number): void {
-  if (!planAllowsAnother(plan, limit, used))
-    throw new AppError('plan_limit', { limit, max: PLAN_TERMS[plan].limits[limit] ?? 0 });
+export function requireRoomFor(
+  { plan, pausedBy }: Pick<Scope, 'plan'> & Partial<Pick<Scope, 'pausedBy'>>,
+  limit: PlanLimit,
+  used: number,
+): void {
+  if (pausedBy) throw limitReached(plan, pausedBy);
+  if (!planAllowsAnother(plan, limit, used)) throw limitReached(plan, limit);
 }
 
 export function requireVersion(row: { version: number }, startedFrom: number): void {

@@ -1,12 +1,12 @@
-import type { Day, Plan, Role, UiLanguage } from '@haler/core';
+import { planAllowsAnother, type Day, type Plan, type Role, type UiLanguage } from '@haler/core';
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Work } from '../database/database';
 import { found } from '../errors';
 import type { Platform } from '../platform';
+import { companyPlan, olderCompanies } from './company-plan';
 import { requireFeature } from './require';
 import { companies, members, users } from './tables';
-import { planOf } from './users';
 
 export type Via = 'app' | 'bot' | 'assistant' | 'system';
 
@@ -24,6 +24,8 @@ export interface Scope {
   companyId: string;
   ownerId: string;
   plan: Plan;
+  /** The limit that this company, or this user, is beyond since a larger plan ended. */
+  pausedBy: 'companies' | 'members' | null;
   actor: Actor;
   today(): Day;
   /** Sees only this company, and joins a transaction that is already open. */
@@ -36,18 +38,25 @@ const OWNER = {
   plan: owners.plan,
   planEndsAt: owners.planEndsAt,
   language: owners.uiLanguage,
+  older: olderCompanies,
 };
-type Owner = Parameters<typeof planOf>[1] & { id: string };
+type Owner = Parameters<typeof companyPlan>[1] & { id: string };
 
-const createScope = (platform: Platform, companyId: string, owner: Owner, actor: Actor): Scope => ({
-  platform,
-  companyId,
-  actor,
-  ownerId: owner.id,
-  plan: planOf(platform, owner),
-  today: () => platform.clock.today(),
-  transact: work => platform.db.forCompanies([companyId], work),
-});
+function createScope(platform: Platform, companyId: string, owner: Owner, actor: Actor): Scope {
+  const { plan, covered } = companyPlan(platform, owner);
+  const takesSeat = actor.role !== 'accountant' && (actor.userId ?? owner.id) !== owner.id;
+  const hasNoSeat = takesSeat && !planAllowsAnother(plan, 'members', 1);
+  return {
+    platform,
+    companyId,
+    actor,
+    plan,
+    ownerId: owner.id,
+    pausedBy: hasNoSeat ? 'members' : covered ? null : 'companies',
+    today: () => platform.clock.today(),
+    transact: work => platform.db.forCompanies([companyId], work),
+  };
+}
 
 interface Entry {
   userId: string;

@@ -63,10 +63,12 @@
             <data android:path="/" />
             <data android:pathPrefix="/bank" />
             <data android:pathPrefix="/bot" />
+            <data android:pathPrefix="/clients" />
             <data android:pathPrefix="/customers" />
             <data android:pathPrefix="/data-box" />
             <data android:pathPrefix="/documents" />
             <data android:pathPrefix="/expenses" />
+            <data android:pathPrefix="/invitations" />
             <data android:pathPrefix="/mileage" />
             <data android:pathPrefix="/occasional-income" />
             <data android:pathPrefix="/recurring" />

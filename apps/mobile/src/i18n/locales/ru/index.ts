@@ -1,7 +1,9 @@
+import accountant from './accountant.json';
 import auth from './auth.json';
 import bank from './bank.json';
 import bot from './bot.json';
 import channels from './channels.json';
+import closing from './closing.json';
 import common from './common.json';
 import companies from './companies.json';
 import customers from './customers.json';
@@ -9,8 +11,10 @@ import dataBox from './data-box.json';
 import delivery from './delivery.json';
 import documents from './documents.json';
 import expenses from './expenses.json';
+import members from './members.json';
 import mileage from './mileage.json';
 import overview from './overview.json';
+import plans from './plans.json';
 import recurring from './recurring.json';
 import register from './register.json';
 import salesRecords from './sales-records.json';
@@ -19,10 +23,12 @@ import taxes from './taxes.json';
 import terms from './terms.json';
 
 export default {
+  accountant,
   auth,
   bank,
   bot,
   channels,
+  closing,
   common,
   companies,
   customers,
@@ -30,8 +36,10 @@ export default {
   delivery,
   documents,
   expenses,
+  members,
   mileage,
   overview,
+  plans,
   recurring,
   register,
   salesRecords,

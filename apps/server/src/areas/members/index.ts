@@ -1,0 +1,2 @@
+export { seatHolders } from './seats';
+export { leaveCompany } from './people';
