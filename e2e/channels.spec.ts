@@ -47,3 +47,15 @@ test('a chat is linked by a code and an address is turned on; both are unlinked'
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 });
+
+test('the chat leads to it, and Matrix is offered only where it is set up', async ({
+  page,
+  server,
+}) => {
+  server.env.MATRIX_URL = '';
+  await openApp(page, await server.owner(), '/bot');
+  await button(page, 'More actions').click();
+  await page.getByRole('dialog').getByText('Linked chats').click();
+  await expect(button(page, 'Get my address')).toBeVisible();
+  await expect(button(page, 'Get a code')).toHaveCount(0);
+});

@@ -1,6 +1,7 @@
 // A person on Matrix, played by matrix-js-sdk, the library behind Element.
 import assert from 'node:assert/strict';
 import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
+import { LoggerLevel, Tracing } from '@matrix-org/matrix-sdk-crypto-wasm';
 import * as sdk from 'matrix-js-sdk';
 import { logger } from 'matrix-js-sdk/lib/logger.js';
 import type { EncryptedFile, RoomMessageEventContent } from 'matrix-js-sdk/lib/types.js';
@@ -28,6 +29,7 @@ export async function matrixUser(
     });
   const client = sdk.createClient({ baseUrl: url, userId, accessToken, deviceId });
   await client.initRustCrypto({ useIndexedDB: false });
+  new Tracing(LoggerLevel.Error).turnOff();
   const typists = new Set<string>();
   client.on(sdk.RoomMemberEvent.Typing, (_, member) => void typists.add(member.userId));
   await client.startClient();
@@ -67,7 +69,10 @@ export async function matrixUser(
       assert(event);
       assert.equal(event.isEncrypted(), encrypted);
       heard++;
-      return { id: event.getId(), ...event.getContent<{ body: string; file?: EncryptedFile }>() };
+      return {
+        id: event.getId(),
+        ...event.getContent<{ body: string; url?: string; file?: EncryptedFile }>(),
+      };
     }
     const send = (content: object) =>
       client.sendMessage(roomId, content as RoomMessageEventContent);
@@ -105,15 +110,16 @@ export async function matrixUser(
         });
       },
       async hearFile() {
-        const { file } = await hear();
-        assert(file);
+        const { file, url: inTheClear = '' } = await hear();
+        assert.equal(Boolean(file), encrypted);
         const response = await fetch(
-          `${url}/_matrix/client/v1/media/download/${file.url.slice(6)}`,
+          `${url}/_matrix/client/v1/media/download/${(file?.url ?? inTheClear).slice(6)}`,
           {
             headers: { authorization: `Bearer ${accessToken}` },
           },
         );
         const sealed = Buffer.from(await response.arrayBuffer());
+        if (!file) return sealed;
         assert.equal(digest(sealed), file.hashes.sha256);
         const [key, iv] = [Buffer.from(file.key.k, 'base64url'), Buffer.from(file.iv, 'base64')];
         return createDecipheriv('aes-256-ctr', key, iv).update(sealed);

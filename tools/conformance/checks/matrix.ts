@@ -98,6 +98,14 @@ export default async () => {
     });
     assert.match(await strangers.ask('Hello'), NOT_PRIVATE);
 
+    // An unencrypted room, as many bridges make, works until its user leaves it.
+    const plain = await jana.openChat({ encrypted: false });
+    await plain.ask(await newCode());
+    await plain.ask(`Send me invoice ${invoice.number}`);
+    assert.deepEqual(await plain.hearFile(), pdf);
+    await jana.client.leave(plain.roomId);
+    await eventually(async () => (await owner.call(channelRoutes.list)).items.length === 1);
+
     const { items } = await owner.call(channelRoutes.list);
     assert.deepEqual(
       items.map(one => one.address),

@@ -4,13 +4,13 @@ export const TEXTS = {
   howToLink: {
     en: 'This chat is not linked. In the Haler app open Settings → Linked chats, and send me the code.',
     cs: 'Tento chat není propojený. V aplikaci Haler otevřete Nastavení → Propojené chaty a pošlete mi kód.',
-    uk: 'Цей чат не під’єднано. У застосунку Haler відкрийте Налаштування → Під’єднані чати й надішліть мені код.',
+    uk: 'Цей чат не підключено. У застосунку Haler відкрийте Налаштування → Підключені чати й надішліть мені код.',
     ru: 'Этот чат не подключён. В приложении Haler откройте Настройки → Подключённые чаты и отправьте мне код.',
   },
   wrongCode: {
     en: 'That code is wrong, used or too old. Get a new one in the Haler app: Settings → Linked chats.',
     cs: 'Kód je chybný, použitý nebo starý. Nový získáte v aplikaci Haler: Nastavení → Propojené chaty.',
-    uk: 'Код хибний, використаний або застарілий. Отримайте новий у застосунку Haler: Налаштування → Під’єднані чати.',
+    uk: 'Код хибний, використаний або застарілий. Отримайте новий у застосунку Haler: Налаштування → Підключені чати.',
     ru: 'Код неверный, использован или устарел. Получите новый в приложении Haler: Настройки → Подключённые чаты.',
   },
   tooManyTries: {
@@ -28,7 +28,7 @@ export const TEXTS = {
   linked: {
     en: 'This chat is now linked to {email}. Write “Invoice Nord Corp 5000 for consulting”, send a photo of a receipt, or write “help”.',
     cs: 'Chat je propojený s účtem {email}. Napište „Faktura pro Nord Corp 5000 za konzultace“, pošlete fotku účtenky, nebo napište „nápověda“.',
-    uk: 'Чат під’єднано до {email}. Напишіть «Рахунок для Nord Corp 5000 за консультації», надішліть фото чека або напишіть «допомога».',
+    uk: 'Чат підключено до {email}. Напишіть «Рахунок для Nord Corp 5000 за консультації», надішліть фото чека або напишіть «допомога».',
     ru: 'Чат подключён к {email}. Напишите «Счёт для Nord Corp 5000 за консультации», отправьте фото чека или напишите «помощь».',
   },
   unreadable: {

@@ -83,10 +83,19 @@ async function withGap(
   return all;
 }
 
-/** Waits for what has happened after `since`. A new device starts from now, with no history. */
-export async function sync(homeserver: Homeserver, userId: string, since: string | null) {
+/**
+ * What has happened after `since`. A new device starts from now, with no history. Catching up does
+ * not wait, which also keeps Synapse from repeating its cached, older answer to the same question.
+ */
+export async function sync(
+  homeserver: Homeserver,
+  userId: string,
+  since: string | null,
+  catchingUp: boolean,
+) {
   const route =
-    path`/sync?filter=${FILTER}` + (since ? path`&since=${since}&timeout=${String(WAIT_MS)}` : '');
+    path`/sync?filter=${FILTER}` +
+    (since ? path`&since=${since}&timeout=${String(catchingUp ? 0 : WAIT_MS)}` : '');
   const answer = syncAnswer.parse(await homeserver.call('GET', route, undefined, 2 * WAIT_MS));
   const { join, invite, leave } = answer.rooms;
   const timelines = new Map<string, RoomEvent[]>();

@@ -66,7 +66,7 @@ async function serveDevice(platform: Platform, settings: MatrixSettings, stoppin
         err => platform.log.warn({ err }, 'the Matrix device is not cross-signed'),
       );
     }
-    const news = await sync(homeserver, userId, device.state.since);
+    const news = await sync(homeserver, userId, device.state.since, !session.online);
     await encryption.receive(news.keys, records =>
       device.save(records, () =>
         takeIn(platform, settings, { ...device.state, crossSigned }, news),
