@@ -70,6 +70,7 @@ test.each([
   ['Invoice Nightline 3000 pcs of leaflets at 1.20', ['leaflets|3000|1.2']],
   ['Invoice Nightline for 12 photos, 6000 in total', ['12 photos|1|6000']],
   ['Invoice Nightline two hundred and forty thousand for the app', ['app|1|240000']],
+  ['Invoice Nightline in Leeds 10 hours of design at 60', ['design|10|60']],
   ['Invoice Nightline 2 half days at 4000', ['half days|2|4000']],
   ['Faktura Nightline pětadvacet tisíc za střechu', ['střechu|1|25000']],
   ['Faktura Nightline čtvrt milionu za střechu', ['střechu|1|250000']],

@@ -44,6 +44,14 @@ test('a sentence becomes one draft with no number, however often it is sent', as
   expect((await say('Invoice Vltava Print 1000 plus VAT for ink')).totalGross).toBe(121000);
 });
 
+test('a unit agrees with its quantity', async () => {
+  const { say } = await business();
+  const { content } = await say(
+    'Faktura Vltava Print 3 dny školení po 8000 a 5 dní podpory po 900',
+  );
+  expect(content.lines.map(line => line.unit)).toEqual(['dny', 'dní']);
+});
+
 test('what is not understood gives an empty draft that keeps the sentence', async () => {
   const { say } = await business();
   expect(await say('lovely weather')).toMatchObject({

@@ -1,5 +1,5 @@
 import { draftContent, type DraftContent } from '@haler/contract/documents';
-import { daysBetween, type Day, type UiLanguage } from '@haler/core';
+import { daysBetween, plural, type Day, type UiLanguage } from '@haler/core';
 import { STANDARD_VAT_RATE, type Line } from '@haler/core/documents';
 import type { SentenceLine, SentenceReading, Unit } from '@haler/reading/sentence';
 import { validate } from '../../platform';
@@ -27,7 +27,31 @@ const UNIT_NAMES: Record<Unit, [string, string]> = {
 export const unitName = (unit: Unit, language: UiLanguage) =>
   UNIT_NAMES[unit][language === 'en' ? 1 : 0];
 
-export const countsDays = (line: Pick<Line, 'unit'>) => UNIT_NAMES.day.includes(line.unit ?? '');
+/** Units that are whole words, as they stand after 1, after 2 to 4, and after more. */
+const UNIT_FORMS = [
+  ['day', 'days', 'days'],
+  ['den', 'dny', 'dní'],
+  ['week', 'weeks', 'weeks'],
+  ['týden', 'týdny', 'týdnů'],
+  ['month', 'months', 'months'],
+  ['year', 'years', 'years'],
+  ['rok', 'roky', 'let'],
+  ['page', 'pages', 'pages'],
+  ['word', 'words', 'words'],
+] as const;
+
+const formsOf = ({ unit }: Pick<Line, 'unit'>) =>
+  UNIT_FORMS.find(forms => forms.some(form => form === unit));
+
+export function withAgreeingUnit<L extends Pick<Line, 'unit' | 'qty'>>(line: L): L {
+  const forms = formsOf(line);
+  return forms
+    ? { ...line, unit: plural('cs', Number(line.qty), forms[0], forms[1], forms[2]) }
+    : line;
+}
+
+export const countsDays = (line: Pick<Line, 'unit'>) =>
+  UNIT_NAMES.day.includes(formsOf(line)?.[0] ?? '');
 
 /** "logo" becomes "Logo"; "iPhone" stays. */
 export const lineText = (text: string) =>
@@ -57,7 +81,9 @@ export function toContent(reading: SentenceReading, today: Day): DraftContent {
   return validate(draftContent, {
     type: reading.type,
     customerId: reading.customer.id,
-    lines: said.map(line => toLine(line, writtenIn, reading.vatRate ?? STANDARD_VAT_RATE)),
+    lines: said.map(line =>
+      withAgreeingUnit(toLine(line, writtenIn, reading.vatRate ?? STANDARD_VAT_RATE)),
+    ),
     currency: reading.currency,
     // An amount in a sentence is what the customer pays, unless it says "plus VAT".
     priceMode: reading.priceMode ?? 'gross',

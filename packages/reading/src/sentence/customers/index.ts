@@ -123,6 +123,13 @@ function namesSomebodyElse(scan: Scan, run: NameRun, best: Mention): boolean {
   );
 }
 
+/** In "Müller GmbH in Berlin" the town belongs to the customer, and to no line. */
+function afterTown(scan: Scan, places: Places, end: number): number {
+  const town = scan.at(WORDS.located, end)?.end;
+  if (town === undefined || !scan.free(town)?.capital || !places.isPlain(town)) return end;
+  return (scan.at(WORDS.month, town) ?? scan.at(WORDS.language, town)) ? end : town + 1;
+}
+
 /** Takes the customer: a saved one, a choice among saved ones, or a new name or IČO. */
 export function takeCustomer(
   scan: Scan,
@@ -134,7 +141,7 @@ export function takeCustomer(
   const takeName = (span: Span) =>
     scan.take({
       start: places.leadOf(span.start),
-      end: span.end + (scan.isSign(span.end, '"“”»') ? 1 : 0),
+      end: afterTown(scan, places, span.end + (scan.isSign(span.end, '"“”»') ? 1 : 0)),
     });
   const run = findNameRun(scan, places);
   const mentions = findMentions(scan, directory, places);

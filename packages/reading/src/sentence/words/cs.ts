@@ -31,6 +31,7 @@ export const cs: Words = {
   about: '!za, ohledně',
   link: '!s|se|v|ve|z|ze|o|k|po|jako|dělá|stojí|činí',
   party: `nov*? firma|firmu|firmě|firmy|společnost|společnosti|klient|klienta|klientovi|klientku|klientce|zákazník|zákazníka|zákazníkovi|zákaznici|odběratel|odběratele|odběrateli, pan|pana|panu|paní|slečnu|slečně|slečna, !ing|mgr|mudr|judr|bc`,
+  located: '!v|ve|z|ze',
   legalForm: `spol? s r o, spol s ro, sro|eseróčko, a s, v o s, k s, z s, z ú, o p s, s p, družstvo`,
   commonName: `kavárna|pekárna|restaurace|hospoda|penzion|obchod|stavby|stavební|servis|autoservis|služby|škola|školka|ateliér|agentura|doprava|truhlářství|květinářství|
     tiskárna|pivovar|vinařství|lékárna|ordinace|kancelář|reality|elektro|město|obec|spolek|praha|brno|česká|české|syn|synové|centrum|zahrady|úklid|překlady`,

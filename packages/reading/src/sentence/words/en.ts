@@ -34,6 +34,8 @@ export const en = {
   /** Means nothing at the edge of a description. */
   link: '!with|at|in|is|are|was|as|by|that|which|comes|costs|costing|each, comes|came to',
   party: `client|customer|company|firm|buyer called|named?, new client|customer|company called|named?, mr|mrs|ms|miss|dr|mister`,
+  /** Before a customer's town. */
+  located: 'based? in|from',
   legalForm: `ltd|limited|llc|llp|inc|plc|gmbh|ag|ug|kg|bv|nv|sarl|sas|srl|oy|ab|aps|kft|se, gmbh & co kg, &? co ltd?, b v, s a, sp z o o, s r l`,
   /** Words that many businesses have in their names. */
   commonName: `studio|corp|corporation|trade|trading|group|media|design|consulting|services|service|solutions|systems|software|tech|digital|marketing|agency|cafe|coffee|hotel|shop|

@@ -2,7 +2,7 @@ import type { DraftContent, DraftOrigin } from '@haler/contract/documents';
 import type { Day, UiLanguage } from '@haler/core';
 import { STANDARD_VAT_RATE } from '@haler/core/documents';
 import type { Correction, LineEdit } from '@haler/reading/chat';
-import { dueFields, lineText, toLine, unitName } from '../../sentences';
+import { dueFields, lineText, toLine, unitName, withAgreeingUnit } from '../../sentences';
 
 export interface Draft {
   content: DraftContent;
@@ -49,7 +49,7 @@ export function corrected(
       ? STANDARD_VAT_RATE
       : null);
   const lines = editLines(content.lines, edits, language).map(line => ({
-    ...line,
+    ...withAgreeingUnit(line),
     vatRate: rate ?? line.vatRate,
     ...(discountPercent && { discountPercent }),
   }));
