@@ -74,6 +74,12 @@ function fetchOfflineScreens() {
   for (const { tab, offline, load } of screens) if (tab || offline) load().catch(() => {});
 }
 
+/** An accountant starts among their clients, unless a link asked for something else. */
+function openClients() {
+  const { company } = (navigationRef.getCurrentRoute()?.params ?? {}) as { company?: string };
+  if (currentLink() === '/' && !company) go.link('/clients');
+}
+
 export function Navigator() {
   const hasCompany = useOptionalCompany() !== undefined;
   const { companies } = useMe();
@@ -89,7 +95,7 @@ export function Navigator() {
       linking={linking}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={() => isOnlyAccountant && currentLink() === '/' && go.link('/clients')}
+      onReady={() => isOnlyAccountant && openClients()}
       onStateChange={() => noteScreen(navigationRef.getCurrentRoute()?.name ?? '')}
     >
       <Drawer.Navigator

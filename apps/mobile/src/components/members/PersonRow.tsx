@@ -1,12 +1,11 @@
 import { memberRoutes, type Person } from '@haler/contract/members';
 import { useTranslation } from 'react-i18next';
-import { confirm, useApiAction, useMe } from '../../hooks';
+import { confirm, useApiAction } from '../../hooks';
 import { useRoleOptions } from '../../hooks/members/useRoleOptions';
 import { Avatar, ListRow, MenuButton, Pill } from '../common';
 
 export function PersonRow({ person }: { person: Person }) {
   const { t } = useTranslation(['members', 'common']);
-  const isMe = useMe().id === person.userId;
   const name = person.name ?? person.email;
   const params = { userId: person.userId };
   const changeRole = useApiAction(memberRoutes.changeRole, { success: t('common:saved') });
@@ -44,8 +43,9 @@ export function PersonRow({ person }: { person: Person }) {
         />
       }
       right={
-        !person.isPayer &&
-        !isMe && <MenuButton title={name} label={t('common:moreFor', { name })} actions={actions} />
+        !person.isPayer && (
+          <MenuButton title={name} label={t('common:moreFor', { name })} actions={actions} />
+        )
       }
     />
   );
