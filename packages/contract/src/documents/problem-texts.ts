@@ -122,6 +122,12 @@ export const PROBLEM_TEXTS: Record<ProblemCode, Translated> = {
     uk: 'Немає банківського рахунку, тому не буде QR-коду. Додайте рахунок.',
     ru: 'Нет банковского счёта, поэтому не будет QR-кода. Добавьте счёт.',
   },
+  bic_missing: {
+    en: 'A bank outside the EU will ask for your bank’s BIC (SWIFT code). Add it to the account.',
+    cs: 'Banka mimo EU bude chtít BIC (SWIFT) vaší banky. Doplňte ho k účtu.',
+    uk: 'Банк поза ЄС запитає BIC (код SWIFT) вашого банку. Додайте його до рахунку.',
+    ru: 'Банк за пределами ЕС запросит BIC (код SWIFT) вашего банка. Добавьте его к счёту.',
+  },
   account_in_other_currency: {
     en: 'The bank account is in another currency, so your bank will convert the payment.',
     cs: 'Bankovní účet je v jiné měně, banka proto platbu převede svým kurzem.',

@@ -1,4 +1,4 @@
-import type { Address } from '../address';
+import { isEuCountry, type Address } from '../address';
 import { addDays, daysBetween, endOfMonth, type Day } from '../dates';
 import { MAX_AMOUNT } from '../money';
 import { amountsByRate } from './freeze';
@@ -150,6 +150,14 @@ const RULES = {
     d => d.customer && isIncomplete(d.customer.address),
   ),
   account_missing: warns('editAccounts', d => asksForTransfer(d) && !d.account),
+  bic_missing: warns(
+    'editAccounts',
+    d =>
+      asksForTransfer(d) &&
+      d.account &&
+      !d.account.bic &&
+      !isEuCountry(d.customer?.address.country ?? 'CZ'),
+  ),
   account_in_other_currency: warns(
     'editAccounts',
     (d, { accountCurrency }) =>

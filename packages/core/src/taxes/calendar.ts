@@ -133,7 +133,11 @@ function vatDates({ year, profile, vatHistory, crossBorder }: YearFacts): TaxDat
   for (const number of [1, 2, 3, 4]) {
     const quarter = `${year}-Q${number}`;
     const months = [2, 1, 0].map(back => monthKey(year, number * 3 - back));
-    const statuses = statusesIn(vatHistory, periodDays(quarter));
+    // A payer files monthly in the year of registration and the next.
+    const statuses = statusesIn(vatHistory, {
+      from: makeDay(year - 2, 12, 31),
+      to: periodDays(quarter).to,
+    });
     const quarterly =
       profile.vatPeriod === 'quarter' && statuses.size === 1 && statuses.has('payer');
     const statementWithReturn = quarterly && profile.regime !== 'company';

@@ -36,7 +36,7 @@ export {
   summarizeDocuments,
   watchTurnover,
 } from './sums';
-export { findUntaxedAdvances, missesVat } from './vat-gaps';
+export { findSalesMissingVat, findUntaxedAdvances } from './vat-gaps';
 export { readVatShifts, vatInPayment } from './vat-in-payments';
 export type { IssuedDocument, StoredDocument, StoredPayment } from './tables';
 export { undoPayment } from './undo-payment';

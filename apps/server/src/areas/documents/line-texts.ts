@@ -13,6 +13,18 @@ const TEXTS = {
     de: 'Anzahlung gemäß Angebot',
     sk: 'Záloha podľa cenovej ponuky',
   },
+  alreadyPaid: {
+    cs: 'Již uhrazeno na nahrazenou fakturu',
+    en: 'Already paid on the replaced invoice',
+    de: 'Bereits gezahlt auf die ersetzte Rechnung',
+    sk: 'Už uhradené na nahradenú faktúru',
+  },
+  leftToPay: {
+    cs: 'Zbývá uhradit',
+    en: 'Left to pay',
+    de: 'Noch zu zahlen',
+    sk: 'Zostáva uhradiť',
+  },
   remainder: {
     cs: 'Zbývající část dokladu',
     en: 'Remainder of document',
@@ -21,8 +33,12 @@ const TEXTS = {
   },
 };
 
-/** The text of a line that we write ourselves, about the document with this number. */
-export function lineText(kind: keyof typeof TEXTS, language: DocumentLanguage, number: string): string {
+/** A line that we write ourselves, ending in a document's number or an amount. */
+export function lineText(
+  kind: keyof typeof TEXTS,
+  language: DocumentLanguage,
+  ending: string,
+): string {
   const texts = TEXTS[kind];
-  return `${language === 'bilingual' ? `${texts.cs} / ${texts.en}` : texts[language]} ${number}`;
+  return `${language === 'bilingual' ? `${texts.cs} / ${texts.en}` : texts[language]} ${ending}`;
 }

@@ -12,6 +12,7 @@ import { invalidField, type Scope, type Tx } from '../../platform';
 import { getCompany } from '../companies';
 import { getCustomer } from '../customers';
 import { loadAdvances, needsTaxDocumentFirst } from './advances';
+import { withCarriedOver } from './corrected-copy';
 import { isIssued } from './rows';
 import { loadChildren, loadIssued } from './store';
 import { documents, type IssuedDocument } from './tables';
@@ -81,7 +82,11 @@ export async function resolveDraft(
   };
   const exchangeRate = parts.exchangeRate ?? (rate && { rate: rate.rate, date: rate.date });
   const freeze = (given: Partial<DocumentParts> = {}) =>
-    freezeDocument({ ...parts, exchangeRate, ...given }, corrected);
+    withCarriedOver(
+      freezeDocument({ ...parts, exchangeRate, ...given }, corrected),
+      related,
+      customerId,
+    );
   return { frozen: freeze(), freeze, choice, circumstances, customer, related, advances };
 }
 

@@ -1,7 +1,7 @@
 import { monthOf, type Period } from '@haler/core';
 import { vatStatusOn, type VatChange } from '@haler/core/companies';
 import { chooseTreatment } from '@haler/core/documents';
-import { and, between, eq, isNull, ne } from 'drizzle-orm';
+import { and, between, eq, isNull, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Scope } from '../../platform';
 import { advanceTaxedOn } from './payment-tax';
@@ -9,7 +9,7 @@ import { isIssued } from './rows';
 import { documents, payments, type IssuedDocument } from './tables';
 
 /** A sale issued without VAT, on a day when the seller's status, as now known, asks for more. */
-export function missesVat(
+function missesVat(
   { frozen, standing }: IssuedDocument,
   vatHistory: readonly VatChange[],
 ): boolean {
@@ -18,6 +18,26 @@ export function missesVat(
     return false;
   const status = vatStatusOn(vatHistory, taxableDate);
   return status !== seller.vatStatus && chooseTreatment(status, customer).treatment !== 'nonPayer';
+}
+
+export async function findSalesMissingVat(
+  scope: Scope,
+  { from, to }: Period,
+  vatHistory: readonly VatChange[],
+): Promise<IssuedDocument[]> {
+  const rows = await scope.transact(tx =>
+    tx
+      .select()
+      .from(documents)
+      .where(
+        and(
+          eq(documents.companyId, scope.companyId),
+          between(documents.taxableDate, from, to),
+          sql`${documents.frozen}->>'treatment' = 'nonPayer'`,
+        ),
+      ),
+  );
+  return rows.filter(isIssued).filter(one => missesVat(one, vatHistory));
 }
 
 /** Advances paid in the period that no document taxes: the draft was deleted, or the status set later. */

@@ -1,8 +1,15 @@
 import type { FigureSource } from '@haler/contract/taxes';
 import { scale, sumBy, yearPeriod, type Day, type Minor } from '@haler/core';
-import { czkSums, grandTotal, movesMoney } from '@haler/core/documents';
+import { czkSums, movesMoney } from '@haler/core/documents';
 import type { Scope } from '../../../platform';
-import { readIssued, readPayments, type IssuedDocument } from '../../documents';
+import { getCompany } from '../../companies';
+import {
+  readIssued,
+  readPayments,
+  readVatShifts,
+  vatInPayment,
+  type IssuedDocument,
+} from '../../documents';
 import { getRate } from '../../rates';
 
 export const sumOfSources = (sources: readonly FigureSource[]) =>
@@ -23,6 +30,7 @@ const sourceOf = (document: IssuedDocument, date: Day, amount: Minor): FigureSou
 export async function readReceipts(scope: Scope, year: number) {
   const sources: FigureSource[] = [];
   const unconverted: FigureSource[] = [];
+  const { vatHistory } = await getCompany(scope);
   const rates = new Map<string, string | null>();
   // One missing rate already makes the figure unsure, so a silent ČNB is waited for only once.
   async function rateOf(currency: string, day: Day) {
@@ -35,18 +43,19 @@ export async function readReceipts(scope: Scope, year: number) {
     for (const { payment, document } of batch) {
       const { kind, date, receivedAmount, receivedCurrency } = payment;
       if (!movesMoney(kind)) continue;
-      const { totals, exchangeRate } = document.frozen;
+      const { exchangeRate } = document.frozen;
       const rate = receivedCurrency === 'CZK' ? '1' : await rateOf(receivedCurrency, date);
       const received = rate
         ? scale(receivedAmount, rate)
         : scale(payment.amount, exchangeRate?.rate ?? (document.currency === 'CZK' ? 1 : 0));
-      const whole = grandTotal(totals);
-      const vat = whole === 0 ? 0 : scale(received, totals.vat * Math.sign(whole), Math.abs(whole));
+      const vat = vatInPayment(document, received, date, vatHistory);
       const source = sourceOf(document, date, received - vat);
       sources.push(source);
       if (!rate) unconverted.push(source);
     }
   }
+  for (const { document, date, vat } of await readVatShifts(scope, yearPeriod(year), vatHistory))
+    sources.push(sourceOf(document, date, 0 - vat));
   return { sources, unconverted };
 }
 

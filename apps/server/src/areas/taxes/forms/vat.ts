@@ -1,5 +1,6 @@
 import type { FigureSource, TaxNote } from '@haler/contract/taxes';
 import { normalizeEuVatNumber, type Minor } from '@haler/core';
+import { isEuBusiness } from '@haler/core/documents';
 import {
   STATEMENT_SECTIONS,
   controlStatement,
@@ -18,6 +19,7 @@ import {
   type VatEntry,
   type VatForm,
 } from '@haler/core/taxes';
+import { findSalesMissingVat, findUntaxedAdvances, type IssuedDocument } from '../../documents';
 import { readVatEntries, unissuedPaymentTax } from '../books/vat';
 import type { TextKey, Words } from '../texts';
 import {
@@ -87,8 +89,10 @@ function returnPart({ words, company, period }: FormContext, entries: VatEntry[]
   };
 }
 
-function statementPart({ words }: FormContext, entries: VatEntry[]): Part {
-  const statement = controlStatement(entries);
+function statementPart({ words, company, period }: FormContext, entries: VatEntry[]): Part {
+  // An identified person files none (§101c). A payer's must agree with the whole period's return.
+  const payer = statusesIn(company.vatHistory, periodDays(period)).has('payer');
+  const statement = controlStatement(payer ? entries : []);
   const sections = STATEMENT_SECTIONS.filter(section => statement[section].length > 0);
   const stated = sections.map(section =>
     section === 'A5' || section === 'B3'
@@ -155,6 +159,24 @@ function ecListPart({ words }: FormContext, entries: VatEntry[]): Part {
 
 const PARTS = { vatReturn: returnPart, controlStatement: statementPart, ecList: ecListPart };
 
+/** What the law puts in this form, but no document does. */
+async function gapNotes({ scope, words, period, company }: FormContext, form: VatForm) {
+  const notes = (tone: TaxNote['tone'], key: TextKey, documents: IssuedDocument[]) =>
+    documents
+      .filter(one => form !== 'ecList' || isEuBusiness(one.frozen.customer))
+      .slice(0, MOST_NAMED)
+      .map(({ id, number }) => words.note(tone, key, { name: number }, `/documents/${id}`));
+  const days = periodDays(period);
+  return [
+    ...notes('blocking', 'missesVat', await findSalesMissingVat(scope, days, company.vatHistory)),
+    ...notes(
+      'warning',
+      'untaxedAdvance',
+      await findUntaxedAdvances(scope, days, company.vatHistory),
+    ),
+  ];
+}
+
 export async function draftVatForm(context: FormContext, form: VatForm): Promise<FormDraft> {
   const { scope, words, period, profile, company } = context;
   const entries = await readVatEntries(scope, periodDays(period));
@@ -172,6 +194,7 @@ export async function draftVatForm(context: FormContext, form: VatForm): Promise
         'otherRate',
         form === 'ecList' ? [] : entries.filter(hasOtherRate),
       ),
+      ...(await gapNotes(context, form)),
       ...part.notes,
     ],
     obstacles: company.dic ? [] : [words.note('blocking', 'lacksDic', {}, COMPANY_LINK)],

@@ -93,6 +93,18 @@ export const NOTES = {
     uk: '{name}: позиції з 0 % не входять до декларації.',
     ru: '{name}: позиции с 0 % не входят в декларацию.',
   },
+  missesVat: {
+    en: '{name} was issued as if you were not registered for VAT, but on its date you were. Credit it and issue a corrected copy.',
+    cs: 'Doklad {name} je vystaven jako bez registrace k DPH, ta ale k jeho datu už platila. Dobropisujte ho a vystavte opravenou kopii.',
+    uk: 'Документ {name} виставлено як без реєстрації ПДВ, але на його дату вона вже діяла. Скасуйте його кредит-нотою й виставте виправлену копію.',
+    ru: 'Документ {name} выставлен как без регистрации по НДС, но на его дату она уже действовала. Отмените его кредит-нотой и выставьте исправленную копию.',
+  },
+  untaxedAdvance: {
+    en: 'A payment of {name} belongs here, but has no tax document, so it is left out. Undo the payment and record it again with its date.',
+    cs: 'Platba zálohy {name} sem patří, ale nemá daňový doklad, a proto tu chybí. Zrušte ji a zapište znovu s jejím datem.',
+    uk: 'Платіж за {name} належить сюди, але не має податкового документа, тому його не враховано. Скасуйте платіж і запишіть знову з його датою.',
+    ru: 'Платёж по {name} относится сюда, но не имеет налогового документа, поэтому не учтён. Отмените платёж и запишите заново с его датой.',
+  },
   unissuedAdvance: {
     en: 'An advance was paid, but its tax document is still a draft. Issue it first.',
     cs: 'Záloha byla zaplacena, ale daňový doklad je stále koncept. Nejprve ho vystavte.',
