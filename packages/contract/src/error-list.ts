@@ -13,12 +13,16 @@ import { documentsErrors } from './documents/errors';
 import { expensesErrors } from './expenses/errors';
 import { exportsErrors } from './exports/errors';
 import { importsErrors } from './imports/errors';
+import { ledgerErrors } from './ledger/errors';
 import { membersErrors } from './members/errors';
 import { mileageErrors } from './mileage/errors';
+import { ordersErrors } from './orders/errors';
+import { payrollErrors } from './payroll/errors';
 import { plansErrors } from './plans/errors';
 import { recurringErrors } from './recurring/errors';
 import { registerErrors } from './register/errors';
 import { salesRecordsErrors } from './sales-records/errors';
+import { stockErrors } from './stock/errors';
 import { tableErrors } from './table/errors';
 import { taxesErrors } from './taxes/errors';
 
@@ -38,12 +42,16 @@ export const ERRORS = {
   ...expensesErrors,
   ...exportsErrors,
   ...importsErrors,
+  ...ledgerErrors,
   ...membersErrors,
   ...mileageErrors,
+  ...ordersErrors,
+  ...payrollErrors,
   ...plansErrors,
   ...recurringErrors,
   ...registerErrors,
   ...salesRecordsErrors,
+  ...stockErrors,
   ...tableErrors,
   ...taxesErrors,
 };

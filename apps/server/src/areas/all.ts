@@ -17,17 +17,21 @@ import { expensesArea } from './expenses/area';
 import { exportsArea } from './exports/area';
 import { filesArea } from './files/area';
 import { importsArea } from './imports/area';
+import { ledgerArea } from './ledger/area';
 import { mailboxArea } from './mailbox/area';
 import { membersArea } from './members/area';
 import { mileageArea } from './mileage/area';
 import { operationsArea } from './operations/area';
+import { ordersArea } from './orders/area';
 import { overviewArea } from './overview/area';
+import { payrollArea } from './payroll/area';
 import { plansArea } from './plans/area';
 import { ratesArea } from './rates/area';
 import { recurringArea } from './recurring/area';
 import { registerArea } from './register/area';
 import { salesRecordsArea } from './sales-records/area';
 import { sentencesArea } from './sentences/area';
+import { stockArea } from './stock/area';
 import { taxesArea } from './taxes/area';
 import { todosArea } from './todos/area';
 
@@ -50,17 +54,21 @@ export const AREAS: readonly Area[] = [
   exportsArea,
   filesArea,
   importsArea,
+  ledgerArea,
   mailboxArea,
   membersArea,
   mileageArea,
   operationsArea,
+  ordersArea,
   overviewArea,
+  payrollArea,
   plansArea,
   ratesArea,
   recurringArea,
   registerArea,
   salesRecordsArea,
   sentencesArea,
+  stockArea,
   taxesArea,
   todosArea,
 ];

@@ -123,7 +123,11 @@ test(
   },
 );
 
-const MAY = { owner: ['read', 'write', 'manage'], member: ['read', 'write'], accountant: ['read'] };
+const MAY = {
+  owner: ['read', 'write', 'manage', 'readPay'],
+  member: ['read', 'write'],
+  accountant: ['read', 'readPay'],
+};
 
 test.each(ROLES.flatMap(role => PLANS.map(plan => [role, plan])))(
   'each route lets in an %s on %s only as far as it should',

@@ -56,6 +56,8 @@ const PERIODS = {
   lastYear: today => yearPeriod(dayParts(today).year - 1),
 } satisfies Record<string, (today: Day) => Partial<Period>>;
 export type PeriodName = keyof typeof PERIODS;
+export const isPeriodName = (name?: string): name is PeriodName =>
+  Object.keys(PERIODS).some(one => one === name);
 
 /** A list's period: spread `range` into its query, and hand the whole to `PeriodPill`. */
 export function usePeriod(initial: PeriodName = 'all') {

@@ -1,4 +1,5 @@
 import { documentRoutes, type DocumentDetail } from '@haler/contract/documents';
+import { stockRoutes } from '@haler/contract/stock';
 import type { FrozenDocument } from '@haler/core/documents';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,6 +14,7 @@ import {
   useWaiting,
   useWaitingActions,
 } from '..';
+import { askingBelowZero } from '../stock/below-zero';
 import { useDocumentWords } from './useDocumentWords';
 import type { useDraft } from './useDraft';
 
@@ -68,7 +70,11 @@ export function useDraftCommands({ id, draft, shown, onBlocked, onIssued }: Opti
     // Only a total that the user has seen is issued.
     if (saved.frozen.totals.payable !== shown?.totals.payable)
       return toast.info(t('draft.totalChanged'));
-    const issued = await call(documentRoutes.issue, { params, body: { version: saved.version } });
+    const issued = await askingBelowZero(async allowed => {
+      if (allowed) await call(stockRoutes.allowShortfall, { params });
+      return call(documentRoutes.issue, { params, body: { version: saved.version } });
+    });
+    if (!issued) return;
     toast.success(t('draft.issued', { name: words.name(issued) }));
     let moved: unknown;
     leave(() => (moved = onIssued()));

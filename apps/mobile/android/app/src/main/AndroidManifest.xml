@@ -69,13 +69,17 @@
             <data android:pathPrefix="/documents" />
             <data android:pathPrefix="/expenses" />
             <data android:pathPrefix="/invitations" />
+            <data android:pathPrefix="/ledger" />
             <data android:pathPrefix="/mileage" />
             <data android:pathPrefix="/occasional-income" />
+            <data android:pathPrefix="/orders" />
+            <data android:pathPrefix="/payroll" />
             <data android:pathPrefix="/recurring" />
             <data android:pathPrefix="/register" />
             <data android:pathPrefix="/sales-records" />
             <data android:pathPrefix="/settings" />
             <data android:pathPrefix="/setup" />
+            <data android:pathPrefix="/stock" />
             <data android:pathPrefix="/taxes" />
             <data android:pathPrefix="/todos" />
         </intent-filter>

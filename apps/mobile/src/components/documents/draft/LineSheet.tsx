@@ -4,7 +4,7 @@ import { draftContent, draftLine, type DraftContent } from '@haler/contract/docu
 import { chargesVat, keepsVatRate, STANDARD_VAT_RATE, vatRatesOn } from '@haler/core/documents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { number, object } from 'yup';
+import { number, object, string } from 'yup';
 import { rules, useAppForm } from '../../../hooks';
 import {
   Button,
@@ -17,6 +17,7 @@ import {
   SideBySide,
   TextField,
 } from '../../common';
+import { StockItemPicker } from '../../stock/StockItemPicker';
 import type { Editing } from './choices';
 import { LineSuggestions } from './LineSuggestions';
 
@@ -27,6 +28,7 @@ const schema = object({
   unitPrice: rules.money(),
   vatRate: number().required(),
   discountPercent: rules.optionalText(draftLine.shape.discountPercent),
+  stockItemId: string().nullable().defined(),
 });
 
 interface Props extends Editing {
@@ -48,6 +50,7 @@ export function LineSheet({ content, frozen, change, index, isTemplate, onClose 
     unitPrice: line?.unitPrice ?? null,
     vatRate: (line ?? lines.at(-1))?.vatRate ?? STANDARD_VAT_RATE,
     discountPercent: line?.discountPercent ?? '',
+    stockItemId: line?.stockItemId ?? null,
   });
   const { control } = form;
   const rates = new Set([
@@ -148,6 +151,16 @@ export function LineSheet({ content, frozen, change, index, isTemplate, onClose 
           }}
         />
       )}
+      <StockItemPicker
+        value={form.watch('stockItemId')}
+        returning={content.type === 'credit'}
+        onChange={item => {
+          form.setValue('stockItemId', item?.id ?? null, { shouldDirty: true });
+          if (!item) return;
+          if (!form.getValues('text')) form.setValue('text', item.name);
+          form.setValue('unit', item.unit);
+        }}
+      />
       <SideBySide>
         <MoneyField
           signed

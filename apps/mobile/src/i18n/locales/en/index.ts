@@ -11,14 +11,18 @@ import dataBox from './data-box.json';
 import delivery from './delivery.json';
 import documents from './documents.json';
 import expenses from './expenses.json';
+import ledger from './ledger.json';
 import members from './members.json';
 import mileage from './mileage.json';
+import orders from './orders.json';
 import overview from './overview.json';
+import payroll from './payroll.json';
 import plans from './plans.json';
 import recurring from './recurring.json';
 import register from './register.json';
 import salesRecords from './sales-records.json';
 import settings from './settings.json';
+import stock from './stock.json';
 import taxes from './taxes.json';
 import terms from './terms.json';
 
@@ -36,14 +40,18 @@ export default {
   delivery,
   documents,
   expenses,
+  ledger,
   members,
   mileage,
+  orders,
   overview,
+  payroll,
   plans,
   recurring,
   register,
   salesRecords,
   settings,
+  stock,
   taxes,
   terms,
 };

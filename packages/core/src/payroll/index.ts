@@ -1,0 +1,2 @@
+export * from './payslip';
+export * from './run';

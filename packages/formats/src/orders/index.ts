@@ -1,0 +1,2 @@
+export { readShoptetOrders } from './shoptet';
+export { readWooOrder } from './woocommerce';
