@@ -45,6 +45,20 @@ test('a customer comes from the register in few calls, with its warning, and can
   await expect(page.getByText('No customers yet')).toBeVisible();
 });
 
+test('a German VAT number typed by hand makes the customer German', async ({ page, server }) => {
+  const owner = await server.owner();
+  await openApp(page, owner, '/customers/new');
+  await button(page, 'Enter details by hand').click();
+  await field(page, 'Name').fill('Müller GmbH');
+  await field(page, 'Tax number (DIČ)').pressSequentially('DE811569869');
+  await expect(button(page, 'Country: Germany')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, 'New invoice')).toBeVisible();
+  expect((await owner.call(customerRoutes.list)).items).toMatchObject([
+    { dic: 'DE811569869', address: { country: 'DE' } },
+  ]);
+});
+
 test('the search says when the register is down, limited, garbled, slow or has too many', async ({
   page,
   server,

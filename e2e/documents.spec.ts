@@ -194,6 +194,22 @@ test('a wrong invoice is credited, and its corrected copy issued', async ({ page
   ]);
 });
 
+test('a credit note asks for its reason, and leads to the refund', async ({ page, server }) => {
+  const owner = await server.owner();
+  const invoice = await (await openBooks(owner)).issued();
+  await openApp(page, owner, `/documents/${invoice.id}`);
+  await button(page, 'Mark paid').click();
+  await button(page, 'Record the payment').click();
+  await expect(shown(page, /^Paid$/)).toBeVisible();
+  await fromMenu(page, /^Credit note/);
+  await expect(button(page, 'Give the reason')).toBeVisible();
+  await box(page, 'Reason for the correction').fill('Called off');
+  await expect(button(page, 'Give the reason')).toBeHidden();
+  await button(page, 'Issue').click();
+  await button(page, `Invoice ${invoice.number}`).click();
+  await expect(button(page, 'Record a refund')).toBeVisible();
+});
+
 test('the list searches, filters and reminds everyone who is late', async ({ page, server }) => {
   const owner = await server.owner();
   const today = server.clock.today();

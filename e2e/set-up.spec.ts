@@ -73,6 +73,9 @@ test('with the register down, set-up goes on by hand and guesses nothing', async
   await button(page, 'Continue').click();
   await expect(page.getByRole('alert')).toHaveCount(2);
   await page.getByRole('radio', { name: /Not a VAT payer/ }).click();
+  await expect(page.getByRole('alert')).toHaveCount(1);
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Choose one of these.')).toBeInViewport();
   await page
     .getByRole('radio', { name: /Flat-rate tax/ })
     .first()
@@ -82,8 +85,21 @@ test('with the register down, set-up goes on by hand and guesses nothing', async
   await button(page, 'Finish').click();
   await expect(page.getByRole('alert')).toHaveCount(1);
   await field(page, 'Bank account').fill('19-2000145399/0800');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await button(page, 'Finish').click();
   await expect(button(page, 'Prepare document')).toBeVisible();
+});
+
+test('a sole trader is greeted by the name that the register gave', async ({ page, server }) => {
+  const user = await server.user();
+  await user.call(accountRoutes.updateMe, { body: { name: null } });
+  await openApp(page, user);
+  await page.getByRole('searchbox').fill(MADE_UP.freelancer.ico);
+  await button(page, 'Continue').click();
+  await page.getByRole('radio', { name: /^Yearly tax return/ }).click();
+  await button(page, 'Continue').click();
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('heading', { name: 'Hello, Anna' })).toBeVisible();
 });
 
 test('a late answer keeps what was typed in the meantime', async ({ page, server }) => {

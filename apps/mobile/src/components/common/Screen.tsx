@@ -3,9 +3,9 @@ import {
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/common/useLayout';
@@ -13,6 +13,7 @@ import { ScreenKind } from '../../navigation/screen-kind';
 import { colors, sizes, space } from '../../theme';
 import { StatusStrip } from '../frame/StatusStrip';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { Scroller } from './Scroller';
 
 interface Props extends HeaderProps {
   children?: ReactNode;
@@ -43,10 +44,9 @@ export function Screen({ children, footer, scroll = true, scrollRef, testID, ...
       <ScreenHeader {...header} />
       <View role="main" style={styles.body}>
         {scroll ? (
-          <ScrollView
+          <Scroller
             ref={scrollRef}
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.column,
               styles.content,
@@ -57,7 +57,7 @@ export function Screen({ children, footer, scroll = true, scrollRef, testID, ...
             }
           >
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}

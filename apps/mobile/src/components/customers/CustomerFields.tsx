@@ -1,6 +1,7 @@
 import { CUSTOMER_KINDS } from '@haler/contract/customers';
-import { DOCUMENT_LANGUAGES, LOCALES } from '@haler/core';
+import { DOCUMENT_LANGUAGES, LOCALES, vatNumberCountry } from '@haler/core';
 import { VAT_STATUSES, VAT_STATUS_NAMES } from '@haler/core/companies';
+import { readRegisterQuery } from '@haler/core/register';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks';
@@ -11,7 +12,8 @@ import { AddressFields } from '../register/AddressFields';
 type Props = Pick<CustomerForm, 'form'>;
 
 /** What an invoice prints about its customer. */
-export function IdentityFields({ form: { control } }: Props) {
+export function IdentityFields({ form }: Props) {
+  const { control } = form;
   const { t } = useTranslation(['register', 'customers']);
   const language = useLanguage();
   const [kind, country, ownDic] = useWatch({
@@ -20,6 +22,14 @@ export function IdentityFields({ form: { control } }: Props) {
   });
   const isCzech = country === 'CZ';
   const statuses = VAT_STATUSES.map(value => ({ value, label: VAT_STATUS_NAMES[value][language] }));
+
+  // Czechia is only the form's default, and left on a foreign customer it would give the wrong VAT.
+  function followVatNumber(typed: string) {
+    const query = readRegisterQuery(typed);
+    if (query.kind === 'euVat' && isCzech && form.getValues('ico') === '')
+      form.setValue('address.country', vatNumberCountry(query.number), { shouldDirty: true });
+  }
+
   return (
     <>
       <TextField control={control} name="name" label={t('fields.name')} autoCapitalize="words" />
@@ -45,6 +55,7 @@ export function IdentityFields({ form: { control } }: Props) {
             name="dic"
             label={t(isCzech ? 'fields.dic' : 'fields.vatNumber')}
             term={isCzech ? 'dic' : undefined}
+            onChangeText={followVatNumber}
             kind="code"
           />
           {(ownDic !== '' || country === 'SK') && (

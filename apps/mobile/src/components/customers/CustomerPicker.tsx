@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWaiting } from '../../hooks';
 import { useCustomer, useCustomerCard } from '../../hooks/customers/useCustomers';
+import { useCountries } from '../../hooks/register/useCountries';
 import { colors, tones } from '../../theme';
 import {
   Avatar,
@@ -41,8 +42,14 @@ interface Props {
   disabled?: boolean;
 }
 
-const oneLine = ({ address }: Customer) =>
-  [address.street, `${address.postalCode} ${address.city}`.trim()].filter(Boolean).join(', ');
+const oneLine = ({ address }: Customer, countryName: (code: string) => string) =>
+  [
+    address.street,
+    `${address.postalCode} ${address.city}`.trim(),
+    address.country !== 'CZ' && countryName(address.country),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
 function Checked({ customerId }: { customerId: string }) {
   const { data } = useCustomerCard(customerId);
@@ -67,11 +74,12 @@ export function CustomerPicker({
   const [sheet, setSheet] = useState<'search' | 'byHand' | null>(null);
   const waiting = useWaiting('customer').find(item => item.id === value);
   const customer = useCustomer(waiting ? null : value).data;
+  const { nameOf } = useCountries();
   const name = waiting?.label ?? customer?.name;
   const unresolved = !value && !disabled && said ? said : '';
   const prompt = value ? t('one') : unresolved ? t('picker.which', { said }) : t('picker.choose');
   const hint = value
-    ? customer && oneLine(customer)
+    ? customer && oneLine(customer, nameOf)
     : t(unresolved ? 'picker.whichHint' : 'picker.hint');
 
   const choose: Choose = (id, chosen) => {

@@ -80,6 +80,7 @@ export function PaymentSheet({ document, kind, onClose }: Props) {
         name="amount"
         label={t('payment.amount')}
         currency={currency}
+        doubtful={left < 0}
         hint={
           left === 0
             ? undefined

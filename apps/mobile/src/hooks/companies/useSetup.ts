@@ -1,4 +1,5 @@
 import { bankAccount } from '@haler/contract';
+import { accountRoutes } from '@haler/contract/account';
 import { companyRoutes } from '@haler/contract/companies';
 import { NO_ADDRESS } from '@haler/contract/customers';
 import { deliveryRoutes } from '@haler/contract/delivery';
@@ -6,11 +7,21 @@ import { documentRoutes, seriesUpdate } from '@haler/contract/documents';
 import { DOCUMENT_LANGUAGES } from '@haler/core';
 import { TAX_REGIMES, VAT_STATUSES } from '@haler/core/companies';
 import { NUMBER_FORMATS } from '@haler/core/documents';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useWatch, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, type InferType } from 'yup';
-import { call, enterCompany, newId, rules, toast, useAction, useAppForm, useLanguage } from '..';
+import {
+  call,
+  enterCompany,
+  newId,
+  rules,
+  toast,
+  useAction,
+  useAppForm,
+  useLanguage,
+  useMe,
+} from '..';
 import { orNull } from '../register/party-rules';
 import { usePrefill } from '../register/usePrefill';
 import { identityBody, identityPrefill, identityRules, identityValues } from './identity';
@@ -74,9 +85,14 @@ const saveHabits = (
     }),
   ]);
 
+/** A sole trader's business bears their own name, there with titles such as "Ing." and ", Ph.D.". */
+const saveOwnName = (registered: string) =>
+  call(accountRoutes.updateMe, { body: { name: registered.replace(/^(\S+\.\s+)+|,.*/g, '') } });
+
 /** One form over three steps. VAT status and tax regime have no default: a guess would be wrong in silence. */
 export function useSetup() {
   const { t } = useTranslation('companies');
+  const me = useMe();
   const [id] = useState(() => newId());
   const [step, setStep] = useState(0);
   const form = useAppForm(schema, {
@@ -96,10 +112,31 @@ export function useSetup() {
     taxRegime: subject.legalForm && !subject.naturalPerson ? 'company' : undefined,
   }));
 
+  const subject = prefill.card?.subject;
+  // What the register said counts only while the form still names that business.
+  const registered =
+    subject?.ico === useWatch({ control: form.control, name: 'ico' }) ? subject : undefined;
+
+  // A form rechecks corrections by itself only after it has been submitted, which a step is not.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          const field = name as FieldPath<SetupValues> | undefined;
+          if (field && form.getFieldState(field).invalid) void form.trigger(field);
+        },
+      }),
+    [form],
+  );
+
   const finish = useAction(
     async (values: SetupValues) => {
       await saveCompany(id, values);
       await saveHabits(id, values).catch(() => toast.error(t('setup.partly')));
+      // Only the greeting depends on it, so a failure is not worth a message.
+      if (!me.name && registered?.naturalPerson)
+        await saveOwnName(registered.name).catch(() => null);
       await enterCompany(id);
     },
     { form },
@@ -120,11 +157,6 @@ export function useSetup() {
     if (step < SETUP_STEPS.length - 1) setStep(step + 1);
     else await form.handleSubmit(values => finish.mutate(values))();
   }
-
-  const subject = prefill.card?.subject;
-  // What the register said counts only while the form still names that business.
-  const registered =
-    subject?.ico === useWatch({ control: form.control, name: 'ico' }) ? subject : undefined;
 
   return {
     form,

@@ -28,7 +28,8 @@ h1{font-size:20px;margin:0 0 4px}h2{font-size:16px;margin:0 0 8px}p{margin:4px 0
 a{color:#1E5BAC}.muted{color:#5B6472}.error{color:#B91C1C}
 label{display:block;font-size:13px;font-weight:600;margin-bottom:6px}
 input{width:100%;min-height:48px;padding:0 14px;border:1px solid #E5EAF2;border-radius:12px;background:#F3F4F6;font:inherit;font-size:16px}
-button,.button{display:flex;align-items:center;justify-content:center;width:100%;min-height:48px;margin-top:12px;padding:0 16px;border:0;border-radius:12px;background:#1E5BAC;color:#fff;font:inherit;font-weight:600;text-decoration:none;cursor:pointer}
+button,.button{display:flex;align-items:center;justify-content:center;width:100%;min-height:48px;margin-top:12px;padding:10px 16px;text-align:center;border:0;border-radius:12px;background:#1E5BAC;color:#fff;font:inherit;font-weight:600;text-decoration:none;cursor:pointer}
+:focus-visible{outline:2px solid #1E5BAC}button:focus-visible,.button:focus-visible{outline-offset:2px}
 .quiet{background:#EFF6FF;color:#1E5BAC}`;
 
 /** Sends one of the server's own small pages, in the app's look. None is cached or indexed. */

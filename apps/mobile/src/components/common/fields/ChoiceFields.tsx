@@ -11,6 +11,7 @@ import { colors, radius, shadows, sizes, space, tones } from '../../../theme';
 import { RadioList, Segmented, type ChoiceProps, type Option } from '../Choices';
 import { Column } from '../Layout';
 import { OptionSheet } from '../overlays/OptionSheet';
+import { Revealable } from '../Scroller';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { Field, FieldError, type Bound, type FieldLook } from './Field';
@@ -60,10 +61,13 @@ function useChoice<Values extends FieldValues, Name extends FieldPath<Values>>({
   onChange,
   ...rest
 }: Props<Values, Name>) {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error?.message;
   return {
     ...rest,
-    error: fieldState.error?.message,
+    register: field.ref,
+    error: error === 'required' ? t('chooseOne') : error,
     value: field.value,
     onChange(value: FieldPathValue<Values, Name>) {
       field.onChange(value);
@@ -75,28 +79,37 @@ function useChoice<Values extends FieldValues, Name extends FieldPath<Values>>({
 export function SelectField<Values extends FieldValues, Name extends FieldPath<Values>>(
   props: Props<Values, Name>,
 ) {
-  return <Select {...useChoice(props)} />;
+  const { register, ...choice } = useChoice(props);
+  return (
+    <Revealable ref={register}>
+      <Select {...choice} />
+    </Revealable>
+  );
 }
 
 export function SegmentedField<Values extends FieldValues, Name extends FieldPath<Values>>(
   props: Props<Values, Name>,
 ) {
-  const choice = useChoice(props);
+  const { register, ...choice } = useChoice(props);
   return (
-    <Field {...choice}>
-      <Segmented {...choice} />
-    </Field>
+    <Revealable ref={register}>
+      <Field {...choice}>
+        <Segmented {...choice} />
+      </Field>
+    </Revealable>
   );
 }
 
 export function RadioField<Values extends FieldValues, Name extends FieldPath<Values>>(
   props: Props<Values, Name>,
 ) {
-  const choice = useChoice(props);
+  const { register, ...choice } = useChoice(props);
   return (
-    <Field {...choice}>
-      <RadioList {...choice} />
-    </Field>
+    <Revealable ref={register}>
+      <Field {...choice}>
+        <RadioList {...choice} />
+      </Field>
+    </Revealable>
   );
 }
 

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../../hooks/common/useLayout';
 import { colors, radius, space } from '../../../theme';
@@ -10,6 +10,7 @@ import { Appear } from '../Appear';
 import { Banner } from '../Banner';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
+import { Scroller } from '../Scroller';
 import { Text } from '../Text';
 import { Backdrop } from './Backdrop';
 import { Dialogs } from './Dialogs';
@@ -61,9 +62,7 @@ function Panel({
             <Banner tone="bad" message={error} />
           </View>
         ) : null}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
         {footer ? <Row style={styles.content}>{footer}</Row> : null}
       </Appear>
       <Dialogs showError={setError} />

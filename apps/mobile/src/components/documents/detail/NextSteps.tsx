@@ -4,6 +4,7 @@ import { recurringRoutes } from '@haler/contract/recurring';
 import { asksForPayment } from '@haler/core/documents';
 import { useTranslation } from 'react-i18next';
 import { go, useApiQuery, useFormat, useMay } from '../../../hooks';
+import { useDocumentWords } from '../../../hooks/documents/useDocumentWords';
 import { Banner } from '../../common';
 
 /** What the document is waiting for, other than its payment. */
@@ -16,6 +17,7 @@ export function NextSteps({
 }) {
   const { t } = useTranslation(['documents', 'recurring']);
   const format = useFormat();
+  const words = useDocumentWords();
   const mayWrite = useMay('write');
   const { id, currency, overpaid, owed, origin, related, actions } = document;
   const wantsRule =
@@ -26,6 +28,9 @@ export function NextSteps({
   const rules = useApiQuery(recurringRoutes.list, {}, { enabled: wantsRule }).data?.items;
   const taxDraft =
     mayWrite && related.find(one => one.type === 'paymentTax' && one.state === 'draft');
+  const toRefund =
+    document.type === 'credit' &&
+    related.find(one => one.id === document.relatedDocId && one.overpaid > 0);
   return (
     <>
       {wantsRule && rules?.every(rule => rule.templateDocId !== id) && (
@@ -49,6 +54,16 @@ export function NextSteps({
         <Banner
           tone="warning"
           message={t('detail.dueBack', { amount: format.money(overpaid, currency) })}
+        />
+      )}
+      {toRefund && (
+        <Banner
+          tone="warning"
+          message={t('detail.dueBack', { amount: format.money(toRefund.overpaid, currency) })}
+          action={{
+            label: words.name(toRefund),
+            onPress: () => go.to('Document', { id: toRefund.id }),
+          }}
         />
       )}
       {actions.includes('writeOff') && (

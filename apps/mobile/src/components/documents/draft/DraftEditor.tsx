@@ -21,8 +21,8 @@ import { DraftNotices } from './DraftNotices';
 import { Problems } from './Problems';
 import { QrPreview } from './QrPreview';
 
-/** Plain to see on the form itself, so they are named only once Issue has been tried. */
-const SELF_EVIDENT = ['customer_missing', 'lines_missing', 'reason_missing', 'original_missing'];
+/** Plain to see on the form itself, and Issue stops at them, so they are named only then. */
+const SELF_EVIDENT = ['customer_missing', 'lines_missing'];
 
 interface Props {
   id: string;
