@@ -1,5 +1,6 @@
 import type { LocalFile } from '../types/files';
-import { client } from './client';
+import { TIMEOUT_MS, client } from './client';
+import { noAnswer } from './errors';
 import { fileNameOf, formFields, type Transfer } from './request';
 
 export async function sendFiles(
@@ -12,13 +13,29 @@ export async function sendFiles(
   return (await client.request({ method, url, data })).data;
 }
 
+/** A large export may take minutes, so only silence counts as a time-out, as on a phone. */
 export async function fetchFile({ method, url, body }: Transfer): Promise<LocalFile> {
-  const { data: blob, headers } = await client.request<Blob>({
-    method,
-    url,
-    data: body,
-    responseType: 'blob',
-  });
+  const silence = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const wait = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => silence.abort(), TIMEOUT_MS);
+  };
+  wait();
+  const { data: blob, headers } = await client
+    .request<Blob>({
+      method,
+      url,
+      data: body,
+      responseType: 'blob',
+      timeout: 0,
+      signal: silence.signal,
+      onDownloadProgress: wait,
+    })
+    .catch((error: unknown) => {
+      throw silence.signal.aborted ? noAnswer('timeout') : error;
+    })
+    .finally(() => clearTimeout(timer));
   const name = fileNameOf(headers['content-disposition']);
   return { name, type: blob.type, size: blob.size, uri: URL.createObjectURL(blob), blob };
 }

@@ -1,4 +1,5 @@
 import { accountantScreens } from '../screens/accountant/routes';
+import { assistantScreens } from '../screens/assistant/routes';
 import { bankScreens } from '../screens/bank/routes';
 import { botScreens } from '../screens/bot/routes';
 import { channelsScreens } from '../screens/channels/routes';
@@ -9,6 +10,8 @@ import { dataBoxScreens } from '../screens/data-box/routes';
 import { deliveryScreens } from '../screens/delivery/routes';
 import { documentsScreens } from '../screens/documents/routes';
 import { expensesScreens } from '../screens/expenses/routes';
+import { exportsScreens } from '../screens/exports/routes';
+import { importsScreens } from '../screens/imports/routes';
 import { ledgerScreens } from '../screens/ledger/routes';
 import { membersScreens } from '../screens/members/routes';
 import { mileageScreens } from '../screens/mileage/routes';
@@ -26,6 +29,7 @@ import type { ScreenArea } from './screen-area';
 
 export const SCREEN_AREAS: readonly ScreenArea[] = [
   accountantScreens,
+  assistantScreens,
   bankScreens,
   botScreens,
   channelsScreens,
@@ -36,6 +40,8 @@ export const SCREEN_AREAS: readonly ScreenArea[] = [
   deliveryScreens,
   documentsScreens,
   expensesScreens,
+  exportsScreens,
+  importsScreens,
   ledgerScreens,
   membersScreens,
   mileageScreens,

@@ -55,6 +55,8 @@ export interface ExchangeDocument extends ExchangeSums {
 export interface ExportedDocument extends ExchangeDocument {
   id: string;
   czk: ExchangeSums;
+  /** No money is awaited, whether or not any came: a quote, or a credited invoice and its credit note. */
+  isClosed?: boolean;
 }
 
 export interface ExchangeCustomer extends Party {

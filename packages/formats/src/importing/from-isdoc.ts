@@ -31,7 +31,9 @@ export function fromIsdoc(invoice: IsdocInvoice, ownIco: string | null): Content
     customer,
   } = invoice;
   const isPurchase =
-    ownIco !== null && supplier.ico !== ownIco && (customer?.ico === ownIco || customer === null);
+    ownIco !== null &&
+    supplier.ico !== ownIco &&
+    (customer?.ico === ownIco || invoice.type === 'simplified');
   const stated = filledRates(invoice.vatRows);
   const rates = filledRates([
     ...stated,

@@ -9,7 +9,8 @@ import { readXml } from '../xml';
 import { fromIsdoc } from './from-isdoc';
 
 /** An XML file is held whole, at about twenty times its size. */
-export const MAX_XML_MEGABYTES = 40;
+const MAX_XML_MEGABYTES = 40;
+const MAX_XML_TAGS = 2_000_000;
 
 export interface ImportChoices extends SheetChoices {
   ownIco: string | null;
@@ -37,8 +38,13 @@ function kindOf(bytes: Uint8Array) {
 }
 
 function readXmlFile(bytes: Uint8Array, ownIco: string | null): Entry[] {
-  if (bytes.length > MAX_XML_MEGABYTES * 2 ** 20)
-    throw new TableError('table_too_large', { megabytes: MAX_XML_MEGABYTES });
+  let tags = 0;
+  for (const byte of bytes.subarray(0, MAX_XML_MEGABYTES * 2 ** 20)) if (byte === 0x3c) tags++;
+  if (bytes.length > MAX_XML_MEGABYTES * 2 ** 20 || tags > MAX_XML_TAGS) {
+    throw new TableError('table_too_large', {
+      megabytes: Math.min(MAX_XML_MEGABYTES, bytes.length >> 20),
+    });
+  }
   const root = readXml(bytes);
   if (isIsdocRoot(root)) return [entryAt(null, () => fromIsdoc(parseIsdocInvoice(root), ownIco))];
   if (isPohodaRoot(root)) return readPohoda(root);

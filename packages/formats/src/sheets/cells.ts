@@ -19,6 +19,16 @@ export const YES = ['ano', 'yes', 'true', 'pravda', '1', 'x', 'a', 'y'];
 export const NO = ['ne', 'no', 'false', 'nepravda', '0', 'n'];
 const readFlag = wordReader({ yes: YES, no: NO });
 
+/** A document number or IČO that a spreadsheet formatted as an amount: "20 260 031", "20260031,00". */
+function plainDigits(cell: string): string {
+  // In scientific notation its last digits are gone.
+  if (/^\d[.,]\d+e\+\d+$/i.test(cell)) throw badValue(cell);
+  const whole = /^(\d+|[1-9]\d{0,2}(?:([ ,])\d{3}(?:\2\d{3})*|(?:\.\d{3}){2,}))(?:[.,]00?)?$/.exec(
+    cell,
+  )?.[1];
+  return whole?.replace(/\D/g, '') ?? cell;
+}
+
 export type Cells = ReturnType<ReturnType<typeof cellReader>>;
 
 /** Reads a row's cells by their meaning. Null is an empty cell, or a column that the sheet lacks. */
@@ -60,6 +70,7 @@ export function cellReader(
       has: (field: SheetField) => columns[field] !== undefined,
       text,
       word,
+      identifier: by(plainDigits),
       day: by(readDay),
       amount: by(readAmount),
       rate: by(readRate),

@@ -38,10 +38,10 @@ const readCategory = wordReader(
   ) as Record<ExpenseCategory, string[]>,
 );
 
-const partyOf = ({ text }: Cells) =>
+const partyOf = ({ text, identifier }: Cells) =>
   partyFrom({
     name: text('name'),
-    ico: text('ico'),
+    ico: identifier('ico'),
     dic: text('dic'),
     street: text('street'),
     city: text('city'),
@@ -88,15 +88,15 @@ export function readRow(cells: Cells, kind: SheetKind): Content {
     side: kind === 'expenses' ? 'received' : 'issued',
     type:
       cells.flag('isAdvance') === 'yes' ? 'advance' : (cells.word('type', readType) ?? 'invoice'),
-    number: cells.text('number'),
+    number: cells.identifier('number'),
     dueDate: cells.day('dueDate'),
     fxRate: currency === 'CZK' ? null : cells.rate('fxRate'),
     subject: cells.text('subject') ?? '',
     lines: [],
     treatment: cells.word('treatment', readTreatment) ?? (isReverse ? 'domesticReverse' : null),
-    variableSymbol: cells.text('variableSymbol'),
+    variableSymbol: cells.identifier('variableSymbol'),
     orderNumber: cells.text('orderNumber'),
-    originalNumber: cells.text('originalNumber'),
+    originalNumber: cells.identifier('originalNumber'),
     paymentMethod: readMethod(cells.text('paymentMethod')),
     paid: paidOf(cells, payableOf(sums)),
     cancelled: readState(cells.text('state')) === 'cancelled',

@@ -3,6 +3,7 @@ import type { DateOrder, SheetMapping } from '@haler/core/sheets';
 import { entryAt, required, type Entry } from '../exchange';
 import { columnKey, findTable, type Row } from '../table';
 import { cellReader, type Cells } from './cells';
+import { deductPaidAdvances } from './paid-advances';
 import { readRow } from './read-row';
 import { headerScore, suggestMapping } from './suggest-mapping';
 
@@ -78,5 +79,6 @@ export function readSheet(
       ? []
       : entryAt(row.line, () => readRow(cells, mapping.kind));
   });
+  deductPaidAdvances(entries.flatMap(entry => ('document' in entry ? entry.document : [])));
   return { outline, entries };
 }

@@ -47,14 +47,18 @@ const partyValues = (party: ExchangeCustomer | null): Values => ({
   note: text(party?.note),
 });
 
-function stateOf(document: ExportedDocument): keyof typeof STATE_WORDS {
-  if (document.cancelled) return 'cancelled';
-  if (!document.paid) return 'unpaid';
-  return Math.abs(document.paid.amount) < Math.abs(payableOf(document)) ? 'partPaid' : 'paid';
+function stateOf(document: ExportedDocument): Names | null {
+  const { cancelled, paid, isClosed } = document;
+  if (cancelled) return STATE_WORDS.cancelled;
+  if (!paid) return isClosed ? null : STATE_WORDS.unpaid;
+  return isClosed || Math.abs(paid.amount) >= Math.abs(payableOf(document))
+    ? STATE_WORDS.paid
+    : STATE_WORDS.partPaid;
 }
 
 function documentValues(document: ExportedDocument, language: Language): Values {
   const { rates, advances, paid, treatment, paymentMethod, category } = document;
+  const state = stateOf(document);
   const levels = LEVELS.flatMap(([slot, baseField, vatField]) => {
     const { rate, base, vat } = inSlot(rates, slot, document.taxableDate ?? document.issueDate);
     return rate === null
@@ -82,7 +86,7 @@ function documentValues(document: ExportedDocument, language: Language): Values 
     advancesVat: amount(vatOfRates(advances)),
     currency: document.currency,
     fxRate: document.fxRate?.replace('.', ','),
-    state: nameIn(language, STATE_WORDS[stateOf(document)]),
+    state: state && nameIn(language, state),
     paidDate: date(paid?.date),
     paidAmount: amount(paid?.amount ?? 0),
     paymentMethod: paymentMethod && nameIn(language, METHOD_WORDS[paymentMethod]),

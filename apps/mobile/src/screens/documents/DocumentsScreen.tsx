@@ -1,7 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Upload from 'lucide-react-native/icons/upload';
 import { documentRoutes } from '@haler/contract/documents';
 import { DOCUMENT_TYPES, type DocumentType } from '@haler/core/documents';
 import { useNavigation } from '@react-navigation/native';
@@ -26,7 +25,6 @@ import { OverdueBanner } from '../../components/delivery/OverdueBanner';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { SummaryCard } from '../../components/documents/SummaryCard';
 import {
-  canOpen,
   go,
   useApiQuery,
   useDebounced,
@@ -35,10 +33,10 @@ import {
   usePagedQuery,
   useParams,
 } from '../../hooks';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
 
 const STATUSES = ['unpaid', 'overdue', 'paid', 'draft'] as const;
-const EXPORT_LINK = '/settings/export';
 
 export default function DocumentsScreen() {
   const { t } = useTranslation(['documents', 'common']);
@@ -121,14 +119,7 @@ export default function DocumentsScreen() {
       headerRight={
         <>
           {!cramped && <PeriodPill period={period} />}
-          {canOpen(EXPORT_LINK) && (
-            <IconButton
-              icon={Upload}
-              tone="neutral"
-              label={t('common:export')}
-              onPress={() => go.link(EXPORT_LINK)}
-            />
-          )}
+          <ExportButton range={period.range} />
         </>
       }
     >

@@ -19,6 +19,7 @@ import {
 import { CategoryDonut } from '../../components/expenses/CategoryDonut';
 import { DropBanner } from '../../components/expenses/DropBanner';
 import { ExpenseCard } from '../../components/expenses/ExpenseCard';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { go, useApiQuery, useDebounced, useMay, usePagedQuery } from '../../hooks';
 import { readOnNextScreen } from '../../hooks/expenses/useReading';
 
@@ -32,7 +33,11 @@ export default function ExpensesScreen() {
   const search = useDebounced(typed).trim().slice(0, 100) || undefined;
   const filter = { ...period.range, search, state };
   const expenses = usePagedQuery(expenseRoutes.list, { query: { ...filter, category } });
-  const summary = useApiQuery(expenseRoutes.summary, { query: filter }, { keepPrevious: true }).data;
+  const summary = useApiQuery(
+    expenseRoutes.summary,
+    { query: filter },
+    { keepPrevious: true },
+  ).data;
   const filtered = Boolean(search || state || category || period.name !== 'all');
   const add = mayWrite && { label: t('add'), icon: Camera, onPress: () => go.to('NewExpense') };
 
@@ -62,6 +67,7 @@ export default function ExpensesScreen() {
       headerRight={
         <Row gap="sm">
           <PeriodPill period={period} />
+          <ExportButton range={period.range} />
           {add && <IconButton {...add} tone="brand" />}
         </Row>
       }
@@ -72,9 +78,18 @@ export default function ExpensesScreen() {
         renderItem={expense => <ExpenseCard expense={expense} />}
         empty={
           filtered ? (
-            <EmptyState icon={SearchX} title={t('common:nothingFound')} hint={t('common:nothingFoundHint')} />
+            <EmptyState
+              icon={SearchX}
+              title={t('common:nothingFound')}
+              hint={t('common:nothingFoundHint')}
+            />
           ) : (
-            <EmptyState icon={ReceiptText} title={t('empty')} hint={mayWrite ? t('emptyHint') : undefined} action={add} />
+            <EmptyState
+              icon={ReceiptText}
+              title={t('empty')}
+              hint={mayWrite ? t('emptyHint') : undefined}
+              action={add}
+            />
           )
         }
       />

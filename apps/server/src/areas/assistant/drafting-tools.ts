@@ -43,7 +43,7 @@ export const DRAFTING_TOOLS = [
           'In place of customerId: an IČO or EU VAT number, whose holder is saved as a customer',
         ),
       lines: z.array(line).min(1).max(MAX_LINES),
-      pricesIncludeVat: z.boolean().optional(),
+      pricesIncludeVat: z.boolean().optional().describe('The company’s own setting if left out'),
       currency: currency.optional(),
       taxableDate: day.optional(),
       dueDate: day.optional(),

@@ -31,6 +31,7 @@ function sumsOf({ rates, dueRates, net, rounding, deducted }: Sums): ExchangeSum
 
 function fromDocument(document: IssuedDocument, paidOn: Day | null): ExportedDocument {
   const { id, type, number, subject, frozen } = document;
+  const paid = type === 'paymentTax' ? document.payable : document.paid;
   const {
     issueDate,
     taxableDate,
@@ -68,7 +69,8 @@ function fromDocument(document: IssuedDocument, paidOn: Day | null): ExportedDoc
       vat: line.vat,
     })),
     originalNumber: type === 'credit' ? frozen.original?.number : null,
-    paid: document.paid === 0 ? null : { date: paidOn, amount: document.paid },
+    paid: paid === 0 ? null : { date: paidOn ?? taxableDate, amount: paid },
+    isClosed: document.balance === 0,
     cancelled: isVoided(document),
   };
 }

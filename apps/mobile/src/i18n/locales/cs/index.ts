@@ -1,4 +1,5 @@
 import accountant from './accountant.json';
+import assistant from './assistant.json';
 import auth from './auth.json';
 import bank from './bank.json';
 import bot from './bot.json';
@@ -11,6 +12,8 @@ import dataBox from './data-box.json';
 import delivery from './delivery.json';
 import documents from './documents.json';
 import expenses from './expenses.json';
+import exports from './exports.json';
+import imports from './imports.json';
 import ledger from './ledger.json';
 import members from './members.json';
 import mileage from './mileage.json';
@@ -28,6 +31,7 @@ import terms from './terms.json';
 
 export default {
   accountant,
+  assistant,
   auth,
   bank,
   bot,
@@ -40,6 +44,8 @@ export default {
   delivery,
   documents,
   expenses,
+  exports,
+  imports,
   ledger,
   members,
   mileage,

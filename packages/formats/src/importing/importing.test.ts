@@ -1,0 +1,184 @@
+import { minorToDecimal } from '@haler/core';
+import fc from 'fast-check';
+import { zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { expect, test } from 'vitest';
+import writeExcel from 'write-excel-file/node';
+import { payableOf, totalOf } from '../exchange';
+import { readUpload } from '.';
+
+async function read(content, name = 'file') {
+  const files = await readUpload(name, Buffer.from(content), {
+    mappings: {},
+    dateOrder: null,
+    ownIco: null,
+  });
+  return files
+    .flatMap(file => file.entries)
+    .map(({ document, problem, customer, vatDoubt }) =>
+      document
+        ? { ...document, vatDoubt, total: totalOf(document), payable: payableOf(document) }
+        : (problem?.code ?? customer),
+    );
+}
+
+const INVOICE = {
+  number: '7',
+  issueDate: '2026-03-14',
+  total: 121_000,
+  currency: 'CZK',
+  party: { name: 'Žďárská škola' },
+};
+
+test.each([
+  [
+    'Czech, in Windows-1250',
+    iconv.encode(
+      'Přehled faktur\n\nČíslo faktury;Datum vystavení;Odběratel;Částka v Kč\n7;14. 3. 2026;Žďárská škola;1 210,-\n;;Celkem;1 210,-',
+      'win1250',
+    ),
+  ],
+  [
+    'American',
+    'Invoice #,Date,Bill to,Net,VAT %,Paid?\n7,3/14/2026,Žďárská škola,"1,000.00",21%,yes',
+  ],
+  [
+    'with a column of VAT that holds the rate',
+    'Faktura\tDne\tFirma\tCena bez DPH\tDPH\n7\t14.03.26\tŽďárská škola\t1000\t21 %',
+  ],
+  [
+    'with VAT under its rate',
+    'Číslo;Datum;Zákazník;Základ;DPH 21 %;Celkem\n7;2026-03-14;Žďárská škola;1000;210;1210',
+  ],
+])('a sheet: %s', async (_, content) => expect(await read(content)).toMatchObject([INVOICE]));
+
+test('Excel gives dates and numbers as values, and drops an IČO’s zeros', async () => {
+  const date = { value: new Date('2026-03-14'), format: 'dd/mm/yyyy' };
+  const rows = [
+    ['Number', 'Issued on', 'Client name', 'IČ', 'Total'],
+    [7, date, 'Žďárská škola', 19, 1210],
+  ];
+  expect(await read(await writeExcel(rows).toBuffer())).toMatchObject([
+    { ...INVOICE, party: { ico: '00000019' } },
+  ]);
+});
+
+test('each bad row has its own cause, and VAT that had to be split is marked', async () => {
+  const rows = [
+    '1;;A;100;21;121;',
+    '2;1.1.2026;A;;;;',
+    '3;1.1.2026;A;100;21;150;',
+    '4;1.1.2026;A;100;21;121;možná',
+    '5;1.1.2026;A;200;33;233;',
+  ];
+  const rates = [
+    { rate: 21, base: 10_000, vat: 2100 },
+    { rate: 12, base: 10_000, vat: 1200 },
+  ];
+  expect(
+    await read(['Číslo;Datum;Odběratel;Základ;DPH;Celkem;Stav', ...rows].join('\n')),
+  ).toMatchObject([
+    'import_no_date',
+    'import_no_total',
+    'import_sums_differ',
+    'import_bad_value',
+    { rates, vatDoubt: 'estimated' },
+  ]);
+});
+
+test('the money of a paid advance and its final invoice counts once', async () => {
+  const rows = [
+    '1,true,2026-01-01,A,500,2026-01-03',
+    '2,false,2026-01-03,A,500,2026-01-03',
+    '3,false,2026-01-03,A,500,2026-01-03',
+  ];
+  expect(
+    await read(['Number,Proforma,Issued on,Client name,Total,Paid on', ...rows].join('\n')),
+  ).toMatchObject([
+    { type: 'advance', paid: { amount: 50_000 } },
+    { total: 50_000, payable: 0, paid: null },
+    { payable: 50_000, paid: { amount: 50_000 } },
+  ]);
+});
+
+test('a number that a spreadsheet formatted as an amount is still the same number', async () => {
+  const rows = [
+    '20 260 031',
+    '20,260,031',
+    '20.260.031,00',
+    '20260031.0',
+    '26.001',
+    '2,0260E+11',
+  ].map(number => `${number};1.1.2026;5`);
+  const found = await read(['Číslo;Datum;Celkem', ...rows].join('\n'));
+  expect(found.map(one => one.number ?? one)).toEqual([
+    ...Array(4).fill('20260031'),
+    '26.001',
+    'import_bad_value',
+  ]);
+});
+
+test('a small base gets the rate that fits it best', async () => {
+  expect(await read('Číslo;Datum;Základ;DPH\n1;1.1.2026;5;0,60')).toMatchObject([
+    { rates: [{ rate: 12 }] },
+  ]);
+});
+
+test('a row’s base, VAT and total are never recomputed', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: 1000, max: 1e9 }),
+      fc.integer({ min: 1, max: 20 }),
+      fc.integer({ min: -50, max: 50 }),
+      fc.constantFrom(1, -1),
+      async (size, share, rounding, sign) => {
+        const [net, vat] = [sign * size, sign * Math.round((size * share) / 100)];
+        const [{ rates, total, type }] = await read(
+          `Number,Date,Net,VAT,Total\n1,2026-01-01,${[net, vat, net + vat + rounding].map(minorToDecimal)}`,
+        );
+        expect([total, type]).toEqual([net + vat + rounding, sign < 0 ? 'credit' : 'invoice']);
+        expect(
+          rates.reduce((sums, one) => [sums[0] + one.base, sums[1] + one.vat], [0, 0]),
+        ).toEqual([net, vat]);
+      },
+    ),
+  ));
+
+const pohoda = (type, rest) =>
+  `<dataPack xmlns="http://www.stormware.cz/schema/version_2/data.xsd"><dataPackItem><invoice><invoiceHeader><invoiceType>${type}</invoiceType>
+  <date>2020-06-01</date></invoiceHeader>${rest}</invoice></dataPackItem></dataPack>`;
+
+test('Pohoda: levels of VAT follow the date, and a file with only unit prices is added up', async () => {
+  const item =
+    '<invoiceItem><quantity>3</quantity><rateVAT>low</rateVAT><homeCurrency><unitPrice>33.335</unitPrice></homeCurrency></invoiceItem>';
+  const rest = `<invoiceDetail>${item}</invoiceDetail><invoiceSummary><roundingDocument>math2one</roundingDocument></invoiceSummary>`;
+  expect(await read(pohoda('issuedInvoice', rest))).toMatchObject([
+    { rates: [{ rate: 15, base: 10_001, vat: 1500 }], total: 11_500 },
+  ]);
+  expect(await read(pohoda('issuedCreditNotice', rest))).toMatchObject([
+    { type: 'credit', total: -11_500 },
+  ]);
+});
+
+test('Money S3: a credit note is negative however it was written, and a stub is reported', async () => {
+  const credit =
+    '<Doklad>1</Doklad><Vystaveno>2017-08-03</Vystaveno><Dobropis>1</Dobropis><SouhrnDPH><Zaklad5>100</Zaklad5><DPH5>15</DPH5></SouhrnDPH><Celkem>115</Celkem>';
+  expect(
+    await read(
+      `<MoneyData><SeznamFaktVyd><FaktVyd>${credit}</FaktVyd><FaktVyd><Doklad>2</Doklad></FaktVyd></SeznamFaktVyd></MoneyData>`,
+    ),
+  ).toMatchObject([{ type: 'credit', total: -11_500, rates: [{ rate: 15 }] }, 'import_no_date']);
+});
+
+test('hostile and oversized files are refused by name', async () => {
+  expect(await read('<!DOCTYPE a [<!ENTITY b "c">]><MoneyData>&b;</MoneyData>')).toEqual([
+    'import_doctype',
+  ]);
+  expect(await read(`<MoneyData>${'<a/>'.repeat(2_000_000)}</MoneyData>`)).toEqual([
+    'table_too_large',
+  ]);
+  expect(await read(`Number;Total\n${'1;1\n'.repeat(50_001)}`)).toEqual(['table_too_many_rows']);
+  expect(
+    await read(zipSync({ 'in.zip': zipSync({ 'a.csv': Buffer.from('Name;City\nA;B') }) })),
+  ).toEqual(['import_unknown_file']);
+});
