@@ -1,4 +1,4 @@
-export const APP_ID = 'cz.haler.app';
+export { APP_ID } from '@haler/core/app-id';
 
 /**
  * The first part of each link that opens in the app. Every other address, such as a public invoice

@@ -1,17 +1,12 @@
-import { memberRoutes } from '@haler/contract/members';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Screen, Text } from '../../components/common';
-import { call, go, useAction, useCompany } from '../../hooks';
-import { reloadUser } from '../../services/session';
+import { useCompany } from '../../hooks';
+import { useLeaveCompany } from '../../hooks/members/useLeaveCompany';
 
 export default function LeaveScreen() {
   const { t } = useTranslation('members');
   const { id, name } = useCompany();
-  const leave = useAction(async () => {
-    await call(memberRoutes.leave, { params: { id } });
-    await reloadUser();
-    go.restart('/');
-  });
+  const leave = useLeaveCompany(id);
   return (
     <Screen
       title={t('leave.title')}

@@ -187,7 +187,7 @@ describe('drafts and issuing', () => {
   test('Basic stops at ten invoices a month, also in a race, and never stops a credit note', async () => {
     const { owner, draft, issue, get, on } = await start({ plan: 'basic' });
     const drafts = await Promise.all(
-      Array.from({ length: 12 }, () => draft({ issueDate: '2026-12-20' })),
+      Array.from({ length: 14 }, () => draft({ issueDate: '2026-12-20' })),
     );
     const answers = await Promise.all(drafts.map(one => owner.send(routes.issue, on(one))));
     expect(answers.filter(answer => answer.ok)).toHaveLength(10);

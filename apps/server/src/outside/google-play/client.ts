@@ -1,5 +1,5 @@
 import type { KeyObject } from 'node:crypto';
-import { APP_ID } from '@haler/contract/app-links';
+import { APP_ID } from '@haler/core/app-id';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
 import type { Endpoint } from '../../platform';
