@@ -325,4 +325,11 @@ test('her accountant closes the year', async () => {
   expect(await periods(2026, 'ecList')).toEqual(['2026-02', '2026-05', '2026-06', '2026-07']);
   // She asked for quarters, but a new payer files monthly until 2028 (§99a).
   expect(await periods(2027, 'vatReturn')).toHaveLength(12);
+
+  // Had she begun the year on the flat rate, she would owe the return all the same.
+  await jane.call(taxRoutes.saveProfile, {
+    body: { year: 2026, version: 1, profile: { regime: 'flat' } },
+  });
+  expect(await periods(2027, 'incomeTax')).toEqual(['2026']);
+  expect((await form('incomeTax', '2026')).canMarkFiled).toBe(false);
 });

@@ -112,16 +112,18 @@ function insuranceDates({ year, profile }: YearFacts): TaxDate[] {
   });
 }
 
-function incomeTaxDates({ year, profile }: YearFacts): TaxDate[] {
+function taxAdvanceDates({ year, profile }: YearFacts): TaxDate[] {
   const { months, amount } = taxAdvances(profile.lastTax);
-  const forms: TaxForm[] =
-    profile.regime === 'company' ? ['companyTax'] : ['incomeTax', 'social', 'health'];
-  return [
-    ...months.map(month =>
-      due('taxAdvance', monthKey(year, month), makeDay(year, month, 15), amount),
-    ),
-    ...forms.map(form => formDue(form, String(year), profile)),
-  ];
+  return months.map(month =>
+    due('taxAdvance', monthKey(year, month), makeDay(year, month, 15), amount),
+  );
+}
+
+/** The flat rate replaces them only for someone who was no VAT payer all year (Income Tax Act §7a). */
+function annualFormsDue({ year, profile, vatHistory }: YearFacts): TaxForm[] {
+  if (profile.regime === 'company') return ['companyTax'];
+  const payer = statusesIn(vatHistory, periodDays(String(year))).has('payer');
+  return profile.regime === 'flat' && !payer ? [] : ['incomeTax', 'social', 'health'];
 }
 
 /** VAT Act §99a, §101, §101e and §102. */
@@ -161,7 +163,8 @@ function vatDates({ year, profile, vatHistory, crossBorder }: YearFacts): TaxDat
 export function taxDates(facts: YearFacts): TaxDate[] {
   const { regime } = facts.profile;
   return [
-    ...(regime === 'flat' ? flatDates(facts) : incomeTaxDates(facts)),
+    ...(regime === 'flat' ? flatDates(facts) : taxAdvanceDates(facts)),
+    ...annualFormsDue(facts).map(form => formDue(form, String(facts.year), facts.profile)),
     ...(regime === 'standard' ? insuranceDates(facts) : []),
     ...vatDates(facts),
   ].sort((a, b) => a.dueDate.localeCompare(b.dueDate));

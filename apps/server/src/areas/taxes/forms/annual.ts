@@ -190,11 +190,12 @@ export async function draftAnnualForm(
   const { deductible, excluded, mayCountFuelTwice } = profile.realExpenses
     ? await readSpending(scope, company, year, 'paidDate')
     : { deductible: [], excluded: [], mayCountFuelTwice: false };
+  const vatPayer = statusesIn(company.vatHistory, yearPeriod(year)).has('payer');
   const figures = annualFigures(law, profile, {
     income: sumOfSources(sources),
     spent: sumOfSources(deductible),
     occasional: await occasionalIncomeOf(scope, year),
-    vatPayer: statusesIn(company.vatHistory, yearPeriod(year)).has('payer'),
+    vatPayer,
   });
   const howExpenses = profile.realExpenses
     ? words.say('howRealExpenses', { amount: words.money(profile.otherExpenses) })

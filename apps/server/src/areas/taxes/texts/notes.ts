@@ -243,6 +243,12 @@ export const NOTES = {
     uk: 'Дохід {income} завеликий для паушального податку. Потрібно подати декларацію й обидва звіти.',
     ru: 'Доход {income} слишком велик для паушального налога. Нужно подать декларацию и оба отчёта.',
   },
+  flatLost: {
+    en: 'You became a VAT payer, so you must file a return and both reports for this year. Take this year’s profile off the flat rate, and enter what you paid.',
+    cs: 'Stali jste se plátcem DPH, proto za tento rok podáváte přiznání i oba přehledy. V profilu roku zrušte paušální daň a zadejte, co jste zaplatili.',
+    uk: 'Ви стали платником ПДВ, тому за цей рік треба подати декларацію й обидва звіти. Вимкніть паушальний податок у профілі року та вкажіть сплачене.',
+    ru: 'Вы стали плательщиком НДС, поэтому за этот год нужно подать декларацию и оба отчёта. Отключите паушальный налог в профиле года и укажите уплаченное.',
+  },
   flatBarred: {
     en: 'The flat rate is not open to a VAT payer, an employee, or someone with over CZK 2,000,000 last year or over CZK 50,000 of other income.',
     cs: 'Paušální daň není pro plátce DPH, zaměstnance ani při loňských příjmech nad 2 000 000 Kč či ostatních příjmech nad 50 000 Kč.',
