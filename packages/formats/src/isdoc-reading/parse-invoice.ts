@@ -106,6 +106,8 @@ export function parseIsdocInvoice(root: XmlElement): IsdocInvoice {
   const credits = type === 'creditNote' || type === 'paymentCreditNote';
   const amountAt = amountReader(fxRate, credits && Number(printedGross) > 0 ? -1 : 1);
   const rounding = amountAt(sums, 'PayableRoundingAmount');
+  // On a tax document for a payment, the deposit is that payment itself and no earlier advance.
+  const deposits = type === 'paymentTaxDocument' ? 0 : amountAt(sums, 'PaidDepositsAmount');
   const payment = elementAt(root, 'PaymentMeans/Payment');
   const detail = (name: string) => textAt(payment, `Details/${name}`);
 
@@ -136,8 +138,7 @@ export function parseIsdocInvoice(root: XmlElement): IsdocInvoice {
     totalNet: amountAt(sums, 'TaxExclusiveAmount'),
     totalGross: amountAt(sums, 'TaxInclusiveAmount') + rounding,
     rounding,
-    advances:
-      amountAt(sums, 'AlreadyClaimedTaxInclusiveAmount') + amountAt(sums, 'PaidDepositsAmount'),
+    advances: amountAt(sums, 'AlreadyClaimedTaxInclusiveAmount') + deposits,
     payable: amountAt(sums, 'PayableAmount'),
     paymentMethod: PAYMENT_METHODS[Number(textAt(payment, 'PaymentMeansCode'))] ?? null,
     isReceipt: detail('DocumentID') === number,

@@ -2,6 +2,7 @@ import { decimalToMinor, sum } from '@haler/core';
 import { describe, expect, it } from 'vitest';
 import { hasIsdoc, writeIsdoc } from '.';
 import { exampleDocuments } from '../../../../tools/samples/example-documents';
+import { parseIsdocInvoice } from '../isdoc-reading';
 import { descendants, elementsAt, readXml, textAt } from '../xml';
 
 const examples = exampleDocuments().filter(([, document]) => hasIsdoc(document));
@@ -48,6 +49,17 @@ describe('ISDOC', () => {
     expect(textAt(root, 'OriginalDocumentReferences/OriginalDocumentReference/ID')).toBe(
       '20260041',
     );
+  });
+
+  it('asks for nothing on a tax document for a payment, and reads it back whole', () => {
+    const root = isdoc('payment-tax-cs');
+    expect(textAt(root, 'NonTaxedDeposits/NonTaxedDeposit/ID')).toBe('Z20260007');
+    expect(elementsAt(root, 'PaymentMeans')).toEqual([]);
+    expect(parseIsdocInvoice(root)).toMatchObject({
+      totalGross: 1_210_000,
+      advances: 0,
+      payable: 0,
+    });
   });
 
   it.each(['invoice-non-payer-cs', 'advance-payer-cs'])('marks all of %s as without VAT', name => {

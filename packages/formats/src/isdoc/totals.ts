@@ -26,17 +26,29 @@ function stages(sums: Sums, isTaxed: boolean) {
 }
 const STAGES = ['', 'AlreadyClaimed', 'Difference'] as const;
 
+/** A tax document for a payment asks for nothing: the standard deducts the payment as a deposit. */
+function receivedPayment({ type, totals }: FrozenDocument): [own: Minor, czk: Minor] {
+  return type === 'paymentTax' ? [totals.payable, czkSums(totals).payable] : [0, 0];
+}
+
 export function deposits(document: FrozenDocument) {
   const { inCzk, foreignFirst } = amountsOf(document);
+  const nonTaxed = (
+    paid: Pick<FrozenDocument, 'number' | 'variableSymbol'>,
+    own: Minor,
+    czk: Minor,
+  ) =>
+    tag('NonTaxedDeposit', [
+      tag('ID', paid.number),
+      tag('VariableSymbol', paid.variableSymbol ?? ''),
+      foreignFirst('DepositAmount', own, czk),
+    ]);
   const untaxed = document.deductions
     .filter(one => one.rates.length === 0)
-    .map(one =>
-      tag('NonTaxedDeposit', [
-        tag('ID', one.number),
-        tag('VariableSymbol', one.variableSymbol ?? ''),
-        foreignFirst('DepositAmount', one.amount, inCzk(one.amount)),
-      ]),
-    );
+    .map(one => nonTaxed(one, one.amount, inCzk(one.amount)));
+  if (document.type === 'paymentTax') {
+    untaxed.push(nonTaxed(document.original ?? document, ...receivedPayment(document)));
+  }
   const taxed = document.deductions.flatMap(one =>
     one.rates.map(({ rate, base, vat }) => {
       const czk = atRate(one.ratesCzk, rate);
@@ -80,6 +92,7 @@ export function totals(document: FrozenDocument) {
     ]),
   );
   const [ownClaimed, czkClaimed] = both('AlreadyClaimed', grossOfRates);
+  const [ownPaid, czkPaid] = receivedPayment(document);
   return [
     tag('TaxTotal', [
       subtotals,
@@ -94,8 +107,12 @@ export function totals(document: FrozenDocument) {
         czkFirst(`${stage}TaxInclusiveAmount`, ...both(stage, grossOfRates)),
       ]),
       czkFirst('PayableRoundingAmount', own.rounding, czk.rounding),
-      czkFirst('PaidDepositsAmount', own.deducted - ownClaimed, czk.deducted - czkClaimed),
-      czkFirst('PayableAmount', own.payable, czk.payable),
+      czkFirst(
+        'PaidDepositsAmount',
+        own.deducted - ownClaimed + ownPaid,
+        czk.deducted - czkClaimed + czkPaid,
+      ),
+      czkFirst('PayableAmount', own.payable - ownPaid, czk.payable - czkPaid),
     ]),
   ];
 }

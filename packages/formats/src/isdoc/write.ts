@@ -90,7 +90,7 @@ export function writeIsdoc(document: FrozenDocument): string {
     invoiceLines(document),
     deposits(document),
     totals(document),
-    paymentMeans(document),
+    document.type !== 'paymentTax' && paymentMeans(document),
   ];
   return writeXml(
     tag('Invoice', content, { xmlns: 'http://isdoc.cz/namespace/2013', version: '6.0.2' }),

@@ -1,6 +1,7 @@
 // EET 2.0, interface 4.1: a SOAP message whose body is signed by WS-Security.
 import { X509Certificate, randomUUID } from 'node:crypto';
 import { minorToDecimal, type Minor } from '@haler/core';
+import { formatInTimeZone } from 'date-fns-tz';
 import { SignedXml } from 'xml-crypto';
 import { tag, writeXml } from '../xml';
 
@@ -26,7 +27,9 @@ export interface SaleMessage {
   isTrial?: boolean;
 }
 
-const toSecond = (instant: Date) => instant.toISOString().replace(/\.\d+/, '');
+// Interface description, 3.3.3.2: the local time where the sale was made, with its offset.
+const localTime = (instant: Date) =>
+  formatInTimeZone(instant, 'Europe/Prague', "yyyy-MM-dd'T'HH:mm:ssxxx");
 
 /** The key and the certificate are PEM. */
 export function signedSaleXml(
@@ -43,7 +46,7 @@ export function signedSaleXml(
     [
       tag('Hlavicka', [], {
         uuid_zpravy: randomUUID(),
-        dat_odesl: toSecond(sentAt),
+        dat_odesl: localTime(sentAt),
         prvni_zaslani: isFirst,
         overeni: isTrial,
       }),
@@ -52,7 +55,7 @@ export function signedSaleXml(
         id_jednotky: sale.unitId,
         id_pokl: sale.tillId,
         porad_cis: sale.serial,
-        dat_trzby: toSecond(sale.soldAt),
+        dat_trzby: localTime(sale.soldAt),
         celk_trzba: minorToDecimal(sale.amount),
       }),
     ],

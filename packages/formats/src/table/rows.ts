@@ -7,6 +7,7 @@ import { isZip, unzipLimited } from './zip';
 
 export const MAX_TABLE_BYTES = 10 * 1024 * 1024;
 export const MAX_TABLE_ROWS = 50_000;
+const MAX_COLUMNS = 500;
 const MAX_CELLS = 5_000_000;
 const SEPARATORS = [';', '\t', ',', '|'];
 
@@ -22,19 +23,30 @@ function numbered(rows: string[][]): Row[] {
   const filled = rows
     .map((cells, index) => ({ line: index + 1, cells }))
     .filter(row => row.cells.some(Boolean));
-  if (filled.length > MAX_TABLE_ROWS) throw tooManyRows();
+  const isTooWide = filled.some(row => row.cells.findLastIndex(Boolean) >= MAX_COLUMNS);
+  if (filled.length > MAX_TABLE_ROWS || isTooWide) throw tooManyRows();
+  // A spreadsheet may save thousands of empty columns that were only formatted.
+  for (const { cells } of filled) cells.splice(MAX_COLUMNS);
   return filled;
 }
 
 function parseWith(text: string, delimiter: string, most: number): string[][] {
-  return parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: delimiter !== '\t',
-    to: most,
-  });
+  // The library builds an error for every row of another width than the first, which under a title
+  // is all of them. Its stack trace is most of the cost.
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
+  try {
+    return parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: delimiter !== '\t',
+      to: most,
+    });
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
+  }
 }
 
 /** How many separators lie in rows of one and the same width: the true one makes a rectangle. */

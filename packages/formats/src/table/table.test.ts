@@ -99,3 +99,8 @@ describe('rows', () => {
     await expect(readSheets(sparse)).rejects.toThrow('table_too_many_rows');
   });
 });
+
+it('refuses more than 500 columns, unless those beyond are empty', () => {
+  expect(() => splitText('a;'.repeat(501))).toThrow('table_too_many_rows');
+  expect(splitText(`a;b${';'.repeat(16_000)}`)[0].cells).toHaveLength(500);
+});

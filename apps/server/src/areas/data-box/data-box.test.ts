@@ -2,7 +2,7 @@ import { dataBoxRoutes as routes } from '@haler/contract/data-box';
 import { fileRoutes } from '@haler/contract/files';
 import { todoRoutes } from '@haler/contract/todos';
 import { readZfo } from '@haler/formats/zfo';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { isds } from '../../outside/isds';
 import { madeUpCertificate } from '../../outside/isds/made-up-certificate';
 import { zfoOf } from '../../outside/isds/stand-in-messages';
@@ -154,6 +154,12 @@ describe('getting messages', () => {
     standIn.fault = 'maintenance';
     expect((await owner.refusal(routes.fetch)).code).toBe('data_box_unavailable');
     standIn.fault = null;
+    const fault = '<dmStatus><dmStatusCode>9999</dmStatusCode></dmStatus>';
+    vi.spyOn(system, 'respond').mockResolvedValueOnce(
+      new Response(`<Envelope><Body><Response>${fault}</Response></Body></Envelope>`),
+    );
+    expect((await owner.refusal(routes.fetch)).code).toBe('data_box_refused');
+    expect((await owner.call(routes.settings)).connection.problem).toContain('not answering');
     system.revokedBoxes.add(boxId);
     expect((await owner.refusal(routes.fetch)).code).toBe('data_box_certificate_refused');
     expect(await letterTodos(owner)).toMatchObject([{ link: '/data-box/settings' }]);

@@ -16,6 +16,11 @@ import { takeInLetter } from './take-in-letter';
 // A message can show up in the list a while after the time that it bears.
 const OVERLAP_MS = 3 * 86_400_000;
 const ERASED = 9;
+// Not permitted; the box is disabled. Any other code may pass, and must not stop fetching for good.
+const SHUT_OUT = ['1004', '1201'];
+
+const isShutOut = ({ code, values }: AppError) =>
+  code === 'data_box_certificate_refused' || SHUT_OUT.includes(String(values?.code));
 
 async function listAndStore(scope: Scope): Promise<number> {
   const { clock, jobs } = scope.platform;
@@ -71,8 +76,7 @@ export async function fetchInbox(scope: Scope): Promise<{ added: number }> {
   } catch (error) {
     if (error instanceof AppError && error.code !== 'data_box_not_connected') {
       await saveBox(scope, {
-        problem:
-          error.code === 'data_box_unavailable' ? error.code : 'data_box_certificate_refused',
+        problem: isShutOut(error) ? 'data_box_certificate_refused' : 'data_box_unavailable',
       });
     }
     throw error;

@@ -22,8 +22,8 @@ const MAX_PAGES = 1000;
 const USUAL: Record<number, BankProblem> = { 401: 'refused', 403: 'refused', 429: 'busy' };
 
 type Request = NonNullable<Parameters<Endpoint['fetch']>[1]> & {
-  /** What this bank's own statuses mean. */
-  problems?: Record<number, BankProblem>;
+  /** What this bank's own statuses mean, where need be by the text that comes with them. */
+  problems?: Record<number, BankProblem | ((body: string) => BankProblem)>;
 };
 
 /** The JSON of an answer, or undefined for one with no content. */
@@ -35,9 +35,10 @@ export async function askBank(
   const fail = () => Promise.reject(new BankError('unavailable'));
   const response = await endpoint.fetch(path, { timeoutMs: 20_000, ...init }).catch(fail);
   if (response.status === 200) return response.json().catch(fail);
-  await response.body?.cancel();
+  const body = await response.text().catch(fail);
   if (response.status === 204) return undefined;
-  throw new BankError(problems?.[response.status] ?? USUAL[response.status] ?? 'unavailable');
+  const problem = problems?.[response.status] ?? USUAL[response.status] ?? 'unavailable';
+  throw new BankError(typeof problem === 'function' ? problem(body) : problem);
 }
 
 /** An answer of another shape is not half understood. */

@@ -7,11 +7,9 @@ export type SaleAnswer =
   | { outcome: 'confirmed'; code: string; remark: string | null }
   | { outcome: 'trialPassed' | 'refused' | 'unanswered'; remark: string | null };
 
-const OUTCOMES: Record<string, 'trialPassed' | 'unanswered'> = {
-  '0': 'trialPassed',
-  '-1': 'unanswered',
-  '8': 'unanswered',
-};
+/** A negative code is a passing fault of the system, and 8 may be one. */
+const outcomeOf = (code: number) =>
+  code === 0 ? 'trialPassed' : code > 0 && code !== 8 ? 'refused' : 'unanswered';
 
 export function readSaleAnswer(xml: string): SaleAnswer {
   const root = readXml(xml);
@@ -23,7 +21,7 @@ export function readSaleAnswer(xml: string): SaleAnswer {
   const code = descendants(root, 'Potvrzeni')[0]?.attributes.pok;
   if (code) return { outcome: 'confirmed', code, remark };
   return {
-    outcome: OUTCOMES[descendants(root, 'Chyba')[0]?.attributes.kod ?? '-1'] ?? 'refused',
+    outcome: outcomeOf(Number(descendants(root, 'Chyba')[0]?.attributes.kod)),
     remark,
   };
 }

@@ -11,9 +11,11 @@ import {
   currencyField,
   dayField,
   moneyField,
+  signedBy,
   textField,
   understood,
   withBank,
+  type BankProblem,
   type OwnAccount,
 } from '../bank';
 import { creditasStandIn } from './stand-in';
@@ -32,6 +34,7 @@ const current = z.object({
 });
 const row = z.object({
   transactionId: textField,
+  type: z.enum(['CREDIT', 'DEBIT']).optional(),
   effectiveDate: dayField,
   amount: z.object({ value: moneyField, currency: currencyField }),
   variableSymbol: textField,
@@ -40,11 +43,12 @@ const row = z.object({
     .object({ number: textField, bankCode: textField, partnerName: textField })
     .nullish(),
 });
-const page = z.object({ itemCount: z.int(), transactions: z.array(row).nullish() });
+const page = z.object({ itemCount: z.int().default(0), transactions: z.array(row).nullish() });
 
 const toEntry = (one: z.output<typeof row>): BankEntry => ({
   date: one.effectiveDate,
-  amount: one.amount.value,
+  // The specification does not say that a debit's amount is negative.
+  amount: signedBy(one.type === 'DEBIT' ? 'DBIT' : 'CRDT', one.amount.value),
   currency: one.amount.currency,
   variableSymbol: plainSymbol(one.variableSymbol),
   bankId: plainId(one.transactionId),
@@ -54,24 +58,24 @@ const toEntry = (one: z.output<typeof row>): BankEntry => ({
   message: joined(one.remittanceInfo),
 });
 
+/** Every error comes as 500, and only its name tells a bad key or account from the bank's fault. */
+const problemIn = (body: string): BankProblem =>
+  /"name"\s*:\s*"(?!SYS_Unexpected)/.test(body) ? 'refused' : 'unavailable';
+
 export async function fetchCreditas(
   endpoint: Endpoint,
   { token, accountId }: { token: string; accountId: string },
   account: OwnAccount,
   { from, to }: Period,
 ): Promise<BankEntry[]> {
-  const ask = (path: string, body: object, problems = {}) =>
+  const ask = (path: string, body: object) =>
     askBank(endpoint, path, {
       method: 'POST',
       headers: { ...bearer(token), 'content-type': 'application/json' },
       body: JSON.stringify({ accountId, ...body }),
-      problems,
+      problems: { 500: problemIn },
     });
-  // Creditas answers a key or an account that it does not know with 500.
-  const { currentAccount } = understood(
-    current,
-    await ask('/account/current/get', {}, { 500: 'refused' }),
-  );
+  const { currentAccount } = understood(current, await ask('/account/current/get', {}));
   if (currentAccount.iban !== account.iban || currentAccount.currency !== account.currency)
     throw new BankError('wrongAccount');
 
@@ -84,6 +88,8 @@ export async function fetchCreditas(
     );
     const entries = (transactions ?? []).map(toEntry);
     received += entries.length;
-    return { entries, last: entries.length === 0 || received >= itemCount };
+    // `itemCount` may count the search or only this page, so a full page is never the last.
+    const last = entries.length === 0 || (entries.length < PAGE_SIZE && received >= itemCount);
+    return { entries, last };
   });
 }
