@@ -213,6 +213,9 @@ export async function draftAnnualForm(
   return {
     ...part,
     notes: [
+      ...(vatPayer && profile.regime === 'flat'
+        ? [words.note('blocking', 'flatLost', {}, profileLink(year))]
+        : []),
       ...missingRates,
       ...(mayCountFuelTwice ? [words.note('warning', 'fuelTwice')] : []),
       ...part.notes,
