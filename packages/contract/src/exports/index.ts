@@ -9,7 +9,7 @@ export type CsvExport = (typeof CSV_EXPORTS)[number];
 export const ACCOUNTING_EXPORTS = ['bundle', 'isdoc', 'pohoda', 'money'] as const;
 export type AccountingExport = (typeof ACCOUNTING_EXPORTS)[number];
 
-/** Documents go by their issue date and expenses by their taxable date; both days are included. */
+/** By taxable date where there is one, but a CSV of documents by issue date; both days are included. */
 const period = z.object({ from: day.default('1900-01-01'), to: day.default('2199-12-31') });
 
 export const exportRoutes = {

@@ -57,6 +57,8 @@ export interface ExportedDocument extends ExchangeDocument {
   czk: ExchangeSums;
   /** No money is awaited, whether or not any came: a quote, or a credited invoice and its credit note. */
   isClosed?: boolean;
+  /** In full. */
+  isCredited?: boolean;
 }
 
 export interface ExchangeCustomer extends Party {

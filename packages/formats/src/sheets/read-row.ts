@@ -28,6 +28,7 @@ export const STATE_WORDS = {
   paid: ['Uhrazeno', 'Paid', 'Uhrazená', 'Uhrazena', 'Uhrazen', 'Zaplaceno', 'Zaplacená', 'Zaplacen', 'Přeplaceno', 'Přeplatek', 'Overpaid', 'Settled', 'OK', ...YES],
   partPaid: ['Částečně uhrazeno', 'Part paid', 'Částečně uhrazená', 'Částečně uhrazeno a po splatnosti', 'Částečně zaplaceno', 'Partially paid', 'Partly paid', 'Partial'],
   unpaid: ['Neuhrazeno', 'Unpaid', 'Neuhrazená', 'Neuhrazeno a po splatnosti', 'Nezaplaceno', 'Nezaplacená', 'Po splatnosti', 'Vystaveno', 'Vystavená', 'Odesláno', 'Odeslaná', 'Čeká na platbu', 'Čeká', 'Nedobytná', 'Not paid', 'Open', 'Issued', 'Sent', 'Overdue', 'Due', 'Late', 'Pending', 'Outstanding', 'Awaiting payment', 'Uncollectible', ...NO],
+  credited: ['Dobropisováno', 'Credited'],
   cancelled: ['Stornováno', 'Cancelled', 'Storno', 'Stornovaná', 'Stornována', 'Zrušeno', 'Zrušená', 'Canceled', 'Void', 'Voided'],
 } satisfies Record<string, Names>;
 

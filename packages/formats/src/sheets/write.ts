@@ -50,6 +50,8 @@ const partyValues = (party: ExchangeCustomer | null): Values => ({
 function stateOf(document: ExportedDocument): Names | null {
   const { cancelled, paid, isClosed } = document;
   if (cancelled) return STATE_WORDS.cancelled;
+  if (document.isCredited) return STATE_WORDS.credited;
+  if (payableOf(document) === 0) return STATE_WORDS.paid;
   if (!paid) return isClosed ? null : STATE_WORDS.unpaid;
   return isClosed || Math.abs(paid.amount) >= Math.abs(payableOf(document))
     ? STATE_WORDS.paid

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   FilterPills,
-  IconButton,
   PagedList,
   PeriodPill,
   Row,
@@ -68,7 +67,6 @@ export default function ExpensesScreen() {
         <Row gap="sm">
           <PeriodPill period={period} />
           <ExportButton range={period.range} />
-          {add && <IconButton {...add} tone="brand" />}
         </Row>
       }
     >

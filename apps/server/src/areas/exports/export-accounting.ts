@@ -8,15 +8,23 @@ import { getCompany } from '../companies';
 import { loadDocumentPdf } from '../documents';
 import { periodName, safeName, textDownload, zipDownload, type ArchiveEntry } from './downloads';
 import { csvPieces } from './export-csv';
-import { booked, expensesIn, isVoided, issuedIn, readPurchases, readSales } from './read-books';
+import {
+  booked,
+  expensesIn,
+  isVoided,
+  issuedIn,
+  readPurchases,
+  readSales,
+  type Selection,
+} from './read-books';
 
-const pohoda = (scope: Scope, ico: string, period: Period) =>
+const pohoda = (scope: Scope, ico: string, period: Selection) =>
   writePohoda(ico, booked(readSales(scope, period), readPurchases(scope, period)));
 
-const money = (scope: Scope, ico: string, period: Period) =>
+const money = (scope: Scope, ico: string, period: Selection) =>
   writeMoney(ico, booked(readSales(scope, period)), booked(readPurchases(scope, period)));
 
-async function* isdocs(scope: Scope, period: Period, folder = ''): AsyncGenerator<ArchiveEntry> {
+async function* isdocs(scope: Scope, period: Selection, folder = ''): AsyncGenerator<ArchiveEntry> {
   for await (const batch of issuedIn(scope, period)) {
     for (const { number, frozen } of batch.filter(one => hasIsdoc(one.frozen) && !isVoided(one))) {
       yield { path: `${folder}${safeName(number)}.isdoc`, content: writeIsdoc(frozen) };
@@ -24,7 +32,7 @@ async function* isdocs(scope: Scope, period: Period, folder = ''): AsyncGenerato
   }
 }
 
-async function* bundle(scope: Scope, ico: string, period: Period): AsyncGenerator<ArchiveEntry> {
+async function* bundle(scope: Scope, ico: string, period: Selection): AsyncGenerator<ArchiveEntry> {
   yield { path: 'documents.csv', content: csvPieces(scope, 'documents', period) };
   yield { path: 'expenses.csv', content: csvPieces(scope, 'expenses', period) };
   if (await hasBookedIn(scope, period)) {
@@ -52,7 +60,7 @@ async function* bundle(scope: Scope, ico: string, period: Period): AsyncGenerato
   }
 }
 
-async function hasBookedIn(scope: Scope, period: Period): Promise<boolean> {
+async function hasBookedIn(scope: Scope, period: Selection): Promise<boolean> {
   for await (const batch of booked(readSales(scope, period), readPurchases(scope, period)))
     if (batch.length > 0) return true;
   return false;
@@ -61,9 +69,10 @@ async function hasBookedIn(scope: Scope, period: Period): Promise<boolean> {
 export async function exportAccounting(
   scope: Scope,
   format: AccountingExport,
-  period: Period,
+  days: Period,
 ): Promise<Download> {
   requireFeature(scope, 'accountingExports');
+  const period = { from: days.from, to: days.to, forAccounting: true };
   // Neither program takes a file with no records.
   if (format !== 'bundle' && !(await hasBookedIn(scope, period)))
     throw new AppError('export_empty');

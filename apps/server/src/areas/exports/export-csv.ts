@@ -2,12 +2,12 @@ import type { CsvExport } from '@haler/contract/exports';
 import type { Period } from '@haler/core';
 import type { Scope } from '../../platform';
 import { periodName, textDownload } from './downloads';
-import { readCustomers, readPurchases, readSales } from './read-books';
+import { readCustomers, readPurchases, readSales, type Selection } from './read-books';
 
 export async function* csvPieces(
   scope: Scope,
   of: CsvExport,
-  period: Period,
+  period: Selection,
 ): AsyncGenerator<string> {
   const { writeCustomersCsv, writeDocumentsCsv } = await import('@haler/formats/sheets');
   const language = scope.actor.language === 'cs' ? 'cs' : 'en';

@@ -1,5 +1,13 @@
 import { sumBy, type Day, type Period } from '@haler/core';
-import { czkSums, grossOfRates, negateRates, type Sums } from '@haler/core/documents';
+import { vatStatusOn } from '@haler/core/companies';
+import {
+  DOCUMENT_TYPES,
+  hasTaxableDate,
+  czkSums,
+  grossOfRates,
+  negateRates,
+  type Sums,
+} from '@haler/core/documents';
 import { inCrowns } from '@haler/core/expenses';
 import {
   filledRates,
@@ -9,6 +17,7 @@ import {
 } from '@haler/formats/exchange';
 import { and, between, eq, inArray, isNull, max, sql } from 'drizzle-orm';
 import type { Scope } from '../../platform';
+import { getCompany } from '../companies';
 import { listCustomers } from '../customers';
 import { readIssued, type IssuedDocument } from '../documents';
 import { payments } from '../documents/tables';
@@ -71,14 +80,31 @@ function fromDocument(document: IssuedDocument, paidOn: Day | null): ExportedDoc
     originalNumber: type === 'credit' ? frozen.original?.number : null,
     paid: paid === 0 ? null : { date: paidOn ?? taxableDate, amount: paid },
     isClosed: document.balance === 0,
+    isCredited: document.standing === 'cancelled' && document.credited > 0,
     cancelled: isVoided(document),
   };
 }
 
-export const issuedIn = (scope: Scope, { from, to }: Period) =>
-  readIssued(scope, { by: 'issueDate', from, to });
+export interface Selection extends Period {
+  /** An accountant's month is the VAT period: an invoice of January for December's supply is December's. */
+  forAccounting?: boolean;
+}
 
-export async function* readSales(scope: Scope, period: Period): AsyncGenerator<ExportedDocument[]> {
+export async function* issuedIn(scope: Scope, { from, to, forAccounting }: Selection) {
+  const untaxed = DOCUMENT_TYPES.filter(type => !hasTaxableDate(type));
+  yield* readIssued(scope, {
+    by: 'issueDate',
+    from,
+    to,
+    types: forAccounting ? untaxed : undefined,
+  });
+  if (forAccounting) yield* readIssued(scope, { by: 'taxableDate', from, to });
+}
+
+export async function* readSales(
+  scope: Scope,
+  period: Selection,
+): AsyncGenerator<ExportedDocument[]> {
   for await (const batch of issuedIn(scope, period)) {
     const lastPayments = await scope.transact(tx =>
       tx
@@ -185,7 +211,10 @@ export async function* readPurchases(
   scope: Scope,
   period: Period,
 ): AsyncGenerator<ExportedDocument[]> {
-  for await (const rows of expensesIn(scope, period)) yield rows.map(fromExpense);
+  const { vatHistory } = await getCompany(scope);
+  const claims = (row: ExpenseRow) => row.claimVat && vatStatusOn(vatHistory, row.date) === 'payer';
+  for await (const rows of expensesIn(scope, period))
+    yield rows.map(row => fromExpense({ ...row, claimVat: claims(row) }));
 }
 
 /** VAT that was paid abroad, or may not be deducted, is a cost and must not land in a Czech rate. */

@@ -318,6 +318,27 @@ describe('exports', async () => {
     expect((await previewImport(other, files, { anyCompany: true })).counts.bad).toBe(0);
   });
 
+  test('an accountant’s month goes by taxable date, and a non-payer deducts no VAT', async () => {
+    const trader = await server.owner();
+    await (await openBooks(trader)).issued({ issueDate: '2027-01-05', taxableDate: '2026-12-31' });
+    await saveExpense(await trader.scope(), {
+      date: '2026-12-05',
+      totalGross: 12_100,
+      vatRows: [{ rate: 21, base: 10_000, vat: 2100 }],
+    });
+    const xml = String(
+      await trader.call(exportRoutes.accounting, {
+        query: { format: 'pohoda', from: '2026-12-01', to: '2026-12-31' },
+      }),
+    );
+    expect(xml).toContain('issuedInvoice');
+    expect(xml).toContain('<typ:priceNone>121.00<');
+    const january = { query: { format: 'pohoda', from: '2027-01-01', to: '2027-01-31' } };
+    expect(await trader.refusal(exportRoutes.accounting, january)).toMatchObject({
+      code: 'export_empty',
+    });
+  });
+
   test('CSV opens in a Czech Excel, runs no formula and keeps negative numbers', async () => {
     const csv = String(await owner.call(exportRoutes.csv, { query: { of: 'documents' } }));
     expect(csv).toMatch(/^\ufeffDocument number;/);
