@@ -2,7 +2,7 @@
 // FUZZ_RUNS says how many inputs each one gets, and SEED picks others.
 import { readUpload } from '@haler/formats/importing';
 import { readIsdoc } from '@haler/formats/isdoc-reading';
-import { parseMail } from '@haler/formats/mail';
+import { MailError, parseMail } from '@haler/formats/mail';
 import { readNotice } from '@haler/formats/notices';
 import { PaperError } from '@haler/formats/paper';
 import { StatementError, readStatement } from '@haler/formats/statements';
@@ -71,8 +71,8 @@ const zipOf = files =>
   );
 const workbook = await writeExcel(
   [
-    ['Datum', 'Částka'],
-    ['4.1.2027', 12400],
+    ['Číslo dokladu', 'Odběratel', 'Datum vystavení', 'Celkem'],
+    ['20270001', 'Vltava', '4.1.2027', 12400],
   ].map(row => row.map(value => ({ value }))),
 ).toBuffer();
 const isdocx = zipOf({
@@ -115,6 +115,7 @@ const PARSERS = [
     texts: samples.NOTICES,
     toBytes,
     read: async bytes => readNotice(await parseMail(bytes), new Date(today)),
+    refusals: [MailError],
   },
   {
     name: 'statements',

@@ -4,6 +4,8 @@ import { decodeText } from '../text';
 
 export const MAX_MAIL_BYTES = 35 * 1024 * 1024;
 const MAX_HTML_CHARACTERS = 1_000_000;
+// The parser's time grows with the square of the tags left open.
+const MAX_HTML_TAGS = 20_000;
 
 export interface MailAttachment {
   name: string;
@@ -29,11 +31,16 @@ export interface ParsedMail {
   attachments: MailAttachment[];
 }
 
+/** The message is past the parser's limits, such as a megabyte of headers. */
+export class MailError extends Error {
+  override name = 'MailError';
+}
+
 const line = { format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } };
 
 /** Each paragraph and table cell on a line of its own, and quotations behind ">". */
 export const htmlToLines = (html: string) =>
-  convert(html.slice(0, MAX_HTML_CHARACTERS), {
+  convert(html.slice(0, MAX_HTML_CHARACTERS).split('<', MAX_HTML_TAGS).join('<'), {
     wordwrap: false,
     limits: { maxDepth: 100 },
     selectors: [
@@ -51,6 +58,8 @@ export async function parseMail(bytes: Uint8Array): Promise<ParsedMail> {
     skipHtmlToText: true,
     skipTextToHtml: true,
     skipImageLinks: true,
+  }).catch((cause: unknown) => {
+    throw new MailError('The message cannot be read', { cause });
   });
   const headers = mail.headerLines.map(({ key, line: raw }) => ({
     name: key,

@@ -89,7 +89,7 @@ export async function readNotice(mail: ParsedMail, arrived: Date): Promise<Notic
   if (own.length > 0) return own;
   const enclosed = mail.attachments.filter(one => one.contentType === 'message/rfc822');
   const mails = await Promise.all(
-    enclosed.slice(0, MAX_ATTACHMENTS).map(one => parseMail(one.content)),
+    enclosed.slice(0, MAX_ATTACHMENTS).map(one => parseMail(one.content).catch(() => null)),
   );
-  return mails.flatMap(one => readOwnParts(one, arrived));
+  return mails.flatMap(one => (one ? readOwnParts(one, arrived) : []));
 }

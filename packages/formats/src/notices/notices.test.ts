@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { parseMail } from '../mail';
+import { MailError, htmlToLines, parseMail } from '../mail';
 import { isBankAddress, readNotice } from '.';
 
 const raw = (body, type = 'text/plain') =>
@@ -59,4 +59,17 @@ it('reads an HTML table, also in a mail forwarded as an attachment', async () =>
 it('knows a bank by its whole domain', () => {
   const senders = ['automat@fio.cz', 'a@fio.cz.example.com', 'a@notfio.cz', 'fio.cz@example.com'];
   expect(senders.map(isBankAddress)).toEqual([true, false, false, false]);
+});
+
+it('reads only the first 20,000 tags of a mail', () => {
+  const html = `${'<br>'.repeat(19_000)}early${'<br>'.repeat(1000)}late`;
+  expect(htmlToLines(html).trim()).toBe('early');
+});
+
+it('refuses a mail with endless headers, and passes over one that is only enclosed', async () => {
+  const content = Buffer.from('Date: x\n'.repeat(200_000));
+  await expect(parseMail(content)).rejects.toThrow(MailError);
+  const mail = await parseMail(Buffer.from(raw('See the attachment')));
+  const attachments = [{ contentType: 'message/rfc822', content }];
+  expect(await readNotice({ ...mail, attachments }, new Date())).toEqual([]);
 });

@@ -19,10 +19,8 @@ export interface Row {
 
 const tooManyRows = () => new TableError('table_too_many_rows', { rows: MAX_TABLE_ROWS });
 
-function numbered(rows: string[][]): Row[] {
-  const filled = rows
-    .map((cells, index) => ({ line: index + 1, cells }))
-    .filter(row => row.cells.some(Boolean));
+function filledRows(rows: Row[]): Row[] {
+  const filled = rows.filter(row => row.cells.some(Boolean));
   const isTooWide = filled.some(row => row.cells.findLastIndex(Boolean) >= MAX_COLUMNS);
   if (filled.length > MAX_TABLE_ROWS || isTooWide) throw tooManyRows();
   // A spreadsheet may save thousands of empty columns that were only formatted.
@@ -30,20 +28,28 @@ function numbered(rows: string[][]): Row[] {
   return filled;
 }
 
-function parseWith(text: string, delimiter: string, most: number): string[][] {
+function parseWith(text: string, delimiter: string): Row[] {
+  const rows: Row[] = [];
   // The library builds an error for every row of another width than the first, which under a title
-  // is all of them. Its stack trace is most of the cost.
+  // is all of them. That is slow, so they are counted and get no stack trace.
   const { stackTraceLimit } = Error;
   Error.stackTraceLimit = 0;
   try {
-    return parse(text, {
+    parse(text, {
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
       ltrim: delimiter !== '\t',
-      to: most,
+      skip_empty_lines: true,
+      on_record(cells, { records, empty_lines, invalid_field_length: uneven }) {
+        // Spreadsheets save rows of empty cells too, so room is left for those.
+        if (records > MAX_TABLE_ROWS * 4 || uneven > MAX_TABLE_ROWS) throw tooManyRows();
+        rows.push({ line: records + empty_lines, cells: cells.map(oneLine) });
+        return null;
+      },
     });
+    return rows;
   } finally {
     Error.stackTraceLimit = stackTraceLimit;
   }
@@ -64,15 +70,12 @@ function regularity(text: string, separator: string): number {
 export function splitText(text: string): Row[] {
   const scores = SEPARATORS.map(separator => regularity(text, separator));
   const separator = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ';';
-  // Spreadsheets save empty rows too, so room is left for those.
-  const most = MAX_TABLE_ROWS * 4;
   try {
-    const rows = parseWith(text, separator, most);
-    if (rows.length === most) throw tooManyRows();
-    return numbered(rows.map(cells => cells.map(oneLine)));
+    return filledRows(parseWith(text, separator));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new TableError('table_broken_quote', { line: Number(error.records ?? 0) + 1 });
+    const line = Number(error.records ?? 0) + Number(error.empty_lines ?? 0) + 1;
+    throw new TableError('table_broken_quote', { line });
   }
 }
 
@@ -104,7 +107,9 @@ async function readWorkbook(bytes: Uint8Array): Promise<Row[][]> {
   const sheets = await readExcel(measured).catch(() => {
     throw new TableError('table_damaged');
   });
-  return sheets.map(sheet => numbered(sheet.data.map(cells => cells.map(cellText))));
+  return sheets.map(sheet =>
+    filledRows(sheet.data.map((cells, at) => ({ line: at + 1, cells: cells.map(cellText) }))),
+  );
 }
 
 /** The sheets of an Excel workbook, or the one sheet of a CSV. Dates come as `YYYY-MM-DD`. */

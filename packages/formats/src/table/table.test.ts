@@ -104,3 +104,9 @@ it('refuses more than 500 columns, unless those beyond are empty', () => {
   expect(() => splitText('a;'.repeat(501))).toThrow('table_too_many_rows');
   expect(splitText(`a;b${';'.repeat(16_000)}`)[0].cells).toHaveLength(500);
 });
+
+it('numbers rows past any run of empty lines', () => {
+  const start = `a;b\r\n  \r\n;${'\r\n'.repeat(300_000)}`;
+  expect(splitText(`${start}c;d`).map(row => row.line)).toEqual([1, 300_003]);
+  expect(() => splitText(`${start}"c;d`)).toThrow(/table_broken_quote.*300003/);
+});
