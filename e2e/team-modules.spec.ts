@@ -90,6 +90,9 @@ test('one month of a small company ends in statements that balance', async ({ pa
   await expect(shown(page, /^Paid on 15/)).toBeVisible();
   await look(page);
 
+  await page.goto('/taxes');
+  await expect(button(page, /^Pay wage tax and insurance/)).toContainText('20 Jul');
+
   await page.goto('/ledger');
   await button(page, 'Start the books').click();
   await button(page, 'Opening balances').click();

@@ -19,7 +19,7 @@ export const LEDGER_WORDS = {
   costs: { en: 'Costs', cs: 'Náklady', uk: 'Витрати', ru: 'Расходы' },
   result: { en: 'Profit or loss', cs: 'Výsledek hospodaření', uk: 'Прибуток або збиток', ru: 'Прибыль или убыток' },
   assets: { en: 'Assets', cs: 'Aktiva', uk: 'Активи', ru: 'Активы' },
-  equity: { en: 'Equity', cs: 'Vlastní kapitál', uk: 'Власний капітал', ru: 'Собственный капитал' },
+  equity: { en: 'Equity before the result', cs: 'Vlastní kapitál bez výsledku', uk: 'Капітал без результату', ru: 'Капитал без результата' },
   liabilities: { en: 'Liabilities', cs: 'Cizí zdroje', uk: 'Зобов’язання', ru: 'Обязательства' },
   funding: { en: 'Equity and liabilities', cs: 'Pasiva', uk: 'Пасиви', ru: 'Пассивы' },
   reverses: { en: 'Reverses', cs: 'Storno', uk: 'Сторно', ru: 'Сторно' },

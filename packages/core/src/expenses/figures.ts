@@ -64,3 +64,11 @@ export function signedLikeTotal(rows: readonly ExpenseVatRow[], total: Minor): E
   const opposed = sumBy(rows, row => row.base + row.vat) * total < 0;
   return rows.map(row => (opposed ? { ...row, base: 0 - row.base, vat: 0 - row.vat } : row));
 }
+
+/** Equipment whose whole price is over 80,000 crowns is depreciated (Income Tax Act §26(2)). */
+export const isLongTermAsset = (
+  expense: ExpenseAmounts & { category: string },
+  status: BuyerVatStatus,
+) =>
+  expense.category === 'equipment' &&
+  Math.abs(expenseFigures({ ...expense, privatePercent: 0 }, status).cost) > 8_000_000;

@@ -1,6 +1,7 @@
 import type { Day } from '../dates';
 import {
   expenseFigures,
+  isLongTermAsset,
   type BuyerVatStatus,
   type ExpenseAmounts,
   type ExpenseCategory,
@@ -22,9 +23,6 @@ const COST_ACCOUNTS: Record<ExpenseCategory, string> = {
   travel: '512', meals: '513', marketing: '518', services: '518', fees: '568', other: '548',
 };
 
-/** Dearer equipment is an asset to depreciate (Income Tax Act §26). */
-const ASSET_ABOVE = 8_000_000;
-
 interface Purchase extends ExpenseAmounts {
   category: ExpenseCategory;
   supplierName: string;
@@ -41,8 +39,7 @@ export function postExpense(expense: Purchase, status: BuyerVatStatus, rateOn: R
     .filter(Boolean)
     .join(' · ');
   const [input, output] = [sumBy(deductible, row => row.vat), selfAssessed?.vat ?? 0];
-  const account =
-    category === 'equipment' && Math.abs(cost) > ASSET_ABOVE ? '022' : COST_ACCOUNTS[category];
+  const account = isLongTermAsset(expense, status) ? '022' : COST_ACCOUNTS[category];
   const bought = posting({ key: 'expense', kind: 'expense', date, text }, [
     line(account, '321', cost),
     line('3431', '321', input),

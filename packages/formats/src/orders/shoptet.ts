@@ -4,7 +4,6 @@ import type { ShopOrder } from '@haler/core/orders';
 import {
   TableError,
   amountReader,
-  columnKey,
   currencyIn,
   dateReader,
   decimalReader,
@@ -23,12 +22,13 @@ const NEEDED = [
   'orderItemUnitPriceWithVat',
   'totalPriceWithVat',
 ];
-const missingFrom = (keys: readonly string[]) =>
-  NEEDED.filter(name => !keys.includes(columnKey(name)));
+const indexIn = (keys: readonly string[], name: string) =>
+  keys.findIndex(key => key.replaceAll(' ', '') === name.toLowerCase());
+const missingFrom = (keys: readonly string[]) => NEEDED.filter(name => indexIn(keys, name) < 0);
 
 function columnsOf({ keys, rows }: Table) {
   const text = (name: string) => {
-    const at = keys.indexOf(columnKey(name));
+    const at = indexIn(keys, name);
     return (row: Row) => row.cells[at] ?? '';
   };
   function typed<T>(name: string, reader: (column: string[]) => CellReader<T>) {
@@ -38,7 +38,8 @@ function columnsOf({ keys, rows }: Table) {
     return Object.assign(need, { ifAny: (row: Row) => (cell(row) ? need(row) : undefined) });
   }
   return {
-    code: text('code'),
+    // A spreadsheet may save it as a number, which must not make it another order.
+    code: (row: Row) => text('code')(row).replace(/^(\d+)[.,]0$/, '$1'),
     status: text('statusName'),
     currency: text('currencyCode'),
     currencyName: text('currency'),
@@ -118,8 +119,10 @@ export async function readShoptetOrders(
   if (!table || missing.length > 0) return { orders: [], missing };
   const of = columnsOf(table);
   const orders = new Map<string, ShopOrder>();
-  // A footer has no item, and a row of totals no code.
-  for (const row of table.rows.filter(one => of.code(one) && (of.item(one) || of.qty.ifAny(one)))) {
+  // A footer or a row of totals has neither an item nor a date.
+  for (const row of table.rows.filter(
+    one => of.code(one) && (of.item(one) || of.date.ifAny(one)),
+  )) {
     const order = orders.get(of.code(row)) ?? headOf(row, of);
     orders.set(order.key, order);
     const qty = normalizeDecimal(of.qty(row));

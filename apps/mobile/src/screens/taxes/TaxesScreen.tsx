@@ -6,6 +6,7 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, QueryView, RowGroup, Screen, Segmented } from '../../components/common';
+import { PayrollDates } from '../../components/payroll/PayrollDates';
 import { Calendar } from '../../components/taxes/Calendar';
 import { FlatCard } from '../../components/taxes/FlatCard';
 import { NotAdviser } from '../../components/taxes/NotAdviser';
@@ -35,6 +36,7 @@ export default function TaxesScreen() {
             <Notes notes={notes} />
             {flat && <FlatCard flat={flat} />}
             <Calendar key={year} events={events} />
+            {year === thisYear && <PayrollDates />}
             {forms.length > 0 && (
               <RowGroup label={t('forms')}>
                 {forms.map(({ form, period, title, changed }) => (

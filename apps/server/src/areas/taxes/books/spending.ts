@@ -2,14 +2,11 @@ import type { Company } from '@haler/contract/companies';
 import type { FigureSource } from '@haler/contract/taxes';
 import { yearPeriod } from '@haler/core';
 import { vatStatusOn } from '@haler/core/companies';
-import { expenseFigures } from '@haler/core/expenses';
-import { crowns, monthKey } from '@haler/core/taxes';
+import { expenseFigures, isLongTermAsset } from '@haler/core/expenses';
+import { monthKey } from '@haler/core/taxes';
 import type { Scope } from '../../../platform';
 import { readExpenses } from '../../expenses';
 import { getTripMonth } from '../../mileage';
-
-/** Income Tax Act §26(2): dearer equipment is depreciated. */
-const ASSET_ABOVE = crowns(80_000);
 
 /** Food and drink (§25(1)(t)) and long-term assets are `excluded`. */
 export async function readSpending(
@@ -24,9 +21,7 @@ export async function readSpending(
   for (const expense of await readExpenses(scope, yearPeriod(year), by)) {
     const { id, category, supplierName, date } = expense;
     const status = vatStatusOn(vatHistory, date);
-    const price = expenseFigures({ ...expense, privatePercent: 0 }, status).cost;
-    const counts =
-      category !== 'meals' && !(category === 'equipment' && Math.abs(price) > ASSET_ABOVE);
+    const counts = category !== 'meals' && !isLongTermAsset(expense, status);
     const source = {
       link: `/expenses/${id}`,
       title: supplierName,
