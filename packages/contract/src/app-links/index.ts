@@ -1,4 +1,4 @@
-export { APP_ID } from '@haler/core/app-id';
+// The browser build's configuration loads this file in plain Node, so it can import no package.
 
 /**
  * The first part of each link that opens in the app. Every other address, such as a public invoice

@@ -1,4 +1,5 @@
-import { APP_ID, APP_SECTIONS } from '@haler/contract/app-links';
+import { APP_SECTIONS } from '@haler/contract/app-links';
+import { APP_ID } from '@haler/core/app-id';
 import * as z from 'zod';
 import { defineSettings, found, type Area } from '../../platform';
 
