@@ -175,6 +175,17 @@ test('a quote leads to an advance, and the final invoice deducts it', async ({ p
   await expect(shown(page, '6,200.00 CZK left')).toBeVisible();
 });
 
+test('an invoiced quote no longer urges an invoice', async ({ page, server }) => {
+  const owner = await server.owner();
+  const quote = await (await openBooks(owner)).issued({ type: 'quote' });
+  await openApp(page, owner, `/documents/${quote.id}`);
+  await button(page, 'Make an invoice').click();
+  await expect(heading(page, 'Check the draft')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Send')).toBeVisible();
+  await expect(button(page, 'Make an invoice')).toBeHidden();
+});
+
 test('a wrong invoice is credited, and its corrected copy issued', async ({ page, server }) => {
   const owner = await server.owner({ vatPayer: true });
   const wrong = await (await openBooks(owner)).issued();

@@ -8,7 +8,15 @@ import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
-import { pickFiles, toast, useCamera, useDictation, useMay, type LocalFile } from '../../hooks';
+import {
+  pickFiles,
+  toast,
+  useCamera,
+  useDictation,
+  useIsCramped,
+  useMay,
+  type LocalFile,
+} from '../../hooks';
 import { colors, radius, sizes, space, typography } from '../../theme';
 import { IconButton, MenuButton, Text } from '../common';
 
@@ -23,6 +31,7 @@ interface Props {
 export function Composer({ text, onChange, onSend, onFiles, busy }: Props) {
   const { t } = useTranslation(['bot', 'common']);
   const camera = useCamera();
+  const cramped = useIsCramped();
   const dictation = useDictation(text, onChange);
   const mayWrite = useMay('write');
   const [focused, setFocused] = useState(false);
@@ -85,7 +94,11 @@ export function Composer({ text, onChange, onSend, onFiles, busy }: Props) {
           <TextInput
             aria-label={t('message')}
             placeholder={t(
-              dictation.listening ? 'listening' : dictation.available ? 'writeOrDictate' : 'write',
+              dictation.listening
+                ? 'listening'
+                : dictation.available && !cramped
+                  ? 'writeOrDictate'
+                  : 'write',
             )}
             placeholderTextColor={colors.muted}
             multiline

@@ -15,7 +15,7 @@ interface BoxProps extends ViewProps {
 
 export function Column({ gap = 'md', align, justify, grow, wrap, style, ...rest }: BoxProps) {
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : space[gap],
+    gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : 'nowrap',

@@ -48,7 +48,7 @@ export function DeadlineCard({ letter }: { letter: LetterDetail }) {
         <Text grow variant={deadline ? 'figure' : 'strong'} testID="deadline">
           {deadline ? format.day(deadline) : t('deadline.none')}
         </Text>
-        {deadline && letter.state !== 'done' && <DeadlinePill day={deadline} />}
+        {deadline && letter.state !== 'done' && <DeadlinePill day={deadline} besideDate />}
       </Row>
       {letter.deadlineCorrected && (
         <Text variant="small" color="muted">

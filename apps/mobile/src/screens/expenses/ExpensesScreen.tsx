@@ -19,12 +19,13 @@ import { CategoryDonut } from '../../components/expenses/CategoryDonut';
 import { DropBanner } from '../../components/expenses/DropBanner';
 import { ExpenseCard } from '../../components/expenses/ExpenseCard';
 import { ExportButton } from '../../components/exports/ExportButton';
-import { go, useApiQuery, useDebounced, useMay, usePagedQuery } from '../../hooks';
+import { go, useApiQuery, useDebounced, useIsCramped, useMay, usePagedQuery } from '../../hooks';
 import { readOnNextScreen } from '../../hooks/expenses/useReading';
 
 export default function ExpensesScreen() {
   const { t } = useTranslation(['expenses', 'common']);
   const mayWrite = useMay('write');
+  const cramped = useIsCramped();
   const period = usePeriod();
   const [typed, setTyped] = useState('');
   const [state, setState] = useState<ExpenseFilter['state']>();
@@ -54,6 +55,7 @@ export default function ExpensesScreen() {
           { value: 'voided', label: t('voided') },
         ]}
       />
+      {cramped && <PeriodPill period={period} />}
       {summary && (summary.count > 0 || category) && state !== 'voided' && (
         <CategoryDonut summary={summary} chosen={category} onChoose={setCategory} />
       )}
@@ -65,7 +67,7 @@ export default function ExpensesScreen() {
       scroll={false}
       headerRight={
         <Row gap="sm">
-          <PeriodPill period={period} />
+          {!cramped && <PeriodPill period={period} />}
           <ExportButton range={period.range} />
         </Row>
       }

@@ -67,6 +67,14 @@ test('asks for one missing thing at a time, then issues and mails on request', a
   expect(server.mail.to(email)).toHaveLength(1);
 });
 
+test('debts of several due dates are not all given the earliest one', async () => {
+  const { say } = await open();
+  expect(await say(LOGO, 'yes', 'who owes me?')).not.toContain('earliest');
+  expect(await say(`${LOGO}, due in 30 days`, 'yes', 'who owes me?')).toContain(
+    'the earliest is due',
+  );
+});
+
 test('the work may be named before its price', async () => {
   const { say } = await open();
   expect(await say('invoice', 'Depo 33', 'design', '900 euros')).toContain('Design: 900 EUR');

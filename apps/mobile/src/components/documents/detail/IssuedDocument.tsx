@@ -40,10 +40,11 @@ const MENU: Offered[] = [
 ];
 
 /** What the user most likely came to do, the likeliest first. */
-function likeliest({ state, sentAt, type, paid }: DocumentDetail): Offered[] {
+function likeliest({ state, sentAt, type, paid, related }: DocumentDetail): Offered[] {
   if (state === 'cancelled') return ['refund'];
   if (state === 'overdue') return ['remind', 'pay'];
-  const convert: Offered[] = type === 'quote' || paid > 0 ? ['toInvoice'] : [];
+  const isInvoiced = related.some(one => one.type === 'invoice' && one.state !== 'cancelled');
+  const convert: Offered[] = (type === 'quote' ? !isInvoiced : paid > 0) ? ['toInvoice'] : [];
   return sentAt || state === 'paid' || state === 'partPaid'
     ? ['pay', 'refund', ...convert, 'send']
     : ['send', 'pay', 'refund', ...convert];

@@ -23,6 +23,8 @@ export function StandingCard({ document, link, onShare }: Props) {
   const { id, customerId, customerName, currency, owed, paid, frozen } = document;
   const money = (amount: number) => format.money(amount, currency);
   const isPartlySettled = owed > 0 && owed < frozen.totals.payable;
+  const paymentDays = document.payments.filter(one => one.kind === 'payment').map(one => one.date);
+  const paidOn = document.state === 'paid' && paymentDays.sort().at(-1);
   const address = frozen.customer?.address;
   return (
     <Card>
@@ -35,7 +37,7 @@ export function StandingCard({ document, link, onShare }: Props) {
         </Row>
         <Text variant="small" color={document.state === 'overdue' ? 'bad' : 'muted'}>
           {[
-            words.timing(document),
+            paidOn ? t('timing.paid', { day: format.shortDay(paidOn) }) : words.timing(document),
             owed > 0 && owed !== document.totalGross && t('left', { amount: money(owed) }),
           ]
             .filter(Boolean)

@@ -26,6 +26,7 @@ export async function tellDebts(
         count: sql`count(*)`.mapWith(Number),
         numbers: sql<string>`array_to_string((array_agg(${documents.number} order by ${documents.dueDate}))[1:3], ', ')`,
         due: sql<string | null>`min(${documents.dueDate})::text`,
+        dueDays: sql`count(distinct ${documents.dueDate})`.mapWith(Number),
       })
       .from(documents)
       .where(
@@ -41,10 +42,13 @@ export async function tellDebts(
   );
   if (debts.length === 0)
     return sayOfCustomers(chat, ids, kind === 'overdue' ? 'nothingOverdue' : 'nothingOwed');
-  const lines = debts.slice(0, LISTED).map(({ name, owed, currency, count, numbers, due }) => {
-    const when = due && chat.text(due < today ? 'overdueSince' : 'due', { date: chat.day(due) });
-    return `• ${name ?? ''}: ${chat.money(owed, currency)} (${[numbers + (count > 3 ? '…' : ''), when].filter(Boolean).join('; ')})`;
-  });
+  const lines = debts
+    .slice(0, LISTED)
+    .map(({ name, owed, currency, count, numbers, due, dueDays }) => {
+      const first = due && chat.text(due < today ? 'overdueSince' : 'due', { date: chat.day(due) });
+      const when = first && dueDays > 1 ? chat.text('earliest', { when: first }) : first;
+      return `• ${name ?? ''}: ${chat.money(owed, currency)} (${[numbers + (count > 3 ? '…' : ''), when].filter(Boolean).join('; ')})`;
+    });
   const heading = chat.text(kind === 'overdue' ? 'overdueTotal' : 'owedTotal', {
     amount: sumsText(
       chat,

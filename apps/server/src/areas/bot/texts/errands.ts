@@ -13,6 +13,12 @@ export const errands = {
     uk: 'Прострочено загалом {amount}:',
     ru: 'Просрочено всего {amount}:',
   },
+  earliest: {
+    en: 'the earliest is {when}',
+    cs: 'nejstarší: {when}',
+    uk: 'найраніший: {when}',
+    ru: 'самый ранний: {when}',
+  },
   overdueSince: {
     en: 'overdue, was due {date}',
     cs: 'po splatnosti od {date}',
