@@ -62,7 +62,12 @@ await whenStale('server', [...packages, ...filesIn('apps/server/src')], buildSer
 if (web) {
   await whenStale(
     'web',
-    [...packages, ...filesIn('apps/mobile/src'), at('apps/mobile/vite.config.mts')],
+    [
+      ...packages,
+      ...filesIn('apps/mobile/src'),
+      ...filesIn('apps/mobile/web'),
+      at('apps/mobile/vite.config.mts'),
+    ],
     buildWeb,
   );
 }
