@@ -3,7 +3,7 @@ import { addDays, formatDay } from '@haler/core';
 import { asMessage, madeUpLetters } from '../apps/server/src/areas/data-box/made-up-letters';
 import { connectedOwner } from '../apps/server/src/areas/data-box/testing';
 import { isds } from '../apps/server/src/outside/isds';
-import { madeUpCertificate } from '../apps/server/src/outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../apps/server/src/outside/certificates/made-up';
 import { accessFaults, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import { dataBoxRoutes } from '@haler/contract/data-box';
-import { madeUpCertificate } from '../apps/server/src/outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../apps/server/src/outside/certificates/made-up';
 import { openBooks } from '../apps/server/src/testing/books';
 import { accessFaults, openApp } from './support/app';
 import { expect, test } from './support/fixtures';

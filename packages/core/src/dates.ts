@@ -76,3 +76,7 @@ export const quarterPeriod = (year: number, quarter: number): Period => ({
   from: makeDay(year, quarter * 3 - 2, 1),
   to: endOfMonth(makeDay(year, quarter * 3, 1)),
 });
+
+/** From 1 to 4. */
+export const quarterOf = (day: Day | Month) => Math.ceil(Number(day.slice(5, 7)) / 3);
+export const quarterAround = (day: Day): Period => quarterPeriod(yearOf(day), quarterOf(day));

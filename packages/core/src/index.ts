@@ -6,6 +6,7 @@ export * from './format';
 export * from './holidays';
 export * from './identifiers';
 export * from './languages';
+export * from './lists';
 export * from './money';
 export * from './plans';
 export * from './roles';

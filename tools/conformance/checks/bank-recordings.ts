@@ -5,6 +5,7 @@ import { sumBy } from '@haler/core';
 import type { BankEntry } from '@haler/core/matching';
 import { Response } from 'undici';
 import * as banks from '../../../apps/server/src/outside/banks';
+import { createCertificate } from '../../../apps/server/src/outside/certificates';
 import { type SIGNED_FIELDS, signingText } from '../../../apps/server/src/outside/csob-gateway';
 import type { Endpoint } from '../../../apps/server/src/platform';
 import { printable } from '../../inspect/transactions';
@@ -30,7 +31,7 @@ const replay = (recording: unknown, others: Record<string, unknown> = {}): Endpo
 
 async function read(file: string): Promise<BankEntry[] | undefined> {
   const recording = load<unknown>(`api/${file}`);
-  const keys = { ...KEYS, ...(await banks.createCertificate('haler.test', new Date())) };
+  const keys = { ...KEYS, ...(await createCertificate('haler.test', new Date())) };
   if (file.startsWith('fio')) {
     const { info } = (recording as { accountStatement: { info: banks.OwnAccount } })
       .accountStatement;

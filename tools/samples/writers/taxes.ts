@@ -6,7 +6,7 @@ import { connectTill } from '../../../apps/server/src/areas/sales-records/till';
 import { downloadForm } from '../../../apps/server/src/areas/taxes/download';
 import { getForm } from '../../../apps/server/src/areas/taxes/view-form';
 import { eet } from '../../../apps/server/src/outside/eet';
-import { madeUpCertificate } from '../../../apps/server/src/outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../../../apps/server/src/outside/certificates/made-up';
 import type { SampleWriter } from '../writer';
 
 const FILE_KINDS = {

@@ -1,6 +1,9 @@
 import type { Day } from '@haler/core';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
 export const PRAGUE = 'Europe/Prague';
 
 export const pragueDay = (instant: Date): Day => formatInTimeZone(instant, PRAGUE, 'yyyy-MM-dd');

@@ -25,4 +25,3 @@ export const seriesUpdate = z
     const fault = seriesFault(value);
     if (fault) context.addIssue({ code: 'custom', path: ['format'], message: fault });
   });
-export type SeriesUpdate = z.input<typeof seriesUpdate>;

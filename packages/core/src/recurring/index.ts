@@ -1,4 +1,12 @@
-import { addMonths, dayParts, endOfMonth, monthOf, startOfMonth, type Day } from '../dates';
+import {
+  addMonths,
+  dayParts,
+  endOfMonth,
+  monthOf,
+  quarterOf,
+  startOfMonth,
+  type Day,
+} from '../dates';
 import { formatMonth } from '../format';
 import { fill, type DocumentLanguage } from '../languages';
 
@@ -22,13 +30,13 @@ const QUARTERS = {
 };
 
 export function periodName(day: Day, interval: Interval, language: DocumentLanguage): string {
-  const { year, month } = dayParts(day);
+  const { year } = dayParts(day);
   if (interval === 'yearly') return String(year);
   if (language === 'bilingual')
     return `${periodName(day, interval, 'cs')} / ${periodName(day, interval, 'en')}`;
   return interval === 'monthly'
     ? formatMonth(monthOf(day), language)
-    : fill(QUARTERS[language], { n: Math.ceil(month / 3), year });
+    : fill(QUARTERS[language], { n: quarterOf(day), year });
 }
 
 /** Writes the names of `{period}`, `{previousPeriod}` and `{nextPeriod}` into a text. */

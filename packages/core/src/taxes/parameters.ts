@@ -65,8 +65,6 @@ const BEFORE_THE_CUT = {
 export const paidBeforeCut = (month: Month) =>
   month >= BEFORE_THE_CUT.from && month <= BEFORE_THE_CUT.to ? BEFORE_THE_CUT : null;
 
-export const TAX_YEARS = Object.keys(YEARS).map(Number);
-
 /** Null for a year without data: another year's figures are never used in its place. */
 export function taxParameters(year: number) {
   const data = YEARS[year];

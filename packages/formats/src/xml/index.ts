@@ -1,3 +1,4 @@
 export * from './query';
 export * from './read';
+export * from './soap';
 export * from './write';

@@ -149,8 +149,6 @@ function termText(term: Term, purpose: Purpose): string {
   return `within ${count} ${plural('en', count, UNITS[term.unit], `${UNITS[term.unit]}s`)} of ${start}`;
 }
 
-export const letterSentences = (text: string) => sentencesOf(tidy(text)).map(one => one.text);
-
 /** A partial rendering. "[…]" marks a sentence of which only the time limit is given. */
 export function renderFromPhraseBook(text: string, { terms }: Pick<LetterReading, 'terms'>) {
   const passages = sentencesOf(tidy(text));

@@ -1,4 +1,5 @@
 import type { Minor } from '@haler/core';
+import { groupBy } from '@haler/core';
 import { explainer, type Explanation } from './explanations';
 import type { Figure } from './figures';
 import { matcherOf, says } from './phrases';
@@ -40,11 +41,10 @@ export function findTotalCandidates(
 ): TotalCandidate[] {
   const points = new Map(figures.map(figure => [figure, labelPoints(figure)]));
   const pointsOf = (figure: Figure | undefined) => (figure && points.get(figure)) ?? 0;
-  const byValue = new Map<Minor, Figure[]>();
-  for (const figure of figures) {
-    if (figure.value === 0 || !(figure.isMoney || pointsOf(figure) > 0)) continue;
-    byValue.set(figure.value, [...(byValue.get(figure.value) ?? []), figure]);
-  }
+  const amounts = figures.filter(
+    figure => figure.value !== 0 && (figure.isMoney || pointsOf(figure) > 0),
+  );
+  const byValue = groupBy(amounts, figure => figure.value);
   const largest = Math.max(...byValue.keys());
   const candidates = [...byValue]
     .map(([value, places]) => {

@@ -2,7 +2,7 @@ import { PHONE_REDIRECT_URI, WEB_REDIRECT_PATH, type ServerInfo } from '@haler/c
 import { createRemoteJWKSet, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
-import { AppError, type Platform } from '../../platform';
+import { AppError, HOUR_MS, type Platform } from '../../platform';
 import { signInSettings } from './settings';
 
 export const PROVIDER_PATH = '/oidc';
@@ -16,7 +16,7 @@ const discovery = z.object({
 
 const discovered = new LRUCache({
   max: 20,
-  ttl: 3_600_000,
+  ttl: HOUR_MS,
   async fetchMethod(base: string) {
     const response = await fetch(`${base}/.well-known/openid-configuration`, {
       signal: AbortSignal.timeout(TIMEOUT_MS),

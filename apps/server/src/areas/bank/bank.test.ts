@@ -6,6 +6,7 @@ import { czechAccountToIban } from '@haler/core';
 import forge from 'node-forge';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import * as banks from '../../outside/banks';
+import { createCertificate } from '../../outside/certificates';
 import { startTestServer } from '../../testing';
 import { openBooks } from '../../testing/books';
 import { takeMail } from '../mailbox';
@@ -319,7 +320,7 @@ describe('notices', () => {
 });
 
 describe('direct connections', async () => {
-  const { certificate, privateKey } = await banks.createCertificate('owner', new Date());
+  const { certificate, privateKey } = await createCertificate('owner', new Date());
   const p12 = forge.pkcs12.toPkcs12Asn1(
     forge.pki.privateKeyFromPem(privateKey),
     forge.pki.certificateFromPem(certificate),

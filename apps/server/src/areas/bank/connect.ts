@@ -3,7 +3,7 @@ import type { Company } from '@haler/contract/companies';
 import { addDays } from '@haler/core';
 import { directBankOf } from '@haler/core/matching';
 import { eq, notInArray } from 'drizzle-orm';
-import { readPkcs12 } from '../../outside/banks';
+import { openCertificate } from '../../outside/certificates';
 import { audit, found, invalidField, type Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { explain, fetchEntries, type Credentials } from './fetch-entries';
@@ -14,9 +14,11 @@ import { bankConnections } from './tables';
 async function toCredentials(scope: Scope, entered: BankCredentials): Promise<Credentials> {
   if (entered.bank === 'revolut') return consentAtRevolut(scope, entered).catch(explain);
   if (entered.bank !== 'raiffeisenbank') return entered;
-  const identity = await readPkcs12(Buffer.from(entered.certificate, 'base64'), entered.password);
-  if (!identity) throw invalidField('certificate', 'bank_certificate_unreadable');
-  return { bank: entered.bank, clientId: entered.clientId, ...identity };
+  const file = Buffer.from(entered.certificate, 'base64');
+  const opened = await openCertificate(file, entered.password, { requireChecksum: true });
+  if (!opened) throw invalidField('certificate', 'bank_certificate_unreadable');
+  const { cert: certificate, key: privateKey } = opened.certificate;
+  return { bank: entered.bank, clientId: entered.clientId, certificate, privateKey };
 }
 
 /** Keeps the credentials only once the bank has answered them for this very account. */

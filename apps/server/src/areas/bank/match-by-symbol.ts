@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { daysBetween } from '@haler/core';
+import { daysBetween, groupBy } from '@haler/core';
 import { chooseDocument, sameAccount, type Payable } from '@haler/core/matching';
 import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
@@ -80,14 +80,10 @@ function adopt(transaction: Transaction, candidates: Candidate[]) {
 
 /** Money that came in and went back out within one batch, as a reversal does. */
 function findReturned(transactions: readonly Transaction[]): Set<Transaction> {
-  const waiting = new Map<string, Transaction[]>();
   const returned = new Set<Transaction>();
   const key = (one: Transaction) => `${one.variableSymbol} ${Math.abs(one.amount)} ${one.currency}`;
-  for (const one of transactions.filter(({ amount }) => amount > 0)) {
-    const twins = waiting.get(key(one)) ?? [];
-    twins.push(one);
-    waiting.set(key(one), twins);
-  }
+  const incoming = transactions.filter(({ amount }) => amount > 0);
+  const waiting = groupBy(incoming, key);
   for (const out of transactions.filter(({ amount }) => amount < 0)) {
     const twin = waiting
       .get(key(out))

@@ -1,7 +1,8 @@
 // Revolut Business has no token to paste: the owner uploads our certificate, then consents.
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { authorizeRevolut, createCertificate, revolut } from '../../outside/banks';
+import { authorizeRevolut, revolut } from '../../outside/banks';
+import { createCertificate } from '../../outside/certificates';
 import { found, html, sendPage, type Platform, type Scope } from '../../platform';
 import type { Credentials } from './fetch-entries';
 import { bankConnections, revolutKeys } from './tables';

@@ -3,7 +3,15 @@ import { addDays, planHas } from '@haler/core';
 import type { BankEntry } from '@haler/core/matching';
 import { eq } from 'drizzle-orm';
 import { BankError } from '../../outside/banks';
-import { AppError, defineJob, found, pragueDay, systemScope, type Scope } from '../../platform';
+import {
+  AppError,
+  HOUR_MS,
+  defineJob,
+  found,
+  pragueDay,
+  systemScope,
+  type Scope,
+} from '../../platform';
 import { companyAccounts } from '../companies/tables';
 import { needsOwner } from './accounts';
 import { explain, fetchEntries, type Credentials } from './fetch-entries';
@@ -15,7 +23,7 @@ export const HISTORY_DAYS = 89;
 /** Banks book some payments days late, under an earlier date. */
 const OVERLAP_DAYS = 14;
 /** Fio reports its own faults and a bad token alike, so a refused connection is still tried. */
-const REFUSED_PAUSE_MS = 6 * 3_600_000;
+const REFUSED_PAUSE_MS = 6 * HOUR_MS;
 
 export async function takeFetched(
   scope: Scope,

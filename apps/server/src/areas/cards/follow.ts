@@ -1,13 +1,12 @@
 // The gateway has no webhook and customers close the tab, so we ask until a payment is final.
 import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import { PAYMENT_SECONDS, type PaymentState } from '../../outside/csob-gateway';
-import { defineJob, forEachCompany, found, pragueDay, type Scope } from '../../platform';
+import { HOUR_MS, defineJob, forEachCompany, found, pragueDay, type Scope } from '../../platform';
 import { getIssuedDocument, recordPayment, undoPayment } from '../documents';
 import { payments } from '../documents/tables';
 import { openGateway } from './gateway';
 import { cardAttempts, type CardAttempt } from './tables';
 
-const HOUR_MS = 3_600_000;
 const GIVE_UP_MS = 30 * 24 * HOUR_MS;
 /** Right after a signed "paid", the gateway can still answer "in progress". */
 const PROGRESS: Record<PaymentState, number> = {

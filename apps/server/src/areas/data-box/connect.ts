@@ -1,6 +1,7 @@
 import { normalizeIco } from '@haler/core';
-import { openCertificate, withIsds } from '../../outside/isds';
-import { AppError, WorkerStopped, pragueDay, type Scope } from '../../platform';
+import { openCertificate } from '../../outside/certificates';
+import { withIsds } from '../../outside/isds';
+import { AppError, pragueDay, type Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { toRefusal } from './session';
 import { changeSettings } from './settings';
@@ -8,9 +9,7 @@ import { changeSettings } from './settings';
 /** Tries the certificate with a call that delivers nothing, and keeps it sealed. */
 export async function connect(scope: Scope, file: Uint8Array, passphrase: string) {
   const { platform } = scope;
-  const opened = await openCertificate(file, passphrase).catch(error =>
-    error instanceof WorkerStopped ? null : Promise.reject(error),
-  );
+  const opened = await openCertificate(file, passphrase);
   if (!opened) throw new AppError('data_box_certificate_unreadable');
   if (opened.expiresAt < platform.clock.now()) throw new AppError('data_box_certificate_refused');
 

@@ -4,7 +4,7 @@ import { todoRoutes } from '@haler/contract/todos';
 import { readZfo } from '@haler/formats/zfo';
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { isds } from '../../outside/isds';
-import { madeUpCertificate } from '../../outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../../outside/certificates/made-up';
 import { zfoOf } from '../../outside/isds/stand-in-messages';
 import { languageModel } from '../../outside/model';
 import { modelHub } from '../../outside/model-hub';

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import {
   AppError,
+  DAY_MS,
   audit,
   defineJob,
   forEachCompany,
@@ -14,7 +15,7 @@ import { dataBoxes, letters } from './tables';
 import { takeInLetter } from './take-in-letter';
 
 // A message can show up in the list a while after the time that it bears.
-const OVERLAP_MS = 3 * 86_400_000;
+const OVERLAP_MS = 3 * DAY_MS;
 const ERASED = 9;
 // Not permitted; the box is disabled. Any other code may pass, and must not stop fetching for good.
 const SHUT_OUT = ['1004', '1201'];

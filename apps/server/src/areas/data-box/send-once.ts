@@ -4,7 +4,15 @@ import type { Dispatch } from '@haler/contract/data-box';
 import { sumBy } from '@haler/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { IsdsError, type IsdsClient, type OutgoingMessage } from '../../outside/isds';
-import { AppError, audit, emit, found, requirePermission, type Scope } from '../../platform';
+import {
+  AppError,
+  HOUR_MS,
+  audit,
+  emit,
+  found,
+  requirePermission,
+  type Scope,
+} from '../../platform';
 import { dispatchChanged } from './events';
 import { inBox } from './session';
 import { dispatches, type DispatchRow } from './tables';
@@ -12,7 +20,7 @@ import { dispatches, type DispatchRow } from './tables';
 const MOST_BYTES = 20_000_000;
 /** Longer than the system can take to list a message that it accepted. */
 const SETTLING_MS = 10 * 60_000;
-const CLOCK_SLACK_MS = 3_600_000;
+const CLOCK_SLACK_MS = HOUR_MS;
 
 export const toDispatch = (row: DispatchRow): Dispatch => ({
   state: row.state,

@@ -1,7 +1,7 @@
 import { dataBoxRoutes } from '@haler/contract/data-box';
 import { addDays } from '@haler/core';
 import { isds } from '../../outside/isds';
-import { madeUpCertificate } from '../../outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../../outside/certificates/made-up';
 import { found } from '../../platform';
 import type { TestServer } from '../../testing';
 import { asMessage, madeUpLetters } from './made-up-letters';

@@ -3,10 +3,11 @@ import { fill, type Translated } from '@haler/core';
 import { and, eq, gt, isNotNull, isNull, notExists, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Scope } from '../../platform';
+import { DAY_MS } from '../../platform';
 import { documents } from '../documents/tables';
 import { outgoingMails } from './tables';
 
-const SHOWN_MS = 14 * 86_400_000;
+const SHOWN_MS = 14 * DAY_MS;
 
 const TEXTS: Translated<{ title: string; reason: string }> = {
   en: {

@@ -1,5 +1,5 @@
 import type { NewExpense } from '@haler/contract/expenses';
-import { foldedWords } from '@haler/core';
+import { foldedWords, groupBy } from '@haler/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { v5 as uuidOf } from 'uuid';
 import { inChunks, type Scope } from '../../platform';
@@ -7,13 +7,6 @@ import { documents } from '../documents/tables';
 import { expenses } from '../expenses/tables';
 import { customerKey, findSavedCustomers } from './match-customers';
 import type { PlannedRecord } from './plan-records';
-
-function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items)
-    if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
-  return groups;
-}
 
 const markKnown = (record: PlannedRecord) =>
   Object.assign(record, { state: 'known', planned: null, remark: null });

@@ -1,7 +1,7 @@
 import { LEDGER_WORDS, type LedgerExport, type LedgerWord } from '@haler/contract/ledger';
-import { formatAmount, formatDay, minorToDecimal, sumBy, type Minor } from '@haler/core';
+import { formatAmount, formatDay, sumBy, type Minor } from '@haler/core';
 import { balanceSheet, profitAndLoss } from '@haler/core/ledger';
-import { stringify } from 'csv-stringify/sync';
+import { writeReportCsv } from '@haler/formats/report-csv';
 import { AppError, type FileContent, type Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { requireComplete } from './catch-up';
@@ -77,22 +77,6 @@ async function statementRows(scope: Scope, query: LedgerExport, say: Say): Promi
   ];
 }
 
-/** For a Czech spreadsheet. Only text is guarded against formulas, since amounts can be negative. */
-const toCsv = (rows: Rows) =>
-  Buffer.from(
-    stringify(rows, {
-      bom: true,
-      delimiter: ';',
-      escape_formulas: true,
-      cast: {
-        number: amount => ({
-          value: minorToDecimal(amount).replace('.', ','),
-          escape_formulas: false,
-        }),
-      },
-    }),
-  );
-
 export async function exportReport(scope: Scope, query: LedgerExport): Promise<FileContent> {
   await requireComplete(scope);
   const { report, format, from, to, account } = query;
@@ -100,7 +84,7 @@ export async function exportReport(scope: Scope, query: LedgerExport): Promise<F
   const say: Say = word => LEDGER_WORDS[word][language];
   const rows = await (report === 'journal' ? journalRows : statementRows)(scope, query, say);
   const name = `${[report, account].filter(Boolean).join('-')}.${format}`;
-  if (format === 'csv') return { name, contentType: 'text/csv', bytes: toCsv(rows) };
+  if (format === 'csv') return { name, contentType: 'text/csv', bytes: writeReportCsv(rows) };
 
   const [header = [], ...body] = rows;
   const company = await getCompany(scope);

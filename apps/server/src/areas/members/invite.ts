@@ -1,7 +1,7 @@
 import { INVITATION_DAYS, type SentInvitation } from '@haler/contract/members';
 import type { Role } from '@haler/core';
 import { and, eq } from 'drizzle-orm';
-import { audit, found, invalidField, type Scope } from '../../platform';
+import { DAY_MS, audit, found, invalidField, type Scope } from '../../platform';
 import { mailInvitation } from './mail-invitation';
 import { listPeople } from './people';
 import { lockPeople, requirePlaceFor } from './seats';
@@ -35,7 +35,7 @@ export async function invite(scope: Scope, { email, role }: { email: string; rol
     await tx
       .delete(invitations)
       .where(and(eq(invitations.companyId, companyId), eq(invitations.email, email)));
-    const expiresAt = new Date(platform.clock.now().getTime() + INVITATION_DAYS * 86_400_000);
+    const expiresAt = new Date(platform.clock.now().getTime() + INVITATION_DAYS * DAY_MS);
     const values = {
       companyId,
       email,

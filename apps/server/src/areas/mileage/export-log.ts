@@ -4,11 +4,10 @@ import {
   formatDay,
   formatDecimal,
   formatMonth,
-  minorToDecimal,
   type Month,
   type Translated,
 } from '@haler/core';
-import { stringify } from 'csv-stringify/sync';
+import { writeReportCsv } from '@haler/formats/report-csv';
 import type { FileContent, Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { getMonth } from './read-trips';
@@ -45,24 +44,16 @@ const words = (trip: Trip) => [
 ];
 const amounts = ({ base, fuel, meal, total }: Trip['allowance']) => [base, fuel, meal, total];
 
-/** For a Czech spreadsheet: semicolons and decimal commas. */
 function toCsv(scope: Scope, { items }: TripMonth): Buffer {
   const texts = TEXTS[scope.actor.language];
   const rows = items.map(trip => [
     trip.date,
     ...words(trip),
-    ...[trip.km, ...amounts(trip.allowance).map(minorToDecimal)].map(figure =>
-      figure.replace('.', ','),
-    ),
+    trip.km.replace('.', ','),
+    ...amounts(trip.allowance),
     trip.allowance.provisional ? texts.provisional : '',
   ]);
-  return Buffer.from(
-    stringify([[...texts.columns.split('|'), ''], ...rows], {
-      bom: true,
-      delimiter: ';',
-      escape_formulas: true,
-    }),
-  );
+  return writeReportCsv([[...texts.columns.split('|'), ''], ...rows]);
 }
 
 /** In Czech for the tax office, with the user's language beside it. */
@@ -88,12 +79,10 @@ async function toPdf(
     blocks: [
       {
         kind: 'table',
-        columns: TEXTS.cs.columns
-          .split('|')
-          .map((title, at) => ({
-            title: both(title, own.columns.split('|')[at]),
-            align: at < 6 ? 'left' : 'right',
-          })),
+        columns: TEXTS.cs.columns.split('|').map((title, at) => ({
+          title: both(title, own.columns.split('|')[at]),
+          align: at < 6 ? 'left' : 'right',
+        })),
         rows: items.map(trip => [
           formatDay(trip.date, 'cs'),
           ...words(trip),

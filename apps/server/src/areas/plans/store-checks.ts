@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
-import { defineJob, type Area, type Platform } from '../../platform';
+import { DAY_MS, defineJob, type Area, type Platform } from '../../platform';
 import { users } from '../../platform/access/tables';
 import { findSubscription, syncSubscription, type Named } from './purchases';
 import { settlePlan } from './settle-plan';
@@ -7,7 +7,7 @@ import { availableStores, openStore } from './stores';
 import { subscriptions } from './tables';
 
 /** Both stores go on trying a failed payment for up to 60 days. */
-const RETRY_MS = 60 * 86_400_000;
+const RETRY_MS = 60 * DAY_MS;
 
 export const checkSubscription = defineJob<Named>({
   name: 'check-subscription',

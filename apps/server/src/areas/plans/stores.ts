@@ -2,7 +2,7 @@ import { STORES, type StoreName } from '@haler/contract/plans';
 import { appStore, appStoreSandbox } from '../../outside/app-store';
 import { googleOauth, googlePlay } from '../../outside/google-play';
 import type { StoreSubscription } from '../../outside/stores/store';
-import { AppError, type Platform } from '../../platform';
+import { AppError, DAY_MS, type Platform } from '../../platform';
 import { storeSettings } from './settings';
 import type { Subscription } from './tables';
 
@@ -62,7 +62,7 @@ async function google({ settings, env, outside, clock }: Platform): Promise<Stor
   };
 }
 
-const FAKE_MS = 30 * 86_400_000;
+const FAKE_MS = 30 * DAY_MS;
 
 /** Its receipt is a product id, a colon and any text. It runs for 30 days and does not renew. */
 const fake = async ({ clock }: Platform): Promise<Store> => ({

@@ -1,4 +1,4 @@
 export { lookUpSubject } from './look-up';
 export { saveCustomerFromRegister } from './save-customer';
 export { searchRegister } from './search';
-export { customerWarnings, storedCustomerWarnings, supplierWarnings } from './warnings';
+export { customerWarnings, supplierWarnings } from './warnings';

@@ -1,5 +1,5 @@
 import { inArray, sql } from 'drizzle-orm';
-import { inChunks, type Platform } from '../../platform';
+import { HOUR_MS, inChunks, type Platform } from '../../platform';
 import type { Asker } from './manners';
 import { registerAnswers } from './tables';
 
@@ -26,7 +26,6 @@ export type Recall = <T>(
   keys: readonly string[],
 ) => Promise<Knowledge<T>>;
 
-const HOUR_MS = 3_600_000;
 const FOUND_MS = 24 * HOUR_MS;
 // A business that was founded or registered today should not be missing until tomorrow.
 const NOT_FOUND_MS = HOUR_MS;

@@ -4,7 +4,7 @@ import type { Company } from '@haler/contract/companies';
 import type { Customer } from '@haler/contract/customers';
 import type { RegisterCard } from '@haler/contract/register';
 import { inArray, sql } from 'drizzle-orm';
-import { inChunks, lockKey, type Scope, type Tx } from '../../platform';
+import { HOUR_MS, inChunks, lockKey, type Scope, type Tx } from '../../platform';
 import { findDifferences } from './differences';
 import { registerChecks } from './tables';
 import { ownWarnings } from './warnings';
@@ -12,7 +12,6 @@ import { ownWarnings } from './warnings';
 export type Party = Company | Customer;
 export type Check = typeof registerChecks.$inferSelect;
 
-const HOUR_MS = 3_600_000;
 const WEEK_MS = 7 * 24 * HOUR_MS;
 
 const isCompany = (party: Party): party is Company => 'vatHistory' in party;

@@ -43,10 +43,6 @@ async function warningsFrom(scope: Scope, customer: Numbered, from: Recall) {
 export const customerWarnings = (scope: Scope, customer: Numbered): Promise<RegisterWarning[]> =>
   promptly(scope, registerNumberOf(customer), from => warningsFrom(scope, customer, from));
 
-/** The same from stored answers alone: quick, and safe inside a transaction. */
-export const storedCustomerWarnings = (scope: Scope, customer: Numbered) =>
-  warningsFrom(scope, customer, recallStored);
-
 interface Supplier {
   ico?: string | null;
   dic?: string | null;

@@ -1,3 +1,4 @@
+import { groupBy } from '@haler/core';
 import {
   and,
   eq,
@@ -11,7 +12,7 @@ import {
   sql,
   type AnyColumn,
 } from 'drizzle-orm';
-import { defineJob, forEachCompany, type Platform, type Scope } from '../../platform';
+import { DAY_MS, defineJob, forEachCompany, type Platform, type Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { companyProfiles } from '../companies/tables';
 import { getCustomers } from '../customers';
@@ -23,7 +24,6 @@ import { registerAnswers, registerChecks } from './tables';
 // At most 40 calls to each Czech register a run. VIES takes one number a call, so it gets fewer.
 const MOST_CZECH = 2000;
 const MOST_FOREIGN = 50;
-const DAY_MS = 24 * 3_600_000;
 
 async function findDue({ db, clock }: Platform) {
   const isDue = (version: AnyColumn) =>
@@ -83,11 +83,11 @@ export const watchRegisters = defineJob({
     const due = await findDue(platform);
     const numbers = due.flatMap(party => registerNumberOf(party) ?? []);
     const cardOf = await lookUpAll({ platform, actor: { userId: null } }, numbers);
-    const idsByCompany = new Map<string, string[]>(due.map(party => [party.companyId, []]));
-    for (const party of due) idsByCompany.get(party.companyId)?.push(party.id);
-    await forEachCompany(platform, idsByCompany.keys(), scope =>
+    const byCompany = groupBy(due, party => party.companyId);
+    await forEachCompany(platform, byCompany.keys(), scope =>
       scope.transact(async () => {
-        const parties = await loadParties(scope, idsByCompany.get(scope.companyId) ?? []);
+        const ids = byCompany.get(scope.companyId)?.map(party => party.id) ?? [];
+        const parties = await loadParties(scope, ids);
         await recordChecks(scope, parties, party => cardOf(registerNumberOf(party)));
       }),
     );

@@ -1,10 +1,9 @@
 import type { SalesRecord } from '@haler/contract/sales-records';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import * as z from 'zod';
-import { readCursor, toPage, type Scope } from '../../platform';
+import { HOUR_MS, readCursor, toPage, type Scope } from '../../platform';
 import { salesRecords } from './tables';
 
-export const HOUR_MS = 3_600_000;
 export const ALLOWED_MS = 48 * HOUR_MS;
 
 export async function listRecords(

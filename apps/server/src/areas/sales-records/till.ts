@@ -1,16 +1,9 @@
 import type { SalesRecordsStatus } from '@haler/contract/sales-records';
 import { yearOf } from '@haler/core';
 import { and, eq } from 'drizzle-orm';
+import { openCertificate } from '../../outside/certificates';
 import { eet, sendSale } from '../../outside/eet';
-import { openCertificate } from '../../outside/isds';
-import {
-  AppError,
-  WorkerStopped,
-  audit,
-  pragueDay,
-  requirePermission,
-  type Scope,
-} from '../../platform';
+import { AppError, audit, pragueDay, requirePermission, type Scope } from '../../platform';
 import { getTaxProfile } from '../taxes';
 import { TILL_ID, findTill, sendSales } from './send';
 import { salesRecords, tills } from './tables';
@@ -40,9 +33,7 @@ export async function connectTill(
   requirePermission(scope, 'manage');
   const { platform, companyId } = scope;
   const now = platform.clock.now();
-  const opened = await openCertificate(file, passphrase).catch(error =>
-    error instanceof WorkerStopped ? null : Promise.reject(error),
-  );
+  const opened = await openCertificate(file, passphrase);
   if (!opened) throw new AppError('sales_certificate_unreadable');
   if (opened.expiresAt < now) throw new AppError('sales_certificate_refused');
   const sale = { taxpayerId, unitId, tillId: TILL_ID, serial: 0, soldAt: now, amount: 0 };

@@ -1,8 +1,8 @@
 import type { Todo } from '@haler/contract/todos';
 import { addDays, type Translated } from '@haler/core';
 import { and, eq, ne } from 'drizzle-orm';
-import { pragueDay, type Scope } from '../../platform';
-import { ALLOWED_MS, HOUR_MS } from './list';
+import { HOUR_MS, pragueDay, type Scope } from '../../platform';
+import { ALLOWED_MS } from './list';
 import { findTill } from './send';
 import { salesRecords } from './tables';
 

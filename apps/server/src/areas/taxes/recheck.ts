@@ -1,5 +1,5 @@
 // Notices when the books no longer give what was filed.
-import { monthOf, yearOf, type Day } from '@haler/core';
+import { monthOf, quarterOf, yearOf, type Day } from '@haler/core';
 import { isVatForm } from '@haler/core/taxes';
 import { and, eq, inArray } from 'drizzle-orm';
 import { defineJob, forEachCompany, on, type Scope } from '../../platform';
@@ -83,11 +83,7 @@ function touched(scope: Scope, days: (Day | null)[]) {
   const periods = days
     .filter(day => day !== null)
     .filter(day => monthOf(day) < monthOf(scope.today()))
-    .flatMap(day => [
-      monthOf(day),
-      `${yearOf(day)}-Q${Math.ceil(Number(day.slice(5, 7)) / 3)}`,
-      String(yearOf(day)),
-    ]);
+    .flatMap(day => [monthOf(day), `${yearOf(day)}-Q${quarterOf(day)}`, String(yearOf(day))]);
   return recheckSoon(scope, [...new Set(periods)]);
 }
 

@@ -10,7 +10,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { cnb } from '../../outside/cnb';
 import { eet } from '../../outside/eet';
 import { isds } from '../../outside/isds';
-import { madeUpCertificate } from '../../outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../../outside/certificates/made-up';
 import { startTestServer } from '../../testing';
 import { openBooks } from '../../testing/books';
 import { downloadForm } from './download';

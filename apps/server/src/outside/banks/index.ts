@@ -4,4 +4,3 @@ export * from './fio/client';
 export * from './moneta/client';
 export * from './raiffeisenbank/client';
 export * from './revolut/client';
-export { createCertificate, readPkcs12 } from './certificates';

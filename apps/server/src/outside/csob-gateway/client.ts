@@ -146,5 +146,3 @@ export function gatewayClient(endpoint: Endpoint, merchant: Merchant, now: () =>
       stateOf(verified('return', fields, merchant), payId),
   };
 }
-
-export type GatewayClient = ReturnType<typeof gatewayClient>;

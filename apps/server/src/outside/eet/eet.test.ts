@@ -1,6 +1,6 @@
 import { signedSaleXml } from '@haler/formats/state-forms';
 import { expect, test } from 'vitest';
-import { createCertificate } from '../banks';
+import { createCertificate } from '../certificates';
 import { readSaleAnswer } from './client';
 
 test('times are Prague’s, in winter and in summer', async () => {

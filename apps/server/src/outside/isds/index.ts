@@ -1,5 +1,4 @@
-import { WorkerClient, defineOutside, type Platform } from '../../platform';
-import type { certificateTasks } from './certificate';
+import { defineOutside, type Platform } from '../../platform';
 import { IsdsClient, type Certificate } from './client';
 
 export type { Certificate, IsdsClient, OutgoingMessage } from './client';
@@ -26,13 +25,3 @@ export async function withIsds<T>(
     await agent.destroy();
   }
 }
-
-// The file chooses how many rounds its key takes to derive, so it is opened away from requests.
-const opener = new WorkerClient<typeof certificateTasks>('certificate', {
-  timeoutSeconds: 20,
-  idleSeconds: 1,
-});
-
-/** Null for a wrong password or anything but a PKCS #12 file with an RSA key. */
-export const openCertificate = (bytes: Uint8Array, passphrase: string) =>
-  opener.call('open', { bytes, passphrase });

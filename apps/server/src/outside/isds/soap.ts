@@ -4,7 +4,7 @@ import {
   readXml,
   tag,
   textAt,
-  writeXml,
+  writeSoap,
   type XmlChildren,
   type XmlElement,
 } from '@haler/formats/xml';
@@ -16,21 +16,11 @@ export const orNil = (name: string, value: string | null | undefined) =>
   value ? tag(name, value) : nil(name);
 
 export const soapMessage = (name: string, content: XmlChildren) =>
-  writeXml(
-    tag(
-      's:Envelope',
-      [
-        tag('s:Body', [
-          tag(name, content, {
-            xmlns: ISDS_NAMESPACE,
-            'xmlns:xsi': 'http://www.w3.org/2001/XMLSchema-instance',
-          }),
-        ]),
-      ],
-      {
-        'xmlns:s': 'http://schemas.xmlsoap.org/soap/envelope/',
-      },
-    ),
+  writeSoap(
+    tag(name, content, {
+      xmlns: ISDS_NAMESPACE,
+      'xmlns:xsi': 'http://www.w3.org/2001/XMLSchema-instance',
+    }),
   );
 
 export class IsdsError extends Error {

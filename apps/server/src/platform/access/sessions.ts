@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { HOUR_MS } from '../clock';
 import { AppError } from '../errors';
 import type { Platform } from '../platform';
 import { randomToken, sha256 } from '../secrets';
@@ -6,7 +7,6 @@ import { auditUser } from './audit';
 import { sessions, users } from './tables';
 import type { User } from './users';
 
-const HOUR_MS = 3_600_000;
 export const SESSION_IDLE_MS = 90 * 24 * HOUR_MS;
 
 export async function createSession(

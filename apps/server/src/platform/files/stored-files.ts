@@ -1,11 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import type { Scope } from '../access/scope';
+import { DAY_MS } from '../clock';
 import { lockKey } from '../database/database';
 import { found } from '../errors';
 import { sha256 } from '../secrets';
 import { files } from './tables';
 
-const TEMPORARY_MS = 24 * 3_600_000;
+const TEMPORARY_MS = DAY_MS;
 
 export interface FileContent {
   name: string;

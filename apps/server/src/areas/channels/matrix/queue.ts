@@ -1,9 +1,8 @@
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
 import type { RoomEvent } from '../../../outside/matrix';
-import { defineJob, sha256, type Platform } from '../../../platform';
+import { DAY_MS, defineJob, sha256, type Platform } from '../../../platform';
 import { matrixQueue } from '../tables';
 
-const DAY_MS = 86_400_000;
 /** Older events are history. Handled ones are remembered for longer, so none is taken twice. */
 export const OLDEST_EVENT_MS = 14 * DAY_MS;
 

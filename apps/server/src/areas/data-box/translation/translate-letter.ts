@@ -1,12 +1,12 @@
 import type { LetterTranslation } from '@haler/contract/data-box';
 import { renderFromPhraseBook, type TranslatedSentence } from '@haler/reading/letter';
-import { defineJob, systemScope, type Scope } from '../../../platform';
+import { HOUR_MS, defineJob, systemScope, type Scope } from '../../../platform';
 import { getLetterRow, saveLetter } from '../store-letter';
 import { canTranslate, findTranslator, provideModel } from './translator';
 
 /** A model that fails on this many first sentences is taken to be down. */
 const TRIAL = 3;
-const RETRY_MS = 3_600_000;
+const RETRY_MS = HOUR_MS;
 /** Some 25 pages; later sentences are shown in Czech. */
 const MOST_SENTENCES = 600;
 

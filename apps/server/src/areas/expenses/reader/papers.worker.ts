@@ -1,4 +1,3 @@
-import { readIsdoc } from '@haler/formats/isdoc-reading';
 import { PaperError, type PaperFault } from '@haler/formats/paper';
 import type { ReceiptContext } from '@haler/reading/receipt';
 import sharp from 'sharp';
@@ -13,7 +12,8 @@ const withFaultsAsValues =
   (input: Input): Promise<Outcome<Output>> =>
     task(input).then(
       value => ({ value }),
-      (error: unknown) => (error instanceof PaperError ? { fault: error.reason } : Promise.reject(error)),
+      (error: unknown) =>
+        error instanceof PaperError ? { fault: error.reason } : Promise.reject(error),
     );
 
 const tasks = {
@@ -22,7 +22,6 @@ const tasks = {
   ),
   text: withFaultsAsValues(readText),
   picture: withFaultsAsValues(drawPaper),
-  isdoc: withFaultsAsValues(readIsdoc),
 };
 export type PaperTasks = typeof tasks;
 

@@ -48,9 +48,5 @@ export const readReceiptFile = (bytes: Uint8Array, context: ReceiptContext) =>
 export const readFileText = (bytes: Uint8Array) =>
   ask(letterWorker, worker => worker.call('text', bytes));
 
-/** The ISDOC that a file is or carries; null if it has none. */
-export const readIsdocFile = (bytes: Uint8Array) =>
-  ask(quickWorker, worker => worker.call('isdoc', bytes));
-
 export const drawFile = (bytes: Uint8Array) =>
   ask(quickWorker, worker => worker.call('picture', bytes));

@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:https';
 import { fetch } from 'undici';
 import { expect, test, vi } from 'vitest';
-import { createCertificate, fetchRaiffeisenbank } from '..';
+import { fetchRaiffeisenbank } from '..';
+import { createCertificate } from '../../certificates';
 
 test('the owner’s certificate is presented in the TLS handshake', async () => {
   const [bank, owner] = await Promise.all(

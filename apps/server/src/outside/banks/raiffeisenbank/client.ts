@@ -5,6 +5,7 @@ import { plainSymbol, type BankEntry } from '@haler/core/matching';
 import { joined, plainId } from '@haler/formats/statements';
 import * as z from 'zod';
 import { defineOutside, type Endpoint } from '../../../platform';
+import type { Identity } from '../../certificates';
 import {
   allPages,
   askBank,
@@ -17,7 +18,6 @@ import {
   withBank,
   type OwnAccount,
 } from '../bank';
-import type { Identity } from '../certificates';
 import { raiffeisenbankStandIn } from './stand-in';
 
 export const raiffeisenbank = defineOutside({

@@ -1,11 +1,18 @@
 import { X509Certificate, createPrivateKey } from 'node:crypto';
 import forge from 'node-forge';
 
-function decrypt(bytes: Uint8Array, passphrase: string) {
+interface LockedFile {
+  bytes: Uint8Array;
+  passphrase: string;
+  requireChecksum: boolean;
+}
+
+function decrypt({ bytes, passphrase, requireChecksum }: LockedFile) {
   const file = forge.asn1.fromDer(Buffer.from(bytes).toString('binary'));
   try {
     return forge.pkcs12.pkcs12FromAsn1(file, passphrase);
-  } catch {
+  } catch (error) {
+    if (requireChecksum) throw error;
     // Newer files derive their key from the password's UTF-8 and their checksum from its UTF-16.
     // Forge takes one spelling for both, so with "ř" in it the checksum has to be left out.
     const unchecked = { ...file, value: file.value.slice(0, 2) };
@@ -14,9 +21,9 @@ function decrypt(bytes: Uint8Array, passphrase: string) {
 }
 
 // Node's own TLS refuses the RC2 encryption that Windows still uses when it exports a certificate.
-function open({ bytes, passphrase }: { bytes: Uint8Array; passphrase: string }) {
+function open(locked: LockedFile) {
   try {
-    const file = decrypt(bytes, passphrase);
+    const file = decrypt(locked);
     const bags = file.safeContents.flatMap(content => content.safeBags);
     const [key] = bags.flatMap(bag => (bag.key ? [forge.pki.privateKeyToPem(bag.key)] : []));
     const chain = bags.flatMap(bag => (bag.cert ? [forge.pki.certificateToPem(bag.cert)] : []));

@@ -1,4 +1,4 @@
 import { serveWorker } from '../../platform/workers/serve-worker';
-import { certificateTasks } from './certificate';
+import { certificateTasks } from './open';
 
 serveWorker(certificateTasks);
