@@ -3,7 +3,7 @@ import {
   addMonths,
   dayParts,
   monthPeriod,
-  quarterPeriod,
+  quarterAround,
   yearPeriod,
   type Day,
   type Period,
@@ -43,15 +43,12 @@ export function SelectPill<Value>({
   );
 }
 
-const quarterOf = (day: Day) =>
-  quarterPeriod(dayParts(day).year, Math.ceil(dayParts(day).month / 3));
-
 const PERIODS = {
   all: () => ({}),
   thisMonth: today => monthPeriod(today),
   lastMonth: today => monthPeriod(addMonths(today, -1)),
-  thisQuarter: quarterOf,
-  lastQuarter: today => quarterOf(addMonths(today, -3)),
+  thisQuarter: quarterAround,
+  lastQuarter: today => quarterAround(addMonths(today, -3)),
   thisYear: today => yearPeriod(dayParts(today).year),
   lastYear: today => yearPeriod(dayParts(today).year - 1),
 } satisfies Record<string, (today: Day) => Partial<Period>>;

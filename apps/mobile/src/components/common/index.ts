@@ -18,6 +18,7 @@ export * from './ItemCard';
 export * from './Layout';
 export * from './Meter';
 export * from './overlays/ActionMenu';
+export * from './overlays/FormSheet';
 export * from './overlays/OptionSheet';
 export * from './overlays/Sheet';
 export * from './PagedList';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object, type InferType } from 'yup';
 import { call, newId, rules, useAction, useAppForm } from '../../hooks';
 import { orNull } from '../../hooks/register/party-rules';
-import { Button, Sheet, TextField } from '../common';
+import { FormSheet, TextField } from '../common';
 import { accountNumber } from '../register/RegisterCardView';
 import { PublishedAccounts, UnpublishedWarning } from './PublishedAccounts';
 
@@ -47,12 +47,12 @@ export function AccountSheet({ account, published, onClose }: Props) {
   );
   const save = form.handleSubmit(values => saving.mutate(values, { onSuccess: onClose }));
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t(account ? 'accounts.edit' : 'accounts.add')}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={saving.isPending}
+      onSubmit={save}
       onClose={onClose}
-      footer={<Button grow label={t('common:save')} busy={saving.isPending} onPress={save} />}
     >
       {!account && (
         <PublishedAccounts
@@ -88,6 +88,6 @@ export function AccountSheet({ account, published, onClose }: Props) {
         hint={t('accounts.bicHint')}
         kind="code"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

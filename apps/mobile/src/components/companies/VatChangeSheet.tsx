@@ -6,7 +6,7 @@ import { object } from 'yup';
 import { rules, useApiAction, useAppForm, useToday } from '../../hooks';
 import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
 import { orNull } from '../../hooks/register/party-rules';
-import { Button, DateField, RadioField, Sheet, TextField } from '../common';
+import { DateField, FormSheet, RadioField, TextField } from '../common';
 
 const schema = object({
   status: rules.oneOf(VAT_STATUSES),
@@ -28,12 +28,12 @@ export function VatChangeSheet({ company, onClose }: { company: Company; onClose
     );
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('vat.change')}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={update.isPending}
+      onSubmit={save}
       onClose={onClose}
-      footer={<Button grow label={t('common:save')} busy={update.isPending} onPress={save} />}
     >
       <RadioField
         control={control}
@@ -50,6 +50,6 @@ export function VatChangeSheet({ company, onClose }: { company: Company; onClose
       {status !== 'nonPayer' && (
         <TextField control={control} name="dic" label={t('register:fields.dic')} kind="code" />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

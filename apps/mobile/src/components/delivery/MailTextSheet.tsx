@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { confirm, rules, useApiAction, useAppForm } from '../../hooks';
-import { Button, Sheet, Text, TextField } from '../common';
+import { Button, FormSheet, Text, TextField } from '../common';
 
 const schema = object({
   subject: rules.text(mailText.shape.subject),
@@ -25,19 +25,12 @@ export function MailTextSheet({ saved, onClose }: { saved: SavedText; onClose: (
   const restore = async () =>
     (await confirm({ title: t('replaceText'), action: t('replace') })) && save(null);
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t(`settings.kinds.${kind}`)}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={saving.isPending}
+      onSubmit={form.handleSubmit(save)}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('common:save')}
-          busy={saving.isPending}
-          onPress={form.handleSubmit(save)}
-        />
-      }
     >
       <TextField control={form.control} name="subject" label={t('subject')} />
       <TextField
@@ -56,6 +49,6 @@ export function MailTextSheet({ saved, onClose }: { saved: SavedText; onClose: (
       {!saved.isDefault && (
         <Button variant="tinted" label={t('settings.restore')} onPress={restore} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

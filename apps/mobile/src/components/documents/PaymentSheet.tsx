@@ -16,7 +16,7 @@ import {
   useToday,
 } from '../../hooks';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
-import { Button, DateField, MoneyField, SegmentedField, Sheet, SwitchField, Text } from '../common';
+import { DateField, FormSheet, MoneyField, SegmentedField, SwitchField, Text } from '../common';
 import { DutyNotice } from '../sales-records/DutyNotice';
 
 const schema = object({
@@ -66,14 +66,13 @@ export function PaymentSheet({ document, kind, onClose }: Props) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={words.name(document)}
-      dirty={form.formState.isDirty}
+      form={form}
+      action={t(`payment.record.${kind}`)}
+      busy={record.isPending}
+      onSubmit={save}
       onClose={onClose}
-      footer={
-        <Button grow label={t(`payment.record.${kind}`)} busy={record.isPending} onPress={save} />
-      }
     >
       <MoneyField
         control={form.control}
@@ -117,6 +116,6 @@ export function PaymentSheet({ document, kind, onClose }: Props) {
         </Text>
       )}
       {(form.watch('method') === 'cash' || form.watch('inPerson')) && <DutyNotice linked={false} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { rules, useApiAction, useAppForm, useToday } from '../../hooks';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
-import { Button, FilterPills, Sheet, SwitchField, TextField, ValueRow } from '../common';
+import { FilterPills, FormSheet, SwitchField, TextField, ValueRow } from '../common';
 
 const schema = object({
   yearlyReset: rules.flag(),
@@ -16,7 +16,7 @@ const schema = object({
 });
 
 export function SeriesSheet({ series, onClose }: { series: SeriesView; onClose: () => void }) {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const { typeName } = useDocumentWords();
   const today = useToday();
   const { type } = series;
@@ -43,12 +43,12 @@ export function SeriesSheet({ series, onClose }: { series: SeriesView; onClose: 
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={typeName(type)}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={saving.isPending}
+      onSubmit={save}
       onClose={onClose}
-      footer={<Button grow label={t('common:save')} busy={saving.isPending} onPress={save} />}
     >
       <ValueRow
         total
@@ -79,6 +79,6 @@ export function SeriesSheet({ series, onClose }: { series: SeriesView; onClose: 
         hint={t(series.canSetStart ? 'series.startHint' : 'series.started')}
       />
       <SwitchField control={form.control} name="yearlyReset" label={t('series.yearlyReset')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { rules, useApiAction, useAppForm, useCompany, useServerInfo } from '../../hooks';
 import { useRoleOptions } from '../../hooks/members/useRoleOptions';
-import { Button, RadioField, Sheet, TextField } from '../common';
+import { FormSheet, RadioField, TextField } from '../common';
 
 const schema = object({
   email: rules.text(memberRoutes.invite.body.shape.email),
@@ -22,12 +22,13 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   const invite = useApiAction(memberRoutes.invite, { form, success });
   const send = form.handleSubmit(body => invite.mutate({ body }, { onSuccess: onClose }));
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('invite.title')}
-      dirty={form.formState.isDirty}
+      form={form}
+      action={t('invite.send')}
+      busy={invite.isPending}
+      onSubmit={send}
       onClose={onClose}
-      footer={<Button grow label={t('invite.send')} busy={invite.isPending} onPress={send} />}
     >
       <TextField
         control={form.control}
@@ -37,6 +38,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         hint={t('invite.emailHint')}
       />
       <RadioField control={form.control} name="role" label={t('role')} options={useRoleOptions()} />
-    </Sheet>
+    </FormSheet>
   );
 }

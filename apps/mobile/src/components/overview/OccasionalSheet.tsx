@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { asInContract, newId, rules, useApiAction, useAppForm, useToday } from '../../hooks';
-import { Button, DateField, MoneyField, Sheet, TextField } from '../common';
+import { DateField, FormSheet, MoneyField, TextField } from '../common';
 
 const { shape } = occasionalEntry;
 const schema = object({
@@ -22,12 +22,12 @@ export function OccasionalSheet({ onClose }: { onClose: () => void }) {
     add.mutate({ body: { ...entry, id } }, { onSuccess: onClose }),
   );
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('occasional.add')}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={add.isPending}
+      onSubmit={save}
       onClose={onClose}
-      footer={<Button grow label={t('common:save')} busy={add.isPending} onPress={save} />}
     >
       <TextField control={form.control} name="description" label={t('occasional.what')} />
       <MoneyField
@@ -37,6 +37,6 @@ export function OccasionalSheet({ onClose }: { onClose: () => void }) {
         currency="CZK"
       />
       <DateField control={form.control} name="date" label={t('occasional.date')} max={today} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { accountRoutes } from '@haler/contract/account';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { rules, useApiAction, useAppForm, useMe } from '../../hooks';
-import { Button, Sheet, TextField } from '../common';
+import { FormSheet, TextField } from '../common';
 
 const schema = object({ name: rules.optionalText(accountRoutes.updateMe.body.shape.name) });
 
@@ -14,12 +14,12 @@ export function NameSheet({ onClose }: { onClose: () => void }) {
     update.mutate({ body: { name: name || null } }, { onSuccess: onClose }),
   );
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('name.title')}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={update.isPending}
+      onSubmit={save}
       onClose={onClose}
-      footer={<Button grow label={t('common:save')} busy={update.isPending} onPress={save} />}
     >
       <TextField
         control={form.control}
@@ -29,6 +29,6 @@ export function NameSheet({ onClose }: { onClose: () => void }) {
         autoComplete="name"
         onSubmitEditing={() => save()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

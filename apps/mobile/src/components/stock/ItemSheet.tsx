@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { newId, rules, useApiAction, useAppForm } from '../../hooks';
-import { Button, DecimalField, Sheet, TextField } from '../common';
+import { DecimalField, FormSheet, TextField } from '../common';
 
 const { shape } = stockItemFields;
 const schema = object({
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function ItemSheet({ item, onClose, onAdded }: Props) {
-  const { t } = useTranslation(['stock', 'common']);
+  const { t } = useTranslation('stock');
   const [{ itemId, version }] = useState({ itemId: item?.id ?? newId(), version: item?.version });
   const form = useAppForm(schema, {
     name: '',
@@ -42,17 +42,17 @@ export function ItemSheet({ item, onClose, onAdded }: Props) {
     ),
   );
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('item')}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={save.isPending}
+      onSubmit={submit}
       onClose={onClose}
-      footer={<Button grow label={t('common:save')} busy={save.isPending} onPress={submit} />}
     >
       <TextField control={control} name="name" label={t('name')} />
       <TextField control={control} name="code" kind="code" label={t('code')} hint={t('codeHint')} />
       <TextField control={control} name="unit" label={t('unit')} autoCapitalize="none" />
       <DecimalField control={control} name="minimum" label={t('minimum')} />
-    </Sheet>
+    </FormSheet>
   );
 }

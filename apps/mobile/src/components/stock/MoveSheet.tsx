@@ -5,15 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object, type InferType } from 'yup';
 import { call, newId, rules, useAction, useAppForm, useToday } from '../../hooks';
 import { askingBelowZero } from '../../hooks/stock/below-zero';
-import {
-  Button,
-  DateField,
-  DecimalField,
-  MoneyField,
-  SelectField,
-  Sheet,
-  TextField,
-} from '../common';
+import { DateField, DecimalField, FormSheet, MoneyField, SelectField, TextField } from '../common';
 
 const { shape } = newMove;
 const schema = object({
@@ -25,7 +17,7 @@ const schema = object({
 });
 
 export function MoveSheet({ item, onClose }: { item: StockItem; onClose: () => void }) {
-  const { t } = useTranslation(['stock', 'common']);
+  const { t } = useTranslation('stock');
   const today = useToday();
   const [id] = useState(() => newId());
   const form = useAppForm(schema, { kind: 'receipt', qty: '', cost: null, date: today, note: '' });
@@ -43,19 +35,12 @@ export function MoveSheet({ item, onClose }: { item: StockItem; onClose: () => v
     { form },
   );
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('record')}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={save.isPending}
+      onSubmit={form.handleSubmit(values => save.mutate(values))}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('common:save')}
-          busy={save.isPending}
-          onPress={form.handleSubmit(values => save.mutate(values))}
-        />
-      }
     >
       <SelectField
         control={control}
@@ -81,6 +66,6 @@ export function MoveSheet({ item, onClose }: { item: StockItem; onClose: () => v
       )}
       <DateField control={control} name="date" label={t('date')} max={today} />
       <TextField control={control} name="note" label={t('note')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { dataBoxRoutes, type Reply } from '@haler/contract/data-box';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen } from '../../components/common';
+import { Pending, Screen } from '../../components/common';
 import { DraftStep } from '../../components/data-box/DraftStep';
 import { NotesStep } from '../../components/data-box/NotesStep';
 import { useApiQuery, useParams } from '../../hooks';
@@ -15,7 +15,7 @@ export default function ReplyScreen() {
   if (!letter) {
     return (
       <Screen title={t('reply.title')}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <Pending query={query} />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import { expenseRoutes } from '@haler/contract/expenses';
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen } from '../../components/common';
+import { Pending, Screen } from '../../components/common';
 import { ExpenseForm } from '../../components/expenses/ExpenseForm';
 import { call, go, useApiQuery, useParams } from '../../hooks';
 
@@ -11,7 +11,7 @@ export default function CorrectExpenseScreen() {
   if (!query.data) {
     return (
       <Screen title={t('correctTitle')}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <Pending query={query} />
       </Screen>
     );
   }

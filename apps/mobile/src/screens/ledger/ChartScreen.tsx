@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import {
-  Button,
+  FormSheet,
   ListRow,
   QueryView,
   RowGroup,
   Screen,
-  Sheet,
   TextField,
 } from '../../components/common';
 import { rules, useApiAction, useAppForm } from '../../hooks';
@@ -36,12 +35,12 @@ function AccountSheet({ account, onClose }: { account: LedgerAccount; onClose: (
         ),
   );
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={`${say('account')} ${account.code}`}
-      dirty={form.formState.isDirty}
+      form={form}
+      busy={save.isPending}
+      onSubmit={submit}
       onClose={onClose}
-      footer={<Button grow label={t('common:save')} busy={save.isPending} onPress={submit} />}
     >
       {!account.code && (
         <TextField
@@ -54,7 +53,7 @@ function AccountSheet({ account, onClose }: { account: LedgerAccount; onClose: (
       )}
       <TextField control={control} name="czechName" label={t('czechName')} />
       <TextField control={control} name="name" label={t('name')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

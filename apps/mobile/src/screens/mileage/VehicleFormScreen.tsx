@@ -17,7 +17,7 @@ import {
   Card,
   DecimalField,
   MoneyField,
-  QueryView,
+  Pending,
   RadioField,
   Screen,
   SegmentedField,
@@ -163,7 +163,7 @@ export default function VehicleFormScreen() {
     );
   return (
     <Screen title={t('vehicles.one')}>
-      <QueryView<unknown> query={company.data ? vehicles : company}>{() => null}</QueryView>
+      <Pending query={company.data ? vehicles : company} />
     </Screen>
   );
 }

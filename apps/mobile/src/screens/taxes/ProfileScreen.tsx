@@ -6,7 +6,7 @@ import {
   Button,
   Card,
   DateField,
-  QueryView,
+  Pending,
   Screen,
   SelectField,
   SwitchField,
@@ -114,7 +114,7 @@ export default function ProfileScreen() {
     return <Profile key={year} year={year} saved={query.data} />;
   return (
     <Screen title={t('profile.title')}>
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      <Pending query={query} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { go, newId, rules, useApiAction, useAppForm } from '../../../hooks';
-import { Button, Sheet, Text, TextField } from '../../common';
+import { FormSheet, Text, TextField } from '../../common';
 
 const schema = object({ reason: rules.text(draftContent.shape.reason) });
 
@@ -30,14 +30,13 @@ export function CorrectionSheet({
     ),
   );
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('actions.correct')}
-      dirty={form.formState.isDirty}
+      form={form}
+      action={t('correction.action')}
+      busy={correct.isPending}
+      onSubmit={save}
       onClose={onClose}
-      footer={
-        <Button grow label={t('correction.action')} busy={correct.isPending} onPress={save} />
-      }
     >
       <Text color="label">{t('correction.explanation', { number: document.number })}</Text>
       <TextField
@@ -47,6 +46,6 @@ export function CorrectionSheet({
         label={t('fields.reason')}
         hint={t('draft.reasonHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
