@@ -5,6 +5,7 @@ import { addDays, formatDay } from '@haler/core';
 import { readQrCodes } from '@haler/formats/pictures';
 import sharp from 'sharp';
 import { openBooks } from '../apps/server/src/testing/books';
+import { TEST_IBAN } from '../apps/server/src/testing/test-server';
 import { accessFaults, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -70,7 +71,7 @@ test('three taps turn a sentence into a sent invoice whose QR code scans', async
 
   const [{ variableSymbol }] = await listed(owner);
   const payload = await scanQr(page);
-  for (const part of ['ACC:CZ', 'AM:12400.00', 'CC:CZK', `X-VS:${variableSymbol}`])
+  for (const part of [`ACC:${TEST_IBAN}`, 'AM:12400.00', 'CC:CZK', `X-VS:${variableSymbol}`])
     expect(payload).toContain(part);
   expect(await accessFaults(page)).toEqual([]);
 

@@ -500,6 +500,7 @@ CREATE TABLE "expenses" (
 	"payment_method" text,
 	"currency" text NOT NULL,
 	"fx_rate" text,
+	"awaits_rate" boolean DEFAULT false NOT NULL,
 	"total_gross" bigint NOT NULL,
 	"total_czk" bigint NOT NULL,
 	"vat_rows" jsonb NOT NULL,
@@ -1123,6 +1124,7 @@ CREATE INDEX "expenses_company_id_supplier_ico_index" ON "expenses" USING btree 
 CREATE INDEX "expenses_company_id_supplier_key_index" ON "expenses" USING btree ("company_id","supplier_key");--> statement-breakpoint
 CREATE INDEX "expenses_company_id_file_hash_index" ON "expenses" USING btree ("company_id","file_hash");--> statement-breakpoint
 CREATE INDEX "expenses_file_id_index" ON "expenses" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "expenses_awaits_rate_index" ON "expenses" USING btree ("awaits_rate") WHERE "expenses"."awaits_rate";--> statement-breakpoint
 CREATE INDEX "import_records_import_id_state_position_index" ON "import_records" USING btree ("import_id","state","position");--> statement-breakpoint
 CREATE INDEX "imports_company_id_created_at_index" ON "imports" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_company_id_number_index" ON "ledger_entries" USING btree ("company_id","number");--> statement-breakpoint

@@ -15,3 +15,15 @@ const PERMISSIONS: Record<Role, readonly Permission[]> = {
 
 export const roleMay = (role: Role, permission: Permission) =>
   PERMISSIONS[role].includes(permission);
+
+/** The limit that a company, or a user in it, is beyond since a larger plan ended. */
+export type Pause = 'companies' | 'members';
+
+/** The owner of a paused company can still remove people and disconnect services. */
+export const pauseBlocks = (pause: Pause, permission: Permission): boolean =>
+  pause === 'members' ? permission !== 'read' : permission === 'write';
+
+export const memberMay = (
+  { role, pausedBy }: { role: Role; pausedBy: Pause | null },
+  permission: Permission,
+): boolean => roleMay(role, permission) && !(pausedBy && pauseBlocks(pausedBy, permission));

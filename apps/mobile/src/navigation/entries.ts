@@ -1,4 +1,4 @@
-import { planHas, roleMay } from '@haler/core';
+import { memberMay, planHas } from '@haler/core';
 import { useMe, useOptionalCompany } from '../hooks/common/useSession';
 import { SCREEN_AREAS } from './areas';
 import type { Placed, ScreenArea } from './screen-area';
@@ -13,7 +13,7 @@ export function useEntries<Name extends Slot>(slot: Name): EntryOf<Name>[] {
   const shown = ({ needs = 'read', feature, when, withoutCompany }: Placed) =>
     !company
       ? withoutCompany
-      : roleMay(company.role, needs) &&
+      : memberMay(company, needs) &&
         (!feature || planHas(company.plan, feature)) &&
         (when?.({ me, company }) ?? true);
   return SCREEN_AREAS.flatMap((area): EntryOf<Name>[] => area[slot] ?? [])

@@ -61,7 +61,13 @@ function Gate({
       <EmptyState
         icon={Lock}
         title={t('noAccess.title')}
-        hint={t(needs === 'manage' ? 'noAccess.owner' : 'noAccess.readOnly')}
+        hint={t(
+          company.pausedBy
+            ? 'noAccess.paused'
+            : needs === 'manage'
+              ? 'noAccess.owner'
+              : 'noAccess.readOnly',
+        )}
       />
     </Screen>
   );

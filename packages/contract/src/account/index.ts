@@ -31,6 +31,8 @@ export const membership = z.object({
   name: z.string(),
   role: z.enum(ROLES),
   plan: z.enum(PLANS),
+  /** The limit that this company, or this user, is beyond since a larger plan ended. */
+  pausedBy: z.enum(['companies', 'members']).nullable(),
 });
 export type Membership = z.infer<typeof membership>;
 

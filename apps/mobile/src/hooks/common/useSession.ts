@@ -1,5 +1,5 @@
 import { accountRoutes, type Me, type Membership } from '@haler/contract/account';
-import { planHas, roleMay, type Permission, type PlanFeature } from '@haler/core';
+import { memberMay, planHas, type Permission, type PlanFeature } from '@haler/core';
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { call } from '../../api';
@@ -26,7 +26,7 @@ export const useCompany = (): Membership => useLastKnown(useOptionalCompany());
 
 export function useMay(permission: Permission) {
   const company = useOptionalCompany();
-  return company !== undefined && roleMay(company.role, permission);
+  return company !== undefined && memberMay(company, permission);
 }
 
 export const usePlanHas = (feature: PlanFeature) =>

@@ -48,7 +48,9 @@ export default function OverviewScreen() {
           <SentenceCard />
         </Appear>
       ) : (
-        <Banner message={t('common:noAccess.readOnly')} />
+        <Banner
+          message={t(company.pausedBy ? 'common:noAccess.paused' : 'common:noAccess.readOnly')}
+        />
       )}
       <WaitingList
         onEdit={({ kind, id }) =>

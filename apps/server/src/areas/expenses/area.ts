@@ -9,6 +9,7 @@ import { proposeExpense } from './propose-expense';
 import { getReadingQuota } from './quota';
 import { drawFile } from './reader/workers';
 import { saveExpense } from './save-expense';
+import { settleExpenseRates } from './settle-rates';
 
 export const expensesArea: Area = {
   handlers: [
@@ -32,6 +33,7 @@ export const expensesArea: Area = {
       bytes: await drawFile((await loadFile(scope, params.fileId)).bytes),
     })),
   ],
+  jobs: [settleExpenseRates],
   settings: [modelSettings],
   demo: { order: 30, seed: seedExpenses },
 };

@@ -4,10 +4,12 @@ import { fileRoutes } from '@haler/contract/files';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { readFileText } from '.';
+import { cnb } from '../../outside/cnb';
 import { languageModel } from '../../outside/model';
 import { MADE_UP } from '../../outside/registers/made-up-subjects';
 import { startTestServer } from '../../testing';
 import { paperPdf, paperPhoto, tillReceipt } from '../../testing/made-up-papers';
+import { settleExpenseRates } from './settle-rates';
 
 const server = await startTestServer({ MODEL_URL: 'http://127.0.0.1:1/v1' });
 const { system: model } = await server.standIn(languageModel);
@@ -181,6 +183,30 @@ describe('saving', () => {
     await expect(save(owner, { currency: 'XXX' })).rejects.toMatchObject({
       body: { fields: { fxRate: 'expense_rate_unknown' } },
     });
+  });
+
+  test('an expense saved before the bank’s list is out gets that day’s rate later', async () => {
+    const { system: bank } = await server.standIn(cnb);
+    bank.fixed.set('2026-04-14', { EUR: 24 }).set('2026-04-15', { EUR: 25 });
+    await server.travel(new Date('2026-04-15T07:00:00Z'));
+    const owner = await server.owner();
+    const euros = { date: '2026-04-15', currency: 'EUR', totalGross: 10000 };
+    const early = await save(owner, euros);
+    const own = await save(owner, { ...euros, fxRate: '24' });
+    await owner.call(routes.correct, {
+      params: { id: early.id },
+      body: { ...early, description: 'Hosting' },
+    });
+    const crownsAfterJob = async () => {
+      await settleExpenseRates.run(server.platform);
+      const both = await Promise.all(
+        [early, own].map(({ id }) => owner.call(routes.get, { params: { id } })),
+      );
+      return both.map(one => one.totalCzk);
+    };
+    expect(await crownsAfterJob()).toEqual([240000, 240000]);
+    await server.travel(new Date('2026-04-15T13:00:00Z'));
+    expect(await crownsAfterJob()).toEqual([250000, 240000]);
   });
 
   test('a supplier’s category is remembered, and the same purchase is pointed out', async () => {

@@ -5,7 +5,7 @@ import type { Scope } from '../../platform';
 import { expenses, type ExpenseRow } from './tables';
 
 export function toExpense(row: ExpenseRow): Expense {
-  const { companyId, supplierKey, searchText, fileHash, updatedAt, ...shown } = row;
+  const { companyId, supplierKey, searchText, fileHash, awaitsRate, updatedAt, ...shown } = row;
   return {
     ...shown,
     vat: sumBy(row.vatRows, one => one.vat),

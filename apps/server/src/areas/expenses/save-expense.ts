@@ -13,9 +13,9 @@ import { rateFor, toColumns } from './to-columns';
 export async function saveExpense(scope: Scope, input: NewExpense): Promise<Expense> {
   requirePermission(scope, 'write');
   const { id, source, ...fields } = validate(newExpense, input);
-  const fxRate = await rateFor(scope, fields);
+  const rate = await rateFor(scope, fields);
   return scope.transact(async tx => {
-    const columns = await toColumns(scope, fields, fxRate);
+    const columns = await toColumns(scope, fields, rate);
     const [row] = await tx
       .insert(expenses)
       .values({ ...columns, id, source, companyId: scope.companyId, createdAt: columns.updatedAt })
@@ -23,7 +23,10 @@ export async function saveExpense(scope: Scope, input: NewExpense): Promise<Expe
       .returning();
     if (!row) return getExpense(scope, id ?? '');
     const expense = toExpense(row);
-    await audit(scope, 'expense.saved', row.id, { totalGross: row.totalGross, currency: row.currency });
+    await audit(scope, 'expense.saved', row.id, {
+      totalGross: row.totalGross,
+      currency: row.currency,
+    });
     await emit(scope, expenseSaved, expense);
     return expense;
   });

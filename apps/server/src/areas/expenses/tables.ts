@@ -5,9 +5,28 @@ import type {
   ExpenseVatRow,
   PurchaseTreatment,
 } from '@haler/core/expenses';
-import { boolean, doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { companyId } from '../../platform/access/tables';
-import { companyRows, createdAt, day, id, instant, money, version } from '../../platform/database/columns';
+import {
+  companyRows,
+  createdAt,
+  day,
+  id,
+  instant,
+  money,
+  version,
+} from '../../platform/database/columns';
 import { files } from '../../platform/files/tables';
 
 export const expenses = pgTable(
@@ -33,6 +52,8 @@ export const expenses = pgTable(
     paymentMethod: text().$type<ExpensePaymentMethod>(),
     currency: text().notNull(),
     fxRate: text(),
+    /** The rate is an earlier day's, until ČNB publishes the expense's own. */
+    awaitsRate: boolean().notNull().default(false),
     totalGross: money().notNull(),
     totalCzk: money().notNull(),
     vatRows: jsonb().$type<ExpenseVatRow[]>().notNull(),
@@ -56,6 +77,9 @@ export const expenses = pgTable(
     index().on(table.companyId, table.supplierKey),
     index().on(table.companyId, table.fileHash),
     index().on(table.fileId),
+    index()
+      .on(table.awaitsRate)
+      .where(sql`${table.awaitsRate}`),
     companyRows(),
   ],
 );

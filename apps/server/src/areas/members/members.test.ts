@@ -119,6 +119,10 @@ test('when Team ends, further members and companies only read until it is back',
     'basic',
   ]);
   await owner.call(documentRoutes.create, { body: {} });
+  const pauses = async user =>
+    (await user.call(accountRoutes.getMe)).companies.map(one => one.pausedBy);
+  expect(await pauses(owner)).toEqual([null, 'companies']);
+  expect(await pauses(member)).toEqual(['members']);
   for (const paused of [member, second]) {
     await paused.call(documentRoutes.list);
     expect((await paused.refusal(documentRoutes.create, { body: {} })).status).toBe(402);

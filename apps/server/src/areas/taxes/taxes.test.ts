@@ -1,7 +1,9 @@
 // Every expected figure here was worked out from the law, not taken from the program.
+import { randomUUID } from 'node:crypto';
 import { dataBoxRoutes } from '@haler/contract/data-box';
 import { documentRoutes } from '@haler/contract/documents';
 import { expenseRoutes } from '@haler/contract/expenses';
+import { mileageRoutes } from '@haler/contract/mileage';
 import { salesRecordRoutes } from '@haler/contract/sales-records';
 import { taxRoutes } from '@haler/contract/taxes';
 import { todoRoutes } from '@haler/contract/todos';
@@ -469,4 +471,39 @@ test('payments made in person are signed, sent, retried and reversed', async () 
     }),
   );
   expect(await forged.text()).toContain('kod="4"');
+});
+
+test('fuel that is in both trips and receipts counts once', async () => {
+  const { owner, spend, figures } = await business({}, 2026, { realExpenses: true });
+  const vehicle = await owner.call(mileageRoutes.saveVehicle, {
+    params: { vehicleId: randomUUID() },
+    body: {
+      plate: '1BZ 4821',
+      kind: 'car',
+      fuel: 'petrol95',
+      consumption: '5',
+      ownership: 'business',
+      claimant: 'soleTrader',
+    },
+  });
+  // Ten litres at CZK 40.
+  await owner.call(mileageRoutes.saveTrip, {
+    params: { tripId: randomUUID() },
+    body: {
+      vehicleId: vehicle.id,
+      date: '2026-03-02',
+      from: 'Brno',
+      to: 'Praha',
+      km: '200',
+      purpose: 'Fair',
+      fuelPrice: kc(40),
+    },
+  });
+  const expensesAfter = async (crowns, description) => {
+    await spend('2026-03-02', crowns, { category: 'car', description });
+    return (await figures('incomeTax', '2026')).expenses;
+  };
+  expect(await expensesAfter(50, 'Parkovné')).toBe(450);
+  expect(await expensesAfter(300, 'Natural 95')).toBe(450);
+  expect(await expensesAfter(300, '')).toBe(650);
 });

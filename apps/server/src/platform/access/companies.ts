@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { lockKey } from '../database/database';
 import type { Platform } from '../platform';
 import { audit } from './audit';
-import { companyPlan, olderCompanies } from './company-plan';
+import { companyPlan, olderCompanies, pauseOf } from './company-plan';
 import { requireRoomFor } from './require';
 import { openScope, type Scope } from './scope';
 import { companies, members, users } from './tables';
@@ -55,6 +55,7 @@ export async function listMemberships(platform: Platform, userId: string): Promi
         id: companies.id,
         name: companies.name,
         role: members.role,
+        ownerId: companies.ownerId,
         plan: users.plan,
         planEndsAt: users.planEndsAt,
         older: olderCompanies,
@@ -65,10 +66,9 @@ export async function listMemberships(platform: Platform, userId: string): Promi
       .where(eq(members.userId, userId))
       .orderBy(members.createdAt, companies.id),
   );
-  return rows.map(row => ({
-    id: row.id,
-    name: row.name,
-    role: row.role,
-    plan: companyPlan(platform, row).plan,
-  }));
+  return rows.map(({ id, name, role, ownerId, ...owner }) => {
+    const cover = companyPlan(platform, owner);
+    const pausedBy = pauseOf(cover, { role, holdsPlan: ownerId === userId });
+    return { id, name, role, plan: cover.plan, pausedBy };
+  });
 }

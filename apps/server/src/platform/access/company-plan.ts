@@ -1,4 +1,4 @@
-import { planAllowsAnother, type Plan } from '@haler/core';
+import { planAllowsAnother, type Pause, type Plan, type Role } from '@haler/core';
 import { sql } from 'drizzle-orm';
 import type { Platform } from '../platform';
 import { companies } from './tables';
@@ -17,4 +17,14 @@ export function companyPlan(
   const plan = planOf(platform, owner);
   const covered = planAllowsAnother(plan, 'companies', owner.older);
   return { plan: covered ? plan : 'basic', covered };
+}
+
+/** What keeps someone from working in a company since a larger plan ended. */
+export function pauseOf(
+  { plan, covered }: ReturnType<typeof companyPlan>,
+  { role, holdsPlan }: { role: Role; holdsPlan: boolean },
+): Pause | null {
+  const takesSeat = role !== 'accountant' && !holdsPlan;
+  if (takesSeat && !planAllowsAnother(plan, 'members', 1)) return 'members';
+  return covered ? null : 'companies';
 }

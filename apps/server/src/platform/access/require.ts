@@ -1,6 +1,7 @@
 import {
   PLAN_TERMS,
   lowestPlanWith,
+  pauseBlocks,
   planAllowsAnother,
   planHas,
   roleMay,
@@ -20,9 +21,8 @@ export function requirePermission({ actor, plan, pausedBy }: Scope, permission: 
   if (!roleMay(actor.role, permission))
     throw new AppError(actor.role === 'accountant' ? 'read_only' : 'owner_only');
   // Payments and letters that arrive by themselves are still recorded in a paused company.
-  if (!pausedBy || permission === 'read' || actor.via === 'system') return;
-  // Its owner can still remove people and disconnect services.
-  if (permission === 'write' || pausedBy === 'members') throw limitReached(plan, pausedBy);
+  if (pausedBy && actor.via !== 'system' && pauseBlocks(pausedBy, permission))
+    throw limitReached(plan, pausedBy);
 }
 
 export function requireFeature({ plan }: { plan: Plan }, feature: PlanFeature): void {

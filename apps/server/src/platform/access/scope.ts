@@ -1,10 +1,10 @@
-import { planAllowsAnother, type Day, type Plan, type Role, type UiLanguage } from '@haler/core';
+import { type Day, type Pause, type Plan, type Role, type UiLanguage } from '@haler/core';
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Work } from '../database/database';
 import { found } from '../errors';
 import type { Platform } from '../platform';
-import { companyPlan, olderCompanies } from './company-plan';
+import { companyPlan, olderCompanies, pauseOf } from './company-plan';
 import { requireFeature } from './require';
 import { companies, members, users } from './tables';
 
@@ -25,7 +25,7 @@ export interface Scope {
   ownerId: string;
   plan: Plan;
   /** The limit that this company, or this user, is beyond since a larger plan ended. */
-  pausedBy: 'companies' | 'members' | null;
+  pausedBy: Pause | null;
   actor: Actor;
   today(): Day;
   /** Sees only this company, and joins a transaction that is already open. */
@@ -43,16 +43,15 @@ const OWNER = {
 type Owner = Parameters<typeof companyPlan>[1] & { id: string };
 
 function createScope(platform: Platform, companyId: string, owner: Owner, actor: Actor): Scope {
-  const { plan, covered } = companyPlan(platform, owner);
-  const takesSeat = actor.role !== 'accountant' && (actor.userId ?? owner.id) !== owner.id;
-  const hasNoSeat = takesSeat && !planAllowsAnother(plan, 'members', 1);
+  const cover = companyPlan(platform, owner);
+  const holdsPlan = (actor.userId ?? owner.id) === owner.id;
   return {
     platform,
     companyId,
     actor,
-    plan,
+    plan: cover.plan,
     ownerId: owner.id,
-    pausedBy: hasNoSeat ? 'members' : covered ? null : 'companies',
+    pausedBy: pauseOf(cover, { role: actor.role, holdsPlan }),
     today: () => platform.clock.today(),
     transact: work => platform.db.forCompanies([companyId], work),
   };

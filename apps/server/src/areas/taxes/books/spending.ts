@@ -1,26 +1,30 @@
-import type { Company } from '@haler/contract/companies';
 import type { FigureSource } from '@haler/contract/taxes';
-import { yearPeriod } from '@haler/core';
+import { fold, yearPeriod } from '@haler/core';
 import { vatStatusOn } from '@haler/core/companies';
 import { expenseFigures, isLongTermAsset } from '@haler/core/expenses';
 import { monthKey } from '@haler/core/taxes';
-import type { Scope } from '../../../platform';
 import { readExpenses } from '../../expenses';
 import { getTripMonth } from '../../mileage';
+import type { FormContext } from '../forms/draft';
 
-/** Food and drink (§25(1)(t)) and long-term assets are `excluded`. */
+/** A car expense counts as fuel unless its words name something else. */
+const NOT_FUEL =
+  /\b(park|dalnic|mytn|toll|vignette|autoservis|oprav|repair|pneu|tyre|tire|myck|pojis|insur|leasing|stk\b)/;
+
+/**
+ * Food and drink (§25(1)(t)) and long-term assets are `excluded`. Fuel is claimed by receipts or by
+ * trips, never both (§24(2)(k)), so trips add only the fuel beyond the receipts.
+ */
 export async function readSpending(
-  scope: Scope,
-  { vatHistory }: Company,
-  year: number,
+  { scope, words, company, year }: FormContext,
   by: 'date' | 'paidDate',
 ) {
   const deductible: FigureSource[] = [];
   const excluded: FigureSource[] = [];
-  const claimed = { carCosts: false, tripFuel: false };
+  const fuel = { byReceipts: 0, byTrips: 0 };
   for (const expense of await readExpenses(scope, yearPeriod(year), by)) {
     const { id, category, supplierName, date } = expense;
-    const status = vatStatusOn(vatHistory, date);
+    const status = vatStatusOn(company.vatHistory, date);
     const counts = category !== 'meals' && !isLongTermAsset(expense, status);
     const source = {
       link: `/expenses/${id}`,
@@ -30,12 +34,13 @@ export async function readSpending(
       vat: null,
     };
     (counts ? deductible : excluded).push(source);
-    claimed.carCosts ||= category === 'car' && source.amount > 0;
+    if (category === 'car' && !NOT_FUEL.test(fold(`${supplierName} ${expense.description}`)))
+      fuel.byReceipts += source.amount;
   }
   for (let month = 1; month <= 12; month++) {
     for (const { date, from, to, allowance } of (await getTripMonth(scope, monthKey(year, month)))
       .items) {
-      claimed.tripFuel ||= allowance.fuel > 0;
+      fuel.byTrips += allowance.fuel;
       if (allowance.total > 0)
         deductible.push({
           link: '/mileage',
@@ -46,5 +51,18 @@ export async function readSpending(
         });
     }
   }
-  return { deductible, excluded, mayCountFuelTwice: claimed.carCosts && claimed.tripFuel };
+  const twice = Math.min(fuel.byReceipts, fuel.byTrips);
+  if (twice <= 0) return { deductible, excluded, notes: [] };
+  deductible.push({
+    link: '/mileage',
+    title: words.say('fuelInReceipts'),
+    date: yearPeriod(year).to,
+    amount: -twice,
+    vat: null,
+  });
+  return {
+    deductible,
+    excluded,
+    notes: [words.note('info', 'fuelOnce', { amount: words.money(twice) })],
+  };
 }

@@ -187,9 +187,9 @@ export async function draftAnnualForm(
 ): Promise<FormDraft> {
   const { scope, words, company, profile, year } = context;
   const { sources, unconverted } = await readReceipts(scope, year);
-  const { deductible, excluded, mayCountFuelTwice } = profile.realExpenses
-    ? await readSpending(scope, company, year, 'paidDate')
-    : { deductible: [], excluded: [], mayCountFuelTwice: false };
+  const { deductible, excluded, notes } = profile.realExpenses
+    ? await readSpending(context, 'paidDate')
+    : { deductible: [], excluded: [], notes: [] };
   const vatPayer = statusesIn(company.vatHistory, yearPeriod(year)).has('payer');
   const figures = annualFigures(law, profile, {
     income: sumOfSources(sources),
@@ -217,7 +217,7 @@ export async function draftAnnualForm(
         ? [words.note('blocking', 'flatLost', {}, profileLink(year))]
         : []),
       ...missingRates,
-      ...(mayCountFuelTwice ? [words.note('warning', 'fuelTwice')] : []),
+      ...notes,
       ...part.notes,
     ],
   };

@@ -9,14 +9,9 @@ export async function draftCompanyTax(
   context: FormContext,
   law: TaxParameters,
 ): Promise<FormDraft> {
-  const { scope, words, company, profile, year } = context;
+  const { scope, words, profile, year } = context;
   const sales = await readSales(scope, year);
-  const { deductible, excluded, mayCountFuelTwice } = await readSpending(
-    scope,
-    company,
-    year,
-    'date',
-  );
+  const { deductible, excluded, notes } = await readSpending(context, 'date');
   const [revenue, costs] = [sumOfSources(sales), sumOfSources(deductible) + profile.otherExpenses];
   const tax = companyTax(law, revenue - costs);
   return {
@@ -36,10 +31,7 @@ export async function draftCompanyTax(
       plainLine(words, 'advancesPaid', profile.paidTax, words.say('fromProfile')),
     ],
     figures: { digest: digestOf([revenue, costs]), balance: tax - profile.paidTax },
-    notes: [
-      words.note('warning', 'estimateOnly'),
-      ...(mayCountFuelTwice ? [words.note('warning', 'fuelTwice')] : []),
-    ],
+    notes: [words.note('warning', 'estimateOnly'), ...notes],
     needs: [],
     recipient: null,
     isBalanceDoubtful: true,

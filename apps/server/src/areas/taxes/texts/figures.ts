@@ -67,6 +67,7 @@ export const FIGURES = {
     ru: 'Расходы года, компенсации за поездки и {amount} из налогового профиля. Зарплаты и амортизацию внесите туда.',
   },
   excluded: { en: 'Expenses left out', cs: 'Nezahrnuté výdaje', uk: 'Невраховані витрати', ru: 'Неучтённые расходы' },
+  fuelInReceipts: { en: 'Trips’ fuel that receipts cover', cs: 'Palivo z jízd kryté účtenkami', uk: 'Пальне поїздок, покрите чеками', ru: 'Топливо поездок, покрытое чеками' },
   howExcluded: {
     en: 'Food and drink are not deductible. Equipment over CZK 80,000 is depreciated: enter the year’s part in your tax profile.',
     cs: 'Občerstvení není daňový výdaj. Vybavení nad 80 000 Kč se odpisuje: odpis zadejte v daňovém profilu.',

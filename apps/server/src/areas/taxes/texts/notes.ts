@@ -38,11 +38,11 @@ export const NOTES = {
     uk: 'На паушальному податку декларацію не подають, це лише порівняння. Якщо мусите подати, змініть профіль того року.',
     ru: 'На паушальном налоге декларацию не подают, это лишь сравнение. Если нужно подать, измените профиль того года.',
   },
-  fuelTwice: {
-    en: 'Both trip allowances for fuel and car expenses are counted. The same fuel may count only once: mark such receipts as 100% private.',
-    cs: 'Započteny jsou náhrady za palivo i výdaje na auto. Totéž palivo lze uplatnit jen jednou: takové účtenky označte jako 100% soukromé.',
-    uk: 'Враховано і компенсації за пальне, і витрати на авто. Те саме пальне враховують лише раз: позначте такі чеки як на 100 % приватні.',
-    ru: 'Учтены и компенсации за топливо, и расходы на авто. Одно и то же топливо учитывают лишь раз: отметьте такие чеки как на 100 % личные.',
+  fuelOnce: {
+    en: 'Fuel counts once: we took {amount} off the trips, since your receipts cover it. If a receipt is not fuel for those trips, change its category to Travel.',
+    cs: 'Palivo se počítá jednou: z jízd jsme odečetli {amount}, které kryjí účtenky. Není-li účtenka za palivo na tyto jízdy, změňte její kategorii na Cestování.',
+    uk: 'Пальне враховано один раз: від поїздок віднято {amount}, бо їх покривають чеки. Якщо чек не за пальне для цих поїздок, змініть його категорію на «Поїздки».',
+    ru: 'Топливо учтено один раз: из поездок вычтено {amount}, так как их покрывают чеки. Если чек не за топливо для этих поездок, смените его категорию на «Поездки».',
   },
   periodOpen: {
     en: 'The period is not over, so these are the figures so far.',
