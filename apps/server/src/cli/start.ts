@@ -10,8 +10,7 @@ export async function serveUntilStopped(platform: Platform, print: Print): Promi
     const stop = await serve(platform);
     platform.jobs.start();
     print(`Haler is running at ${platform.urls.public}`);
-    if (!platform.mailer.canSend && !platform.isDemo)
-      print('No mail server is set, so sign-in codes appear here.');
+    if (!platform.mailer.canSend) print('No mail server is set, so sign-in codes appear here.');
     await asked;
     await stop();
   } finally {

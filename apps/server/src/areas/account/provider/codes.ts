@@ -56,7 +56,7 @@ export async function sendCode(
     platform.log.warn({ err }, 'a sign-in code was not sent');
     return 'notSent';
   }
-  if (!platform.mailer.canSend) process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
+  if (!platform.settings.SMTP_URL) process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
   return 'sent';
 }
 

@@ -55,7 +55,7 @@ export async function providerPages(app: FastifyInstance, platform: Platform): P
       if (request.method !== 'POST') return show(emailView(texts));
 
       const { email: typed, code } = form.parse(request.body);
-      const mailed = platform.mailer.canSend;
+      const mailed = Boolean(platform.settings.SMTP_URL);
       if (code !== undefined) {
         const { outcome, email } = await checkCode(platform, attempt.uid, code);
         if (outcome === 'wrong') return show(codeView(texts, email, mailed, texts.wrong), 400);
