@@ -44,9 +44,21 @@ export function readAnswer(whole: Scan): Answer | null {
   const trailsOff =
     last?.end === whole.tokens.findLastIndex(token => token.kind !== 'sign') + 1 &&
     whole.fork(last).first(CHAT.but) !== null;
-  const unsure = whole.tokens.some(token => token.key === '?') || trailsOff;
+  // "Is it ok" asks even without its question mark.
+  const asks =
+    whole.at(WORDS.question, 0) && !whole.at(WORDS.filler, 0) && !whole.at(CHAT.answer, 0);
+  const unsure = whole.tokens.some(token => token.key === '?') || asks || trailsOff;
   return answer && unsure && AGREEING.includes(answer) ? 'wait' : answer;
 }
+
+/** "Ok, thanks" may only take note of what the bot said. */
+export const onlyAcknowledges = (scan: Scan) =>
+  scan
+    .all(CHAT.answer)
+    .every(
+      word =>
+        word.value === 'thanks' || scan.at(CHAT.acknowledgement, word.start)?.end === word.end,
+    );
 
 /** "2", "the second one", "poslední", as an index into a list of `count`. */
 export function readPosition(whole: Scan, count: number): number | null {

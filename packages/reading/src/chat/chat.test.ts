@@ -47,6 +47,10 @@ test.each([
   ],
   ['not Vltava Print, Depo 33', { customer: { id: 'depot' }, edits: [] }],
   ['udělej z toho nabídku v eurech', { type: 'quote', currency: 'EUR' }],
+  ['only 5 hours, one was cancelled', { edits: [{ index: 0, values: { qty: '5' } }] }],
+  ['2 hours fewer', { edits: [{ index: 0, values: { qty: '4' } }] }],
+  ['printing is free', { edits: [{ op: 'remove', index: 1 }] }],
+  ['raise the printing by 10%', { edits: [{ index: 1, values: { unitPrice: 49500 } }] }],
   ['30 days', { dueDate: '2027-04-09', edits: [] }],
   ['in euros, and remove the thingy', { currency: 'EUR', partial: true }],
 ])('correction: %s', (text, correction) =>
@@ -127,3 +131,10 @@ test('a yes beside any number is never a plain answer, and nothing throws', () =
     { numRuns: 200 },
   );
 });
+
+test.each([
+  ['it was 380, I went 12 km', { total: 38000 }],
+  ['add a 50 tip', { difference: 5000 }],
+])('a change to an expense: %s', (text, change) =>
+  expect(intent(text, { ...idle, open: { kind: 'expense' } })).toMatchObject({ change }),
+);

@@ -6,10 +6,12 @@ import { findType } from '../sentence/document-type';
 import { mayBeSaved } from '../sentence/is-request';
 import { takePercentOff } from '../sentence/lines';
 import { amountAt } from '../sentence/money';
+import type { Span } from '../sentence/phrases';
 import type { Scan } from '../sentence/scan';
 import { takeTerms } from '../sentence/terms';
 import type { PriceMode } from '../sentence/vat';
 import { WORDS } from '../sentence/words';
+import { readLabel } from './answers';
 import { readLineEdits, type LineEdit } from './line-edits';
 import type { ShownLine } from './line-values';
 import { CHAT } from './words';
@@ -37,10 +39,12 @@ export interface Correction {
 
 export interface ShownDraft {
   lines: readonly (ShownLine & { countsDays?: boolean })[];
+  dueDate?: Day | null;
 }
 
 /** The words after "not" or "instead of", up to the end of their clause, name what goes away. */
-function takeRefusedWords(scan: Scan) {
+function takeRefusedWords(scan: Scan): Span[] {
+  const spans: Span[] = [];
   for (const lead of scan.all(CHAT.refusal).filter(word => !scan.at(CHAT.remove, word.start))) {
     let end = lead.end;
     while (
@@ -53,8 +57,9 @@ function takeRefusedWords(scan: Scan) {
     const span = { start: lead.start, end };
     const isNumber = amountAt(scan, lead.end) !== null;
     const hasOther = scan.rest().length > end - lead.start;
-    if (!isNumber && hasOther && !scan.at(WORDS.vat, end - 1)) scan.take(span);
+    if (!isNumber && hasOther && !scan.at(WORDS.vat, end - 1)) spans.push(scan.take(span));
   }
+  return spans;
 }
 
 /** "Due" need not be said where the message holds nothing but a time: "30 days", "end of month". */
@@ -90,6 +95,28 @@ function takeLooseDueDate(scan: Scan, today: Day, draft: ShownDraft): Day | null
   return term.value;
 }
 
+/** "Extend the due date by a week" counts from the day that the draft has. */
+function takePostponement(scan: Scan, { dueDate }: ShownDraft): Day | null {
+  const dueWord = scan.first(WORDS.due);
+  const direction = (scan.first(CHAT.lower) ?? scan.first(CHAT.less)) ? -1 : 1;
+  const [term] = scan.each(start => {
+    const by = scan.at(CHAT.by, start) ?? scan.at(CHAT.more, start);
+    const length = dueDate ? lengthAt(scan, by?.end ?? start, dueDate, direction) : null;
+    const more = length && (scan.at(CHAT.more, length.end) ?? scan.at(CHAT.less, length.end));
+    return length && (by ?? more) ? { ...length, start, end: more?.end ?? length.end } : null;
+  });
+  if (!dueWord || !term) return null;
+  scan.take(dueWord);
+  return scan.take(term).value;
+}
+
+/** The currency that is said last, apart from that of "80 euros instead of 2,000 crowns". */
+function newCurrency(scan: Scan): string | null {
+  const old = scan.each(i => amountAt(scan, i)).filter(({ start }) => scan.before(CHAT.old, start));
+  const isOld = ({ start }: Span) => old.some(span => start >= span.start && start < span.end);
+  return scan.all(WORDS.currency).findLast(word => !isOld(word))?.value ?? null;
+}
+
 /** The "not 14" of "due in 30 days, not 14", unless another number makes it an old price. */
 function takeOldTerm(scan: Scan, today: Day) {
   const [amount, another] = scan.each(i => amountAt(scan, i));
@@ -117,7 +144,7 @@ function takeNewCustomer(
     (/^\p{Lu}/u.test(customer.name ?? '') &&
       (scan.first(WORDS.to) ?? scan.first(WORDS.for)) &&
       !scan.first(CHAT.add) &&
-      scan.each(i => amountAt(scan, i)).length === 0);
+      scan.each(i => amountAt(scan, i)).every(({ end }) => scan.at(WORDS.unit, end)));
   // In "add studio hire" a word of a name only describes the new line.
   const isChance = customer.doubtful && customer.id !== null && scan.first(CHAT.add) !== null;
   if (!(introduced ? mayBeSaved(customer) || customer.name : mayBeSaved(customer) && !isChance))
@@ -134,7 +161,14 @@ export function readCorrection(
   const scan = whole.fork();
   const { today } = context;
   scan.take({ start: 0, end: scan.skip(0, CHAT.aside) });
-  takeRefusedWords(scan);
+  const [refused] = takeRefusedWords(scan);
+  const replaced = refused
+    ? readLabel(
+        whole.fork(refused),
+        draft.lines.map(line => line.text),
+      )
+    : null;
+  const postponed = takePostponement(scan, draft);
   const removesVat = scan
     .all(CHAT.remove)
     .find(
@@ -163,15 +197,16 @@ export function readCorrection(
     type && (type.value !== 'invoice' || !(scan.before(CHAT.latest, type.start) || customer));
   for (const span of type?.mentions ?? []) scan.take(span);
   const terms = takeTerms(scan, today, type);
-  const dueDate = terms.dueDate ?? (describes ? null : takeLooseDueDate(scan, today, draft));
+  const dueDate =
+    postponed ?? terms.dueDate ?? (describes ? null : takeLooseDueDate(scan, today, draft));
   if (dueDate) takeOldTerm(scan, today);
   const discount = takePercentOff(scan);
-  const currency = terms.currency ?? scan.all(WORDS.currency).at(-1)?.value ?? null;
+  const currency = terms.currency ?? newCurrency(scan);
   const named =
     !describes && scan.each(i => amountAt(scan, i)).length === 0
       ? scan.takeAll(WORDS.language).at(-1)
       : null;
-  const edits = readLineEdits(scan, draft.lines, today);
+  const edits = readLineEdits(scan, { lines: draft.lines, today, replaced });
   const fields = {
     type: retypes ? type.value : null,
     customer,
@@ -196,6 +231,8 @@ export function readCorrection(
     ...fields,
     edits,
     protests,
-    partial: edits.length === 0 && Boolean(aboutLines) && scan.rest().length > 1,
+    partial:
+      (edits.length === 0 && Boolean(aboutLines) && scan.rest().length > 1) ||
+      scan.first(WORDS.otherCurrency) !== null,
   };
 }

@@ -121,7 +121,7 @@ export function readErrand(whole: Scan, { today, directory }: SentenceContext): 
   if (has('paid') && asks && !whole.at(WORDS.filler, 0))
     return number ? { kind: 'status', ...reference } : { kind: 'owed', customer };
   if (has('paid') && (number || known || (!amount && (types.length > 0 || isShort)))) {
-    const cash = scan.first(CHAT.method)?.value === 'cash';
+    const cash = whole.first(CHAT.method)?.value === 'cash';
     return {
       kind: 'paid',
       amount: amount?.minor ?? null,

@@ -4,17 +4,19 @@ import { takeIco } from '../sentence/customers';
 import { dayAt } from '../sentence/dates';
 import { readLines } from '../sentence/lines';
 import { describe } from '../sentence/lines/description';
-import { amountAt } from '../sentence/money';
+import { amountAt, type Amount } from '../sentence/money';
 import type { Phrases } from '../sentence/phrases';
 import type { Scan } from '../sentence/scan';
 import { takeVat } from '../sentence/vat';
 import { WORDS } from '../sentence/words';
-import { takeOldAmount } from './old-values';
+import { isPronoun, takeOldAmount } from './old-values';
 import { CHAT } from './words';
 
 /** What a message says about one expense. What it leaves out is absent. */
 export interface ExpenseReading {
   total?: Minor;
+  /** To be added to the total: "50 more". */
+  difference?: Minor;
   currency?: string;
   date?: Day;
   supplier?: string;
@@ -131,13 +133,36 @@ export function readExpenses(whole: Scan, today: Day): ExpenseReading[] {
   );
 }
 
+/** The new total among the numbers of "it was 380, I went 12 km with 2 bags". */
+function newTotal(scan: Scan): Amount | undefined {
+  const counts = ({ end, numeral }: Amount) =>
+    (scan.at(WORDS.unit, end) ?? scan.at(WORDS.times, end)) !== null ||
+    (numeral.value < 20 && !scan.isBreak(end));
+  const amounts = scan
+    .each(i => amountAt(scan, i))
+    .filter(amount => amount.isMoney || !(isPronoun(amount) || counts(amount)));
+  const isLed = ({ start }: Amount) =>
+    scan.before(CHAT.change, start) ??
+    scan.before(CHAT.aside, start) ??
+    scan.before(WORDS.total, start);
+  return amounts.findLast(isLed) ?? amounts[0];
+}
+
+/** Whether an amount is added (1), taken away (-1) or the new total (0). */
+function signOf(scan: Scan, { start, end }: Amount): number {
+  const lead = scan.skipBack(start, WORDS.article);
+  if (scan.at(CHAT.less, end) ?? scan.before(WORDS.minus, lead)) return -1;
+  return (scan.at(CHAT.more, end) ?? scan.before(CHAT.add, lead)) ? 1 : 0;
+}
+
 /** "No, it was 380", "that was on Monday", "category travel". Null if nothing is understood. */
 export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | null {
   const scan = whole.fork();
   takeOldAmount(scan);
   const circumstances = takeCircumstances(scan, today);
   const fields = scan.all(CHAT.field).map(word => word.value);
-  const [amount] = scan.each(i => amountAt(scan, i)).slice(-1);
+  const amount = newTotal(scan);
+  const sign = amount ? signOf(scan, amount) : 0;
   scan.take(amount ?? null);
   const currency = amount?.currency ?? scan.takeAll(WORDS.currency)[0]?.value;
   const category = fields.includes('text') ? undefined : scan.first(CHAT.category)?.value;
@@ -160,7 +185,7 @@ export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | nul
   const change = defined({
     ...circumstances,
     ...vat,
-    total: amount?.minor,
+    ...(amount && (sign ? { difference: sign * amount.minor } : { total: amount.minor })),
     currency,
     category,
     description,

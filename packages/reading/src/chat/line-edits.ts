@@ -1,4 +1,4 @@
-import { negate, type Day, type Minor } from '@haler/core';
+import { negate, percentOf, type Day, type Minor } from '@haler/core';
 import type { SentenceLine } from '../sentence';
 import { readLines } from '../sentence/lines';
 import { describe } from '../sentence/lines/description';
@@ -7,8 +7,15 @@ import type { Span } from '../sentence/phrases';
 import type { Scan } from '../sentence/scan';
 import { WORDS } from '../sentence/words';
 import { readLabel } from './answers';
-import { increased, valuesOf, type LineValues, type ShownLine } from './line-values';
-import { takeOldAmount } from './old-values';
+import {
+  increased,
+  takeFactor,
+  valuesOf,
+  withoutReasons,
+  type LineValues,
+  type ShownLine,
+} from './line-values';
+import { isPronoun, takeOldAmount } from './old-values';
 import { CHAT } from './words';
 
 /** A null `index` could be any of several lines, and the user is asked. */
@@ -26,6 +33,8 @@ const NOISE = [
   CHAT.more,
   CHAT.by,
   CHAT.lower,
+  CHAT.everyLine,
+  CHAT.forgot,
   CHAT.removeFiller,
 ];
 
@@ -54,7 +63,7 @@ function takeLineNumber(scan: Scan, count: number): number | null {
 
 function additions(scan: Scan, today: Day): LineEdit[] {
   const copy = scan.fork();
-  copy.takeAll<unknown>(CHAT.line, CHAT.change, CHAT.more);
+  copy.takeAll<unknown>(CHAT.line, CHAT.change, CHAT.more, CHAT.forgot);
   const reduces = copy.first(WORDS.discount) !== null;
   const { lines, unpriced } = readLines(copy, today);
   const unfinished: SentenceLine = {
@@ -75,22 +84,27 @@ function additions(scan: Scan, today: Day): LineEdit[] {
 
 type Verb = 'add' | 'remove' | 'set';
 
-function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: Day): LineEdit[] {
+interface Setting {
+  lines: readonly ShownLine[];
+  today: Day;
+  /** The line that "instead of" names. */
+  replaced: number | null;
+}
+
+function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting): LineEdit[] {
   const old = takeOldAmount(scan);
   const numbered = takeLineNumber(scan, lines.length);
-  const figures = findFigures(scan, today).filter(({ fits, unit, amount }) => {
-    // The "one" of "the other one" counts nothing.
-    const isPronoun =
-      amount.numeral.form === 'words' &&
-      amount.minor === 100 &&
-      !unit &&
-      !scan.before(CHAT.change, amount.start) &&
-      !scan.at(CHAT.more, amount.end);
-    return (fits.text ?? 0) < 4 && !isPronoun;
+  const less = scan.takeAll(CHAT.less).length > 0;
+  const said = findFigures(scan, today).filter(({ fits, unit, amount }) => {
+    const counts =
+      unit ?? (less || (scan.before(CHAT.change, amount.start) ?? scan.at(CHAT.more, amount.end)));
+    return (fits.text ?? 0) < 4 && (!isPronoun(amount) || counts);
   });
-  const words = wordsLeft(scan, figures);
+  const figures = verb === 'set' ? withoutReasons(scan, said) : said;
+  // The words around a reason describe no line.
+  const words = figures.length < said.length ? '' : wordsLeft(scan, figures);
   const texts = lines.map(line => line.text);
-  const named = words ? readLabel(scan, texts) : null;
+  const named = words || said.length > 1 ? readLabel(scan, texts) : null;
   const valued = (figure?: { minor: Minor }) =>
     lines.findIndex(
       line => line.unitPrice === figure?.minor || Number(line.qty) * 100 === figure?.minor,
@@ -110,6 +124,7 @@ function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: 
   const [figure] = figures;
   const values = valuesOf(scan, figures, line ?? lines[0], today);
   const aboutLine = figures.length === 1 && (!words || named !== null);
+  const lessens = less && said.length === 1;
 
   if (verb === 'remove') {
     if (line && figure && aboutLine && valued(figure.amount) !== index)
@@ -117,18 +132,21 @@ function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: 
     return words && named === null && numbered === null ? [] : [{ op: 'remove', index }];
   }
   if (scan.first(WORDS.discount) && figure && named === null) return additions(scan, today);
-  const relative = scan.first(CHAT.more) ?? (figure && scan.before(CHAT.by, figure.amount.start));
+  const relative =
+    lessens ||
+    (said.length === 1 && scan.first(CHAT.more)) ||
+    (figure && scan.before(CHAT.by, figure.amount.start));
   if (
     line &&
     figure &&
-    aboutLine &&
+    (aboutLine || lessens) &&
     (relative || (verb === 'add' && values.unitPrice === undefined))
   ) {
     return [
       {
         op: 'set',
         index,
-        values: increased(line, values, figure, scan.first(CHAT.lower) ? -1 : 1),
+        values: increased(line, values, figure, lessens || scan.first(CHAT.lower) ? -1 : 1),
       },
     ];
   }
@@ -141,7 +159,22 @@ function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: 
   if (figure) {
     const isOtherWork =
       words !== '' && named === null && numbered === null && values.unitPrice !== undefined;
-    if (isOtherWork && !marked) return additions(scan, today);
+    if (scan.first(CHAT.everyLine)) return lines.map((_, index) => ({ op: 'set', index, values }));
+    if (isOtherWork && replaced !== null)
+      return [{ op: 'set', index: replaced, values: { ...values, text: words } }];
+    // "2,000 is too low" only quotes the draft.
+    if (
+      isOtherWork &&
+      !marked &&
+      lines.length === 1 &&
+      valued(figure.amount) === 0 &&
+      scan.at(WORDS.link, figure.amount.end)
+    )
+      return [];
+    const isNewLine = !marked
+      ? !scan.before(CHAT.into, figure.amount.start) || scan.language !== 'en'
+      : scan.first(CHAT.forgot) !== null;
+    if (isOtherWork && isNewLine) return additions(scan, today);
     const renames =
       isOtherWork &&
       lines.length === 1 &&
@@ -149,6 +182,15 @@ function readClause(scan: Scan, verb: Verb, lines: readonly ShownLine[], today: 
     return Object.keys(values).length > 0
       ? [{ op: 'set', index, values: renames ? { ...values, text: words } : values }]
       : [];
+  }
+  // "No hosting", "only the logo".
+  if (named !== null && lines.length > 1 && scan.rest().length <= 4) {
+    const kept = scan.first(CHAT.only) !== null;
+    const refused = scan.all(WORDS.not).some(word => !scan.isBreak(word.end));
+    if (kept || refused)
+      return lines.flatMap((_, index) =>
+        kept !== (index === named) ? [{ op: 'remove', index }] : [],
+      );
   }
   return renaming(scan, index, named !== null, marked);
 }
@@ -172,7 +214,20 @@ function renaming(scan: Scan, index: number | null, named: boolean, marked: bool
 }
 
 /** Reads what is left of a correction as changes to the lines, clause by clause. */
-export function readLineEdits(scan: Scan, lines: readonly ShownLine[], today: Day): LineEdit[] {
+export function readLineEdits(scan: Scan, setting: Setting): LineEdit[] {
+  const { lines, today } = setting;
+  const factor = takeFactor(scan);
+  if (factor !== null) {
+    const named = readLabel(
+      scan,
+      lines.map(line => line.text),
+    );
+    return lines.flatMap(({ unitPrice }, index) =>
+      (named ?? index) === index
+        ? [{ op: 'set', index, values: { unitPrice: percentOf(unitPrice, factor) } }]
+        : [],
+    );
+  }
   const hasFigure = (start: number, end: number) =>
     findFigures(scan.fork({ start, end }), today).length > 0;
   const verbs = scan.each(i => {
@@ -212,6 +267,6 @@ export function readLineEdits(scan: Scan, lines: readonly ShownLine[], today: Da
   return clauses.flatMap(({ verb }, i) =>
     isTrailing(i + 1)
       ? []
-      : readClause(scan.fork(spanOf(isTrailing(i) ? i - 1 : i)), verb, lines, today),
+      : readClause(scan.fork(spanOf(isTrailing(i) ? i - 1 : i)), verb, setting),
   );
 }

@@ -2,6 +2,7 @@ import { fromFraction, scale, toFraction, type Day, type Decimal, type Minor } f
 import type { Unit } from '../sentence';
 import { readLines } from '../sentence/lines';
 import type { Figure } from '../sentence/lines/figures';
+import { numeralAt } from '../sentence/numbers';
 import type { Scan } from '../sentence/scan';
 import { WORDS } from '../sentence/words';
 import { CHAT } from './words';
@@ -37,6 +38,54 @@ function nearest({ amount }: Figure, line: ShownLine | undefined): LineValues {
     : { unitPrice: amount.minor };
 }
 
+/**
+ * The figures that give new values. Several are a quantity and its price, or else one of them is
+ * the value and the rest explain it: "only 10 classes, two were cancelled".
+ */
+export function withoutReasons(scan: Scan, figures: Figure[]): Figure[] {
+  const isPrice = ({ isRate, amount, unit }: Figure) =>
+    isRate || amount.isMoney || (!unit && amount.numeral.value >= 50);
+  const isPair = figures.some(
+    price =>
+      isPrice(price) &&
+      figures.some(
+        other =>
+          other !== price && (other.unit ?? (price.isRate && other.fits.quantity !== undefined)),
+      ),
+  );
+  if (figures.length < 2 || isPair) return figures;
+  const isLed = ({ asPrice: { start } }: Figure) =>
+    scan.before(CHAT.change, start) ?? scan.before(CHAT.aside, start);
+  const value = figures.findLast(isLed);
+  return value ? [value] : figures.slice(0, 1);
+}
+
+/** Takes "double it" or "10% more", and gives what every price is multiplied by, in percent. */
+export function takeFactor(scan: Scan): number | null {
+  const factor = scan.first(CHAT.factor);
+  if (
+    factor &&
+    scan
+      .each(i => numeralAt(scan, i))
+      .every(({ start }) => start >= factor.start && start < factor.end)
+  )
+    return Number(scan.take(factor).value) * 100;
+  const [share] = scan.each(start => {
+    const numeral = numeralAt(scan, start);
+    const sign = numeral && scan.at(WORDS.percent, numeral.end);
+    if (!numeral || !sign || numeral.value > 100) return null;
+    const lead = scan.before(CHAT.by, start) ?? scan.before(CHAT.add, start);
+    const trail = scan.at(CHAT.more, sign.end) ?? scan.at(CHAT.less, sign.end);
+    const end = trail?.end ?? sign.end;
+    return (lead ?? trail) && scan.isBreak(end)
+      ? { start: lead?.start ?? start, end, value: numeral.value }
+      : null;
+  });
+  if (!share) return null;
+  const lowers = scan.first(CHAT.lower) ?? scan.first(CHAT.less);
+  return 100 + (lowers ? -1 : 1) * scan.take(share).value;
+}
+
 /** The quantity or price that the figures of a correction give a line. */
 export function valuesOf(
   scan: Scan,
@@ -48,6 +97,13 @@ export function valuesOf(
   if (!figure) return {};
   if (figures.length > 1) {
     const [read] = readLines(scan.fork(), today).lines;
+    const [count, price] = [figures.find(one => one.unit), figures.find(one => !one.unit)];
+    // "8 hours and 900" is read as one sum by a sentence, but here both are values of the line.
+    if (read?.qty === '1' && count && price && line && line.qty !== '1' && !price.isTotal)
+      return {
+        qty: count.amount.numeral.exact,
+        ...nearest(price, { ...line, qty: count.amount.numeral.exact }),
+      };
     return read ? { qty: read.qty, unitPrice: read.unitPrice, unit: read.unit ?? undefined } : {};
   }
   const { amount, unit, isRate, isTotal } = figure;

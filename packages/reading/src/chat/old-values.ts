@@ -21,3 +21,7 @@ export function takeOldAmount(scan: Scan): Amount | null {
   scan.take({ start: leadOf(old)?.start ?? old.start, end: isShared ? old.end : endOf(old) });
   return old;
 }
+
+/** The "one" of "the other one" counts nothing. */
+export const isPronoun = ({ numeral, isMoney }: Amount) =>
+  numeral.form === 'words' && numeral.value === 1 && !isMoney;

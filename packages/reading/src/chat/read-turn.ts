@@ -11,10 +11,11 @@ import { describe } from '../sentence/lines/description';
 import { amountAt } from '../sentence/money';
 import { Scan } from '../sentence/scan';
 import { WORDS } from '../sentence/words';
-import { readAnswer, readLabel, readPosition, type Answer } from './answers';
+import { onlyAcknowledges, readAnswer, readLabel, readPosition, type Answer } from './answers';
 import { readCorrection, type Correction, type ShownDraft } from './corrections';
 import { isQuestion, readErrand, type Errand } from './errands';
 import { readExpenseChange, readExpenses, type ExpenseReading } from './expenses';
+import { isPronoun } from './old-values';
 import { CHAT, guessChatLanguage } from './words';
 
 export interface TurnContext extends SentenceContext {
@@ -28,7 +29,7 @@ export interface TurnContext extends SentenceContext {
 }
 
 export type Intent =
-  | { kind: 'answer'; answer: Answer; thanks: boolean }
+  | { kind: 'answer'; answer: Answer; thanks?: boolean; acknowledges?: boolean }
   | { kind: 'choice'; index: number }
   /** `replaces`: it was said as a correction of the open draft. */
   | { kind: 'document'; reading: SentenceReading; replaces: boolean }
@@ -36,7 +37,7 @@ export type Intent =
   | { kind: 'customer'; customer: SentenceReading['customer'] }
   | { kind: 'priced'; reading: SentenceReading }
   | { kind: 'text' | 'email'; text: string }
-  | { kind: 'expenses'; expenses: ExpenseReading[] }
+  | { kind: 'expenses'; expenses: ExpenseReading[]; joins: boolean }
   | { kind: 'expenseChange'; change: ExpenseReading }
   | { kind: 'errand'; errand: Errand }
   /** `mayCorrect`: it is no question and may be a change that was missed, so a yes must not follow blindly. */
@@ -44,7 +45,8 @@ export type Intent =
 
 const LONGEST_REMARK = 80;
 
-const hasAmount = (scan: Scan) => scan.each(i => amountAt(scan, i)).length > 0;
+const hasAmount = (scan: Scan) =>
+  scan.each(i => amountAt(scan, i)).some(amount => !isPronoun(amount));
 const isSaved = ({ customer }: SentenceReading) => mayBeSaved(customer);
 const hasCustomer = (reading: SentenceReading) =>
   isSaved(reading) || reading.customer.name !== null;
@@ -62,7 +64,10 @@ function withoutLeadIn(scan: Scan): Scan {
       scan.at(WORDS.type, start) ?? scan.at(WORDS.create, start) ?? scan.at(WORDS.not, start);
     const word = isOwnWord
       ? null
-      : (scan.at(CHAT.change, start) ?? scan.at(CHAT.aside, start) ?? scan.at(CHAT.but, start));
+      : (scan.at(CHAT.change, start) ??
+        scan.at(CHAT.another, start) ??
+        scan.at(CHAT.aside, start) ??
+        scan.at(CHAT.but, start));
     const answer = scan.at(CHAT.answer, start);
     const isSetOff = answer && (scan.isSign(answer.end, ',!') || scan.tokens[answer.end - 1]?.dot);
     const lead = isSetOff ? answer : word;
@@ -71,10 +76,23 @@ function withoutLeadIn(scan: Scan): Scan {
   }
 }
 
+/** "And 120 for coffee", while another expense is waiting. */
+const goesOn = (scan: Scan, { open }: TurnContext) =>
+  open?.kind === 'expense' && (scan.at(WORDS.and, 0) ?? scan.at(CHAT.add, 0)) !== null;
+
 function isPurchase(scan: Scan, reading: SentenceReading, context: TurnContext): boolean {
   const verb = scan.first(CHAT.spend);
   const type = scan.first(WORDS.type);
   if (isQuestion(scan) && !scan.at(WORDS.filler, 0)) return false;
+  if (verb && scan.before(CHAT.notDone, verb.start)) return false;
+  if (
+    goesOn(scan, context) &&
+    !type &&
+    scan.first(CHAT.category) &&
+    hasAmount(scan) &&
+    !isSaved(reading)
+  )
+    return true;
   if (verb)
     return (
       !(type && reading.understood && (type.start < verb.start || isSaved(reading))) &&
@@ -106,7 +124,11 @@ function onlySoundsLike(
     hasCustomer(reading) &&
     isDescribed(reading);
   if (isWhole && errand.kind !== 'repeat') return true;
+  const isOwnWork = reading.understood && reading.lines.length > 0 && isDescribed(reading);
+  if (errand.kind === 'repeat' && isOwnWork && scan.at(CHAT.another, 0)) return true;
   if (!open || isQuestion(scan)) return false;
+  // "They paid cash" is about the draft that is open.
+  if (errand.kind === 'paid' && errand.cash && !errand.number && !isSaved(reading)) return true;
   if (open.kind === 'expense' && scan.first(CHAT.unpaid)) return true;
   // "Switch to euros", "switch to Nord Corp".
   if (errand.kind === 'company') return isSaved(reading) || !scan.first(WORDS.party);
@@ -126,6 +148,15 @@ function startsDocument(
   if (isCorrecting(scan)) return priced && described;
   return reading.namesType ? priced || described || !asked : priced && described && !asked;
 }
+
+/** A customer's name alone begins an invoice. */
+const namesOnlyCustomer = (scan: Scan, { customer, lines, unpriced }: SentenceReading) =>
+  customer.id !== null &&
+  !customer.doubtful &&
+  lines.length === 0 &&
+  unpriced === '' &&
+  !isQuestion(scan) &&
+  !scan.first(CHAT.answer);
 
 /** The answer to the bot's own question. */
 function readReply(scan: Scan, reading: SentenceReading, context: TurnContext): Intent | null {
@@ -169,6 +200,7 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
       kind: 'answer',
       answer,
       thanks: scan.all(CHAT.answer).some(word => word.value === 'thanks'),
+      acknowledges: onlyAcknowledges(scan),
     };
 
   const reading = readDocument(withoutLeadIn(scan), context);
@@ -179,7 +211,7 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
       : { kind: 'unknown', mayCorrect: true };
   const correcting = open !== undefined && isCorrecting(scan);
   if (isPurchase(scan, reading, context) && !(open?.kind === 'expense' && correcting)) {
-    return { kind: 'expenses', expenses: readExpenses(scan, today) };
+    return { kind: 'expenses', expenses: readExpenses(scan, today), joins: goesOn(scan, context) };
   }
   const errand = readErrand(scan, context);
   if (errand && !onlySoundsLike(errand, scan, reading, context)) return { kind: 'errand', errand };
@@ -187,6 +219,9 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
     const replaces = open?.kind === 'document' && (correcting || context.asked !== undefined);
     return { kind: 'document', reading, replaces };
   }
+
+  if (!open && choices.length === 0 && namesOnlyCustomer(scan, reading))
+    return { kind: 'document', reading: { ...reading, understood: true }, replaces: false };
 
   const label =
     choices.length > 0 && !hasAmount(scan.fork()) && !isSaved(reading)
@@ -213,7 +248,7 @@ function readIntent(scan: Scan, context: TurnContext): Intent {
     scan.rest().length <= 5 &&
     !hasAmount(scan)
   ) {
-    return { kind: 'answer', answer: 'no', thanks: false };
+    return { kind: 'answer', answer: 'no' };
   }
   return { kind: 'unknown', mayCorrect: !onlyAsks };
 }

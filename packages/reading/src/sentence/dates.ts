@@ -157,6 +157,13 @@ const endOfPeriod: DayRule = (scan, start, calendar) => {
   return found(start, unit.end, friday < today ? inWeek(today, step, 7) : friday);
 };
 
+/** "Mid February". */
+const midMonth: DayRule = (scan, start, calendar) => {
+  const lead = scan.at(WORDS.midMonth, start);
+  const month = lead && scan.at(WORDS.month, lead.end);
+  return month && found(start, month.end, resolve(15, Number(month.value), null, calendar));
+};
+
 const nearDay: DayRule = (scan, start, { today }) => {
   const near = scan.at(WORDS.nearDay, start);
   return near && found(start, near.end, addDays(today, Number(near.value)));
@@ -168,7 +175,16 @@ const daysAgo: DayRule = (scan, start, { today }) => {
   return length && ago && found(start, ago.end, length.value);
 };
 
-const DAY_RULES = [namedDay, numericDay, endOfPeriod, dayOfWeek, nearDay, daysAgo, dayOfMonth];
+const DAY_RULES = [
+  namedDay,
+  numericDay,
+  endOfPeriod,
+  midMonth,
+  dayOfWeek,
+  nearDay,
+  daysAgo,
+  dayOfMonth,
+];
 
 /** A day, however it is named. */
 export const dayAt: DayRule = (scan, start, calendar) => {

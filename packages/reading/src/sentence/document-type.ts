@@ -15,6 +15,8 @@ export interface TypeReading extends Match<SentenceType> {
 /** "For the deposit" and "za zpracování nabídky" describe a line. */
 function describes(scan: Scan, word: Span): boolean {
   const place = scan.skipBack(word.start, WORDS.article);
+  // "They asked for a quote".
+  if (scan.before(WORDS.create, place)) return false;
   return Boolean(scan.before(WORDS.about, place) ?? scan.before(WORDS.for, place));
 }
 
@@ -43,9 +45,10 @@ function refusalOf(scan: Scan, word: Span): Span | null {
 
 /** Finds the kind of document, and takes nothing: a customer's name may hold the same words. */
 export function findType(scan: Scan): TypeReading | null {
-  const refused = [...scan.all(WORDS.type), ...scan.all(WORDS.looseType)].flatMap(
-    word => refusalOf(scan, word) ?? [],
-  );
+  // "Don't charge VAT" refuses no document.
+  const refused = [...scan.all(WORDS.type), ...scan.all(WORDS.looseType)]
+    .filter(word => !scan.at(WORDS.vat, word.end))
+    .flatMap(word => refusalOf(scan, word) ?? []);
   const isWanted = (word: Span) =>
     !refused.some(span => span.start <= word.start && word.start < span.end);
   const sure = scan

@@ -64,11 +64,17 @@ function saysEnough(
 ): boolean {
   const priced = lines.lines.length > 0;
   if (type) {
-    const isTerse = (type.start === 0 && customer.name !== null) || rest.rest().length === 0;
+    // "I need to bill a client".
+    const bare = rest.fork();
+    bare.takeAll(WORDS.filler, WORDS.article, WORDS.party, WORDS.for, WORDS.to);
+    const isTerse = (type.start === 0 && customer.name !== null) || bare.rest().length === 0;
     return priced || mayBeSaved(customer) || namesOriginal || hasVerb(whole, type) || isTerse;
   }
-  const isOrder =
-    lines.currencies.length > 0 || whole.at(WORDS.create, whole.skip(0, WORDS.filler)) !== null;
+  const opensWithVerb = whole.at(WORDS.create, whole.skip(0, WORDS.filler)) !== null;
+  // "Vystav Černému za opravu": the verb, the customer and the work leave only the price to ask for.
+  if (opensWithVerb && mayBeSaved(customer) && lines.unpriced && rest.first(WORDS.about))
+    return true;
+  const isOrder = lines.currencies.length > 0 || opensWithVerb;
   return (
     priced &&
     (mayBeSaved(customer) ||

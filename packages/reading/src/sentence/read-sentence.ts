@@ -5,7 +5,7 @@ import { isRequest } from './is-request';
 import { readLines, type SentenceLine } from './lines';
 import { Scan } from './scan';
 import { takeTerms, type Interval } from './terms';
-import type { PriceMode } from './vat';
+import { hasLooseVat, type PriceMode } from './vat';
 import { WORDS } from './words';
 
 export const MAX_SENTENCE_LENGTH = 2000;
@@ -58,7 +58,7 @@ function mayNameType(scan: Scan): boolean {
     scan.free(first)?.kind === 'word' &&
     scan.tokens[first + 1] !== undefined &&
     !scan.free(first + 1);
-  return leadsCustomer || scan.first(WORDS.looseType) !== null;
+  return leadsCustomer || (scan.first(WORDS.looseType) ?? scan.first(WORDS.typeHint)) !== null;
 }
 
 function takeEmail(scan: Scan): string | null {
@@ -109,6 +109,10 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
   const stray = scan
     .all(WORDS.currency)
     .find(word => scan.isBreak(word.start - 1) && scan.isBreak(word.end));
+  const currency = [...allCurrencies][0] ?? stray?.value ?? null;
+  const looseCurrency =
+    scan.all(WORDS.currency).some(word => word.value !== (currency ?? 'CZK')) ||
+    scan.first(WORDS.otherCurrency) !== null;
   const modes = new Set(terms.vat.flatMap(phrase => phrase.mode ?? []));
   const rates = new Set(terms.vat.flatMap(phrase => phrase.rate ?? []));
   const impliedInterval = per === 'month' ? 'monthly' : per === 'year' ? 'yearly' : null;
@@ -116,12 +120,12 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
     type: (type?.doubtful ?? mayNameType(scan)) || (cash !== null && type?.value !== 'cashReceipt'),
     customer: customer.doubtful,
     lines: doubtful || allCurrencies.size > 1,
-    currency: allCurrencies.size > 1,
+    currency: allCurrencies.size > 1 || looseCurrency || read.currencyMayDescribe,
     dueDate:
       terms.dueDate === null
         ? scan.first(WORDS.dueWord) !== null
         : terms.dueDate < (terms.issueDate ?? today),
-    vat: modes.size > 1,
+    vat: modes.size > 1 || hasLooseVat(scan),
     language: terms.otherLanguage,
     recurring: terms.recurring === null && (impliedInterval ?? otherInterval) !== null,
   };
@@ -140,7 +144,7 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
     customer,
     lines,
     unpriced,
-    currency: [...allCurrencies][0] ?? stray?.value ?? null,
+    currency,
     issueDate: terms.issueDate,
     taxableDate: terms.taxableDate,
     dueDate: terms.dueDate,

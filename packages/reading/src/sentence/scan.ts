@@ -1,8 +1,9 @@
 import type { UiLanguage } from '@haler/core';
 import type { LanguageGuess } from './language';
 import type { Match, Phrases, Span } from './phrases';
+import { respell } from './respell';
 import { tokenize, type Token } from './tokens';
-import { guessLanguage, respell } from './words';
+import { guessLanguage } from './words';
 
 /** Rules skip from many places, so a longer run would cost time with the square of its length. */
 const LONGEST_RUN = 8;
@@ -37,7 +38,7 @@ export class Scan {
     likely: UiLanguage = 'en',
     guess: LanguageGuess = guessLanguage,
   ) {
-    this.tokens = tokenize(text).map(respell);
+    this.tokens = respell(tokenize(text));
     this.writtenIn = guess(this.tokens, likely);
     this.language = this.writtenIn ?? likely;
   }

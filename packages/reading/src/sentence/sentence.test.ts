@@ -16,6 +16,61 @@ const read = (text: string) => readSentence(text, { today: '2027-03-10', directo
 const lines = (text: string) =>
   read(text).lines.map(line => `${line.text}|${line.qty}|${line.unitPrice / 100}`);
 
+const sumOf = text =>
+  read(text).lines.reduce((sum, line) => sum + line.qty * line.unitPrice, 0) / 100;
+
+describe('sums', () => {
+  test.each([
+    ['2,500 flyers at 1.20', 3000],
+    ['2½ hours at 1000', 2500],
+    ['2h30 at 1000', 2500],
+    ['4 lessons of 90 minutes at 800 each', 3200],
+    ['8 hours at 900 = 7200', 7200],
+    ['10,000 for design, deduct the 3,000 deposit', 7000],
+    ['5000 for design, no wait 6000', 6000],
+    ['twleve thousand for design', 12000],
+    ['dvakrát úklid po 800', 1600],
+    ['полчаса по 1800', 900],
+  ])('%s', (text, sum) => expect(sumOf(`Invoice Nightline ${text}`)).toBe(sum));
+});
+
+describe('what could be read otherwise is marked', () => {
+  test.each([
+    ['Nightline half of 20,000 for design', 'lines'],
+    ['Nightline 10,000 for design, of which 2,000 is materials', 'lines'],
+    ['Nightline 2 people 5 hours each at 400', 'lines'],
+    ['Nightline logo and banner, 2000 each', 'lines'],
+    ['Nightline 1o00 for design and 200 for travel', 'lines'],
+    ['Nightline five hundered for design', 'lines'],
+    ['Nightline 500 dirhams for design', 'currency'],
+    ['Nightline 500 for design, sort the VAT out somehow', 'vat'],
+    ["Nightline 500 for design, don't add VAT", 'vat'],
+    ['Nightline Taxis 500 for design', 'customer'],
+  ])('%s', (text, field) => expect(read(`Invoice ${text}`).doubtful).toContain(field));
+});
+
+test.each([
+  ['with VAT on top', 'net'],
+  ["the price doesn't include VAT", 'net'],
+  ['VAT is already included', 'gross'],
+  ['DPH není v ceně', 'net'],
+  ['ПДВ додатково', 'net'],
+  ['НДС не входит', 'net'],
+])('VAT: %s', (text, priceMode) =>
+  expect(read(`Nightline 500, ${text}`)).toMatchObject({ priceMode, doubtful: [] }),
+);
+
+test('a surname is found across alphabets, and not in the form of the other sex', () => {
+  const directory = new Directory([
+    { id: 'tk', name: 'Ivan Tkachuk' },
+    { id: 'ti', name: 'Karel Tichý' },
+  ]);
+  const customer = text => readSentence(text, { today: '2027-03-10', directory }).customer;
+  expect(customer('Ткачуку 900 за ремонт')).toMatchObject({ id: 'tk', doubtful: false });
+  expect(customer('Faktura Tichému 900 za tisk')).toMatchObject({ id: 'ti', doubtful: false });
+  expect(customer('Faktura paní Tiché 900 za tisk').doubtful).toBe(true);
+});
+
 describe('customers', () => {
   test.each([
     ['Invoice vltava print 500 for ink', 'vltava'],

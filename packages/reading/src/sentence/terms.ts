@@ -38,7 +38,11 @@ function languageAt(scan: Scan, start: number, type: Span | null): Match<Documen
     return null;
   const noun = scan.at(WORDS.languageNoun, said.end);
   const match = { start, end: noun?.end ?? said.end, value: said.value };
-  if (match.end === type?.start) return match;
+  // "German invoice", "English version of the invoice".
+  const place = noun ? scan.skip(match.end, WORDS.about, WORDS.article) : match.end;
+  const document = scan.at(WORDS.type, place);
+  if (place === type?.start) return { ...match, end: place };
+  if (document) return { ...match, end: document.end };
   if (scan.at(WORDS.languageWork, match.end)) return null;
   const setOff = scan.isSign(start - 1, ',;(-') && scan.isBreak(scan.skip(match.end, WORDS.filler));
   return lead || said === alone || setOff ? match : null;

@@ -13,12 +13,14 @@ export interface Token {
   /** A full stop follows: an abbreviation, an ordinal or the end of a sentence. */
   dot: boolean;
   capital: boolean;
+  /** The key is what a mistyped word of an amount probably meant. */
+  guessed?: boolean;
 }
 
 const TOKEN = new RegExp(
   [
     String.raw`(?<email>\p{L}[\w.+-]{0,63}@\p{L}[\w-]{0,62}(?:\.[\w-]{2,63}){1,5})`,
-    String.raw`(?<code>\d{1,10}(?:[-/]\d{1,10})+|\d{1,2}:\d\d(?!\d))`,
+    String.raw`(?<code>\d{0,3}[½¼¾]|\d{1,2}h[0-5]\d(?![\d\p{L}])|\d{1,10}(?:[-/]\d{1,10})+|\d{1,2}:\d\d(?!\d))`,
     String.raw`(?<number>\d+(?:[.,'’]\d+)*(?:[.,][-–]+)?)`,
     String.raw`(?<word>[mм][23²³](?!\d)|\p{L}[\p{L}\p{M}]*(?:['’ʼ\x60]\p{L}+)*)`,
     String.raw`(?<sign>[\p{P}\p{Sc}\p{Sm}№\n])`,

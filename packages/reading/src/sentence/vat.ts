@@ -20,25 +20,48 @@ function rateAt(scan: Scan, start: number, needsSign: boolean): Match<number> | 
   return sign || bare ? { start, end: sign?.end ?? numeral.end, value: numeral.value } : null;
 }
 
+/** "VAT is already included", "DPH se připočte". */
+const modeAfter = (scan: Scan, start: number) =>
+  scan.at(WORDS.modeAfter, start) ?? scan.at(WORDS.modeAfter, scan.skip(start, WORDS.modeLink));
+
+/** "Zero-rated", "the reduced rate". "No VAT in this price" says that it is still to be added. */
+function namedRateAt(scan: Scan, start: number, mode: PriceMode | null): VatPhrase | null {
+  const named = scan.at(WORDS.namedRate, start);
+  if (!named) return null;
+  const after = modeAfter(scan, named.end);
+  if (!after || scan.at(WORDS.language, after.end) || scan.at(WORDS.currency, after.end))
+    return { start, end: named.end, mode, rate: Number(named.value) };
+  if (named.value !== '0') return { ...after, start, mode: after.value, rate: Number(named.value) };
+  return after.value === 'gross' && after.end > named.end + 1
+    ? { start, end: after.end, mode: 'net', rate: null }
+    : { start, end: named.end, mode, rate: 0 };
+}
+
 /** [plus | including] [21 %] VAT [at 21 %] [included], or a shorter way to say it. */
 function vatAt(scan: Scan, start: number): VatPhrase | null {
   const mode = scan.at(WORDS.mode, start);
-  const place = scan.skip(mode?.end ?? start, WORDS.vatRate, WORDS.article);
-  const named = scan.at(WORDS.namedRate, place);
-  if (named) return { start, end: named.end, mode: mode?.value ?? null, rate: Number(named.value) };
+  // "Don't add VAT" may mean that there is none, or that it is in the price.
+  if (mode && scan.before(WORDS.not, start)) return null;
+  const afterMode = mode ? mode.end + (scan.isSign(mode.end, '-') ? 1 : 0) : start;
+  const place = scan.skip(afterMode, WORDS.vatRate, WORDS.article);
+  const named = namedRateAt(scan, place, mode?.value ?? null);
+  if (named) return { ...named, start };
 
   const leading = rateAt(scan, place, true);
-  const word = scan.at(WORDS.vat, leading?.end ?? place);
+  const afterRate = leading ? scan.skip(leading.end, WORDS.vatRate) : place;
+  const word = scan.at(WORDS.vat, afterRate);
   if (!word) {
-    const isRate = leading && [12, 21].includes(leading.value) && scan.isBreak(leading.end);
+    const isRate = leading && [12, 21].includes(leading.value) && scan.isBreak(afterRate);
     const discounted = scan.before(WORDS.discount, start) ?? scan.before(WORDS.minus, start);
     return isRate && !discounted
-      ? { start, end: leading.end, mode: mode?.value ?? null, rate: leading.value }
+      ? { start, end: afterRate, mode: mode?.value ?? null, rate: leading.value }
       : null;
   }
   const ratePlace = scan.skip(word.end + (scan.isSign(word.end, ':(') ? 1 : 0), WORDS.vatRate);
   const trailing = leading ? null : rateAt(scan, ratePlace, false);
-  const after = mode ? null : scan.at(WORDS.modeAfter, trailing?.end ?? word.end);
+  const said = modeAfter(scan, trailing?.end ?? word.end);
+  // "With VAT on top": the last words decide. In "plus VAT in euros" they are another phrase's.
+  const after = mode && said?.value === 'gross' && !scan.isBreak(said.end) ? null : said;
   const rate = leading?.value ?? trailing?.value ?? null;
   // "VAT return" and "with tax advice" describe work.
   if (!mode && !after && rate === null) return null;
@@ -46,13 +69,15 @@ function vatAt(scan: Scan, start: number): VatPhrase | null {
   return {
     start,
     end: (after ?? trailing ?? word).end,
-    mode: (mode ?? after)?.value ?? null,
+    mode: (mode?.value === 'net' ? mode : (after ?? mode))?.value ?? null,
     rate,
   };
 }
 
 /** "5,000 net", but not "net curtains". */
 function modeAloneAt(scan: Scan, start: number): VatPhrase | null {
+  const plain = scan.at(WORDS.modeOfPrice, start);
+  if (plain) return { start, end: plain.end, mode: plain.value, rate: null };
   const word = scan.at(WORDS.modeAlone, start);
   const afterPrice =
     scan.tokens[start - 1]?.kind === 'number' || scan.before(WORDS.currency, start);
@@ -64,3 +89,13 @@ function modeAloneAt(scan: Scan, start: number): VatPhrase | null {
 export function takeVat(scan: Scan): VatPhrase[] {
   return scan.each(i => vatAt(scan, i) ?? modeAloneAt(scan, i)).map(phrase => scan.take(phrase));
 }
+
+/** Whether something was said about VAT that no phrase explained. Work on taxes is not that. */
+export const hasLooseVat = (scan: Scan) =>
+  scan
+    .all(WORDS.vat)
+    .some(
+      ({ start, end }) =>
+        !scan.at(WORDS.taxWork, end) &&
+        !scan.before(WORDS.taxWork, scan.skipBack(start, WORDS.link, WORDS.about)),
+    );

@@ -80,6 +80,7 @@ export async function answer(chat: Chat, word: Answer): Promise<void> {
   if (word === 'cancel' || (refuses && task.kind === 'errand')) return cancel(chat, task);
   if (!refuses) return agree(chat, task, prompt, word);
   if (prompt?.asks === 'customer') return chat.say('askCustomerAgain');
+  if (word === 'wait' && prompt) prompt.paused = true;
   if (word === 'no' && prompt?.consent === 'any') prompt.consent = 'verb';
   chat.say(
     word === 'wait' ? 'waiting' : task.kind === 'expense' ? 'askExpenseChange' : 'askDraftChange',

@@ -5,6 +5,7 @@ import { documentRoutes } from '@haler/contract/documents';
 import { expenseRoutes } from '@haler/contract/expenses';
 import { fileRoutes } from '@haler/contract/files';
 import { recurringRoutes } from '@haler/contract/recurring';
+import { todoRoutes } from '@haler/contract/todos';
 import { addDays } from '@haler/core';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { converse, replyFiles } from '.';
@@ -13,6 +14,7 @@ import { addMember } from '../../platform';
 import { startTestServer, TEST_ADDRESS } from '../../testing';
 import { paperPdf, tillReceipt } from '../../testing/made-up-papers';
 import { recordPayment } from '../documents';
+import { announceDeadlines } from './notices';
 import { botConversations, botTurns } from './tables';
 import { TEXTS } from './texts';
 
@@ -286,6 +288,34 @@ test('a payment from the bank is announced only to those who asked', async () =>
   expect((await pay()).map(textOf)).toEqual([
     expect.stringMatching(/^Paid: \d+, Depo 33 s\.r\.o\., 2,000 CZK/),
   ]);
+});
+
+test('a deadline is announced three days ahead and on its day, once, to those who asked', async () => {
+  await server.travel('2027-04-15');
+  const [asked, other] = [await open({ vatPayer: true }), await open({ vatPayer: true })];
+  await asked.say('turn notices on');
+  const { items } = await asked.owner.call(todoRoutes.list);
+  const { title, dueDate } = items.find(todo => todo.dueDate > '2027-04-20');
+  const noticesOn = async (day, { owner } = asked) => {
+    await server.travel(day);
+    await announceDeadlines.run(server.platform);
+    const turns = (await owner.call(botRoutes.history)).items;
+    return turns.filter(turn => !turn.said && textOf(turn).includes(title)).length;
+  };
+  expect(await noticesOn(addDays(dueDate, -4))).toBe(0);
+  expect(await noticesOn(addDays(dueDate, -3))).toBe(1);
+  expect(await noticesOn(addDays(dueDate, -3))).toBe(1);
+  expect(await noticesOn(addDays(dueDate, -1))).toBe(1);
+  expect(await noticesOn(dueDate)).toBe(2);
+  expect(await noticesOn(dueDate, other)).toBe(0);
+});
+
+test('"ok" after asking for time issues nothing, and shows the summary again', async () => {
+  const { say, documents } = await open();
+  expect(await say(LOGO, 'not yet', 'ok')).toContain('Logo: 2,000 CZK');
+  expect(await say('is it ok')).not.toContain('is issued');
+  expect((await documents()).map(document => document.state)).toEqual(['draft']);
+  expect(await say('yes')).toContain('is issued');
 });
 
 test('a flood is limited for its sender alone', async () => {

@@ -28,7 +28,9 @@ function turnContext(chat: Chat): TurnContext {
   return {
     ...chat.context,
     language: chat.language,
-    open: lines ? { kind: 'document', lines } : task && { kind: 'expense' },
+    open: lines
+      ? { kind: 'document', lines, dueDate: task?.kind === 'document' ? task.dueDate : null }
+      : task && { kind: 'expense' },
     asked:
       prompt && prompt.asks !== 'confirm' && prompt.asks !== 'choice' ? prompt.asks : undefined,
     choices: prompt?.choices.map(choice => choice.label),
@@ -48,6 +50,9 @@ async function act(chat: Chat, intent: Intent, text: string): Promise<void> {
   if (intent.kind === 'answer') {
     // After an aside, "great, thanks" is for the answer and not for the summary below it.
     const onlyThanks = intent.answer === 'yes' && intent.thanks && chat.state.prompt?.afterAside;
+    // After "take your time", "ok" agrees to waiting.
+    if (intent.answer === 'yes' && intent.acknowledges && chat.state.prompt?.paused)
+      return present(chat);
     return answer(chat, onlyThanks ? 'thanks' : intent.answer);
   }
   if (intent.kind === 'choice') return choose(chat, intent.index);
@@ -59,7 +64,7 @@ async function act(chat: Chat, intent: Intent, text: string): Promise<void> {
   const { task } = chat;
   if (intent.kind === 'errand') return runErrand(chat, intent.errand);
   if (intent.kind === 'document') return startDraft(chat, text, intent.reading, intent.replaces);
-  if (intent.kind === 'expenses') return startExpenses(chat, intent.expenses);
+  if (intent.kind === 'expenses') return startExpenses(chat, intent.expenses, intent.joins);
   if (intent.kind === 'unknown') return notUnderstood(chat, intent.mayCorrect);
   if (task?.kind === 'expense' && intent.kind === 'expenseChange') {
     changeExpense(task, intent.change);

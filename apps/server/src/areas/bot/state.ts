@@ -9,6 +9,7 @@ export interface DocumentTask {
   id: string;
   version: number;
   content: DraftContent;
+  dueDate?: Day | null;
   origin: DraftOrigin | null;
   /** The summary as last shown; a yes issues only a draft that still matches it. */
   shown?: string;
@@ -75,6 +76,8 @@ export interface Prompt {
   asks: 'confirm' | 'customer' | 'price' | 'text' | 'email' | 'choice';
   consent: Consent;
   afterAside?: boolean;
+  /** The user has asked for time since it was shown. */
+  paused?: boolean;
   choices: { label: string; choice: Choice }[];
   actions: Action[];
 }

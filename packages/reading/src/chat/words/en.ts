@@ -2,26 +2,35 @@
 export const en = {
   answer: {
     yes: `yes|yeah|yea|yep|yup|yess|ya|y|ok|okay|okey|k|kk|sure|correct|right|exactly|perfect|great|good|fine|alright|absolutely|definitely|affirmative|agreed|super|excellent|awesome|lovely|lgtm,
-      that|this|it|everything|all? looks|sounds|seems|is|thats|its all? good|great|fine|right|correct|ok|okay|perfect to? me?, all good|correct|right|fine|set, of course, spot on, thats it, that works, works for me, sure thing, no changes|problem, why not`,
-    go: `go ahead|on, go, go for it, do it, proceed, confirm|confirmed|approve|approved it?, lets go, lets do it, make it so, go ahead with it|that`,
+      that|this|it|everything|all? looks|sounds|seems|is|thats|its all? good|great|fine|right|correct|ok|okay|perfect to? me?, all good|correct|right|fine|set, of course, spot on, thats it, that works, works for me, sure thing, no changes|problem, why not,
+      yse|yas|yeh|yah|aye|indeed|certainly|brilliant|wonderful|fantastic|okie|okk|deal|roger|accepted|accurate|totally,
+      thats|its the one, sounds|looks about right, thats? exactly|just what i wanted|need|needed|meant, im? happy with it|that|this, good to go, i? agree|accept, that will|would do, thatll do, looking good, all? checks out, very good, much? better now?, no more|other|further changes, nothing else? to change, thats? more like it`,
+    go: `go ahead|on, go, go for it, do it, proceed, confirm|confirmed|approve|approved it?, lets go, lets do it, make it so, go ahead with it|that,
+      please do, do that|so, carry on, fire away, make it happen, lets roll`,
     issue: `issue|finalise|finalize|create|publish|book|generate it|that|this?, issue|finalise|finalize|create the|this|that invoice|quote|document|draft|receipt|advance, issue the credit note, ready to issue`,
     send: `send|email|mail|ship|fire it|that? out|off|over?, send|email|mail it|that? to? them|him|her, send|email it|that? to the customer|client, send|email the|this invoice|quote, e - mail it?`,
     save: `save|record|log|store|keep it|that|this?, save|record|add|log the|this expense|receipt, add it, save it? as a? draft`,
     keepUnsent: `dont|not|without send|sending|email|emailing it? yet?, do not send it? yet?, no need to send it?, ill send it myself|later`,
     cancel: `cancel|discard|abort|scrap|delete|drop|forget|scratch|bin|trash|remove|ditch about? it|that|this|everything|all?, cancel|discard|delete|scrap|drop|forget the|this|that whole? invoice|draft|quote|expense|document|thing|receipt|one,
-      never mind, nevermind|nvm|stop, start over|again, throw it away|out, dont|not issue|save|bother it|that|this?, do not issue|save it|that|this?, i? changed my mind, i? dont need|want it|that anymore?, no need, leave it`,
+      never mind, nevermind|nvm|stop, start over|again, throw it away|out, dont|not issue|save|bother it|that|this?, do not issue|save it|that|this?, i? changed my mind, i? dont need|want it|that anymore?, no need, leave it,
+      call it off, dont do it|that, kill it`,
     no: `!no, nope|nah|wrong|incorrect, thats|its|that|this is? not|isnt right|correct|it|ok, thats|its|is wrong, not really|quite, dont, none of them|these|those?, neither`,
-    wait: `wait|later|hmm|hm|hmmm|maybe|perhaps|probably, hold|hang on, one|a sec|second|moment|minute, not yet|now|sure, let me check|think|see, i guess|think|suppose so?, im not sure, ill check|think about it|decide|confirm later|tomorrow?`,
+    wait: `wait|later|hmm|hm|hmmm|maybe|perhaps|probably, hold|hang on, one|a sec|second|moment|minute, not yet|now|sure, let me check|think|see, i guess|think|suppose so?, im not sure, ill check|think about it|decide|confirm later|tomorrow?,
+      hold off on? it|that?, not today`,
     thanks: `thanks|thx|ty|cheers|bye|goodbye, thank you very|so? much?, thanks a lot, many thanks, thats all for? now|today?, see you, nice|cool`,
     greeting: `hi|hello|hey|hiya|start there|bot|haler?, good morning|afternoon|evening|day, how are you`,
   },
-  glue: `please|pls|plz|and|but|then|now|just|so|well|actually|oh|ah|right|away|mate|also|too|only|anyway|i|said|you|can|could|as|is|it`,
-  thisOne:
-    'this|that|the one|invoice|draft|document|expense|receipt?, as it? is|shown, like this|that, for me, to them|him|her, to the? customer|client, by e? -? mail|email, already, all, after all',
+  /** A yes that may only mean "I heard you". */
+  acknowledgement: 'ok|okay|okey|k|kk|sure|right|fine|good|great|alright|super',
+  glue: `please|pls|plz|and|but|then|now|just|so|well|actually|oh|ah|right|away|mate|also|too|only|anyway|i|said|you|can|could|as|is|it,
+      sir|haler|bot|buddy|man|now|perfectly|ahead|with|that`,
+  thisOne: `this|that|the one|invoice|draft|document|expense|receipt?, as it? is|shown, like this|that, for me, to them|him|her, to the? customer|client, by e? -? mail|email, already, all, after all,
+      one`,
   removeFiller: 'take|leave|cross|knock|strike|line|can|go',
   but: 'but|and|only',
   change: `actually|instead|rather|sorry|oops|correction|change|changed|update|correct|fix|edit|modify|adjust|switch|increase|decrease|raise|lower|reduce|bump|extend|move|put|use|only|but|wait, !set|no|nope,
-    make|change|set|put|update|bump|raise|lower|increase|reduce|switch|turn|convert|move it|that|this|them up|down? to|into|at?, should|must|to be|say|read, it|that should|must be|say, it|that was|is, its|thats, i meant|mean, my bad|mistake, mistake|typo|error|forgot|agreed|apologies, lets say|make|do it?, wrong`,
+    make|change|set|put|update|bump|raise|lower|increase|reduce|switch|turn|convert|move it|that|this|them up|down? to|into|at?, should|must|to be|say|read, it|that should|must be|say, it|that was|is, its|thats, i meant|mean, my bad|mistake, mistake|typo|error|forgot|agreed|apologies, lets say|make|do it?, wrong,
+      round it? up|down?, went|goes up|down`,
   /** Before the value that is being replaced. */
   old: 'not|isnt|wasnt, instead of, rather than, !from',
   /** Between the old value and the new. */
@@ -29,11 +38,24 @@ export const en = {
   suggestion: 'what|how about|if, make|change|add',
   refusal: 'not, instead of, rather than',
   add: 'add|adding|append|include|plus|also|+, and also|add, also add|include|charge|bill, throw|put in, one more line|item|thing, another|new|second line|item',
-  more: 'more|extra|additional|another',
+  more: 'more|extra|additional|another, longer',
+  /** Beside a number, these take it away. */
+  less: 'less|fewer|cheaper, cancelled|canceled, fell through',
+  factor: {
+    2: 'double|doubled it|that|the? price|amount?, twice as much',
+    0.5: 'halve|halved it|that|the? price|amount?, half the|that? price|amount, half of it|that, in half',
+  },
+  only: 'only|just, keep only?',
+  forgot: 'forgot|missed|missing',
+  everyLine: 'both, each|every line|item, all lines|items',
+  another: 'another one, one more',
+  /** Before a word for spending, these say that it did not happen. */
+  notDone:
+    'didnt|havent|nearly|almost|might|would, did|have not, going|plan|planning|want to, will|ill',
   by: '!by',
-  lower: 'lower|reduce|decrease|cut|drop|knock',
-  remove:
-    'off|out|unnecessary, is? not needed, isnt needed, dont need|want|charge|include|bill for?, no need for, remove|delete|drop|without|scrap|skip|lose|exclude|cancel|minus, take out|off|away, get rid of, leave out|off',
+  lower: 'lower|reduce|decrease|cut|drop|knock, shorten',
+  remove: `off|out|unnecessary, is? not needed, isnt needed, dont need|want|charge|include|bill for?, no need for, remove|delete|drop|without|scrap|skip|lose|exclude|cancel|minus, take out|off|away, get rid of, leave out|off,
+      is|was? free of? charge?, for free, on the house`,
   line: 'line|lines|item|row|position|entry',
   position: {
     1: 'first|1st|former|top',

@@ -1,7 +1,15 @@
 import { isTypoOf } from '../spelling';
 import { tokenize } from '../tokens';
 import { WORDS } from '../words';
-import { isCyrillic, nameStemsOf, skeletonOf, soundOf, stemsOf } from './sounds';
+import {
+  isCyrillic,
+  isOtherSex,
+  nameStemsOf,
+  skeletonOf,
+  soundOf,
+  soundsOf,
+  stemsOf,
+} from './sounds';
 
 export interface KnownCustomer {
   id: string;
@@ -17,7 +25,16 @@ export interface Entry {
 }
 
 /** How well a typed word fits a word of a name. */
-export const FIT = { exact: 1, declined: 0.9, sound: 0.85, typo: 0.7, skeleton: 0.65, prefix: 0.5 };
+export const FIT = {
+  exact: 1,
+  declined: 0.9,
+  sound: 0.85,
+  typo: 0.7,
+  skeleton: 0.65,
+  otherSex: 0.6,
+  wife: 0.55,
+  prefix: 0.5,
+};
 
 const JOINERS = new Set('and a und u the of na v i та і и у енд энд'.split(' '));
 export const isJoiner = (key: string) => JOINERS.has(key) || '&-+'.includes(key);
@@ -75,9 +92,10 @@ export class Directory {
   }
 
   private index(word: string) {
-    const sound = soundOf(word);
-    for (const stem of nameStemsOf(sound)) file(this.byStem, stem, word);
-    file(this.bySkeleton, skeletonOf(sound), word);
+    for (const sound of soundsOf(word)) {
+      for (const stem of nameStemsOf(sound)) file(this.byStem, stem, word);
+      file(this.bySkeleton, skeletonOf(sound), word);
+    }
     file(this.byEdge, `^${word.charAt(0)}`, word);
     file(this.byEdge, `${word.slice(-2)}$`, word);
   }
@@ -99,12 +117,24 @@ export class Directory {
 
     const sound = soundOf(key);
     const stems = stemsOf(key);
+    for (const heard of soundsOf(key))
+      offer(
+        this.byStem.get(heard)?.filter(word => soundsOf(word).includes(heard)),
+        FIT.declined,
+      );
+    const declined = stems.flatMap(stem => this.byStem.get(stem) ?? []);
     offer(
-      this.byStem.get(sound)?.filter(word => soundOf(word) === sound),
+      declined.filter(word => !isOtherSex(key, word)),
       FIT.declined,
     );
-    for (const stem of stems) offer(this.byStem.get(stem), FIT.declined);
+    offer(declined, FIT.otherSex);
     offer(this.byStem.get(sound), FIT.typo);
+
+    // Dvořák is not Dvořáková, though a foreigner may say "Mrs Dvořák".
+    offer(
+      [`${key}ova`].filter(word => this.byWord.has(word)),
+      FIT.wife,
+    );
 
     const forms = isCyrillic(key) ? [sound, ...stems] : [key];
     for (const form of forms.filter(one => one.length >= 3)) {

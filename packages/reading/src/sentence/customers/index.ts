@@ -1,11 +1,13 @@
 import { hasValidIcoCheckDigit, normalizeIco } from '@haler/core';
 import type { Span } from '../phrases';
+import { retractionBefore } from '../retractions';
 import type { Scan } from '../scan';
 import { WORDS } from '../words';
 import { FIT, type Directory } from './directory';
 import { findMentions, type Mention } from './mentions';
 import { findNameRun, type NameRun } from './new-name';
 import { PLACE, Places } from './places';
+import { isCyrillic } from './sounds';
 
 export { Directory, type KnownCustomer } from './directory';
 
@@ -90,6 +92,7 @@ function rank(scan: Scan, places: Places, mention: Mention): number {
 function rivalsOf(scan: Scan, best: Mention, mentions: Mention[]): string[] {
   const asGood = (other: Mention) => {
     if (best.sameLegalForm && other.sameLegalForm === false) return false;
+    if (other.fit === FIT.wife) return scan.before(WORDS.woman, best.start) !== null;
     if (best.whole) return other.whole && other.fit > best.fit - 0.04;
     return (
       other.fit === FIT.prefix || other.fit > best.fit - (scan.language === 'en' ? 0.04 : 0.12)
@@ -106,6 +109,16 @@ function namesSomebodyElse(scan: Scan, run: NameRun, best: Mention): boolean {
   if (!overlap(run, best)) return run.marked && !best.whole && run.weight > PLACE.named;
   // In lower case, the words after a surname describe the work: "kučera výměna pneu".
   if (!run.marked && best.hasLastWord && run.start === best.start) return false;
+  // So do those after a firm's own word, unless they could end a name: "Steinhof racking".
+  const isOwnWord = best.isBrand && best.fit >= FIT.sound && !isCommon(scan, best);
+  if (
+    !run.marked &&
+    isOwnWord &&
+    run.start === best.start &&
+    scan.tokens[best.start]?.capital &&
+    !isCommon(scan, { start: best.end, end: run.end })
+  )
+    return false;
   const extra = scan.tokens.filter(
     (token, i) =>
       i >= run.start && i < run.end && (i < best.start || i >= best.end) && token.kind === 'word',
@@ -130,6 +143,18 @@ function afterTown(scan: Scan, places: Places, end: number): number {
   return (scan.at(WORDS.month, town) ?? scan.at(WORDS.language, town)) ? end : town + 1;
 }
 
+/** Takes the name that was taken back in "Nord Corp, sorry, Nordic Trade". */
+function withoutRetracted(scan: Scan, mentions: Mention[]): Mention[] {
+  for (const { start, whole, fit } of mentions) {
+    const retraction = whole || fit === FIT.exact ? retractionBefore(scan, start) : null;
+    if (!retraction) continue;
+    const end = retraction.start - (scan.isSign(retraction.start - 1, ',-') ? 1 : 0);
+    const earlier = mentions.find(other => other.end === end && other.fit >= FIT.sound);
+    if (earlier) scan.take({ start: earlier.start, end: start });
+  }
+  return mentions.filter(mention => scan.free(mention.start));
+}
+
 /** Takes the customer: a saved one, a choice among saved ones, or a new name or IČO. */
 export function takeCustomer(
   scan: Scan,
@@ -143,8 +168,8 @@ export function takeCustomer(
       start: places.leadOf(span.start),
       end: afterTown(scan, places, span.end + (scan.isSign(span.end, '"“”»') ? 1 : 0)),
     });
+  const mentions = withoutRetracted(scan, findMentions(scan, directory, places));
   const run = findNameRun(scan, places);
-  const mentions = findMentions(scan, directory, places);
   const ranked = mentions
     .filter(
       mention => !types.some(type => overlap(type, mention)) || (mention.whole && mention.said > 1),
@@ -180,12 +205,9 @@ export function takeCustomer(
   if (!best) return run ? { ...NOBODY, name: newName(run), doubtful: true } : NOBODY;
 
   const candidates = rivalsOf(scan, best, mentions);
+  const place = places.weigh(best.start);
   const displaced =
-    run &&
-    !overlap(run, best) &&
-    run.marked &&
-    run.weight > PLACE.named &&
-    places.weigh(best.start) < PLACE.likely;
+    run && !overlap(run, best) && run.marked && run.weight > PLACE.named && place < PLACE.likely;
   if (run && (displaced || namesSomebodyElse(scan, run, best))) {
     return {
       ...NOBODY,
@@ -194,20 +216,40 @@ export function takeCustomer(
       doubtful: true,
     };
   }
+  // "Müller Bau 900 for pipes": the work is described elsewhere, so "Bau" may belong to the name.
+  const runsOn =
+    run !== null &&
+    overlap(run, best) &&
+    run.end > best.end &&
+    (run.marked || !best.whole) &&
+    places.hasPlainOutside(run);
   takeName(best);
   if (candidates.length > 1)
     return { ...NOBODY, candidates, name: scan.slice(best), doubtful: true };
   const another = ranked.some(
     other =>
-      other.whole && !overlap(other, best) && other.id !== best.id && other.rank > best.rank - 1,
+      other.whole &&
+      !overlap(other, best) &&
+      other.id !== best.id &&
+      (other.said > 1 || other.rank > best.rank - 1),
   );
+  // In "5,000 for roofing" the word may as well describe the work.
+  const mayDescribe = !scan.tokens[best.start]?.capital && place <= PLACE.open;
+  // Miller may be Müller or somebody else; in another alphabet, spelling is by ear anyway.
+  const isOneSlip = best.said === 1 && best.fit < FIT.sound && !isCyrillic(scan.slice(best));
   const weak =
     !best.whole &&
-    (best.fit < FIT.sound || (best.said === 1 && scan.tokens[best.start] && isCommon(scan, best)));
+    (best.fit < FIT.sound || (best.said === 1 && (mayDescribe || isCommon(scan, best))));
   return {
     ...NOBODY,
     id: best.id,
-    doubtful: another || Boolean(weak) || best.sameLegalForm === false || best.fit < FIT.skeleton,
+    doubtful:
+      another ||
+      runsOn ||
+      isOneSlip ||
+      Boolean(weak) ||
+      best.sameLegalForm === false ||
+      best.fit < FIT.skeleton,
   };
 }
 

@@ -15,6 +15,8 @@ export interface Mention extends Span {
   whole: boolean;
   /** The name's last word, such as a surname, is among them. */
   hasLastWord?: boolean;
+  /** The name has a legal form, and its first word is among them. */
+  isBrand?: boolean;
   /** The mean fit of those words. */
   fit: number;
   /** Null where no legal form was said. */
@@ -86,6 +88,7 @@ function follow(
     said,
     whole: left.length === 0,
     hasLastWord: left.at(-1) !== entry.words.at(-1),
+    isBrand: entry.legalForm !== '' && left[0] !== entry.words[0],
     fit: total / said,
   });
 }

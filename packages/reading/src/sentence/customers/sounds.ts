@@ -34,13 +34,18 @@ export function soundOf(key: string): string {
   return ALIKE.reduce((sound, [spelling, plain]) => sound.replace(spelling, plain), latin);
 }
 
+/** A name spelt the English way also sounds as its own language has it: Shevchuk, Шевчук. */
+export const soundsOf = (key: string) => [
+  ...new Set([soundOf(key), soundOf(key.replace(/shch/g, 's').replace(/t?ch|t[sz]|cz/g, 'c'))]),
+];
+
 /** Consonants alone, since another alphabet spells English and German vowels by ear. */
 export const skeletonOf = (sound: string) =>
   (sound.charAt(0).replace(/[aeiou]/, 'a') + sound.slice(1).replace(/[aeiouh]/g, ''))
     .replace(/z/g, 's')
     .replace(/(.)\1+/g, '$1');
 
-const CASE_ENDINGS = `a e i o u y s ou em ovi ove ovy um ym ych eho emu im iho imu ho mu ech ach ami
+const CASE_ENDINGS = `a e i o u y s ou em ovi ovy um ym ych eho emu im iho imu ho mu ech ach ami
   а е и і о у ы ю я ь ом ем ои еи ою ею ові еві ого ому ему іи ии ыи оі ую ая ое ым им ам ах`.split(
   /\s+/,
 );
@@ -55,6 +60,17 @@ export function stemsOf(key: string): string[] {
       .map(soundOf)
   );
 }
+
+/** Endings of a surname, each with those that only the other sex's form of it takes. */
+const OTHER_SEX: [name: RegExp, typed: RegExp][] = [
+  [/[^aeiou]y$/, /(a|e|ou|ои|іи|ая|ую)$/],
+  [/(ov|ev|ов|ев)$/, /(ova|eva|ove|ovou|ои|іи)$/],
+  [/a$/, /(eho|emu|ym|ому|ого)$/],
+];
+
+/** "Paní Černé" is not Mr Černý. */
+export const isOtherSex = (typed: string, name: string) =>
+  OTHER_SEX.some(([ending, other]) => ending.test(name) && other.test(typed));
 
 /** The stems that a name's word takes when declined: Pavel, Pavla; Olga, Olze. */
 export function nameStemsOf(sound: string): string[] {

@@ -1,4 +1,4 @@
-import { normalizeDecimal, type Day } from '@haler/core';
+import type { Day } from '@haler/core';
 import { namedDay, yearAt } from '../dates';
 import { amountAt, type Amount } from '../money';
 import { numeralAt } from '../numbers';
@@ -6,7 +6,8 @@ import type { Match, Span } from '../phrases';
 import type { Scan } from '../scan';
 import { WORDS } from '../words';
 import type { Words } from '../words/en';
-import { czechRateSign, isPartOfWord, perAt, skipTaken } from './neighbours';
+import { czechRateSign, givesSize, isPartOfWord, perAt, skipTaken, unitAfter } from './neighbours';
+import { spelledQuantityAt } from './quantities';
 
 export type Unit = keyof Words['unit'];
 export type Role = 'price' | 'quantity' | 'text';
@@ -28,21 +29,30 @@ export interface Figure {
   unsure: boolean;
 }
 
-function sizeFit({ value, form }: Amount['numeral']): number {
+function sizeFit({ value, exact, form }: Amount['numeral']): number {
+  // Phone and account numbers are written in groups too.
+  if (value >= 1e8 && value % 1000 !== 0) return -6;
   if (form === 'bare' && value >= (value % 100 === 0 ? 1e7 : 1e6)) return -3;
+  // "9.99".
+  if (form === 'shaped' && /\.\d\d$/.test(exact) && value < 100) return 1;
   if (value >= 100) return form === 'bare' ? (value % 10 === 0 ? 2 : 1) : 4;
   return value < 10 ? -3 : -1;
 }
 
 function figureOf(scan: Scan, amount: Amount, today: Day, unsure: boolean): Figure {
   const { start, end, numeral, isMoney } = amount;
-  const unit = isMoney ? null : scan.at(WORDS.unit, end);
+  const unit = isMoney ? null : unitAfter(scan, amount);
   const timesAfter = scan.at(WORDS.times, unit?.end ?? end);
   const timesBefore = scan.before(WORDS.times, start);
   const lead = scan.skipBack(start - (scan.isSign(start - 1, ':') ? 1 : 0), WORDS.price);
-  const rate =
-    scan.before(WORDS.rate, lead) ?? scan.before(WORDS.rate, start) ?? czechRateSign(scan, start);
   const per = perAt(scan, skipTaken(scan, end));
+  // The Czech "a" stands for "à" too, but in "web 5000 a 80 poštovné" it is "and".
+  const isAnd = scan.tokens[start - 1]?.text === 'a' && !per && !scan.isBreak(end);
+  const rate = isAnd
+    ? null
+    : (scan.before(WORDS.rate, lead) ??
+      scan.before(WORDS.rate, start) ??
+      czechRateSign(scan, start));
   const totalBefore = scan.before(WORDS.total, scan.skipBack(lead, WORDS.about, WORDS.for));
   const totalAfter = scan.at(WORDS.total, end);
   const isTotal = Boolean(totalBefore ?? (totalAfter && !amountAt(scan, totalAfter.end)));
@@ -61,8 +71,16 @@ function figureOf(scan: Scan, amount: Amount, today: Day, unsure: boolean): Figu
   };
   if (isMoney) return { ...figure, fits: { price: 6 } };
 
+  if (unit && givesSize(scan, start, unit)) return { ...figure, fits: { text: 1 } };
+
   const previous = scan.free(start - 1);
-  const wordFollows = scan.free(end)?.kind === 'word' && !scan.tokens[end - 1]?.dot;
+  // In "four 60-minute lessons" a word follows too.
+  const sizeFollows =
+    scan.free(end)?.kind === 'number' &&
+    scan.free(end + 1)?.glued === true &&
+    !scan.isSign(end + 1, ',;');
+  const wordFollows =
+    (scan.free(end)?.kind === 'word' || sizeFollows) && !scan.tokens[end - 1]?.dot;
   const closes =
     !wordFollows ||
     Boolean(
@@ -86,13 +104,16 @@ function figureOf(scan: Scan, amount: Amount, today: Day, unsure: boolean): Figu
   const round = numeral.value >= 100 && numeral.value % 50 === 0;
 
   const price =
-    sizeFit(numeral) +
+    // The price of one may well be small: "1,500 bags at 2.90".
+    (numeral.value < 100 && figure.isRate && (per ?? numeral.form === 'shaped')
+      ? 1
+      : sizeFit(numeral)) +
     (closes ? 1 : 0) +
     (opens ? 0.5 : 0) +
     (rate || per || isTotal || lead < start ? 4 : 0) +
     (timesBefore ? 3 : timesAfter ? 1 : 0) -
     (unit ? 8 : 0) -
-    (isYear ? 3 : 0);
+    (isYear && !(opens && wordFollows && closes) ? 3 : 0);
   const text =
     (labelled ? (round ? 1 : 4) : 0) +
     (isYear ? (scan.before(WORDS.month, start) ? 5 : 2) : 0) +
@@ -122,46 +143,6 @@ function figureOf(scan: Scan, amount: Amount, today: Day, unsure: boolean): Figu
 const rateFollows = (scan: Scan, i: number) =>
   scan.at(WORDS.rate, i) !== null || scan.isSign(i, ',');
 
-/** "An hour and a half", "2 hours 30 minutes", "1:30 h". */
-function durationAt(scan: Scan, start: number): Figure | null {
-  const clock = /^(\d+):(\d\d)$/.exec(scan.free(start)?.text ?? '');
-  const whole = numeralAt(scan, start);
-  const unit = scan.at(WORDS.unit, clock ? start + 1 : (whole?.end ?? scan.skip(start, WORDS.one)));
-  if (!unit) return null;
-  const half = scan.at(WORDS.andHalf, unit.end);
-  const count = unit.value === 'hour' ? numeralAt(scan, scan.skip(unit.end, WORDS.and)) : null;
-  const minutes = count && scan.at(WORDS.unit, count.end);
-  const added = clock
-    ? Number(clock[2]) / 60
-    : half
-      ? 0.5
-      : minutes?.value === 'minute' && count
-        ? count.value / 60
-        : null;
-  if (added === null) return null;
-  const value = (clock ? Number(clock[1]) : (whole?.value ?? 1)) + added;
-  const span = { start, end: (half ?? (clock ? unit : minutes) ?? unit).end };
-  const numeral = {
-    ...span,
-    value,
-    exact: normalizeDecimal(value.toFixed(3)),
-    form: 'shaped' as const,
-  };
-  const amount = { ...span, numeral, minor: 0, currency: null, isMoney: false };
-  const unsure = Number(numeral.exact) !== value;
-  return {
-    amount,
-    unit,
-    asPrice: span,
-    asQuantity: span,
-    isRate: false,
-    per: null,
-    isTotal: false,
-    unsure,
-    fits: { quantity: 3, text: 0 },
-  };
-}
-
 /** Every number that may be a price or a quantity. */
 export function findFigures(scan: Scan, today: Day): Figure[] {
   const found = scan.each(start => {
@@ -175,8 +156,10 @@ export function findFigures(scan: Scan, today: Day): Figure[] {
     // In "2 half days" the half is what is counted.
     if (scan.at(WORDS.number, start)?.value === '0.5' && numeralAt(scan, start - 1)?.end === start)
       return null;
-    const duration = durationAt(scan, start);
-    if (duration) return { ...duration.asQuantity, figure: duration };
+    // The "one" of "one costs 400" counts nothing.
+    if (scan.at(WORDS.rate, start)) return null;
+    const spelled = spelledQuantityAt(scan, start);
+    if (spelled) return { ...spelled.asQuantity, figure: spelled };
     const grouped = amountAt(scan, start);
     if (!grouped) return null;
     const alone = amountAt(scan, start, { grouped: false }) ?? grouped;

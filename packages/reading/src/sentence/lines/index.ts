@@ -9,13 +9,16 @@ import {
   type Decimal,
   type Minor,
 } from '@haler/core';
+import { yearAt } from '../dates';
 import { numeralAt } from '../numbers';
+import { takeRetracted } from '../retractions';
 import type { Scan } from '../scan';
 import type { VatPhrase } from '../vat';
 import { WORDS } from '../words';
 import { describe } from './description';
 import { findFigures, type Unit } from './figures';
 import { findLayouts, type Group, type Layout } from './layouts';
+import { hasLooseEnds } from './loose-ends';
 
 export interface SentenceLine {
   text: string;
@@ -31,6 +34,8 @@ export interface LinesReading {
   /** What the work is, where no price was said. */
   unpriced: string;
   currencies: string[];
+  /** "The Euro 2028 campaign". */
+  currencyMayDescribe: boolean;
   /** A lone price "per month" or "a year". */
   per: Unit | null;
   doubtful: boolean;
@@ -57,7 +62,8 @@ function multiplies(scan: Scan, { price, quantity }: Group): { yes: boolean; sur
   if (!quantity) return { yes: false, sure: true };
   const hasTimes =
     scan.before(WORDS.times, quantity.asQuantity.end) ??
-    scan.at(WORDS.times, quantity.asQuantity.start);
+    scan.at(WORDS.times, quantity.asQuantity.start) ??
+    scan.at(WORDS.timesOver, quantity.asQuantity.start);
   if (price.amount.minor * quantity.amount.numeral.value > MAX_AMOUNT)
     return { yes: false, sure: false };
   if (price.isTotal) return { yes: false, sure: true };
@@ -104,9 +110,31 @@ function lineOf(scan: Scan, group: Group) {
   }
   const otherUnit = counted?.unit && price.per && counted.unit.value !== price.per;
   const rounded = /\.\d{3}/.test(price.amount.numeral.exact);
-  // A rate whose quantity was not found: "an hour and a half at 600".
-  const uncounted = !quantity && price.per !== null && !['month', 'year'].includes(price.per);
-  return { line, sure: sure && !otherUnit && !rounded && !uncounted };
+  return { line, sure: sure && !otherUnit && !rounded };
+}
+
+/**
+ * "…, 7,000 in total" and "7,200 for consulting, 8 hours at 900" repeat the sum, which is no line.
+ * Between described lines, a price that equals the rest may be a sum or chance.
+ */
+function findStatedSum(scan: Scan, groups: Group[]): { stated?: Group; maySum: boolean } {
+  if (groups.length < 2) return { maySum: false };
+  const isBare = (group: Group) =>
+    !describe(scan, group, [
+      group.price.asPrice,
+      ...(group.quantity ? [group.quantity.asQuantity] : []),
+    ]);
+  const said = groups.find(group => group.price.isTotal && !lineOf(scan, group).line.text);
+  if (said) return { stated: said, maySum: false };
+
+  const total = totalOf(groups.map(group => lineOf(scan, group).line));
+  const isReckoned = groups.length > 2 || groups.some(group => group.quantity);
+  const sum = [groups.at(-1), groups[0]].find(
+    group => isReckoned && group && !group.quantity && group.price.amount.minor * 2 === total,
+  );
+  if (!sum) return { maySum: false };
+  const isSure = isBare(sum) || (groups.length === 2 && groups.some(isBare));
+  return isSure ? { stated: sum, maySum: !isBare(sum) } : { maySum: true };
 }
 
 /** Takes "10% discount" and "sleva 10 %". */
@@ -126,19 +154,17 @@ export function takePercentOff(scan: Scan) {
 /** Reads the lines from whatever the other rules have left. */
 export function readLines(scan: Scan, today: Day, vat: readonly VatPhrase[] = []): LinesReading {
   const discount = takePercentOff(scan);
+  const retracted = takeRetracted(scan);
   const figures = findFigures(scan, today);
   const [best, ...others] = findLayouts(scan, figures.slice(0, MOST_FIGURES));
   let groups = best?.groups ?? [];
   const linesOf = (layout: Pick<Layout, 'groups'>) =>
     layout.groups.map(group => lineOf(scan, group).line);
 
-  // "…, 7,000 in total" repeats the sum and is no line.
-  const stated =
-    groups.length > 1
-      ? groups.find(group => group.price.isTotal && !lineOf(scan, group).line.text)
-      : undefined;
+  const { stated, maySum } = findStatedSum(scan, groups);
   groups = groups.filter(group => group !== stated);
   const lines = linesOf({ groups });
+  if (stated && lines[0]) lines[0].text = lineOf(scan, stated).line.text || lines[0].text;
   const total = totalOf(lines);
 
   if (new Set(vat.flatMap(phrase => phrase.rate ?? [])).size > 1) {
@@ -154,21 +180,16 @@ export function readLines(scan: Scan, today: Day, vat: readonly VatPhrase[] = []
       other =>
         other.score > best.score - CLOSE && totalOf(linesOf(other)) !== totalOf(linesOf(best)),
     );
-  const used = groups.flatMap(group => [group.price, group.quantity]);
-  const unexplained = figures.some(
-    figure =>
-      figure.unsure ||
-      (!used.includes(figure) &&
-        figure !== stated?.price &&
-        (figure.fits.text ?? 0) < 1 &&
-        (figure.amount.numeral.value >= 100 ||
-          groups.some(({ price, quantity }) => price.isRate && !quantity))),
-  );
   const doubtful =
     Boolean(rival) ||
-    unexplained ||
+    retracted ||
+    maySum ||
+    hasLooseEnds(
+      scan,
+      figures.filter(figure => figure !== stated?.price),
+      groups,
+    ) ||
     figures.length > MOST_FIGURES ||
-    scan.first(WORDS.percent) !== null ||
     (stated !== undefined && stated.price.amount.minor !== total) ||
     (lines.length > 1 && lines.some(line => line.text === '')) ||
     groups.some(group => !lineOf(scan, group).sure);
@@ -182,6 +203,10 @@ export function readLines(scan: Scan, today: Day, vat: readonly VatPhrase[] = []
     lines,
     unpriced: lines.length === 0 ? describe(scan, { start: 0, end: scan.tokens.length }) : '',
     currencies: [...new Set(groups.flatMap(group => group.price.amount.currency ?? []))],
+    currencyMayDescribe: groups.some(
+      ({ price: { amount } }) =>
+        amount.currency !== null && yearAt(scan, amount.numeral.start, today) !== null,
+    ),
     per: groups.length === 1 && only && !only.quantity ? only.price.per : null,
     doubtful: lines.length > 0 && (doubtful || lines.some(line => line.unitPrice < 0)),
   };

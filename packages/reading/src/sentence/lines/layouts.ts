@@ -93,7 +93,9 @@ function arrange(scan: Scan, cuts: Span[], prices: Figure[], quantities: Figure[
     if (surplus) return null;
     if (quantity)
       score +=
-        price.isRate || scan.before(WORDS.times, quantity.asQuantity.end)
+        price.isRate ||
+        scan.before(WORDS.times, quantity.asQuantity.end) ||
+        scan.before(WORDS.timesOver, quantity.asQuantity.end)
           ? 3
           : quantity.unit
             ? -1
@@ -104,6 +106,7 @@ function arrange(scan: Scan, cuts: Span[], prices: Figure[], quantities: Figure[
       quantity &&
       !quantity.unit &&
       !price.amount.isMoney &&
+      Number.isInteger(price.amount.numeral.value) &&
       quantity.amount.numeral.value > price.amount.numeral.value
     )
       score -= 1;

@@ -1,5 +1,6 @@
 // What the tokens beside a number say about it.
 import type { Amount } from '../money';
+import { numeralAt } from '../numbers';
 import type { Match } from '../phrases';
 import type { Scan } from '../scan';
 import { WORDS } from '../words';
@@ -32,6 +33,23 @@ export function perAt(scan: Scan, start: number): Match<Unit | null> | null {
   return counted || plainlyPer ? { start, end: lead.end + 1, value: null } : null;
 }
 
+/** "8 hours", but not "11 meter readings". */
+export function unitAfter(scan: Scan, { end, numeral }: Amount): Match<Unit> | null {
+  const adjective = numeral.value > 1 ? scan.at(WORDS.unitAsAdjective, end) : null;
+  const isPlural = adjective && /[^sui]s$/.test(scan.free(adjective.end)?.key ?? '');
+  return isPlural ? null : scan.at(WORDS.unit, end);
+}
+
+/** In "10 5kg bags" and "4 lessons of 90 minutes" the second number says how large each one is. */
+export function givesSize(scan: Scan, start: number, unit: Match<Unit>): boolean {
+  const countsAt = (i: number) => (numeralAt(scan, i, { grouped: false })?.value ?? 100) < 100;
+  if (unit.value !== 'minute')
+    return scan.tokens[unit.start]?.glued === true && countsAt(start - 1);
+  const isPerTime = (ahead: number) =>
+    ['hour', 'minute'].includes(perAt(scan, unit.end + ahead)?.value ?? '');
+  return [2, 3].some(back => countsAt(start - back)) && ![1, 2, 3, 4, 5, 6].some(isPerTime);
+}
+
 /** "A4", "3D", "3-day", "COVID-19", "2nd", "256 GB", "50%". */
 export function isPartOfWord(scan: Scan, { start, end, isMoney, numeral }: Amount): boolean {
   if (isMoney) return false;
@@ -44,6 +62,10 @@ export function isPartOfWord(scan: Scan, { start, end, isMoney, numeral }: Amoun
     (before.kind === 'word' || (before.key === '-' && before.glued && numeral.value < 100));
   if (gluedBefore && !scan.before(WORDS.times, start) && !scan.before(WORDS.rate, start))
     return true;
+  // The first side of "200 x 100 cm".
+  const times = scan.at(WORDS.times, end);
+  if (times && scan.free(times.end)?.kind === 'number' && scan.at(WORDS.measure, times.end + 1))
+    return true;
   if (scan.at(WORDS.measure, end) ?? scan.at(WORDS.percent, end)) return true;
   if (
     numeral.form === 'bare' &&
@@ -51,7 +73,7 @@ export function isPartOfWord(scan: Scan, { start, end, isMoney, numeral }: Amoun
     scan.tokens[start]?.dot &&
     after &&
     !after.capital &&
-    after.kind !== 'sign'
+    (after.kind !== 'sign' || after.key === '-')
   )
     return true;
   if (/^\d\d?\.\d\d?$/.test(scan.tokens[start]?.text ?? '') && scan.tokens[start]?.dot && after)

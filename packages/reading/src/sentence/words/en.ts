@@ -12,17 +12,21 @@ export const en = {
   looseType: {
     invoice: '',
     advance: 'advance payment?, deposit, prepayment, down payment, downpayment, upfront payment?',
-    credit: '!credit, refund',
-    quote: 'quote, estimate, offer, proposal, bid',
+    credit: '!credit, refund, reimburse|reimbursement|storno, money back, give|pay back',
+    quote: 'quote, estimate, offer, proposal, bid, price up, quoting, would|will cost',
     cashReceipt: 'receipt, paid|received|got? me? in? cash',
   },
-  not: 'no|not|never, no need for, dont|not need|want|make|send, instead of, rather than, forget|skip',
+  not: 'no|not|never, no need for, dont|not need|want|make|send, instead of, rather than, forget|skip, dont, do not',
   notNeeded: 'is? not needed|necessary, isnt needed',
+  /** Left in a description, these may mean that the default, an invoice, is wrong. */
+  typeHint: 'back|return|returned|overcharge|overcharged|overpaid|overpayment, up front',
   cash: 'cash',
-  create: `ask|request|create|make|issue|prepare|draft|write|generate|raise|send|new|give|produce|start, !do, draw|write|make|set|whip up|out, put together, send out|over`,
+  create: `ask|request|create|make|issue|prepare|draft|write|generate|raise|send|new|give|produce|start, !do, draw|write|make|set|whip up|out, put together, send out|over,
+      wants|needs|ordered|requested|requests|requires, asked|asks|asking for, would like, tell`,
   filler: `he|she, needs|has to be? billed|invoiced|charged, owes|owe me|us, i|we|ive|weve just? finished|delivered|completed|done, im not vat registered, im not a vat payer, please|pls|plz|kindly|hi|hello|hey|thanks|thx|cheers|ok|okay|um|umm|uh|uhm|er|erm|hmm|just|quick|quickly|also|yeah|right|alright|asap|like|basically|actually|maybe, !so|they|me|us|i|we|now|well|them|him|her|it|its|be,
     what i|we need|want is, how about, thank you, good morning|afternoon|evening, hi|hello|hey there|haler, can|could|would|will you|u|we|i, i|we need|want|have|wanna|gotta to?, id|wed like to?,
-    i|we would like to?, need to?, lets, let us|me, go ahead and, time to, for me, help me, it|that is|was|should|will be?, thats|should, i|we did|worked, dont forget to, you know`,
+    i|we would like to?, need to?, lets, let us|me, go ahead and, time to, for me, help me, it|that is|was|should|will be?, thats|should, i|we did|worked, dont forget to, you know,
+      someone|somebody`,
   article: '!a|an|the|my|our|their|his|some|another',
   and: 'and|plus|&|+, and also|then|another, as well as, then',
   /** Before a customer. */
@@ -32,8 +36,9 @@ export const en = {
   /** Before a description or a price, never a customer. */
   about: '!of|re, regarding, covering, being',
   /** Means nothing at the edge of a description. */
-  link: '!with|at|in|is|are|was|as|by|that|which|comes|costs|costing|each, comes|came to',
+  link: '!with|at|in|is|are|was|as|by|that|which|comes|costs|costing|each, comes|came to, makes, i e',
   party: `client|customer|company|firm|buyer called|named?, new client|customer|company called|named?, mr|mrs|ms|miss|dr|mister`,
+  woman: 'mrs|ms|miss|madam',
   /** Before a customer's town. */
   located: 'based? in|from',
   legalForm: `ltd|limited|llc|llp|inc|plc|gmbh|ag|ug|kg|bv|nv|sarl|sas|srl|oy|ab|aps|kft|se, gmbh & co kg, &? co ltd?, b v, s a, sp z o o, s r l`,
@@ -45,7 +50,8 @@ export const en = {
   /** A number after these is part of a description. */
   label: `#|№, !no, nr|number|version|ver|order|po|ticket|issue|phase|stage|part|chapter|module|sprint|milestone|week|room|flat|apartment|unit|floor|building|route|level|grade|
     episode|season|volume|batch|lot|contract|case|model|type|size|series|ref|year|page|gate|hall|windows|win|office|microsoft|iphone|ipad|ios|android|galaxy|pixel|playstation|xbox|
-    iso|php|java|python|angular|react|vue|drupal|ubuntu|debian|server|autocad|formula|top|covid|boeing|peugeot|fiat|porsche|catch`,
+    iso|php|java|python|angular|react|vue|drupal|ubuntu|debian|server|autocad|formula|top|covid|boeing|peugeot|fiat|porsche|catch,
+      phone|tel`,
   /** A number before these is part of a description. */
   measure:
     'gb|tb|mb|mm|cm|inch|inches|px|dpi|kw|kwp|volt|watt|ml|am|pm|bit|fps|degree|degrees|st|nd|rd|th, oclock',
@@ -103,6 +109,9 @@ export const en = {
   /** "A" in "a thousand" and "an hour". */
   one: '!a|an',
   andHalf: 'and a? half',
+  /** A quantity and its unit in one word. */
+  halfUnit: { hour: 'half -? hour', day: 'půlhodin*|půlhoďk*' },
+  timesOver: { 2: 'twice', 3: 'thrice', 4: '', 5: '', 6: '', 10: '' },
   numberAnd: '!and',
   point: 'point',
   cents: 'cent|cents|pence|haler|halers|hellers',
@@ -146,7 +155,10 @@ export const en = {
     DKK: 'dkk, danish crowns|krone|kroner',
     JPY: '¥|jpy|yen',
   },
-  inCurrency: '!in, currency is|to?, payable|paid|billed in',
+  /** Currencies that no document is issued in. */
+  otherCurrency:
+    'ron|bgn|rub|aed|inr|cny|rmb|ils|nzd|sgd|hkd|brl|mxn|zar|krw|rsd|kzt|btc|eth|usdt|usdc|₽|₹|₿, ruble*|rouble*|rupee*|yuan|dirham*|shekel*|peso|pesos|lira|lei|leva|dinar*|bitcoin*',
+  inCurrency: '!in, currency is|to?, payable|paid|billed in, convert|converted it? to|into',
   unit: {
     hour: 'h|hr|hrs|hour|hours, man|billable|working -? hour|hours',
     day: 'day|days|md|mds|manday|mandays, man|person|full -? day|days',
@@ -164,9 +176,12 @@ export const en = {
     kg: 'kg|kgs|kilo|kilos|kilogram*',
     litre: 'l|litre|litres|liter|liters',
   },
+  /** After a count above one, these belong to a following plural: "11 meter readings". */
+  unitAsAdjective: 'meter|metre|day|page|word|hour|week|month|year|unit|piece',
   times: 'x|×|*|times',
   /** Before the price of one. */
-  rate: '@, !at, at? a|an|the|my? hourly|daily|day|unit? rate of|is?, unit price of|is?, each at|for|costing',
+  rate: `@, !at, at? a|an|the|my? hourly|daily|day|unit? rate of|is?, unit price of|is?, each at|for|costing,
+      one|each one? costs|is`,
   /** After the price of one. */
   each: 'each|ea|apiece|hourly|daily|ph, a piece|pop|head, for each one?, p / h',
   per: '/|per, for each|every|one',
@@ -174,26 +189,44 @@ export const en = {
   total:
     'in? total of|is?, totalling|totaling|altogether|overall, all in|together, flat fee|rate?, fixed price|fee, lump sum, for all|everything',
   discount: 'discount|rebate, !off',
-  minus: 'minus|less',
+  minus: 'minus|less, deduct|deducting|subtract, take off',
+  /** What follows replaces what was just said: "5,000, sorry, 6,000". */
+  retraction:
+    'no? wait|sorry|oops|correction no?, i mean|meant, no? actually, or? rather, no? make it|that, scratch that, !no',
+  /** Before a number that does not apply. */
+  insteadOf: 'not, instead of, rather than, down|reduced from',
+  /** Before a number, these make it a part of another or something to reckon with. */
+  reckoning: `half|third|thirds|quarter|double|triple|twice|between|or|split|divided|shared|was|originally|normally|usually|paid|prepaid|received|owed|budget|max|maximum|approx|approximately,
+    of which|that|this, out of, including|includes|incl|except|excluding|without, up to, apart from`,
   percent: '%|percent|pct, per cent',
-  vat: 'vat, !tax',
+  vat: 'vat, !tax, vta, v a t',
   vatRate: 'rate of|is?, !at|of|is',
-  taxWork:
-    'return|returns|advice|advisory|consulting|consultation|registration|filing|report|audit|preparation',
+  taxWork: `return|returns|advice|advisory|consulting|consultation|registration|filing|report|audit|preparation,
+      preparations|planning|compliance|review|statement|training|services|accounting|refund`,
   namedRate: {
-    0: 'no|zero vat|tax, vat|tax -? free|exempt, exempt from vat, zero -? rated',
-    12: 'reduced vat? rate|vat',
-    21: 'standard|basic vat rate?',
+    0: `no|zero vat|tax, vat|tax -? free|exempt, exempt from vat, zero -? rated,
+      dont|not charge|apply any? vat, do not charge|apply any? vat, vat does not apply, not subject to vat, outside the? scope of vat`,
+    12: 'reduced vat? rate|vat, lower vat rate?, lower rate of vat, reduced rate of? vat',
+    21: 'standard|basic vat rate?, standard rate of? vat, full vat',
   },
   mode: {
-    net: 'plus|+|excl|ex|exc|excluding|without|before|add, exclusive|net of, not including, w / o',
+    net: `plus|+|excl|ex|exc|excluding|without|before|add, exclusive|net of, not including, w / o,
+      pre|adding, not incl|counting|inclusive of?, doesnt|dont include, does|do not include, excludes, and add`,
     gross: 'incl|inc|including|includes|include|with, inclusive of',
   },
   modeAfter: {
-    net: 'excluded|extra|exclusive|excl, on top, not included, to be added',
-    gross: 'is? included|inclusive|incl|in',
+    net: `excluded|extra|exclusive|excl, on top, not included, to be added,
+      added|additional|separate|separately|excluding, added|comes|goes|charged on top, on top of that|it|this, in addition, not|isnt yet? included|incl|in, not included? in the|this|that price|amount, will be added`,
+    gross: 'is? included|inclusive|incl|in, included? in the|this|that price|amount|sum',
   },
+  /** May stand between "VAT" and what is said about it. */
+  modeLink: 'is|are|already|still, will|should be',
   modeAlone: { net: 'net|netto', gross: 'gross|brutto' },
+  /** These say it wherever they stand. */
+  modeOfPrice: {
+    net: 'net price|amount|sum|total, price|prices|amount|amounts|thats is|are? net, tax base',
+    gross: 'gross price|amount|sum|total, price|prices|amount|amounts|thats is|are? gross',
+  },
   reverseCharge: 'under|with|as? reverse -? charge|charged',
   due: `payment? is? due date? is?, payable, to? be? paid, to? pay, payment term|terms?, terms, deadline, maturity, valid, validity, expires|expiring, give|giving them|him|her`,
   dueAfter: 'to pay, payment? term|terms, due date?, !net, for payment, payment, validity',
@@ -226,6 +259,7 @@ export const en = {
   ago: 'ago',
   endOf: 'end of? the?',
   monthEnd: 'eom, month -? end',
+  midMonth: 'mid -?, middle of the?',
   which: { '-1': 'last|previous|past', 0: 'this|current', 1: 'next|following' },
   quarter: 'quarter',
   weekday: {
@@ -286,7 +320,9 @@ export const en = {
   otherBusiness: `owe|owes|owed|owing|paid|pays|unpaid|overdue|outstanding|remind|reminder|chase|cancel|delete|remove|void|show|list|find|search|open|mark|resend|download|export|check|
     spent|bought|expense|received|got|sent|forgot|call|called|meeting|meet|lunch|said|says|wrong|already|yet|status|lost|hate|love|later, look up, thanks for, thank you for, dont|not|never`,
   /** Keywords that are still understood with a slip of the finger. */
-  spelling: 'invoice proforma receipt including excluding thousand tomorrow quotation',
+  spelling: 'invoice proforma receipt including excluding tomorrow quotation',
+  /** The same, where a number stands just before. */
+  spellingAfterNumber: 'hundred thousand million euro euros dollars pounds',
 };
 
 export type Words = typeof en;

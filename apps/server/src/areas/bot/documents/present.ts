@@ -6,12 +6,19 @@ import { cardReply, type Chat } from '../chat';
 import type { Action, Consent, DocumentTask, Prompt } from '../state';
 import { draftCard, fingerprint } from './summary';
 
-export const taskFor = ({ id, version, content, origin }: DocumentDetail): DocumentTask => ({
+export const taskFor = ({
+  id,
+  version,
+  content,
+  origin,
+  dueDate,
+}: DocumentDetail): DocumentTask => ({
   kind: 'document',
   id,
   version,
   content,
   origin,
+  dueDate,
 });
 
 /** The draft as it is now; null if it has been deleted in the app. */

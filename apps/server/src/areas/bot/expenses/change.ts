@@ -17,10 +17,9 @@ export function changeExpense(task: ExpenseTask, said: ExpenseReading): void {
   const wasPaidAtOnce = fields.paidDate === fields.date;
   const [row, otherRow] = fields.vatRows ?? [];
   const rate = said.vatRate ?? (otherRow ? undefined : row?.rate);
+  const total = said.difference ? Math.abs(fields.totalGross ?? 0) + said.difference : said.total;
   const amount =
-    said.total === undefined
-      ? undefined
-      : said.total + (said.net ? percentOf(said.total, rate ?? 0) : 0);
+    total === undefined ? undefined : total + (said.net ? percentOf(total, rate ?? 0) : 0);
 
   // A refund stays a refund when only its size is corrected.
   set('totalGross', amount !== undefined && (fields.totalGross ?? 0) < 0 ? negate(amount) : amount);
@@ -30,7 +29,7 @@ export function changeExpense(task: ExpenseTask, said: ExpenseReading): void {
   set('supplierIco', said.ico);
   set('supplierDic', said.dic);
   set('number', said.number);
-  if (said.total !== undefined || said.vatRate !== undefined) {
+  if (total !== undefined || said.vatRate !== undefined) {
     // Printed VAT of several rates cannot be spread over a new total, so it is dropped.
     set('vatRows', rate && fields.totalGross ? [vatRowFromGross(fields.totalGross, rate)] : []);
   }

@@ -19,7 +19,11 @@ export const newExpenseTask = (
   readAt: chat.scope.platform.clock.now().toISOString(),
 });
 
-export async function startExpenses(chat: Chat, readings: ExpenseReading[]): Promise<void> {
+export async function startExpenses(
+  chat: Chat,
+  readings: ExpenseReading[],
+  joins: boolean,
+): Promise<void> {
   requirePermission(chat.scope, 'write');
   const today = chat.scope.today();
   const tasks = readings.map((reading, i) => {
@@ -28,6 +32,8 @@ export async function startExpenses(chat: Chat, readings: ExpenseReading[]): Pro
     if (reading.doubtful) task.doubtful.push('totalGross');
     return task;
   });
+  // "And 120 for coffee" joins the expense that is waiting, so that a yes to each saves both.
+  if (joins && chat.task?.kind === 'expense') chat.task.batch = chat.turnId;
   chat.start(...tasks);
   await present(chat);
 }
