@@ -1,35 +1,14 @@
-import {
-  MAX_AMOUNT,
-  decimalToMinor,
-  isDay,
-  minorToDecimal,
-  parseDecimal,
-  type Day,
-  type Decimal,
-  type Minor,
-} from '@haler/core';
-import { tag, textAt, writeXml, type XmlElement, type XmlTag } from '../xml';
+import { decimalToMinor, minorToDecimal, type Decimal, type Minor } from '@haler/core';
+import { tag, textAt, valueReaders, writeXml, type XmlElement, type XmlTag } from '../xml';
 import { badValue } from './entries';
 import { quotient } from './sums';
 
 type From = XmlElement | undefined;
 
-export function decimalAt(from: From, path: string): Decimal | null {
-  const text = textAt(from, path);
-  if (text === null) return null;
-  const value = text.length <= 40 ? parseDecimal(text.replace(/^\+/, '')) : null;
-  if (value === null || Math.abs(Number(value)) * 100 > MAX_AMOUNT) throw badValue(text);
-  return value;
-}
+export const { decimalAt, dayAt } = valueReaders(({ text }) => badValue(text));
 
 export const amountAt = (from: From, path: string): Minor =>
   decimalToMinor(decimalAt(from, path) ?? 0);
-
-export function dayAt(from: From, path: string): Day | null {
-  const day = textAt(from, path)?.slice(0, 10) ?? null;
-  if (day !== null && !isDay(day)) throw badValue(day);
-  return day;
-}
 
 export const flagAt = (from: From, path: string) =>
   ['1', 'true'].includes(textAt(from, path)?.toLowerCase() ?? '');

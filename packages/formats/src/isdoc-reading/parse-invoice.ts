@@ -1,19 +1,15 @@
 import {
   decimalToMinor,
   fromFraction,
-  isDay,
-  MAX_AMOUNT,
   normalizeIco,
   parseBankAccount,
-  parseDecimal,
   scale,
   toFraction,
-  type Day,
   type Decimal,
   type Minor,
 } from '@haler/core';
 import { PaperError } from '../paper';
-import { descendants, elementAt, elementsAt, textAt, type XmlElement } from '../xml';
+import { descendants, elementAt, elementsAt, textAt, valueReaders, type XmlElement } from '../xml';
 import { ISDOC_TYPES, type IsdocInvoice, type IsdocLine, type IsdocParty } from './types';
 
 type From = XmlElement | undefined;
@@ -26,18 +22,7 @@ const PAYMENT_METHODS: Record<string, IsdocInvoice['paymentMethod']> = {
 
 const broken = (what: string) => new PaperError('broken', `The ISDOC file has no valid ${what}`);
 
-function decimalAt(from: From, path: string): Decimal | null {
-  const text = textAt(from, path);
-  const value = text && text.length <= 40 ? parseDecimal(text.replace(/^\+/, '')) : null;
-  if (text && (value === null || Math.abs(Number(value)) * 100 > MAX_AMOUNT)) throw broken(path);
-  return value;
-}
-
-function dayAt(from: From, path: string): Day | null {
-  const day = textAt(from, path)?.slice(0, 10) ?? null;
-  if (day !== null && !isDay(day)) throw broken(path);
-  return day;
-}
+const { decimalAt, dayAt } = valueReaders(({ path }) => broken(path));
 
 function readParty(party: XmlElement): IsdocParty {
   const address = (name: string) => textAt(party, `PostalAddress/${name}`) ?? '';

@@ -11,7 +11,7 @@ import {
   useFormat,
   useToday,
 } from '../../hooks';
-import { Button, MoneyField, SelectField, Sheet, Text } from '../common';
+import { FormSheet, MoneyField, SelectField, Sheet, Text } from '../common';
 
 const schema = object({
   month: rules.text(),
@@ -62,12 +62,13 @@ export function RunSheet({ employees, latest, onClose }: Props) {
       </Sheet>
     );
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('run')}
-      dirty={form.formState.isDirty}
+      form={form}
+      action={t('workOut')}
+      busy={run.isPending}
+      onSubmit={submit}
       onClose={onClose}
-      footer={<Button grow label={t('workOut')} busy={run.isPending} onPress={submit} />}
     >
       <SelectField
         control={form.control}
@@ -88,6 +89,6 @@ export function RunSheet({ employees, latest, onClose }: Props) {
             />
           ),
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
