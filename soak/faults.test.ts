@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { eventually } from '../tools/programs';
 import { execute, halerProcess, mailServer, scratchFolder } from './support/haler';
+import { importInSteps } from './support/importing';
 import { keepInvoicing } from './support/invoicing';
 import { startPostgres } from './support/services';
 
@@ -28,13 +29,17 @@ async function busyServer(settings = {}) {
   return { haler, owner, mail, load, progress, finish };
 }
 
-test('50 kills lose nothing acknowledged and leave no gap', async () => {
-  const { haler, finish } = await busyServer();
-  for (const pause of fc.sample(fc.noBias(fc.integer({ min: 100, max: 1200 })), 50)) {
+test('50 kills during issuing, sending and importing lose nothing acknowledged and leave no gap', async () => {
+  const { haler, owner, finish } = await busyServer();
+  const imports = importInSteps(owner);
+  const pauses = fc.sample(fc.noBias(fc.integer({ min: 100, max: 1200 })), 50);
+  for (const [kill, pause] of pauses.entries()) {
+    if (kill % 5 === 0) await imports.step();
     await sleep(pause);
     await haler.stop('SIGKILL');
     await haler.start();
   }
+  await imports.finish();
   await finish();
 });
 

@@ -21,6 +21,10 @@ import { WRITTEN_ON } from './data-set';
 
 async function writeDocuments({ platform }: TestServer, owner: TestUser) {
   const { draft, issue, issued, pay, on } = await openBooks(owner, { email: 'nord@example.com' });
+  await owner.call(documentRoutes.saveSeries, {
+    params: { type: 'quote' },
+    body: { format: 'N{YYYY}-{NNN}' },
+  });
   const quote = await issued({ type: 'quote' });
   const convert = (from: { id: string }, to: 'advance' | 'invoice', percent = 100) =>
     owner.call(documentRoutes.convert, { ...on(from), body: { to, percent } });

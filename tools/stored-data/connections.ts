@@ -7,7 +7,7 @@ import { takeMail } from '../../apps/server/src/areas/mailbox';
 import { seedRegister } from '../../apps/server/src/areas/register/demo';
 import { fio } from '../../apps/server/src/outside/banks';
 import { csobGateway } from '../../apps/server/src/outside/csob-gateway';
-import { madeUpCertificate } from '../../apps/server/src/outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../../apps/server/src/outside/certificates/made-up';
 import { MADE_UP } from '../../apps/server/src/outside/registers/made-up-subjects';
 import { found } from '../../apps/server/src/platform';
 import type { TestServer, TestUser } from '../../apps/server/src/testing';

@@ -1,8 +1,9 @@
 import { dataBoxRoutes } from '@haler/contract/data-box';
+import { ledgerRoutes } from '@haler/contract/ledger';
 import { taxRoutes } from '@haler/contract/taxes';
 import { asMessage, madeUpLetters } from '../../apps/server/src/areas/data-box/made-up-letters';
 import { isds } from '../../apps/server/src/outside/isds';
-import { madeUpCertificate } from '../../apps/server/src/outside/isds/made-up-certificate';
+import { madeUpCertificate } from '../../apps/server/src/outside/certificates/made-up';
 import { found } from '../../apps/server/src/platform';
 import type { TestServer, TestUser } from '../../apps/server/src/testing';
 
@@ -29,9 +30,14 @@ async function answerLetter(server: TestServer, owner: TestUser) {
   await owner.call(dataBoxRoutes.sendReply, { params, body: { version: 2 } });
 }
 
-/** Dealings with the state: a letter with its reply, and a filed return. */
+/** A letter with its reply, the accounts, and a filed return. */
 export async function writeOffice(server: TestServer, owner: TestUser) {
   await answerLetter(server, owner);
+  await owner.call(ledgerRoutes.saveAccount, {
+    body: { code: '518100', czechName: 'Nájem', name: 'Rent' },
+  });
+  // Reading the books posts what is not in them yet.
+  await owner.call(ledgerRoutes.trialBalance);
   await owner.call(taxRoutes.saveProfile, {
     body: { year: 2026, version: null, profile: { regime: 'company', activityCode: '731100' } },
   });

@@ -18,6 +18,7 @@ const PASSING = {
   provider_records: 'a sign-in under way',
   chat_link_codes: 'a code that was shown and not yet sent to the bot',
   matrix_queue: 'chat messages under way',
+  rate_windows: 'counts for rate limits',
   scheduled_runs: 'when each job last ran; without it, they run again',
 };
 
@@ -85,7 +86,7 @@ describe.each(versions)('the data of version %s', version => {
     for (const { name } of await query(
       "select tablename as name from pg_tables where schemaname = 'public'",
     ))
-      if ((await query(`select from "${name}" limit 1`)).length === 0) empty.push(name);
+      if ((await query(`select 1 from "${name}" limit 1`)).length === 0) empty.push(name);
     expect(empty.filter(name => !PASSING[name])).toEqual([]);
   });
 
