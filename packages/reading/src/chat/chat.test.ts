@@ -51,6 +51,7 @@ test.each([
   ['2 hours fewer', { edits: [{ index: 0, values: { qty: '4' } }] }],
   ['printing is free', { edits: [{ op: 'remove', index: 1 }] }],
   ['raise the printing by 10%', { edits: [{ index: 1, values: { unitPrice: 49500 } }] }],
+  ['take off an hour', { edits: [{ index: 0, values: { qty: '5' } }] }],
   ['30 days', { dueDate: '2027-04-09', edits: [] }],
   ['in euros, and remove the thingy', { currency: 'EUR', partial: true }],
 ])('correction: %s', (text, correction) =>
@@ -137,4 +138,9 @@ test.each([
   ['add a 50 tip', { difference: 5000 }],
 ])('a change to an expense: %s', (text, change) =>
   expect(intent(text, { ...idle, open: { kind: 'expense' } })).toMatchObject({ change }),
+);
+
+test.each(['their order number is 1234', 'just checking the printing'])(
+  'a remark changes nothing: %s',
+  text => expect(intent(text).kind).toBe('unknown'),
 );

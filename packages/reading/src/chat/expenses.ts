@@ -158,6 +158,8 @@ function signOf(scan: Scan, { start, end }: Amount): number {
 /** "No, it was 380", "that was on Monday", "category travel". Null if nothing is understood. */
 export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | null {
   const scan = whole.fork();
+  // A private share is entered in the app.
+  if (scan.first(CHAT.privateUse)) return null;
   takeOldAmount(scan);
   const circumstances = takeCircumstances(scan, today);
   const fields = scan.all(CHAT.field).map(word => word.value);

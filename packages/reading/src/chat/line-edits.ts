@@ -82,6 +82,11 @@ function additions(scan: Scan, today: Day): LineEdit[] {
   }));
 }
 
+/** "The PO number is 4500" and "I'll be back at 1500" name no work. */
+const isRemark = (scan: Scan, { amount }: Figure) =>
+  (scan.first(WORDS.remark) ??
+    scan.before(WORDS.label, scan.skipBack(amount.start, WORDS.link))) !== null;
+
 type Verb = 'add' | 'remove' | 'set';
 
 interface Setting {
@@ -126,9 +131,14 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
   const aboutLine = figures.length === 1 && (!words || named !== null);
   const lessens = less && said.length === 1;
 
+  // "Add an hour", "o hodinu míň": a unit alone is one of it.
+  const lowers = less || verb === 'remove' || scan.first(CHAT.lower) !== null;
+  const isStep = lowers || verb === 'add' || scan.first(CHAT.more) !== null;
+  if (line && line.qty !== '1' && !figure && !words && isStep && scan.first(CHAT.oneUnit))
+    return [{ op: 'set', index, values: increased(line, { qty: '1' }, 0, lowers ? -1 : 1) }];
   if (verb === 'remove') {
     if (line && figure && aboutLine && valued(figure.amount) !== index)
-      return [{ op: 'set', index, values: increased(line, values, figure, -1) }];
+      return [{ op: 'set', index, values: increased(line, values, figure.amount.minor, -1) }];
     return words && named === null && numbered === null ? [] : [{ op: 'remove', index }];
   }
   if (scan.first(WORDS.discount) && figure && named === null) return additions(scan, today);
@@ -146,7 +156,12 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
       {
         op: 'set',
         index,
-        values: increased(line, values, figure, lessens || scan.first(CHAT.lower) ? -1 : 1),
+        values: increased(
+          line,
+          values,
+          figure.amount.minor,
+          lessens || scan.first(CHAT.lower) ? -1 : 1,
+        ),
       },
     ];
   }
@@ -159,6 +174,7 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
   if (figure) {
     const isOtherWork =
       words !== '' && named === null && numbered === null && values.unitPrice !== undefined;
+    if (isOtherWork && isRemark(scan, figure) && !marked) return [];
     if (scan.first(CHAT.everyLine)) return lines.map((_, index) => ({ op: 'set', index, values }));
     if (isOtherWork && replaced !== null)
       return [{ op: 'set', index: replaced, values: { ...values, text: words } }];
@@ -184,7 +200,10 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
       : [];
   }
   // "No hosting", "only the logo".
-  if (named !== null && lines.length > 1 && scan.rest().length <= 4) {
+  const bare = scan.fork();
+  bare.takeAll(CHAT.only, WORDS.not);
+  const isNameAlone = wordsLeft(bare, []).split(' ').length <= (line?.text.split(' ').length ?? 0);
+  if (named !== null && lines.length > 1 && isNameAlone) {
     const kept = scan.first(CHAT.only) !== null;
     const refused = scan.all(WORDS.not).some(word => !scan.isBreak(word.end));
     if (kept || refused)
@@ -250,7 +269,15 @@ export function readLineEdits(scan: Scan, setting: Setting): LineEdit[] {
         next,
         lines.map(line => line.text),
       ) !== null;
-    return parts || (scan.at(CHAT.change, joint.end) && !scan.at(CHAT.old, joint.end))
+    // "Make it 2,500 and 500 for cards" changes one line and adds another.
+    const prices = (part: Scan) =>
+      findFigures(part, today).filter(({ amount, unit }) => !unit && amount.numeral.value >= 50);
+    const addsWork =
+      !scan.isSign(i, ',;') &&
+      prices(scan.fork({ start: 0, end: i })).length > 0 &&
+      prices(next).length > 0 &&
+      wordsLeft(next, prices(next)) !== '';
+    return parts || addsWork || (scan.at(CHAT.change, joint.end) && !scan.at(CHAT.old, joint.end))
       ? { ...joint, verb: 'set' as Verb }
       : null;
   });
@@ -263,7 +290,8 @@ export function readLineEdits(scan: Scan, setting: Setting): LineEdit[] {
   const isTrailing = (i: number) =>
     clauses[i]?.verb === 'remove' &&
     wordsLeft(scan.fork(spanOf(i)), []) === '' &&
-    !scan.fork(spanOf(i)).first(CHAT.line);
+    !scan.fork(spanOf(i)).first(CHAT.line) &&
+    !scan.fork(spanOf(i)).first(CHAT.oneUnit);
   return clauses.flatMap(({ verb }, i) =>
     isTrailing(i + 1)
       ? []

@@ -127,11 +127,10 @@ export function valuesOf(
 export function increased(
   line: ShownLine,
   values: LineValues,
-  figure: Figure,
+  amount: Minor,
   sign: number,
 ): LineValues {
-  if (values.unitPrice !== undefined)
-    return { unitPrice: line.unitPrice + sign * figure.amount.minor };
+  if (values.unitPrice !== undefined) return { unitPrice: line.unitPrice + sign * amount };
   const [a, b] = [toFraction(line.qty), toFraction(values.qty ?? 0)];
   const numerator = a.numerator * b.denominator + BigInt(sign) * b.numerator * a.denominator;
   return { qty: fromFraction({ numerator, denominator: a.denominator * b.denominator }, 3) };

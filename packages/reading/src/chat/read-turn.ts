@@ -145,7 +145,9 @@ function startsDocument(
   const adds = scan.at(CHAT.add, scan.skip(0, CHAT.but)) !== null;
   if (reading.namesType ? !hasCustomer(reading) : adds || !isSaved(reading)) return false;
   const [priced, described] = [reading.lines.length > 0, isDescribed(reading)];
-  if (isCorrecting(scan)) return priced && described;
+  // In "but bill only 5" no customer is named.
+  if (isCorrecting(scan))
+    return priced && described && (isSaved(reading) || /\p{Lu}/u.test(reading.customer.name ?? ''));
   return reading.namesType ? priced || described || !asked : priced && described && !asked;
 }
 

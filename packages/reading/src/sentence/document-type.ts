@@ -1,3 +1,4 @@
+import { amountAt } from './money';
 import type { Match, Span } from './phrases';
 import type { Scan } from './scan';
 import { WORDS } from './words';
@@ -45,9 +46,11 @@ function refusalOf(scan: Scan, word: Span): Span | null {
 
 /** Finds the kind of document, and takes nothing: a customer's name may hold the same words. */
 export function findType(scan: Scan): TypeReading | null {
-  // "Don't charge VAT" refuses no document.
+  // "Don't charge VAT" and "don't charge the 500" refuse no document.
   const refused = [...scan.all(WORDS.type), ...scan.all(WORDS.looseType)]
-    .filter(word => !scan.at(WORDS.vat, word.end))
+    .filter(
+      word => !scan.at(WORDS.vat, word.end) && !amountAt(scan, scan.skip(word.end, WORDS.article)),
+    )
     .flatMap(word => refusalOf(scan, word) ?? []);
   const isWanted = (word: Span) =>
     !refused.some(span => span.start <= word.start && word.start < span.end);
@@ -62,7 +65,16 @@ export function findType(scan: Scan): TypeReading | null {
   const opening = loose.find(
     word => !describes(scan, word) && (!first || word.start < first.start),
   );
-  const leads = opening && (!first || adjoins(scan, 0, opening.start));
+  // "Nabídku schválili, vystav fakturu": a later clause with its own verb gives the order.
+  const isOrderedLater =
+    opening &&
+    first &&
+    scan
+      .all(WORDS.create)
+      .some(
+        ({ start }) => start > opening.end && start < first.start && scan.isSign(start - 1, ',;-'),
+      );
+  const leads = opening && (!first || (adjoins(scan, 0, opening.start) && !isOrderedLater));
   const head = leads ? opening : (first ?? null);
   if (!head) return null;
 

@@ -18,7 +18,8 @@ interface Findings {
 function opensWithQuestion(whole: Scan): boolean {
   const asksAt = (i: number) =>
     (whole.at(WORDS.question, i)?.end ?? 0) >= (whole.at(WORDS.filler, i)?.end ?? 1);
-  let opening = 0;
+  // "And how…", "а как…".
+  let opening = whole.at(WORDS.link, 0) && asksAt(1) ? 1 : whole.skip(0, WORDS.and);
   while (!asksAt(opening) && (whole.isSign(opening, ',!') || whole.at(WORDS.filler, opening))) {
     opening = whole.at(WORDS.filler, opening)?.end ?? opening + 1;
   }

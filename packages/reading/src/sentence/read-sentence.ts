@@ -115,6 +115,11 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
     scan.first(WORDS.otherCurrency) !== null;
   const modes = new Set(terms.vat.flatMap(phrase => phrase.mode ?? []));
   const rates = new Set(terms.vat.flatMap(phrase => phrase.rate ?? []));
+  // "Design 5,000 and books 1,000 at 12% VAT".
+  const rateMayBeOneLines =
+    lines.length > 1 &&
+    rates.size === 1 &&
+    terms.vat.some(({ rate, start }) => rate !== null && rate !== 21 && !whole.isBreak(start - 1));
   const impliedInterval = per === 'month' ? 'monthly' : per === 'year' ? 'yearly' : null;
   const doubts: Record<SentenceField, boolean> = {
     type: (type?.doubtful ?? mayNameType(scan)) || (cash !== null && type?.value !== 'cashReceipt'),
@@ -125,7 +130,7 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
       terms.dueDate === null
         ? scan.first(WORDS.dueWord) !== null
         : terms.dueDate < (terms.issueDate ?? today),
-    vat: modes.size > 1 || hasLooseVat(scan),
+    vat: modes.size > 1 || rateMayBeOneLines || hasLooseVat(scan),
     language: terms.otherLanguage,
     recurring: terms.recurring === null && (impliedInterval ?? otherInterval) !== null,
   };

@@ -42,6 +42,8 @@ describe('what could be read otherwise is marked', () => {
     ['Nightline logo and banner, 2000 each', 'lines'],
     ['Nightline 1o00 for design and 200 for travel', 'lines'],
     ['Nightline five hundered for design', 'lines'],
+    ['Nightline 4500 for printing, 1000 copies', 'lines'],
+    ['Nightline 4500 for design, 500 already paid', 'lines'],
     ['Nightline 500 dirhams for design', 'currency'],
     ['Nightline 500 for design, sort the VAT out somehow', 'vat'],
     ["Nightline 500 for design, don't add VAT", 'vat'],

@@ -36,7 +36,7 @@ function languageAt(scan: Scan, start: number, type: Span | null): Match<Documen
   const said = alone && alone.end >= (name?.end ?? 0) ? alone : name;
   if (!said || scan.before(WORDS.languageWork, start) || scan.at(WORDS.currency, said.start))
     return null;
-  const noun = scan.at(WORDS.languageNoun, said.end);
+  const noun = scan.at(WORDS.languageNoun, said.end + (scan.isSign(said.end, '-') ? 1 : 0));
   const match = { start, end: noun?.end ?? said.end, value: said.value };
   // "German invoice", "English version of the invoice".
   const place = noun ? scan.skip(match.end, WORDS.about, WORDS.article) : match.end;

@@ -20,6 +20,13 @@ function rateAt(scan: Scan, start: number, needsSign: boolean): Match<number> | 
   return sign || bare ? { start, end: sign?.end ?? numeral.end, value: numeral.value } : null;
 }
 
+function isNegated(scan: Scan, start: number): boolean {
+  for (let end = start; end > start - 3 && scan.free(end - 1)?.kind === 'word'; end--) {
+    if (scan.before(WORDS.not, end)) return true;
+  }
+  return false;
+}
+
 /** "VAT is already included", "DPH se připočte". */
 const modeAfter = (scan: Scan, start: number) =>
   scan.at(WORDS.modeAfter, start) ?? scan.at(WORDS.modeAfter, scan.skip(start, WORDS.modeLink));
@@ -41,7 +48,7 @@ function namedRateAt(scan: Scan, start: number, mode: PriceMode | null): VatPhra
 function vatAt(scan: Scan, start: number): VatPhrase | null {
   const mode = scan.at(WORDS.mode, start);
   // "Don't add VAT" may mean that there is none, or that it is in the price.
-  if (mode && scan.before(WORDS.not, start)) return null;
+  if (mode && isNegated(scan, start)) return null;
   const afterMode = mode ? mode.end + (scan.isSign(mode.end, '-') ? 1 : 0) : start;
   const place = scan.skip(afterMode, WORDS.vatRate, WORDS.article);
   const named = namedRateAt(scan, place, mode?.value ?? null);

@@ -99,7 +99,10 @@ function lineOf(scan: Scan, group: Group) {
     text: text || (unitWord.length > 3 ? unitWord : ''),
     qty: counted?.amount.numeral.exact ?? '1',
     unit: counted ? (counted.unit?.value ?? price.per) : null,
-    unitPrice: reduces && group.start > 0 ? negate(price.amount.minor) : price.amount.minor,
+    unitPrice:
+      reduces && (group.start > 0 || group.end < scan.tokens.length)
+        ? negate(price.amount.minor)
+        : price.amount.minor,
     vatRate: null,
   };
   if (counted?.unit?.value === 'minute' && price.per === 'hour') {
@@ -110,7 +113,7 @@ function lineOf(scan: Scan, group: Group) {
   }
   const otherUnit = counted?.unit && price.per && counted.unit.value !== price.per;
   const rounded = /\.\d{3}/.test(price.amount.numeral.exact);
-  return { line, sure: sure && !otherUnit && !rounded };
+  return { line, sure: sure && !otherUnit && !rounded && !dashed };
 }
 
 /**

@@ -1,6 +1,7 @@
 // The best layout is believed only if nothing that it leaves over could change the sum.
 import type { Scan } from '../scan';
 import { WORDS } from '../words';
+import { describe } from './description';
 import type { Figure } from './figures';
 import type { Group } from './layouts';
 
@@ -72,7 +73,28 @@ function isUnlikelyPrice(
   );
 }
 
+/** A bare number that opens its line and has a word right after it, as a count does. */
+const looksCounted = (scan: Scan, { price: { amount, isRate }, quantity, start }: Group) =>
+  !quantity &&
+  !isRate &&
+  !amount.isMoney &&
+  !scan.isBreak(amount.end) &&
+  !scan.at(WORDS.for, amount.end) &&
+  !scan.at(WORDS.about, amount.end) &&
+  !describe(scan, { start, end: amount.start });
+
+/** A later number may be no line: "…, 150 guests", "…, 500 already paid", "…, advance 500". */
+function mayBeRemark(scan: Scan, group: Group, first: Group): boolean {
+  const words = scan.fork(group);
+  return (
+    (looksCounted(scan, group) && !looksCounted(scan, first)) ||
+    (words.first(WORDS.remark) ?? words.first(WORDS.moneyTalk)) !== null ||
+    words.all(WORDS.looseType).some(word => word.value === 'advance')
+  );
+}
+
 export function hasLooseEnds(scan: Scan, figures: readonly Figure[], groups: readonly Group[]) {
+  const [first, ...later] = groups;
   const used = groups.flatMap(group => [group.price, group.quantity]);
   return (
     figures.some(
@@ -84,6 +106,8 @@ export function hasLooseEnds(scan: Scan, figures: readonly Figure[], groups: rea
         isReckonedWith(scan, group.price, i === 0) ||
         isUnlikelyPrice(scan, group, i === 0),
     ) ||
+    later.some(group => first && mayBeRemark(scan, group, first)) ||
+    groups.some(({ price }) => scan.at(WORDS.cents, price.amount.end)) ||
     hasGarbledNumber(scan, figures) ||
     (scan.first(WORDS.percent) ?? scan.first(WORDS.otherCurrency)) !== null
   );

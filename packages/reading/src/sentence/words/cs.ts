@@ -21,7 +21,8 @@ export const cs: Words = {
       'účtenka|účtenku, zaplatil*|zaplacen*|placen*|platil*|přijato|přijal*? jsem|mi? hotově, zaplatil*|zaplacen*|placen*|platil*|přijato|přijal*? jsem|mi? v hotovosti',
   },
   not: `ne|nechci|nedělej|nevystavuj|neposílej|nepotřebuju|nepotřebuji|žádnou|žádná|žádný|nikoli|nikoliv|místo|namísto,
-      nepřičítej|nepřidávej|nepřipočítávej`,
+      nepřičítej|nepřidávej|nepřipočítávej,
+      není|nejsou`,
   notNeeded: 'není|netřeba|nechci|nedělej|nepotřebuju|nepotřebuji potřeba|nutná|třeba?',
   typeHint: 'zpět|zpátky|přeplat*|předem|dopředu',
   cash: 'hotově|hotovost|hotovosti|keš, na ruku',
@@ -108,7 +109,7 @@ export const cs: Words = {
   },
   numberAnd: '',
   point: 'celá|celé|celých',
-  cents: 'haléřů|haléře|hal|centů|centy',
+  cents: 'haléřů|haléře|hal|centů|centy, haléřích|centech',
   ordinal: {
     1: 'prvního|prvnímu',
     2: 'druhého',
@@ -183,6 +184,7 @@ export const cs: Words = {
   insteadOf: 'místo|namísto|nikoli|nikoliv, a ne',
   reckoning:
     'polovin*|půlk*|třetin*|čtvrtin*|dvojnásob*|mezi|nebo|rozděl*|původně|normálně|bylo|zaplatil*|zaplacen*|uhradil*|uhrazen*|včetně|vč|kromě|bez, z toho|čehož|celkových',
+  remark: 'už|již|zbytek|později|příště|minule|neúčtuj|nefakturuj|nepočítej|adresa|číslo|penále',
   percent: 'procent|procenta|procento|procenty|procentní|proc',
   vat: 'dph|daň|daně|daní|dépéhá',
   vatRate: 'sazba|sazbou|sazbě|sazbu, v|ve sazbě|výši, sazby',

@@ -16,7 +16,8 @@ export const en = {
     quote: 'quote, estimate, offer, proposal, bid, price up, quoting, would|will cost',
     cashReceipt: 'receipt, paid|received|got? me? in? cash',
   },
-  not: 'no|not|never, no need for, dont|not need|want|make|send, instead of, rather than, forget|skip, dont, do not',
+  not: `no|not|never, no need for, dont|not need|want|make|send, instead of, rather than, forget|skip, dont, do not,
+      isnt|arent|wasnt`,
   notNeeded: 'is? not needed|necessary, isnt needed',
   /** Left in a description, these may mean that the default, an invoice, is wrong. */
   typeHint: 'back|return|returned|overcharge|overcharged|overpaid|overpayment, up front',
@@ -26,7 +27,8 @@ export const en = {
   filler: `he|she, needs|has to be? billed|invoiced|charged, owes|owe me|us, i|we|ive|weve just? finished|delivered|completed|done, im not vat registered, im not a vat payer, please|pls|plz|kindly|hi|hello|hey|thanks|thx|cheers|ok|okay|um|umm|uh|uhm|er|erm|hmm|just|quick|quickly|also|yeah|right|alright|asap|like|basically|actually|maybe, !so|they|me|us|i|we|now|well|them|him|her|it|its|be,
     what i|we need|want is, how about, thank you, good morning|afternoon|evening, hi|hello|hey there|haler, can|could|would|will you|u|we|i, i|we need|want|have|wanna|gotta to?, id|wed like to?,
     i|we would like to?, need to?, lets, let us|me, go ahead and, time to, for me, help me, it|that is|was|should|will be?, thats|should, i|we did|worked, dont forget to, you know,
-      someone|somebody`,
+      someone|somebody,
+      only`,
   article: '!a|an|the|my|our|their|his|some|another',
   and: 'and|plus|&|+, and also|then|another, as well as, then',
   /** Before a customer. */
@@ -156,8 +158,8 @@ export const en = {
     JPY: '¥|jpy|yen',
   },
   /** Currencies that no document is issued in. */
-  otherCurrency:
-    'ron|bgn|rub|aed|inr|cny|rmb|ils|nzd|sgd|hkd|brl|mxn|zar|krw|rsd|kzt|btc|eth|usdt|usdc|₽|₹|₿, ruble*|rouble*|rupee*|yuan|dirham*|shekel*|peso|pesos|lira|lei|leva|dinar*|bitcoin*',
+  otherCurrency: `ron|bgn|rub|aed|inr|cny|rmb|ils|nzd|sgd|hkd|brl|mxn|zar|krw|rsd|kzt|btc|eth|usdt|usdc|₽|₹|₿, ruble*|rouble*|rupee*|yuan|dirham*|shekel*|peso|pesos|lira|lei|leva|dinar*|bitcoin*,
+      cad|kr`,
   inCurrency: '!in, currency is|to?, payable|paid|billed in, convert|converted it? to|into',
   unit: {
     hour: 'h|hr|hrs|hour|hours, man|billable|working -? hour|hours',
@@ -198,6 +200,9 @@ export const en = {
   /** Before a number, these make it a part of another or something to reckon with. */
   reckoning: `half|third|thirds|quarter|double|triple|twice|between|or|split|divided|shared|was|originally|normally|usually|paid|prepaid|received|owed|budget|max|maximum|approx|approximately,
     of which|that|this, out of, including|includes|incl|except|excluding|without, up to, apart from`,
+  /** Words around a number that tell about it, and describe no work. */
+  remark:
+    'will|ill|later|rest|remaining|already|dont|isnt|address|number|penalty, on me|us, last time, next time|month|year',
   percent: '%|percent|pct, per cent',
   vat: 'vat, !tax, vta, v a t',
   vatRate: 'rate of|is?, !at|of|is',
