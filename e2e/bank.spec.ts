@@ -57,7 +57,8 @@ test('a bank is connected, and a payment with no symbol is matched by hand and u
   });
   await openApp(page, owner, '/bank');
 
-  await button(page, /1234560005\/2010/).click();
+  await expect(button(page, /1234560005\/2010/)).toBeVisible();
+  await button(page, /^Connect a bank/).click();
   await page.getByLabel('API token').fill('token-1');
   await button(page, /^Connect$/).click();
   await expect(button(page, 'Disconnect')).toBeVisible();

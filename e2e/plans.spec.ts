@@ -1,4 +1,5 @@
 import { accountRoutes } from '@haler/contract/account';
+import { setUserPlan } from '../apps/server/src/platform';
 import { openBooks } from '../apps/server/src/testing/books';
 import { accessFaults, cutOffTexts, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -97,4 +98,20 @@ test('closing an account offers the export first, and can be taken back', async 
   await expect(shown(page, 'will be deleted on')).toBeVisible();
   await button(page, 'Keep my account').click();
   await expect(button(page, 'Close my account')).toBeVisible();
+});
+
+test('a member whose Team plan has ended reads, is told why, and can edit nothing', async ({
+  page,
+  server,
+}) => {
+  const owner = await server.owner();
+  const invoice = await (await openBooks(owner)).issued();
+  const member = await server.join(owner, 'member');
+  await setUserPlan(server.platform, owner.user.id, 'pro');
+  await openApp(page, member);
+  await expect(shown(page, 'read-only until its Team plan is renewed')).toBeVisible();
+  await expect(button(page, EDITS)).toHaveCount(0);
+  await page.goto(`/documents/${invoice.id}`);
+  await expect(shown(page, 'Translation')).toBeVisible();
+  await expect(button(page, EDITS)).toHaveCount(0);
 });

@@ -42,7 +42,7 @@ export function Calendar({ events }: { events: readonly TaxEvent[] }) {
           amount={event.amount === null ? undefined : crowns(event.amount)}
           badge={
             isOpen(event) ? (
-              <DeadlinePill day={event.dueDate} />
+              <DeadlinePill besideDate day={event.dueDate} />
             ) : (
               event.state === 'done' && <Pill tone="good" label={t('calendar.done')} />
             )

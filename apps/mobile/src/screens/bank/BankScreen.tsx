@@ -4,6 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountRow } from '../../components/bank/AccountRow';
+import { ConnectRow } from '../../components/bank/ConnectRow';
 import { StatementUpload } from '../../components/bank/StatementUpload';
 import { TransactionCard } from '../../components/bank/TransactionCard';
 import {
@@ -19,6 +20,7 @@ import { go, useApiQuery, useMay, usePagedQuery } from '../../hooks';
 export default function BankScreen() {
   const { t } = useTranslation(['bank', 'common']);
   const mayWrite = useMay('write');
+  const mayManage = useMay('manage');
   const [filter, setFilter] = useState<TransactionFilter>('all');
   const accounts = useApiQuery(bankRoutes.accounts).data?.items ?? [];
   const transactions = usePagedQuery(bankRoutes.transactions, { query: { filter } });
@@ -34,6 +36,7 @@ export default function BankScreen() {
             onPress={() => go.to('BankAccount', { id: account.id })}
           />
         ))}
+        {mayManage && <ConnectRow accounts={accounts} />}
         {mayWrite && (
           <ListRow
             icon={Mail}

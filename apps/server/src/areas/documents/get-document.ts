@@ -1,5 +1,5 @@
 import type { DocumentDetail } from '@haler/contract/documents';
-import { roleMay, type Day } from '@haler/core';
+import { memberMay, type Day } from '@haler/core';
 import { documentQr, withoutPastDate } from '@haler/core/documents';
 import { eq, inArray, or } from 'drizzle-orm';
 import type { Scope, Tx } from '../../platform';
@@ -50,7 +50,7 @@ export async function getDocument(
   const document = isIssued(stored)
     ? stored
     : { ...stored, ...copiedColumns(frozen, stored.origin?.customerName) };
-  const mayWrite = roleMay(scope.actor.role, 'write');
+  const mayWrite = memberMay({ role: scope.actor.role, pausedBy: scope.pausedBy }, 'write');
   const { taxableDate, origin, publicToken, paid, credited } = document;
   return {
     ...toRow(document, today),
