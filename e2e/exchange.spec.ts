@@ -51,3 +51,26 @@ test('a sheet is mapped, imported and exported again, and an assistant gets a to
   await expect(page.getByText('Token revoked')).toBeVisible();
   await expect(page.getByText(/^haler_/)).toBeHidden();
 });
+
+test('an import waits until it is told which invoice includes a paid advance', async ({
+  page,
+  server,
+}) => {
+  const csv = [
+    'Number,Type,Date,Client,Total,Status',
+    'Z-1,Advance,2026-03-01,Alfa,400,Paid',
+    'F-1,Invoice,2026-04-01,Alfa,1000,Paid',
+  ].join('\n');
+  await openApp(page, await server.owner(), '/settings/import');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose files').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'mine.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await expect(page.getByText('includes the paid advance Z-1?')).toBeVisible({ timeout: 30_000 });
+  await expect(button(page, 'Import 2')).toBeDisabled();
+  expect([...(await accessFaults(page)), ...(await cutOffTexts(page))]).toEqual([]);
+  await page.getByRole('radio', { name: /^F-1/ }).click();
+  await button(page, 'Import 2').click();
+  await expect(page.getByText('no automatic mail')).toBeVisible();
+});

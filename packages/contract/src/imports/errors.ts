@@ -162,6 +162,13 @@ export const importsErrors = {
     uk: 'Спершу вкажіть, з дня чи з місяця починаються дати.',
     ru: 'Сначала укажите, с дня или с месяца начинаются даты.',
   },
+  import_needs_advances: {
+    status: 422,
+    en: 'Say first which invoice deducts each paid advance.',
+    cs: 'Nejdřív u každé zaplacené zálohy určete, která faktura ji odečítá.',
+    uk: 'Спершу вкажіть, у якому рахунку зараховано кожен сплачений аванс.',
+    ru: 'Сначала укажите, в каком счёте зачтён каждый оплаченный аванс.',
+  },
   import_started: {
     status: 409,
     en: 'This import has already started.',

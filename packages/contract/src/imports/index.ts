@@ -20,6 +20,8 @@ export const importChoices = z.object({
   anyCompany: z.boolean().default(false),
   /** Takes as paid whatever comes from a file that has no paid state. */
   assumePaid: z.boolean().default(false),
+  /** By each question's `key`: the number of the invoice that deducts the advance, or null for none. */
+  advances: z.record(z.string().max(100), z.string().max(100).nullable()).default({}),
 });
 export type ImportChoices = z.output<typeof importChoices>;
 
@@ -52,7 +54,21 @@ export const importRecord = z.object({
 });
 export type ImportRecord = z.infer<typeof importRecord>;
 
+/** A paid advance that one of `invoices` may deduct, where the files do not tell. */
+const advanceQuestion = z.object({
+  key: z.string(),
+  number: z.string(),
+  name: z.string().nullable(),
+  date: day,
+  amount: total,
+  currency: z.string(),
+  invoices: z.array(z.object({ number: z.string(), date: day, total })),
+  isAnswered: z.boolean(),
+});
+export type AdvanceQuestion = z.infer<typeof advanceQuestion>;
+
 export const importQuestions = z.object({
+  advances: z.array(advanceQuestion).default([]),
   dateOrder: z.boolean(),
   anyCompany: z.boolean(),
   assumePaid: z.boolean(),
@@ -65,7 +81,7 @@ export const dataImport = z.object({
   state: z.enum(['reading', 'preview', 'running', 'done', 'failed']),
   fileNames: z.array(z.string()),
   choices: importChoices,
-  /** The choices that these files call for. An open `dateOrder` must be answered before it starts. */
+  /** The choices that these files call for. An open `dateOrder` or advance must be answered before it starts. */
   questions: importQuestions,
   sheets: z.array(importSheet),
   counts: z.record(z.enum(RECORD_STATES), z.int()),

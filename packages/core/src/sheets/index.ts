@@ -14,7 +14,7 @@ const DATES = ['issueDate', 'taxableDate', 'dueDate'] as const;
 export const FIELDS_OF_SHEET = {
   documents: [
     'number', 'type', ...DATES, ...PARTY, 'subject', ...SUMS, 'advances', 'advancesVat', 'variableSymbol',
-    'orderNumber', 'originalNumber', 'isAdvance', 'isReverseCharge',
+    'orderNumber', 'originalNumber', 'isAdvance', 'isReverseCharge', 'sourceId', 'related',
   ],
   expenses: ['number', ...DATES, ...PARTY, 'subject', 'category', ...SUMS, 'claimVat', 'privatePercent'],
   customers: [...PARTY, 'phone', 'note'],

@@ -45,6 +45,12 @@ export interface ExchangeDocument extends ExchangeSums {
   paymentMethod?: PaymentMethod | null;
   /** Null is unpaid. Left out, the file does not say. */
   paid?: { date: Day | null; amount: Minor } | null;
+  /** The file calls it paid, though `paid` may leave out an advance. */
+  isSettled?: boolean;
+  /** The numbers that the file names beside it, among which an advance finds its invoice. */
+  related?: string[];
+  /** The file does not say whether it deducts an advance. */
+  mayHideAdvance?: boolean;
   /** Voided with no credit note. */
   cancelled?: boolean;
   category?: ExpenseCategory | null;

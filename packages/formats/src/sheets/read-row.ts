@@ -63,7 +63,12 @@ function paidOf(cells: Cells, payable: Minor): ExchangeDocument['paid'] {
   return (['state', 'paidDate', 'paidAmount'] as const).some(cells.has) ? null : undefined;
 }
 
-export function readRow(cells: Cells, kind: SheetKind): Content {
+export function readRow(
+  cells: Cells,
+  kind: SheetKind,
+  related: string[],
+  usualType: 'invoice' | 'advance',
+): Content {
   const party = partyOf(cells);
   if (kind === 'customers') {
     return {
@@ -88,7 +93,7 @@ export function readRow(cells: Cells, kind: SheetKind): Content {
     currency,
     side: kind === 'expenses' ? 'received' : 'issued',
     type:
-      cells.flag('isAdvance') === 'yes' ? 'advance' : (cells.word('type', readType) ?? 'invoice'),
+      cells.flag('isAdvance') === 'yes' ? 'advance' : (cells.word('type', readType) ?? usualType),
     number: cells.identifier('number'),
     dueDate: cells.day('dueDate'),
     fxRate: currency === 'CZK' ? null : cells.rate('fxRate'),
@@ -100,6 +105,9 @@ export function readRow(cells: Cells, kind: SheetKind): Content {
     originalNumber: cells.identifier('originalNumber'),
     paymentMethod: readMethod(cells.text('paymentMethod')),
     paid: paidOf(cells, payableOf(sums)),
+    related,
+    mayHideAdvance: cells.amount('advances') === null,
+    isSettled: readState(cells.text('state')) === 'paid',
     cancelled: readState(cells.text('state')) === 'cancelled',
     category: readCategory(cells.text('category')),
     claimVat: cells.flag('claimVat') !== 'no',

@@ -3,8 +3,8 @@ import type { DateOrder, SheetMapping } from '@haler/core/sheets';
 import { entryAt, required, type Entry } from '../exchange';
 import { columnKey, findTable, type Row } from '../table';
 import { cellReader, type Cells } from './cells';
-import { deductPaidAdvances } from './paid-advances';
 import { readRow } from './read-row';
+import { relatedReader } from './related';
 import { headerScore, suggestMapping } from './suggest-mapping';
 
 const MOST_COLUMNS = 200;
@@ -48,6 +48,12 @@ function isFooter(row: Row, { text }: Cells, { kind }: SheetMapping): boolean {
   );
 }
 
+/** iDoklad exports advances by themselves, under the same headers as invoices. */
+const namesAdvances = (title: string) =>
+  /^((export|seznam|idoklad|vydane|vydanych) ?)*(zalohov|zalohy|proforma|advance)(?!.* (a|and) )/.test(
+    columnKey(title),
+  );
+
 export function readSheet(
   rows: Row[],
   file: string,
@@ -73,12 +79,18 @@ export function readSheet(
     return { outline, entries: [{ line: null, problem: { code: 'import_columns', values: {} } }] };
 
   const cellsOf = cellReader(table, mapping, choices.dateOrder);
+  const titles = [
+    file.split('/').at(-1) ?? '',
+    ...table.above.slice(0, 3).flatMap(row => row.cells),
+  ];
+  const hasTypes = (mapping.columns.type ?? mapping.columns.isAdvance) !== undefined;
+  const usualType = !hasTypes && titles.some(namesAdvances) ? 'advance' : 'invoice';
+  const relatedOf = relatedReader(table.rows.map(cellsOf));
   const entries = table.rows.flatMap(row => {
     const cells = cellsOf(row);
     return isFooter(row, cells, mapping)
       ? []
-      : entryAt(row.line, () => readRow(cells, mapping.kind));
+      : entryAt(row.line, () => readRow(cells, mapping.kind, relatedOf(cells), usualType));
   });
-  deductPaidAdvances(entries.flatMap(entry => ('document' in entry ? entry.document : [])));
   return { outline, entries };
 }

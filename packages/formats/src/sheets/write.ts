@@ -22,7 +22,14 @@ import { LEVELS } from './row-sums';
 type Language = 'cs' | 'en';
 type Values = Partial<Record<SheetField, string | null>>;
 
-const NOT_WRITTEN: SheetField[] = ['vatRate', 'owed', 'isAdvance', 'isReverseCharge'];
+const NOT_WRITTEN: readonly SheetField[] = [
+  'sourceId',
+  'related',
+  'vatRate',
+  'owed',
+  'isAdvance',
+  'isReverseCharge',
+];
 const IN_CROWNS: Names[] = [
   ['Základ přepočtený na koruny', 'Base converted to crowns'],
   ['DPH přepočtená na koruny', 'VAT converted to crowns'],

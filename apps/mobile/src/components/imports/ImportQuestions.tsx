@@ -4,6 +4,7 @@ import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
 import { go, useApiAction } from '../../hooks';
 import { Card, ListRow, RadioList, RowGroup, SwitchRow, Text } from '../common';
+import { AdvanceQuestions } from './AdvanceQuestions';
 
 export function ImportQuestions({
   data: { id, questions, choices, sheets },
@@ -40,6 +41,11 @@ export function ImportQuestions({
           ))}
         </Card>
       )}
+      <AdvanceQuestions
+        questions={questions.advances}
+        answers={choices.advances}
+        onChange={advances => change({ advances })}
+      />
       <RowGroup>
         {sheets.map(({ key, file, kind }) => (
           <ListRow

@@ -98,7 +98,10 @@ export default function ImportScreen() {
     if (state === 'done')
       return <Button grow label={t('common:done')} onPress={() => go.backTo('Imports')} />;
     const ready =
-      state === 'preview' && counts.new > 0 && !(questions.dateOrder && !choices.dateOrder);
+      state === 'preview' &&
+      counts.new > 0 &&
+      !(questions.dateOrder && !choices.dateOrder) &&
+      questions.advances.every(one => one.isAnswered);
     return (
       <>
         <Button

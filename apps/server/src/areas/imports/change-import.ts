@@ -1,4 +1,9 @@
-import { importChoices, type DataImport, type ImportChoices } from '@haler/contract/imports';
+import {
+  importChoices,
+  importQuestions,
+  type DataImport,
+  type ImportChoices,
+} from '@haler/contract/imports';
 import { and, eq, lt, ne } from 'drizzle-orm';
 import {
   AppError,
@@ -30,7 +35,7 @@ export async function uploadImport(scope: Scope, uploads: FileContent[]): Promis
   for (const upload of uploads)
     files.push({ id: (await storeFile(scope, upload, { temporary: true })).id, name: upload.name });
   return scope.transact(async tx => {
-    const questions = { dateOrder: false, anyCompany: false, assumePaid: false };
+    const questions = { dateOrder: false, anyCompany: false, assumePaid: false, advances: [] };
     const [row] = await tx
       .insert(imports)
       .values({
@@ -80,6 +85,8 @@ export function startImport(scope: Scope, importId: string, version: number): Pr
     if (row.state === 'preview') {
       if (row.questions.dateOrder && !row.choices.dateOrder)
         throw new AppError('import_needs_date_order');
+      if (importQuestions.parse(row.questions).advances.some(one => !one.isAnswered))
+        throw new AppError('import_needs_advances');
       await tx
         .update(imports)
         .set({ state: 'running', userId: found(scope.actor.userId) })

@@ -43,6 +43,12 @@ async function markDocuments(scope: Scope, records: PlannedRecord[]) {
         { pdfFileId },
         stated && { paid: stated.paid, cancelled: stated.cancelled },
       );
+    if (best)
+      best.record.ties = {
+        mayHideAdvance: twins.some(one => one.record.ties.mayHideAdvance),
+        related: twins.flatMap(one => one.record.ties.related),
+        isSettled: twins.some(one => one.record.ties.isSettled),
+      };
     for (const { record, document } of twins) {
       if (saved.has(key) ? saved.get(key) !== factsOf(record) : !agree) {
         Object.assign(record, {

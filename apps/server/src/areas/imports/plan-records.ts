@@ -7,6 +7,7 @@ import { payableOf, totalOf, type ExchangeDocument } from '@haler/formats/exchan
 import { oneLine } from '@haler/formats/text';
 import { AppError, inChunks, type Scope } from '../../platform';
 import { getRate } from '../rates';
+import type { Sale } from './pair-advances';
 import { remarkOf, type Found } from './read-files';
 import type { Planned, RecordRow, Remark } from './tables';
 import { toCustomer, toDocument, toExpense } from './to-books';
@@ -15,6 +16,7 @@ export type PlannedRecord = Pick<RecordRow, 'state' | 'kind' | 'shown' | 'remark
   /** Whether the file says if it is paid, and whether it lists lines. */
   saysPaid: boolean;
   hasLines: boolean;
+  ties: Pick<Sale, 'related' | 'isSettled' | 'mayHideAdvance'>;
 };
 
 export const isOfAnother = ({ ownerIco }: Found, company: Company) =>
@@ -88,6 +90,11 @@ export async function planRecords(
         shown: shownOf(found),
         saysPaid: found.document?.paid !== undefined,
         hasLines: Boolean(found.document?.lines.length),
+        ties: {
+          mayHideAdvance: found.document?.mayHideAdvance ?? false,
+          related: found.document?.related ?? [],
+          isSettled: found.document?.isSettled ?? false,
+        },
       };
       try {
         const planned = await plan(found);

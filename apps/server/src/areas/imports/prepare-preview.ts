@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { inChunks } from '../../platform';
 import { getCompany } from '../companies';
+import { deductAdvances } from './deduct-advances';
 import { defineImportJob } from './import-job';
 import { markKnownRecords } from './mark-known';
 import { isOfAnother, planRecords, type PlannedRecord } from './plan-records';
@@ -23,6 +24,7 @@ export const preparePreview = defineImportJob(
     const records = await planRecords(scope, company, row.choices, found);
     await markKnownRecords(scope, records);
     const questions = {
+      advances: await deductAdvances(scope, records, row.choices.advances),
       dateOrder:
         row.choices.dateOrder !== null ||
         found.some(one => one.problem?.code === 'table_ambiguous_date'),
