@@ -33,7 +33,7 @@ export interface TaxProfile extends Person {
   /** The kind of work, which also sets the flat-rate bands. */
   expensePercent: ExpensePercent;
   realExpenses: boolean;
-  /** Deductible costs that are not among the expenses: wages, depreciation. */
+  /** Deductible costs that are in neither the expenses nor payroll, such as depreciation. */
   otherExpenses: Minor;
   activity: Activity;
   firstMonth: number;

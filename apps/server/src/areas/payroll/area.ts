@@ -1,5 +1,7 @@
 import { payrollRoutes as routes } from '@haler/contract/payroll';
-import { handle, type Area } from '../../platform';
+import { handle, on, type Area } from '../../platform';
+import { costsWanted } from '../taxes/events';
+import { payrollCosts } from './costs';
 import { seedPayroll } from './demo';
 import { listEmployees, removeEmployee, saveEmployee } from './employees';
 import { payrollPdf } from './pdf';
@@ -22,6 +24,7 @@ export const payrollArea: Area = {
       payrollPdf(scope, params.runId, query.employeeId),
     ),
   ],
+  listeners: [on(costsWanted, payrollCosts)],
   todos: payrollTodos,
   demo: { order: 71, seed: seedPayroll },
 };

@@ -7,7 +7,7 @@ import { AppError, audit, found, invalidField, type Scope } from '../../platform
 import { changePayroll, listEmployees, readPayroll } from './employees';
 import { payrollRuns, type StoredRun } from './tables';
 
-const standing = (scope: Scope) =>
+export const standing = (scope: Scope) =>
   and(eq(payrollRuns.companyId, scope.companyId), eq(payrollRuns.cancelled, false));
 
 export const loadRuns = (scope: Scope) =>

@@ -14,3 +14,13 @@ export const TEXTS = {
   wages: { en: 'Pay the wages', cs: 'Vyplatit mzdy', uk: 'Виплатити зарплати', ru: 'Выплатить зарплаты' },
   levies: { en: 'Pay wage tax and insurance, and file the employer’s reports', cs: 'Odvést daň a pojistné z mezd a podat hlášení', uk: 'Сплатити податок і внески із зарплат та подати звіти', ru: 'Уплатить налог и взносы с зарплат и подать отчёты' },
 } satisfies Record<string, Translated>;
+
+export const COST_TITLES = {
+  wages: { en: 'Wages', cs: 'Mzdy', uk: 'Зарплати', ru: 'Зарплаты' },
+  levies: {
+    en: 'Levies on wages',
+    cs: 'Odvody z mezd',
+    uk: 'Відрахування із зарплат',
+    ru: 'Отчисления с зарплат',
+  },
+};

@@ -4,6 +4,7 @@ import { dataBoxRoutes } from '@haler/contract/data-box';
 import { documentRoutes } from '@haler/contract/documents';
 import { expenseRoutes } from '@haler/contract/expenses';
 import { mileageRoutes } from '@haler/contract/mileage';
+import { payrollRoutes } from '@haler/contract/payroll';
 import { salesRecordRoutes } from '@haler/contract/sales-records';
 import { taxRoutes } from '@haler/contract/taxes';
 import { todoRoutes } from '@haler/contract/todos';
@@ -365,6 +366,41 @@ test('a company’s estimate counts what it sold, paid or not', async () => {
     balance: 49_800,
   });
   expect(await form('companyTax', '2026')).toMatchObject({ hasXml: false, canFile: false });
+});
+
+test('payroll is a cost once: a company’s in its month, a sole trader’s when paid', async () => {
+  const { owner, figures } = await business({ plan: 'team' }, 2026, { regime: 'company' });
+  await owner.call(payrollRoutes.saveEmployee, {
+    body: {
+      name: 'Jana',
+      salary: kc(40_000),
+      insurer: '111',
+      declaration: true,
+      startDate: '2026-10-01',
+    },
+  });
+  const run = async month => ({
+    runId: (await owner.call(payrollRoutes.run, { body: { month, bonuses: [] } })).id,
+  });
+  const pay = (params, what, date) =>
+    owner.call(payrollRoutes.markPaid, { params, body: { what, date } });
+  const [october, november] = [await run('2026-10'), await run('2026-11')];
+  await owner.call(payrollRoutes.cancel, { params: await run('2026-12') });
+  await pay(october, 'wages', '2026-11-10');
+  await pay(october, 'levies', '2026-11-20');
+  await pay(november, 'wages', '2026-12-10');
+  // 40,000 and 33.8 % a month; the net wage is 31,930.
+  expect(await figures('companyTax', '2026')).toMatchObject({ expenses: 2 * 53_520 });
+
+  await server.travel('2027-02-01');
+  await pay(november, 'levies', '2027-02-01');
+  expect(await figures('companyTax', '2026')).toMatchObject({ expenses: 53_520 + 40_000 - 4_640 });
+
+  const { version } = await owner.call(taxRoutes.profile, { query: { year: 2026 } });
+  await owner.call(taxRoutes.saveProfile, {
+    body: { year: 2026, version, profile: { ...PERSON, regime: 'standard', realExpenses: true } },
+  });
+  expect(await figures('incomeTax', '2026')).toMatchObject({ expenses: 53_520 + 31_930 });
 });
 
 test('a reviewed return is sent once, and a later change leads to a correction', async () => {

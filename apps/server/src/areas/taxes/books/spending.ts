@@ -3,8 +3,10 @@ import { fold, yearPeriod } from '@haler/core';
 import { vatStatusOn } from '@haler/core/companies';
 import { expenseFigures, isLongTermAsset } from '@haler/core/expenses';
 import { monthKey } from '@haler/core/taxes';
+import { emit } from '../../../platform';
 import { readExpenses } from '../../expenses';
 import { getTripMonth } from '../../mileage';
+import { costsWanted } from '../events';
 import type { FormContext } from '../forms/draft';
 
 /** A car expense counts as fuel unless its words name something else. */
@@ -37,6 +39,7 @@ export async function readSpending(
     if (category === 'car' && !NOT_FUEL.test(fold(`${supplierName} ${expense.description}`)))
       fuel.byReceipts += source.amount;
   }
+  deductible.push(...(await emit(scope, costsWanted, { year, by })).flat());
   for (let month = 1; month <= 12; month++) {
     for (const { date, from, to, allowance } of (await getTripMonth(scope, monthKey(year, month)))
       .items) {
