@@ -4,6 +4,7 @@ import { chargesVat, keepsVatRate } from './kinds';
 import type {
   Deduction,
   DocumentType,
+  FrozenDocument,
   Line,
   PriceMode,
   PricedLine,
@@ -150,3 +151,10 @@ export const czkSums = (totals: Totals): Sums => totals.czk ?? totals;
 
 /** What lists and the API call `totalGross`: the whole supply with its rounding. */
 export const grandTotal = (sums: Sums): Minor => sums.gross + sums.rounding;
+
+/** What the document asks for when it is issued. */
+export const amountDue = ({
+  totals,
+  carriedOver,
+}: Pick<FrozenDocument, 'totals' | 'carriedOver'>): Minor =>
+  totals.payable - (carriedOver?.amount ?? 0);

@@ -191,10 +191,12 @@ export interface FrozenDocument {
   lines: PricedLine[];
   deductions: Deduction[];
   totals: Totals;
+  /** On a corrected copy, what was paid on the document that it replaces. It is booked as a payment. */
+  carriedOver?: { number: string; variableSymbol: string | null; amount: Minor };
   paymentMethod: PaymentMethod;
   account: PayeeAccount | null;
   variableSymbol: string | null;
-  /** QR Platba or EPC for `totals.payable`; null when the document asks for no transfer. */
+  /** QR Platba or EPC for `amountDue`; null when the document asks for no transfer. */
   qrPayload: string | null;
   original: OriginalDocument | null;
   /** Why a credit note was issued (§45). */

@@ -12,6 +12,7 @@ import {
   type Minor,
 } from '@haler/core';
 import {
+  amountDue,
   asksForPayment,
   chargesVat,
   hasTaxableDate,
@@ -70,13 +71,19 @@ export function documentFacts(document: FrozenDocument): Fact[] {
 }
 
 /** Whether it records money that has already arrived, so that nobody should pay it. */
-export const isPaidOnIssue = ({ type, totals }: FrozenDocument) =>
-  type === 'cashReceipt' || type === 'paymentTax' || (totals.deducted > 0 && totals.payable === 0);
+export function isPaidOnIssue(document: FrozenDocument) {
+  const { type, totals, carriedOver } = document;
+  const isPrepaid = totals.deducted > 0 || carriedOver !== undefined;
+  return (
+    type === 'cashReceipt' || type === 'paymentTax' || (isPrepaid && amountDue(document) === 0)
+  );
+}
 
 /** What a bank transfer needs; empty when the document asks for none. */
 export function paymentFacts(document: FrozenDocument): Fact[] {
-  const { type, account, totals, currency } = document;
-  if (!asksForPayment(type) || document.paymentMethod === 'cash' || totals.payable <= 0) return [];
+  const { type, account, currency } = document;
+  if (!asksForPayment(type) || document.paymentMethod === 'cash' || amountDue(document) <= 0)
+    return [];
   return facts(
     ['accountNumber', account && currency === 'CZK' && ibanToCzechAccount(account.iban)],
     ['variableSymbol', document.variableSymbol],
@@ -92,13 +99,21 @@ export interface Step {
 
 /** The way from the sum of the lines to the last figure. */
 export function totalSteps(document: FrozenDocument) {
-  const { type, treatment, language, totals, deductions } = document;
+  const { type, treatment, language, totals, deductions, carriedOver } = document;
   const changes: Step[] = [
     ...deductions.map(one => ({
       label: `${label('lessAdvance', language)} ${one.number}`,
       amount: negate(one.amount),
     })),
     ...(totals.rounding ? [{ label: label('rounding', language), amount: totals.rounding }] : []),
+    ...(carriedOver
+      ? [
+          {
+            label: `${label('paidOnReplaced', language)} ${carriedOver.number}`,
+            amount: negate(carriedOver.amount),
+          },
+        ]
+      : []),
   ];
   // §29 asks for the tax base also where no VAT table is printed.
   const namesBase = isTaxDocument(document) && !chargesVat(treatment);
@@ -110,7 +125,7 @@ export function totalSteps(document: FrozenDocument) {
   return {
     steps:
       namesBase || changes.length > 0 ? [{ label: start, amount: totals.gross }, ...changes] : [],
-    last: { key, amount: totals.payable },
+    last: { key, amount: amountDue(document) },
   };
 }
 

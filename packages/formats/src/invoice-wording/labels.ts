@@ -65,6 +65,7 @@ export const LABELS = {
   rounding: phrase('Zaokrouhlení', 'Rounding', 'Rundung', 'Zaokrúhlenie'),
   lessAdvance: phrase('Odpočet zálohy', 'Less advance paid', 'Abzüglich Anzahlung', 'Odpočet zálohy'),
   total: phrase('Celkem', 'Total', 'Gesamtbetrag', 'Spolu'),
+  paidOnReplaced: phrase('Uhrazeno na doklad', 'Paid on invoice', 'Gezahlt auf Rechnung', 'Uhradené na doklad'),
   totalDue: phrase('Celkem k úhradě', 'Total due', 'Zu zahlen', 'Spolu na úhradu'),
   paid: phrase('Uhrazeno, neplaťte', 'Paid, do not pay', 'Bereits bezahlt', 'Uhradené, neplaťte'),
   receivedBy: phrase('Přijal (podpis)', 'Received by (signature)', 'Erhalten (Unterschrift)', 'Prijal (podpis)'),

@@ -26,9 +26,12 @@ function stages(sums: Sums, isTaxed: boolean) {
 }
 const STAGES = ['', 'AlreadyClaimed', 'Difference'] as const;
 
-/** A tax document for a payment asks for nothing: the standard deducts the payment as a deposit. */
-function receivedPayment({ type, totals }: FrozenDocument): [own: Minor, czk: Minor] {
-  return type === 'paymentTax' ? [totals.payable, czkSums(totals).payable] : [0, 0];
+/** The standard deducts as a deposit a tax document's payment, and what a corrected copy took over. */
+function receivedPayment(document: FrozenDocument): [own: Minor, czk: Minor] {
+  const { type, totals, carriedOver } = document;
+  const paid = type === 'paymentTax' ? totals.payable : (carriedOver?.amount ?? 0);
+  const isWhole = paid !== 0 && paid === totals.payable;
+  return [paid, isWhole ? czkSums(totals).payable : amountsOf(document).inCzk(paid)];
 }
 
 export function deposits(document: FrozenDocument) {
@@ -49,6 +52,8 @@ export function deposits(document: FrozenDocument) {
   if (document.type === 'paymentTax') {
     untaxed.push(nonTaxed(document.original ?? document, ...receivedPayment(document)));
   }
+  if (document.carriedOver)
+    untaxed.push(nonTaxed(document.carriedOver, ...receivedPayment(document)));
   const taxed = document.deductions.flatMap(one =>
     one.rates.map(({ rate, base, vat }) => {
       const czk = atRate(one.ratesCzk, rate);

@@ -1,5 +1,5 @@
 import { ibanToCzechAccount } from '@haler/core';
-import { isTaxDocument, type FrozenDocument } from '@haler/core/documents';
+import { amountDue, isTaxDocument, type FrozenDocument } from '@haler/core/documents';
 import { legalNotes } from '../invoice-wording';
 import { tag, writeXml } from '../xml';
 import { amountsOf } from './amounts';
@@ -42,7 +42,7 @@ function paymentMeans(document: FrozenDocument) {
   ];
   return tag('PaymentMeans', [
     tag('Payment', [
-      amountsOf(document).plain('PaidAmount', document.totals.payable),
+      amountsOf(document).plain('PaidAmount', amountDue(document)),
       tag('PaymentMeansCode', PAYMENT_CODES[paymentMethod]),
       tag('Details', transfer || receipt || null),
     ]),

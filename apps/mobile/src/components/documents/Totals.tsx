@@ -1,5 +1,5 @@
 import { negate } from '@haler/core';
-import { asksForPayment, chargesVat, type FrozenDocument } from '@haler/core/documents';
+import { amountDue, asksForPayment, chargesVat, type FrozenDocument } from '@haler/core/documents';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
 import { Column, Text, ValueRow } from '../common';
@@ -7,7 +7,7 @@ import { Column, Text, ValueRow } from '../common';
 export function Totals({ frozen }: { frozen: FrozenDocument }) {
   const { t } = useTranslation('documents');
   const format = useFormat();
-  const { totals, exchangeRate, currency, type } = frozen;
+  const { totals, exchangeRate, currency, type, carriedOver } = frozen;
   const money = (amount: number) => format.money(amount, currency);
   const withVat = chargesVat(frozen.treatment) && frozen.lines.length > 0;
   const rate = exchangeRate && {
@@ -36,14 +36,20 @@ export function Totals({ frozen }: { frozen: FrozenDocument }) {
       {totals.rounding !== 0 && (
         <ValueRow label={t('totals.rounding')} value={money(totals.rounding)} />
       )}
+      {carriedOver && (
+        <ValueRow
+          label={t('totals.carriedOver', { number: carriedOver.number })}
+          value={money(negate(carriedOver.amount))}
+        />
+      )}
       <ValueRow
         total
         label={t(
-          asksForPayment(type) && (frozen.number === null || totals.deducted > 0)
+          asksForPayment(type) && (frozen.number === null || totals.deducted > 0 || carriedOver)
             ? 'totals.toPay'
             : 'totals.total',
         )}
-        value={money(totals.payable)}
+        value={money(amountDue(frozen))}
       />
       {rate && (
         <Text variant="caption" color="muted" align="right">

@@ -1,6 +1,6 @@
 import type { MailKind, MailProposal } from '@haler/contract/delivery';
 import { fill, formatDay, formatMoney, type Locale } from '@haler/core';
-import type { FrozenDocument } from '@haler/core/documents';
+import { amountDue, type FrozenDocument } from '@haler/core/documents';
 import { AppError, type Scope } from '../../platform';
 import { findCustomer } from '../customers';
 import { getIssuedDocument, getStoredDocument, type IssuedDocument } from '../documents';
@@ -34,7 +34,11 @@ export async function proposeFor(
     number,
     document: CUSTOMER_TEXTS[locale].names[document.type],
     amount: formatMoney(
-      kind === 'reminder' ? document.balance : document.payable,
+      kind === 'reminder'
+        ? document.balance
+        : kind === 'thanks'
+          ? document.payable
+          : amountDue(frozen),
       currency,
       locale,
     ),

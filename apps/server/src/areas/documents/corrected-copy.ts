@@ -1,6 +1,5 @@
-import { formatMoney, type Minor } from '@haler/core';
-import { asksForPayment, documentQr, type FrozenDocument } from '@haler/core/documents';
-import { lineText } from './line-texts';
+import type { Minor } from '@haler/core';
+import { amountDue, asksForPayment, documentQr, type FrozenDocument } from '@haler/core/documents';
 import type { IssuedDocument } from './tables';
 
 /** What was paid on a cancelled document and goes to its corrected copy. */
@@ -16,7 +15,7 @@ export function carriedOver(
     : 0;
 }
 
-/** The copy says what is paid already, and its QR code asks only for the rest. */
+/** The copy says what is paid already, and asks only for the rest. */
 export function withCarriedOver(
   copy: FrozenDocument,
   wrong: IssuedDocument | null,
@@ -24,14 +23,7 @@ export function withCarriedOver(
 ): FrozenDocument {
   const paid = wrong && asksForPayment(copy.type) ? carriedOver(wrong, copy, customerId) : 0;
   if (!wrong || paid === 0) return copy;
-  const { language, currency, totals } = copy;
-  const money = (amount: Minor) =>
-    formatMoney(amount, currency, language === 'bilingual' ? 'cs' : language);
-  const left = totals.payable - paid;
-  const note = [
-    lineText('alreadyPaid', language, `${wrong.number}: ${money(paid)}`),
-    lineText('leftToPay', language, money(left)),
-    copy.note,
-  ];
-  return { ...copy, note: note.filter(Boolean).join('\n'), qrPayload: documentQr(copy, left) };
+  const { number, variableSymbol } = wrong.frozen;
+  const reduced = { ...copy, carriedOver: { number: number ?? '', variableSymbol, amount: paid } };
+  return { ...reduced, qrPayload: documentQr(copy, amountDue(reduced)) };
 }

@@ -13,18 +13,6 @@ const TEXTS = {
     de: 'Anzahlung gemäß Angebot',
     sk: 'Záloha podľa cenovej ponuky',
   },
-  alreadyPaid: {
-    cs: 'Již uhrazeno na nahrazenou fakturu',
-    en: 'Already paid on the replaced invoice',
-    de: 'Bereits gezahlt auf die ersetzte Rechnung',
-    sk: 'Už uhradené na nahradenú faktúru',
-  },
-  leftToPay: {
-    cs: 'Zbývá uhradit',
-    en: 'Left to pay',
-    de: 'Noch zu zahlen',
-    sk: 'Zostáva uhradiť',
-  },
   remainder: {
     cs: 'Zbývající část dokladu',
     en: 'Remainder of document',

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { documentRoutes as routes } from '@haler/contract/documents';
 import { todoRoutes } from '@haler/contract/todos';
+import { isPaidOnIssue, paymentFacts, totalSteps } from '@haler/formats/invoice-wording';
+import { writeIsdoc } from '@haler/formats/isdoc';
 import { describe, expect, test } from 'vitest';
 import { findOpenBySymbols, readIssued, readPayments, recordPayments } from '.';
+import { proposeMail } from '../delivery/propose';
 import { YEAR, all, codes, line, net, startDocumentTests } from './testing';
 
 const { server, start, causesOf } = await startDocumentTests();
@@ -163,6 +166,31 @@ describe('corrections and advances', () => {
       dueDate: '2027-02-05',
       variableSymbol: null,
     });
+  });
+
+  test.each([
+    [400_000, '8400.00', '8,400.00'],
+    [1_240_000, '0.00', '0.00'],
+  ])('every output of a copy with %i paid asks for the rest', async (amount, left, shown) => {
+    const { owner, issued, issue, pay, on } = await start();
+    const wrong = await issued({ language: 'en' });
+    await pay(wrong, { amount });
+    const body = { id: randomUUID(), reason: 'Wrong text' };
+    const { id, frozen, owed } = await issue(
+      await owner.call(routes.correct, { ...on(wrong), body }),
+    );
+    expect(owed).toBe(1_240_000 - amount);
+    expect(totalSteps(frozen)).toMatchObject({
+      steps: [{ amount: 1_240_000 }, { amount: -amount }],
+      last: { key: 'totalDue', amount: owed },
+    });
+    expect([isPaidOnIssue(frozen), paymentFacts(frozen).length === 0]).toEqual([!owed, !owed]);
+    expect(frozen.qrPayload).toEqual(owed ? expect.stringContaining(`AM:${left}`) : null);
+    expect(writeIsdoc(frozen)).toContain(`<PayableAmount>${left}<`);
+    expect(writeIsdoc(frozen)).toContain(`<PaidAmount>${left}<`);
+    const mail = await proposeMail(await owner.scope(), id, { kind: 'document', locale: 'en' });
+    expect(mail.text).toContain(shown);
+    expect(mail.text).not.toContain('12,400');
   });
 
   test('a corrected copy takes over what was paid, which stays one income', async () => {

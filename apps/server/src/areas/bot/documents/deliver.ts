@@ -1,5 +1,6 @@
 import type { BotReply } from '@haler/contract/bot';
 import { DOCUMENT_TYPE_NAMES } from '@haler/contract/documents';
+import { amountDue } from '@haler/core/documents';
 import { publicLink } from '../../delivery';
 import { currentQr, getIssuedDocument } from '../../documents';
 import type { Chat } from '../chat';
@@ -17,7 +18,7 @@ export async function documentReply(
   chat.state.lastDocumentId = id;
   const heading = chat.text(key, {
     title: `${DOCUMENT_TYPE_NAMES[document.type][chat.language]} ${number}`,
-    facts: [frozen.customer?.name, chat.money(frozen.totals.payable, currency)]
+    facts: [frozen.customer?.name, chat.money(amountDue(frozen), currency)]
       .filter(Boolean)
       .join(', '),
   });

@@ -1,7 +1,7 @@
 import type { BotCard } from '@haler/contract/bot';
 import { DOCUMENT_TYPE_NAMES, type DocumentDetail } from '@haler/contract/documents';
 import { formatAmount, formatDecimal } from '@haler/core';
-import type { PricedLine } from '@haler/core/documents';
+import { amountDue, type PricedLine } from '@haler/core/documents';
 import type { Chat } from '../chat';
 import type { DocumentTask } from '../state';
 import type { TextKey } from '../texts';
@@ -66,9 +66,12 @@ export function draftCard(
       ...(totals.deducted
         ? [{ label: chat.text('deducted'), value: money(-totals.deducted) }]
         : []),
+      ...(frozen.carriedOver
+        ? [{ label: frozen.carriedOver.number, value: money(-frozen.carriedOver.amount) }]
+        : []),
       ...(task.to ? [{ label: chat.text('sendTo'), value: task.to }] : []),
     ],
-    total: { label: chat.text('total'), value: money(totals.payable) },
+    total: { label: chat.text('total'), value: money(amountDue(frozen)) },
     warnings: [
       ...(origin?.doubtful ?? []).flatMap(field => (DOUBTS[field] ? chat.text(DOUBTS[field]) : [])),
       ...(saidVat && frozen.treatment !== 'domestic' && review ? [review.treatmentReason] : []),
