@@ -1,9 +1,12 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
+import { setPriority } from 'node:os';
 import pLimit from 'p-limit';
 import { workerPath } from '../paths';
 import type { WorkerReply, WorkerTasks } from './serve-worker';
+
+// Lower still, and a busy server would starve it past its time limit.
+const NICENESS = 5;
 
 type Output<Task extends WorkerTasks[string]> = Awaited<ReturnType<Task>>;
 
@@ -69,7 +72,7 @@ export class WorkerClient<Tasks extends WorkerTasks> {
       execArgv: [],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    if (child.pid) setPriority(child.pid, NICENESS);
     child.on('error', () => child.kill('SIGKILL'));
     child.on('exit', () => {
       if (this.#child === child) this.#child = undefined;
