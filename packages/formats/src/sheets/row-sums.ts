@@ -58,7 +58,9 @@ function estimateRates(net: Minor, vat: Minor, day: Day): RateTotal[] {
 }
 
 function advancesOf(cells: Cells, day: Day): RateTotal[] {
-  const [gross, vat] = [cells.amount('advances') ?? 0, cells.amount('advancesVat') ?? 0];
+  // A deduction is written with a minus as often as without.
+  const size = (field: 'advances' | 'advancesVat') => Math.abs(cells.amount(field) ?? 0);
+  const [gross, vat] = [size('advances'), size('advancesVat')];
   if (gross === 0) return [];
   const rate = rateBehind(gross - vat, vat, day);
   return rate === null ? estimateRates(gross - vat, vat, day) : [{ rate, base: gross - vat, vat }];

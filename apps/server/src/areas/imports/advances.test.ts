@@ -35,7 +35,7 @@ test('an advance that the sheet ties to an invoice counts once, unasked', async 
       ...[...'ABCDEFG'].map(who => advance(who)),
       '11,A1,101,false,2026-04-01,A,1000,paid,2026-04-09,,1000,,',
       '12,,102,false,2026-04-01,B,1000,paid,2026-04-09,600,,,',
-      '13,,103,false,2026-04-01,C,1000,paid,2026-04-09,1000,,400,',
+      '13,,103,false,2026-04-01,C,1000,paid,2026-04-09,1000,,-400,',
       '14,,104,false,2026-04-01,D,1000,paid,2026-04-09,,,,Balance after ZF-D01.',
       '15,,105,false,2026-03-03,E,400,paid,2026-03-03,,,,',
       '16,,106,false,2026-03-03,E,400,paid,2026-03-03,,,,',
