@@ -15,7 +15,7 @@ async function toCredentials(scope: Scope, entered: BankCredentials): Promise<Cr
   if (entered.bank === 'revolut') return consentAtRevolut(scope, entered).catch(explain);
   if (entered.bank !== 'raiffeisenbank') return entered;
   const file = Buffer.from(entered.certificate, 'base64');
-  const opened = await openCertificate(file, entered.password, { requireChecksum: true });
+  const opened = await openCertificate(file, entered.password);
   if (!opened) throw invalidField('certificate', 'bank_certificate_unreadable');
   const { cert: certificate, key: privateKey } = opened.certificate;
   return { bank: entered.bank, clientId: entered.clientId, certificate, privateKey };

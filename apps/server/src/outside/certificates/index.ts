@@ -10,11 +10,7 @@ const opener = new WorkerClient<typeof certificateTasks>('certificate', {
 });
 
 /** Null for a wrong password or anything but a PKCS #12 file with an RSA key. */
-export const openCertificate = (
-  bytes: Uint8Array,
-  passphrase: string,
-  { requireChecksum = false } = {},
-) =>
+export const openCertificate = (bytes: Uint8Array, passphrase: string) =>
   opener
-    .call('open', { bytes, passphrase, requireChecksum })
+    .call('open', { bytes, passphrase })
     .catch((error: unknown) => (error instanceof WorkerStopped ? null : Promise.reject(error)));

@@ -4,15 +4,13 @@ import forge from 'node-forge';
 interface LockedFile {
   bytes: Uint8Array;
   passphrase: string;
-  requireChecksum: boolean;
 }
 
-function decrypt({ bytes, passphrase, requireChecksum }: LockedFile) {
+function decrypt({ bytes, passphrase }: LockedFile) {
   const file = forge.asn1.fromDer(Buffer.from(bytes).toString('binary'));
   try {
     return forge.pkcs12.pkcs12FromAsn1(file, passphrase);
-  } catch (error) {
-    if (requireChecksum) throw error;
+  } catch {
     // Newer files derive their key from the password's UTF-8 and their checksum from its UTF-16.
     // Forge takes one spelling for both, so with "ř" in it the checksum has to be left out.
     const unchecked = { ...file, value: file.value.slice(0, 2) };
