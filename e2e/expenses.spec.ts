@@ -12,7 +12,10 @@ async function choose(page, opener, name, mimeType, buffer) {
   await (await chooser).setFiles({ name, mimeType, buffer });
 }
 
-test('a photo that is read and closed leaves no expense, and counts one reading', async ({ page, server }) => {
+test('a photo that is read and closed leaves no expense, and counts one reading', async ({
+  page,
+  server,
+}) => {
   const owner = await server.owner({ plan: 'basic' });
   await openApp(page, owner, '/expenses');
   await button(page, 'Add an expense').last().click();
@@ -29,7 +32,10 @@ test('a photo that is read and closed leaves no expense, and counts one reading'
   expect(await owner.call(expenseRoutes.quota)).toEqual({ used: 1, limit: 30 });
 });
 
-test('a dropped PDF is confirmed, found again as a duplicate, corrected and voided', async ({ page, server }) => {
+test('a dropped PDF is confirmed, found again as a duplicate, corrected and voided', async ({
+  page,
+  server,
+}) => {
   const owner = await server.owner({ vatPayer: true });
   const bytes = [...(await paperPdf([tillReceipt()]))];
   async function drop() {
@@ -67,7 +73,10 @@ test('a dropped PDF is confirmed, found again as a duplicate, corrected and void
   expect((await owner.call(expenseRoutes.list)).items).toEqual([]);
 });
 
-test('a broken file opens the manual form, which splits VAT from the total', async ({ page, server }) => {
+test('a broken file opens the manual form, which splits VAT from the total', async ({
+  page,
+  server,
+}) => {
   const owner = await server.owner({ plan: 'basic', vatPayer: true });
   await openApp(page, owner, '/expenses/new');
   await choose(page, 'Choose a file', 'a.pdf', 'application/pdf', Buffer.from('%PDF-1.7 cut off'));
@@ -83,7 +92,10 @@ test('a broken file opens the manual form, which splits VAT from the total', asy
   expect((await owner.call(expenseRoutes.quota)).used).toBe(0);
 });
 
-test('with no readings left the manual form opens directly; an accountant only looks', async ({ page, server }) => {
+test('with no readings left the manual form opens directly; an accountant only looks', async ({
+  page,
+  server,
+}) => {
   const owner = await server.owner({ plan: 'basic' });
   await server.platform.db.query(
     'insert into readings select $1, $2, gen_random_uuid() from generate_series(1, 30)',
@@ -94,8 +106,12 @@ test('with no readings left the manual form opens directly; an accountant only l
   await expect(box(page, 'Total with VAT')).toBeVisible();
 
   const client = await server.owner();
-  const { id } = await client.call(expenseRoutes.create, { body: { date: '2026-03-05', totalGross: 100, supplierName: 'Sojka' } });
+  const { id } = await client.call(expenseRoutes.create, {
+    body: { date: '2026-03-05', totalGross: 100, supplierName: 'Sojka' },
+  });
   await openApp(page, await server.join(client, 'accountant'), `/expenses/${id}`);
   await expect(page.getByRole('main').getByText('Sojka').filter({ visible: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Correct|Paid today|More actions|Add an expense/ })).toHaveCount(0);
+  await expect(
+    page.getByRole('button', { name: /Correct|Paid today|More actions|Add an expense/ }),
+  ).toHaveCount(0);
 });

@@ -15,7 +15,10 @@ const SHORT_NAMES: Record<string, string> = {
 const short = (field: string) => SHORT_NAMES[field] ?? field;
 
 export default async function inspectReceipt(path: string) {
-  const { receipt } = await readPaper(await readFile(path), { buyer: BUYER, today: new Clock().today() });
+  const { receipt } = await readPaper(await readFile(path), {
+    buyer: BUYER,
+    today: new Clock().today(),
+  });
   return {
     ...Object.fromEntries(Object.entries(receipt).map(([field, value]) => [short(field), value])),
     doubtful: receipt.doubtful.map(short),

@@ -94,4 +94,6 @@ export const typography = {
 export const outOfReach = (Platform.OS === 'web' ? { visibility: 'hidden' } : {}) as ViewStyle;
 
 /** In a browser, keeps a side column in sight while the one beside it scrolls. */
-export const staysInView = (Platform.OS === 'web' ? { position: 'sticky', top: space.lg } : {}) as ViewStyle;
+export const staysInView = (
+  Platform.OS === 'web' ? { position: 'sticky', top: space.lg } : {}
+) as ViewStyle;

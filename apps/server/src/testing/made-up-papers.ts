@@ -5,10 +5,16 @@ import { editPicture } from '@haler/formats/pictures';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
-const FONT = createRequire(import.meta.url).resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+const FONT = createRequire(import.meta.url).resolve(
+  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+);
 
 /** A made-up till receipt for 484.00 CZK. A `|` starts the part that stands at the right. */
-export const tillReceipt = ({ ico = '97000019', name = 'Papírnictví Sojka s.r.o.', day = '5. 3. 2026' } = {}) => [
+export const tillReceipt = ({
+  ico = '97000019',
+  name = 'Papírnictví Sojka s.r.o.',
+  day = '5. 3. 2026',
+} = {}) => [
   name,
   'Lipová 12, 602 00 Brno',
   `IČO: ${ico}|DIČ: CZ${ico}`,
@@ -24,7 +30,10 @@ export const tillReceipt = ({ ico = '97000019', name = 'Papírnictví Sojka s.r.
 ];
 
 /** A narrow PDF with a text layer, and a page for each list of lines. */
-export function paperPdf(pages: string[][], options: PDFKit.PDFDocumentOptions = {}): Promise<Buffer> {
+export function paperPdf(
+  pages: string[][],
+  options: PDFKit.PDFDocumentOptions = {},
+): Promise<Buffer> {
   const pdf = new PDFDocument({ autoFirstPage: false, font: FONT, ...options });
   for (const lines of pages) {
     pdf.addPage({ size: [260, 50 + 18 * lines.length], margin: 0 }).fontSize(11);

@@ -12,12 +12,10 @@ import { currency, day, id, instant, money, text, total, version } from '../fiel
 import { documentType, draftContent, draftOrigin } from './draft';
 
 /** Written by core and only ever sent by the server, so it is described and not checked again. */
-export const frozenDocument = z
-  .unknown()
-  .meta({
-    type: 'object',
-    description: 'Everything that the document prints',
-  }) as z.ZodType<FrozenDocument>;
+export const frozenDocument = z.unknown().meta({
+  type: 'object',
+  description: 'Everything that the document prints',
+}) as z.ZodType<FrozenDocument>;
 
 export const documentRow = z.object({
   id,

@@ -33,12 +33,12 @@ export const TREATMENT_REASON_TEXTS: Record<TreatmentReason, Translated> = {
     ru: 'Действует чешский НДС, потому что у этого клиента из ЕС нет номера НДС своей страны.',
   },
   foreignConsumer: {
-en: 'Czech VAT applies, because this foreign customer is a private person.',
-cs: 'Účtuje se česká DPH, protože zahraniční odběratel není podnikatel.',
-uk: 'Діє чеський ПДВ, бо цей іноземний клієнт — приватна особа.',
-ru: 'Действует чешский НДС, потому что этот иностранный клиент — частное лицо.',
-},
-outsideEu: {
+    en: 'Czech VAT applies, because this foreign customer is a private person.',
+    cs: 'Účtuje se česká DPH, protože zahraniční odběratel není podnikatel.',
+    uk: 'Діє чеський ПДВ, бо цей іноземний клієнт — приватна особа.',
+    ru: 'Действует чешский НДС, потому что этот иностранный клиент — частное лицо.',
+  },
+  outsideEu: {
     en: 'No VAT is added: a service to a business outside the EU is not taxed in Czechia.',
     cs: 'DPH se neúčtuje: služba firmě mimo EU není předmětem české daně.',
     uk: 'ПДВ не нараховується: послуга компанії поза ЄС не оподатковується в Чехії.',

@@ -48,8 +48,8 @@ export function standingOf(account: Account): Standing {
   if (cancelled) return 'cancelled';
   if (type === 'credit') return !absorbed && balance === 0 ? 'paid' : 'closed';
   if (type === 'quote') return 'closed';
-// The final invoice asks for whatever an advance left unpaid.
-if (absorbed && account.paid < account.payable) return account.paid > 0 ? 'closed' : 'cancelled';
+  // The final invoice asks for whatever an advance left unpaid.
+  if (absorbed && account.paid < account.payable) return account.paid > 0 ? 'closed' : 'cancelled';
   return asksForPayment(type) && balance > 0 ? 'open' : 'paid';
 }
 
@@ -88,6 +88,8 @@ export function turnoverOf(document: FrozenDocument): Minor {
   const { treatment, exemptSection, customer } = document;
   if (treatment === 'euService' || treatment === 'nonEuService') return 0;
   if (treatment === 'exempt' && (exemptSection === '57' || exemptSection === '58')) return 0;
-  const foreignBusiness = isEuBusiness(customer) || (customer && !customer.consumer && !isEuCountry(customer.address.country));
+  const foreignBusiness =
+    isEuBusiness(customer) ||
+    (customer && !customer.consumer && !isEuCountry(customer.address.country));
   return treatment === 'nonPayer' && foreignBusiness ? 0 : salesOf(document);
 }

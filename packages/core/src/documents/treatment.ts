@@ -2,7 +2,7 @@ import { isEuCountry } from '../address';
 import type { VatStatus } from '../companies';
 import type { Day } from '../dates';
 import { normalizeEuVatNumber } from '../identifiers';
-import { VAT_TREATMENTS, type Party,  type VatTreatment } from './types';
+import { VAT_TREATMENTS, type Party, type VatTreatment } from './types';
 
 export const TREATMENT_REASONS = [
   'notRegistered',
@@ -10,7 +10,7 @@ export const TREATMENT_REASONS = [
   'czechCustomer',
   'euBusiness',
   'euConsumer',
-'foreignConsumer',
+  'foreignConsumer',
   'outsideEu',
   'chosen',
   'asOriginal',
@@ -32,7 +32,8 @@ export function hasForeignEuVatNumber(customer: Buyer): boolean {
 
 /** A business seated in another EU state: a service to it is taxed there (§9(1)). */
 export const isEuBusiness = (customer: Buyer) =>
-  customer !== null && !customer.consumer &&
+  customer !== null &&
+  !customer.consumer &&
   customer.address.country !== 'CZ' &&
   isEuCountry(customer.address.country) &&
   hasForeignEuVatNumber(customer);
@@ -50,7 +51,7 @@ function usualTreatment(vatStatus: VatStatus, customer: Buyer): TreatmentChoice 
   const country = customer?.address.country ?? 'CZ';
   if (country === 'CZ') return { treatment: 'domestic', reason: 'czechCustomer' };
   if (customer?.consumer) return { treatment: 'domestic', reason: 'foreignConsumer' };
-if (isEuCountry(country)) return { treatment: 'domestic', reason: 'euConsumer' };
+  if (isEuCountry(country)) return { treatment: 'domestic', reason: 'euConsumer' };
   return { treatment: 'nonEuService', reason: 'outsideEu' };
 }
 

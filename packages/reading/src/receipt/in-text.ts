@@ -7,9 +7,13 @@ import { toSheet } from './sheet';
 const toCell = (text: string) => ({ text, left: 0, right: 1, height: 1, certainty: 1 });
 
 const sheetOf = (text: string) =>
-  toSheet([text.split('\n').map((line, top) => ({ top, cells: line.split('  ').map(toCell) }))], true);
+  toSheet(
+    [text.split('\n').map((line, top) => ({ top, cells: line.split('  ').map(toCell) }))],
+    true,
+  );
 
-export const amountsIn = (text: string): Minor[] => findFigures(sheetOf(text)).map(figure => figure.value);
+export const amountsIn = (text: string): Minor[] =>
+  findFigures(sheetOf(text)).map(figure => figure.value);
 
 export const daysIn = (text: string): Day[] =>
   sheetOf(text)

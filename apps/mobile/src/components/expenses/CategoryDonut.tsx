@@ -26,18 +26,29 @@ export function CategoryDonut({ summary, chosen, onChoose }: Props) {
   const crowns = (amount: number) => format.money(roundToWhole(amount), 'CZK', { short: true });
   // The chosen one stays even when a search leaves nothing in it, or it could not be turned off.
   const lost = chosen && !summary.categories.some(one => one.category === chosen);
-  const categories = [...summary.categories, ...(lost ? [{ category: chosen, totalCzk: 0 }] : [])].map(
-    (one, rank) => ({ ...one, color: colourOf(rank) }),
+  const categories = [
+    ...summary.categories,
+    ...(lost ? [{ category: chosen, totalCzk: 0 }] : []),
+  ].map((one, rank) => ({ ...one, color: colourOf(rank) }));
+  const slices = categories
+    .filter(one => one.totalCzk > 0)
+    .map(one => ({ value: one.totalCzk, color: one.color }));
+  const listed = categories.filter(
+    (one, rank) => all || rank < SHOWN_AT_FIRST || one.category === chosen,
   );
-  const slices = categories.filter(one => one.totalCzk > 0).map(one => ({ value: one.totalCzk, color: one.color }));
-  const listed = categories.filter((one, rank) => all || rank < SHOWN_AT_FIRST || one.category === chosen);
 
   return (
     <Card gap="sm">
       <Row gap="lg">
         {slices.length > 0 && (
           <View aria-hidden>
-            <PieChart donut data={slices} radius={42} innerRadius={27} innerCircleColor={colors.card} />
+            <PieChart
+              donut
+              data={slices}
+              radius={42}
+              innerRadius={27}
+              innerCircleColor={colors.card}
+            />
           </View>
         )}
         <Column grow gap="none">

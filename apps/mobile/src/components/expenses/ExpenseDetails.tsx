@@ -27,7 +27,10 @@ export function ExpenseDetails({ expense }: { expense: Expense }) {
     [t('paidDate'), expense.paidDate && format.day(expense.paidDate)],
     [t('method'), expense.paymentMethod && t(`methods.${expense.paymentMethod}`)],
     [t('rate', { currency: expense.currency }), expense.fxRate && format.decimal(expense.fxRate)],
-    [t('treatment'), expense.vatTreatment !== 'domestic' && t(`treatments.${expense.vatTreatment}`)],
+    [
+      t('treatment'),
+      expense.vatTreatment !== 'domestic' && t(`treatments.${expense.vatTreatment}`),
+    ],
     ...expense.vatRows.flatMap((row): [string, string | false][] => [
       [`${t('vatBase')}, ${percent(row.rate)}`, money(row.base)],
       [`${t('vat')} ${percent(row.rate)}`, row.rate > 0 && money(row.vat)],
@@ -37,7 +40,12 @@ export function ExpenseDetails({ expense }: { expense: Expense }) {
 
   return (
     <>
-      {expense.voidedAt && <Banner tone="neutral" message={t('voidedOn', { when: format.dateTime(expense.voidedAt) })} />}
+      {expense.voidedAt && (
+        <Banner
+          tone="neutral"
+          message={t('voidedOn', { when: format.dateTime(expense.voidedAt) })}
+        />
+      )}
       <Card>
         <Row>
           <IconTile icon={CATEGORY_ICONS[expense.category]} size={48} />
@@ -55,7 +63,11 @@ export function ExpenseDetails({ expense }: { expense: Expense }) {
           <ExpenseState expense={expense} />
         </Row>
       </Card>
-      <Card>{facts.map(([label, value], i) => (value ? <ValueRow key={i} label={label} value={value} /> : null))}</Card>
+      <Card>
+        {facts.map(([label, value], i) =>
+          value ? <ValueRow key={i} label={label} value={value} /> : null,
+        )}
+      </Card>
       {status && !expense.voidedAt && (
         <>
           <ExpenseNotices warnings={expenseWarnings(expense, status)} />

@@ -70,7 +70,11 @@ export function ExpenseForm({ title, initial, proposal, saved, notice, save, onS
 
   const submit = form.handleSubmit(
     async checked => {
-      const question = { title: t('duplicateTitle'), message: t('duplicateQuestion'), action: t('saveAnyway') };
+      const question = {
+        title: t('duplicateTitle'),
+        message: t('duplicateQuestion'),
+        action: t('saveAnyway'),
+      };
       if (!saved && duplicates.length > 0 && !(await confirm(question))) return;
       saving.mutate(toFields(checked, initial), { onSuccess: () => leave(onSaved) });
     },

@@ -11,7 +11,11 @@ interface Props {
   supplierWarnings?: readonly string[];
 }
 
-export function ExpenseNotices({ duplicates: [twin] = [], warnings = [], supplierWarnings = [] }: Props) {
+export function ExpenseNotices({
+  duplicates: [twin] = [],
+  warnings = [],
+  supplierWarnings = [],
+}: Props) {
   const { t } = useTranslation('expenses');
   const format = useFormat();
   return (
@@ -21,13 +25,25 @@ export function ExpenseNotices({ duplicates: [twin] = [], warnings = [], supplie
           tone="warning"
           icon={Copy}
           title={t('duplicateTitle')}
-          message={[twin.supplierName, format.day(twin.date), format.money(twin.totalGross, twin.currency)].filter(Boolean).join(' · ')}
+          message={[
+            twin.supplierName,
+            format.day(twin.date),
+            format.money(twin.totalGross, twin.currency),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           action={{ label: t('seeSaved'), onPress: () => go.to('Expense', { id: twin.id }) }}
         />
       )}
-      {supplierWarnings.length > 0 && <Banner tone="bad" title={t('supplierWarning')} message={supplierWarnings.join('\n')} />}
+      {supplierWarnings.length > 0 && (
+        <Banner tone="bad" title={t('supplierWarning')} message={supplierWarnings.join('\n')} />
+      )}
       {warnings.map(warning => (
-        <Banner key={warning} tone="warning" message={EXPENSE_WARNING_TEXTS[warning][format.language]} />
+        <Banner
+          key={warning}
+          tone="warning"
+          message={EXPENSE_WARNING_TEXTS[warning][format.language]}
+        />
       ))}
     </>
   );

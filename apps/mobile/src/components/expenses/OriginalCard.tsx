@@ -22,7 +22,12 @@ export function OriginalCard({ fileId, tall, badge }: Props) {
       {!picture.isError && (
         <View style={[styles.frame, tall && styles.tall]}>
           {picture.data && (
-            <Image source={{ uri: picture.data.uri }} resizeMode="contain" aria-label={t('original')} style={StyleSheet.absoluteFill} />
+            <Image
+              source={{ uri: picture.data.uri }}
+              resizeMode="contain"
+              aria-label={t('original')}
+              style={StyleSheet.absoluteFill}
+            />
           )}
         </View>
       )}
@@ -40,6 +45,11 @@ export function OriginalCard({ fileId, tall, badge }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 200, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.field },
+  frame: {
+    height: 200,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+    backgroundColor: colors.field,
+  },
   tall: { height: 480 },
 });

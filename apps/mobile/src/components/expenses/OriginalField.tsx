@@ -23,7 +23,8 @@ export function OriginalField({ form: { control }, tall, toCheck }: Props) {
   const { field } = useController({ control, name: 'fileId' });
   const camera = useCamera();
   const attaching = useAction(
-    async (file: LocalFile) => field.onChange((await call(fileRoutes.upload, { files: [file] })).id),
+    async (file: LocalFile) =>
+      field.onChange((await call(fileRoutes.upload, { files: [file] })).id),
     { refresh: false },
   );
   const attach = (file?: LocalFile | null) => file && attaching.mutate(file);
@@ -32,8 +33,20 @@ export function OriginalField({ form: { control }, tall, toCheck }: Props) {
     const look = { small: true, variant: 'secondary', busy: attaching.isPending } as const;
     return (
       <Row wrap gap="sm">
-        {camera.available && <Button {...look} icon={Camera} label={t('attachPhoto')} onPress={async () => attach(await camera.takePhoto())} />}
-        <Button {...look} icon={Paperclip} label={t('attachFile')} onPress={async () => attach((await pickFiles())[0])} />
+        {camera.available && (
+          <Button
+            {...look}
+            icon={Camera}
+            label={t('attachPhoto')}
+            onPress={async () => attach(await camera.takePhoto())}
+          />
+        )}
+        <Button
+          {...look}
+          icon={Paperclip}
+          label={t('attachFile')}
+          onPress={async () => attach((await pickFiles())[0])}
+        />
         {camera.viewfinder}
       </Row>
     );

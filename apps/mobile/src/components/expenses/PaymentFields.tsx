@@ -11,7 +11,11 @@ export function PaymentFields({ form: { control, setValue }, values }: Omit<Fiel
   const likelyDay = values.dueDate ? today : values.date || today;
   return (
     <Card title={t('payment')}>
-      <SwitchRow label={t('paid')} value={paid} onChange={on => setValue('paidDate', on ? likelyDay : '', EDITED)} />
+      <SwitchRow
+        label={t('paid')}
+        value={paid}
+        onChange={on => setValue('paidDate', on ? likelyDay : '', EDITED)}
+      />
       {paid ? (
         <DateField key="paid" control={control} name="paidDate" label={t('paidDate')} />
       ) : (
@@ -23,7 +27,12 @@ export function PaymentFields({ form: { control, setValue }, values }: Omit<Fiel
         label={t('method')}
         options={EXPENSE_PAYMENT_METHODS.map(value => ({ value, label: t(`methods.${value}`) }))}
       />
-      <DecimalField control={control} name="privatePercent" label={t('privateShare')} hint={t('privateShareHint')} />
+      <DecimalField
+        control={control}
+        name="privatePercent"
+        label={t('privateShare')}
+        hint={t('privateShareHint')}
+      />
     </Card>
   );
 }

@@ -13,13 +13,21 @@ export function ReadingProgress({ step, file }: { step: keyof typeof GOALS; file
   const { t } = useTranslation('expenses');
   const [done, setDone] = useState(5);
   useEffect(() => {
-    const timer = setInterval(() => setDone(before => before + (GOALS[step] - before) / 14), TICK_MS);
+    const timer = setInterval(
+      () => setDone(before => before + (GOALS[step] - before) / 14),
+      TICK_MS,
+    );
     return () => clearInterval(timer);
   }, [step]);
   return (
     <Card>
       {/^image\/(jpeg|png|webp)/.test(file.type) && (
-        <Image source={{ uri: file.uri }} resizeMode="contain" aria-label={file.name} style={styles.picture} />
+        <Image
+          source={{ uri: file.uri }}
+          resizeMode="contain"
+          aria-label={file.name}
+          style={styles.picture}
+        />
       )}
       <Text variant="heading" aria-live="polite">
         {t(step)}

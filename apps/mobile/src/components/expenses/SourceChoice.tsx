@@ -30,7 +30,12 @@ export function SourceChoice({ readingsLeft, onFile, onByHand }: Props) {
         </Text>
         <Text color="onBrand">{t('heroText')}</Text>
         {camera.available && (
-          <Button variant="onBrand" icon={Camera} label={t('takePhoto')} onPress={async () => take(await camera.takePhoto())} />
+          <Button
+            variant="onBrand"
+            icon={Camera}
+            label={t('takePhoto')}
+            onPress={async () => take(await camera.takePhoto())}
+          />
         )}
       </HeroCard>
       <RowGroup>
@@ -40,7 +45,13 @@ export function SourceChoice({ readingsLeft, onFile, onByHand }: Props) {
           subtitle={t(canDrop ? 'chooseOrDrop' : 'chooseFileHint')}
           onPress={async () => take((await pickFiles())[0])}
         />
-        <ListRow icon={Keyboard} tone="neutral" title={t('byHand')} subtitle={t('byHandHint')} onPress={onByHand} />
+        <ListRow
+          icon={Keyboard}
+          tone="neutral"
+          title={t('byHand')}
+          subtitle={t('byHandHint')}
+          onPress={onByHand}
+        />
       </RowGroup>
       {readingsLeft !== null && (
         <Text variant="small" color="muted" align="center">

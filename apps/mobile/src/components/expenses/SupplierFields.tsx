@@ -21,7 +21,8 @@ export function SupplierFields({ form, doubts }: Omit<FieldProps, 'values'>) {
       { body: { number } },
       {
         onSuccess({ subject, outcome }) {
-          if (!subject) return toast.error(t(outcome === 'unknown' ? 'registerSilent' : 'notInRegister'));
+          if (!subject)
+            return toast.error(t(outcome === 'unknown' ? 'registerSilent' : 'notInRegister'));
           setValue('supplierName', subject.name, EDITED);
           setValue('supplierDic', subject.dic ?? '', EDITED);
         },
@@ -31,18 +32,46 @@ export function SupplierFields({ form, doubts }: Omit<FieldProps, 'values'>) {
 
   return (
     <Card title={t('supplier')}>
-      <TextField control={control} name="supplierName" label={t('supplierName')} doubtful={doubts('supplierName')} />
+      <TextField
+        control={control}
+        name="supplierName"
+        label={t('supplierName')}
+        doubtful={doubts('supplierName')}
+      />
       <TextField
         control={control}
         name="supplierIco"
         label={t('terms:ico.title')}
         kind="digits"
         doubtful={doubts('supplierIco')}
-        suffix={ico && <IconButton icon={Search} label={t('fromRegister')} busy={lookup.isPending} onPress={() => fillFromRegister(ico)} />}
+        suffix={
+          ico && (
+            <IconButton
+              icon={Search}
+              label={t('fromRegister')}
+              busy={lookup.isPending}
+              onPress={() => fillFromRegister(ico)}
+            />
+          )
+        }
       />
-      <ExpenseNotices supplierWarnings={card?.warnings.map(warning => warningText(warning, language).title)} />
-      <TextField control={control} name="supplierDic" label={t('terms:dic.title')} kind="code" doubtful={doubts('supplierDic')} />
-      <TextField control={control} name="number" label={t('number')} kind="code" doubtful={doubts('number')} />
+      <ExpenseNotices
+        supplierWarnings={card?.warnings.map(warning => warningText(warning, language).title)}
+      />
+      <TextField
+        control={control}
+        name="supplierDic"
+        label={t('terms:dic.title')}
+        kind="code"
+        doubtful={doubts('supplierDic')}
+      />
+      <TextField
+        control={control}
+        name="number"
+        label={t('number')}
+        kind="code"
+        doubtful={doubts('number')}
+      />
     </Card>
   );
 }

@@ -8,7 +8,8 @@ export function VatFields({ isPayer, ...props }: FieldProps & { isPayer: boolean
   const { t } = useTranslation('expenses');
   const { form, values, doubts } = props;
   const reversed = isReverseCharge(values.vatTreatment);
-  const offered = (one: PurchaseTreatment) => one !== 'domesticReverse' || isPayer || one === values.vatTreatment;
+  const offered = (one: PurchaseTreatment) =>
+    one !== 'domesticReverse' || isPayer || one === values.vatTreatment;
   const deductible = reversed || (values.vatTreatment === 'domestic' && values.vatRows.length > 0);
   return (
     <Card title={t('vat')}>
@@ -36,7 +37,12 @@ export function VatFields({ isPayer, ...props }: FieldProps & { isPayer: boolean
         <VatRowFields {...props} />
       )}
       {isPayer && deductible && (
-        <SwitchField control={form.control} name="claimVat" label={t('claimVat')} hint={t('claimVatHint')} />
+        <SwitchField
+          control={form.control}
+          name="claimVat"
+          label={t('claimVat')}
+          hint={t('claimVatHint')}
+        />
       )}
     </Card>
   );

@@ -6,7 +6,18 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isAmount, toRowValues } from '../../hooks/expenses/expense-form';
-import { Button, Column, DecimalField, Divider, FieldError, IconButton, MoneyField, Row, SideBySide, Text } from '../common';
+import {
+  Button,
+  Column,
+  DecimalField,
+  Divider,
+  FieldError,
+  IconButton,
+  MoneyField,
+  Row,
+  SideBySide,
+  Text,
+} from '../common';
 import type { FieldProps } from './field-props';
 
 const CZECH_RATES = [21, 12];
@@ -43,13 +54,30 @@ export function VatRowFields({ form, values, doubts }: FieldProps) {
           <Divider />
           <Row align="flex-end" justify="space-between">
             <Column style={styles.rate}>
-              <DecimalField control={control} name={`vatRows.${i}.rate`} label={t('vatRate')} {...look} />
+              <DecimalField
+                control={control}
+                name={`vatRows.${i}.rate`}
+                label={t('vatRate')}
+                {...look}
+              />
             </Column>
             <IconButton icon={X} label={t('removeRate')} onPress={() => change(() => remove(i))} />
           </Row>
           <SideBySide>
-            <MoneyField control={control} name={`vatRows.${i}.base`} label={t('vatBase')} signed {...look} />
-            <MoneyField control={control} name={`vatRows.${i}.vat`} label={t('vatAmount')} signed {...look} />
+            <MoneyField
+              control={control}
+              name={`vatRows.${i}.base`}
+              label={t('vatBase')}
+              signed
+              {...look}
+            />
+            <MoneyField
+              control={control}
+              name={`vatRows.${i}.vat`}
+              label={t('vatAmount')}
+              signed
+              {...look}
+            />
           </SideBySide>
         </Column>
       ))}
@@ -58,7 +86,13 @@ export function VatRowFields({ form, values, doubts }: FieldProps) {
         {fields.length === 0 &&
           values.vatTreatment === 'domestic' &&
           CZECH_RATES.map(rate => (
-            <Button key={rate} small variant="tinted" label={t('includesVat', { rate })} onPress={() => follow(rate)} />
+            <Button
+              key={rate}
+              small
+              variant="tinted"
+              label={t('includesVat', { rate })}
+              onPress={() => follow(rate)}
+            />
           ))}
         {fields.length < MOST_ROWS && (
           <Button

@@ -23,17 +23,33 @@ export function WholePicture({ fileId, original }: { fileId: string; original: L
 
   if (picture.isError) {
     const download = { label: t('common:download'), onPress: () => shareFile(original) };
-    return <EmptyState icon={FileText} title={original.name} hint={t('noPicture')} action={download} />;
+    return (
+      <EmptyState icon={FileText} title={original.name} hint={t('noPicture')} action={download} />
+    );
   }
   if (!uri) return <Skeleton cards={1} />;
   const shown = zoomed ? 2 * width : width;
   return (
     <>
       <Row justify="flex-end">
-        <Button small variant="secondary" icon={zoomed ? ZoomOut : ZoomIn} label={t(zoomed ? 'zoomOut' : 'zoomIn')} onPress={() => setZoomed(!zoomed)} />
+        <Button
+          small
+          variant="secondary"
+          icon={zoomed ? ZoomOut : ZoomIn}
+          label={t(zoomed ? 'zoomOut' : 'zoomIn')}
+          onPress={() => setZoomed(!zoomed)}
+        />
       </Row>
-      <ScrollView horizontal tabIndex={0} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <Image source={{ uri }} aria-label={t('original')} style={{ width: shown, height: shown / aspectRatio, borderRadius: radius.md }} />
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        <Image
+          source={{ uri }}
+          aria-label={t('original')}
+          style={{ width: shown, height: shown / aspectRatio, borderRadius: radius.md }}
+        />
       </ScrollView>
     </>
   );

@@ -16,7 +16,8 @@ export function useVatStatusOn(day: Day): VatStatus | undefined {
 
 export function useBankRate({ currency, date }: ExpenseValues): string | undefined {
   const enabled = currency !== 'CZK' && isDay(date);
-  return useApiQuery(rateRoutes.get, { query: { currency, date } }, { enabled, offline: false }).data?.rate?.rate;
+  return useApiQuery(rateRoutes.get, { query: { currency, date } }, { enabled, offline: false })
+    .data?.rate?.rate;
 }
 
 /** The supplier's last category and likely duplicates, asked again as the form changes. */
@@ -35,5 +36,9 @@ export function useExpenseHints(values: ExpenseValues, exceptId: string | undefi
     }),
     [supplierName, supplierIco, number, date, currency, totalGross, fileId, exceptId],
   );
-  return useApiQuery(expenseRoutes.hints, { query: useDebounced(likeness) }, { offline: false, keepPrevious: true }).data;
+  return useApiQuery(
+    expenseRoutes.hints,
+    { query: useDebounced(likeness) },
+    { offline: false, keepPrevious: true },
+  ).data;
 }

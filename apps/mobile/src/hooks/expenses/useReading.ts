@@ -28,7 +28,12 @@ export function useReading() {
       setReading({ step: 'uploading', file });
       fileId ??= (await call(fileRoutes.upload, { files: [file] })).id;
       setReading({ step: 'reading', file, fileId });
-      setReading({ step: 'read', file, fileId, proposal: await call(expenseRoutes.read, { body: { fileId } }) });
+      setReading({
+        step: 'read',
+        file,
+        fileId,
+        proposal: await call(expenseRoutes.read, { body: { fileId } }),
+      });
       void refreshAll();
     } catch (error) {
       // A file that does not open is no use as the original either.
@@ -44,7 +49,9 @@ export function useReading() {
 
   /** The same file again if the fault was not the file's; otherwise back to choosing one. */
   function retry() {
-    const passing = reading?.step === 'failed' && (isUnanswered(reading.error) || hasCode(reading.error, 'reader_busy'));
+    const passing =
+      reading?.step === 'failed' &&
+      (isUnanswered(reading.error) || hasCode(reading.error, 'reader_busy'));
     if (passing) void read(reading.file, reading.fileId);
     else setReading(undefined);
   }

@@ -15,10 +15,16 @@ export default function OriginalScreen() {
     <Screen
       title={t('original')}
       scroll={!isPdf}
-      headerRight={file && <IconButton icon={Share} label={t('common:share')} onPress={() => shareFile(file)} />}
+      headerRight={
+        file && (
+          <IconButton icon={Share} label={t('common:share')} onPress={() => shareFile(file)} />
+        )
+      }
     >
       <QueryView query={query}>
-        {data => (isPdf ? <PdfView file={data} /> : <WholePicture fileId={params.fileId} original={data} />)}
+        {data =>
+          isPdf ? <PdfView file={data} /> : <WholePicture fileId={params.fileId} original={data} />
+        }
       </QueryView>
     </Screen>
   );

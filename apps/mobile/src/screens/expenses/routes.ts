@@ -18,7 +18,12 @@ export const expensesScreens: ScreenArea = {
       load: () => import('./ExpensesScreen'),
       tab: { label: 'expenses:title', icon: ReceiptText, order: 30 },
     },
-    NewExpense: { path: '/expenses/new', load: () => import('./NewExpenseScreen'), form: true, needs: 'write' },
+    NewExpense: {
+      path: '/expenses/new',
+      load: () => import('./NewExpenseScreen'),
+      form: true,
+      needs: 'write',
+    },
     Expense: { path: '/expenses/:id', load: () => import('./ExpenseScreen'), offline: true },
     CorrectExpense: {
       path: '/expenses/:id/edit',
@@ -28,5 +33,13 @@ export const expensesScreens: ScreenArea = {
     },
     ExpenseOriginal: { path: '/expenses/original/:fileId', load: () => import('./OriginalScreen') },
   },
-  add: [{ label: 'expenses:expense', icon: ReceiptText, tone: 'warning', link: '/expenses/new', order: 50 }],
+  add: [
+    {
+      label: 'expenses:expense',
+      icon: ReceiptText,
+      tone: 'warning',
+      link: '/expenses/new',
+      order: 50,
+    },
+  ],
 };

@@ -3,7 +3,12 @@ import type { LocalFile, PickOptions } from '../../types/files';
 const TYPES = { image: 'image/*,.heic', pdf: 'application/pdf' };
 
 export const toLocalFile = (blob: File): LocalFile => ({
- name: blob.name, type: blob.type, size: blob.size, uri: URL.createObjectURL(blob), blob });
+  name: blob.name,
+  type: blob.type,
+  size: blob.size,
+  uri: URL.createObjectURL(blob),
+  blob,
+});
 
 export function chooseInBrowser(settings: {
   accept: string;
@@ -13,8 +18,7 @@ export function chooseInBrowser(settings: {
   const input = Object.assign(document.createElement('input'), { type: 'file' }, settings);
   return new Promise(resolve => {
     input.oncancel = () => resolve([]);
-    input.onchange = () =>
-      resolve(Array.from(input.files ?? [], toLocalFile));
+    input.onchange = () => resolve(Array.from(input.files ?? [], toLocalFile));
     input.click();
   });
 }

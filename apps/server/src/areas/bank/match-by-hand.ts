@@ -50,17 +50,15 @@ export function matchByHand(
       received: { amount, currency },
       source: 'bank',
     });
-    await tx
-      .insert(bankMatches)
-      .values({
-        paymentId: payment.id,
-        companyId,
-        transactionId,
-        documentId,
-        amount,
-        overpaid: 0,
-        adopted: false,
-      });
+    await tx.insert(bankMatches).values({
+      paymentId: payment.id,
+      companyId,
+      transactionId,
+      documentId,
+      amount,
+      overpaid: 0,
+      adopted: false,
+    });
     await addMatched(tx, transactionId, amount);
     return getTransaction(scope, transactionId);
   });

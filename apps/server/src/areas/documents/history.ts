@@ -18,7 +18,10 @@ export interface Happening {
   at?: Date;
 }
 
-export async function addHistory(scope: Scope, happenings: Happening | readonly Happening[]): Promise<void> {
+export async function addHistory(
+  scope: Scope,
+  happenings: Happening | readonly Happening[],
+): Promise<void> {
   const { companyId, actor, platform } = scope;
   const common = { companyId, userId: actor.userId, via: actor.via, at: platform.clock.now() };
   await scope.transact(async tx => {
@@ -29,22 +32,36 @@ export async function addHistory(scope: Scope, happenings: Happening | readonly 
 }
 
 /** The mail server took it (`sent`), or the user handed it over themselves (`shared`). */
-export function markSent(scope: Scope, documentId: string, kind: 'sent' | 'shared', detail?: string): Promise<void> {
+export function markSent(
+  scope: Scope,
+  documentId: string,
+  kind: 'sent' | 'shared',
+  detail?: string,
+): Promise<void> {
   return scope.transact(async tx => {
     await loadIssued(tx, documentId);
-    await tx.update(documents).set({ sentAt: scope.platform.clock.now() }).where(and(eq(documents.id, documentId), isNull(documents.sentAt)));
+    await tx
+      .update(documents)
+      .set({ sentAt: scope.platform.clock.now() })
+      .where(and(eq(documents.id, documentId), isNull(documents.sentAt)));
     await addHistory(scope, { documentId, kind, detail });
   });
 }
 
 /** Reads past row-level security, because users are hidden from company transactions. */
-export async function readHistory({ platform, companyId }: Scope, documentId: string): Promise<HistoryEntry[]> {
+export async function readHistory(
+  { platform, companyId }: Scope,
+  documentId: string,
+): Promise<HistoryEntry[]> {
   const { id, kind, at, via, amount, detail } = documentHistory;
   const rows = await platform.db.statement(tx =>
-    tx.select({ id, kind, at, via, amount, detail, by: users.email })
+    tx
+      .select({ id, kind, at, via, amount, detail, by: users.email })
       .from(documentHistory)
       .leftJoin(users, eq(users.id, documentHistory.userId))
-      .where(and(eq(documentHistory.documentId, documentId), eq(documentHistory.companyId, companyId)))
+      .where(
+        and(eq(documentHistory.documentId, documentId), eq(documentHistory.companyId, companyId)),
+      )
       .orderBy(desc(documentHistory.seq))
       .limit(SHOWN),
   );

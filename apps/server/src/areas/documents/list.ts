@@ -1,7 +1,21 @@
 import { day } from '@haler/contract';
 import type { DocumentFilter, DocumentRow } from '@haler/contract/documents';
 import type { Day } from '@haler/core';
-import { and, desc, eq, gt, gte, inArray, isNotNull, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import * as z from 'zod';
 import { readCursor, toPage, type Scope, type Tx } from '../../platform';
 import { ROW_COLUMNS, toRow, type LightDocument } from './rows';
@@ -30,7 +44,13 @@ function stateCondition(state: NonNullable<DocumentFilter['state']>, today: Day)
 }
 
 /** Newest first. */
-export async function findDocuments(scope: Scope, tx: Tx, filter: DocumentFilter, limit: number, after?: Position): Promise<LightDocument[]> {
+export async function findDocuments(
+  scope: Scope,
+  tx: Tx,
+  filter: DocumentFilter,
+  limit: number,
+  after?: Position,
+): Promise<LightDocument[]> {
   const { type, state, customerId, from, to, q } = filter;
   const narrowed = and(
     eq(documents.companyId, scope.companyId),
@@ -44,9 +64,21 @@ export async function findDocuments(scope: Scope, tx: Tx, filter: DocumentFilter
       to ? sql`${table.issueDate} <= ${to}::date` : undefined,
       after && sql`(${table.issueDate}, ${table.seq}) < (${after[0]}::date, ${after[1]}::bigint)`,
     );
-  const search = await searchCondition(tx, { companyId: scope.companyId, text: q ?? '', narrowed, span, limit });
-  return tx.select(ROW_COLUMNS).from(documents)
-    .where(Array.isArray(search) ? inArray(documents.id, search) : and(narrowed, span(documents), search))
+  const search = await searchCondition(tx, {
+    companyId: scope.companyId,
+    text: q ?? '',
+    narrowed,
+    span,
+    limit,
+  });
+  return tx
+    .select(ROW_COLUMNS)
+    .from(documents)
+    .where(
+      Array.isArray(search)
+        ? inArray(documents.id, search)
+        : and(narrowed, span(documents), search),
+    )
     .orderBy(desc(documents.issueDate), desc(documents.seq))
     .limit(limit);
 }

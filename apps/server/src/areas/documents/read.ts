@@ -10,25 +10,42 @@ import { documents, payments, type IssuedDocument, type StoredPayment } from './
 
 const BATCH = 500;
 
-export const getStoredDocument = (scope: Scope, id: string) => scope.transact(tx => loadStored(tx, id));
+export const getStoredDocument = (scope: Scope, id: string) =>
+  scope.transact(tx => loadStored(tx, id));
 
-export const getIssuedDocument = (scope: Scope, id: string) => scope.transact(tx => loadIssued(tx, id));
+export const getIssuedDocument = (scope: Scope, id: string) =>
+  scope.transact(tx => loadIssued(tx, id));
 
 /** For the public page: the document, and the server's scope in its company. */
 export async function findByPublicToken(platform: Platform, token: string) {
   if (!/^[\w-]{20,64}$/.test(token)) return null;
-  const [document] = await platform.db.statement(tx => tx.select().from(documents).where(eq(documents.publicToken, token)));
-  return document && isIssued(document) ? { document, scope: await systemScope(platform, document.companyId) } : null;
+  const [document] = await platform.db.statement(tx =>
+    tx.select().from(documents).where(eq(documents.publicToken, token)),
+  );
+  return document && isIssued(document)
+    ? { document, scope: await systemScope(platform, document.companyId) }
+    : null;
 }
 
 /** Invoices and advances that wait for money. Compare their symbols through `symbolKey`. */
-export function findOpenBySymbols(scope: Scope, symbols: readonly string[]): Promise<DocumentRow[]> {
+export function findOpenBySymbols(
+  scope: Scope,
+  symbols: readonly string[],
+): Promise<DocumentRow[]> {
   const today = scope.today();
   return scope.transact(async tx => {
     const found: DocumentRow[] = [];
     for (const keys of inChunks([...new Set(symbols.map(symbolKey))].filter(key => key !== ''))) {
-      const rows = await tx.select(ROW_COLUMNS).from(documents)
-        .where(and(eq(documents.companyId, scope.companyId), inArray(documents.symbolKey, keys), eq(documents.standing, 'open')));
+      const rows = await tx
+        .select(ROW_COLUMNS)
+        .from(documents)
+        .where(
+          and(
+            eq(documents.companyId, scope.companyId),
+            inArray(documents.symbolKey, keys),
+            eq(documents.standing, 'open'),
+          ),
+        );
       found.push(...rows.map(row => toRow(row, today)));
     }
     return found;
@@ -40,8 +57,18 @@ export async function findByNumber(scope: Scope, number: string): Promise<Docume
   const ours = eq(documents.companyId, scope.companyId);
   const key = symbolKey(number.replace(/\D/g, ''));
   const rows = await scope.transact(tx =>
-    tx.select(ROW_COLUMNS).from(documents)
-      .where(and(isNotNull(documents.number), or(and(ours, eq(documents.number, number)), key ? and(ours, eq(documents.symbolKey, key)) : undefined)))
+    tx
+      .select(ROW_COLUMNS)
+      .from(documents)
+      .where(
+        and(
+          isNotNull(documents.number),
+          or(
+            and(ours, eq(documents.number, number)),
+            key ? and(ours, eq(documents.symbolKey, key)) : undefined,
+          ),
+        ),
+      )
       .limit(20),
   );
   const exact = rows.filter(row => row.number === number);
@@ -55,16 +82,27 @@ interface Selection extends Period {
 }
 
 /** A period's issued documents, oldest first, in batches. Cancelled ones are among them. */
-export async function* readIssued(scope: Scope, { by, from, to, types }: Selection): AsyncGenerator<IssuedDocument[]> {
+export async function* readIssued(
+  scope: Scope,
+  { by, from, to, types }: Selection,
+): AsyncGenerator<IssuedDocument[]> {
   const date = documents[by];
-  for (let last: IssuedDocument | undefined; ; ) {
-    const after = last && sql`(${date}, ${documents.seq}) > (${last[by]}::date, ${last.seq}::bigint)`;
+  for (let last: IssuedDocument | undefined; ;) {
+    const after =
+      last && sql`(${date}, ${documents.seq}) > (${last[by]}::date, ${last.seq}::bigint)`;
     const rows = await scope.transact(tx =>
-      tx.select().from(documents)
-        .where(and(
-          eq(documents.companyId, scope.companyId), between(date, last?.[by] ?? from, to), after,
-          isNotNull(documents.number), types && inArray(documents.type, types),
-        ))
+      tx
+        .select()
+        .from(documents)
+        .where(
+          and(
+            eq(documents.companyId, scope.companyId),
+            between(date, last?.[by] ?? from, to),
+            after,
+            isNotNull(documents.number),
+            types && inArray(documents.type, types),
+          ),
+        )
         .orderBy(date, documents.seq)
         .limit(BATCH),
     );
@@ -76,17 +114,32 @@ export async function* readIssued(scope: Scope, { by, from, to, types }: Selecti
 }
 
 /** A period's payments that stand, oldest first, in batches. `movesMoney` tells which are income. */
-export async function* readPayments(scope: Scope, { from, to }: Period): AsyncGenerator<{ payment: StoredPayment; document: IssuedDocument }[]> {
-  for (let last: StoredPayment | undefined; ; ) {
-    const after = last && sql`(${payments.date}, ${payments.id}) > (${last.date}::date, ${last.id}::uuid)`;
+export async function* readPayments(
+  scope: Scope,
+  { from, to }: Period,
+): AsyncGenerator<{ payment: StoredPayment; document: IssuedDocument }[]> {
+  for (let last: StoredPayment | undefined; ;) {
+    const after =
+      last && sql`(${payments.date}, ${payments.id}) > (${last.date}::date, ${last.id}::uuid)`;
     const rows = await scope.transact(tx =>
-      tx.select({ payment: payments, document: documents }).from(payments)
+      tx
+        .select({ payment: payments, document: documents })
+        .from(payments)
         .innerJoin(documents, eq(documents.id, payments.documentId))
-        .where(and(eq(payments.companyId, scope.companyId), between(payments.date, last?.date ?? from, to), after, isNull(payments.undoneAt)))
+        .where(
+          and(
+            eq(payments.companyId, scope.companyId),
+            between(payments.date, last?.date ?? from, to),
+            after,
+            isNull(payments.undoneAt),
+          ),
+        )
         .orderBy(payments.date, payments.id)
         .limit(BATCH),
     );
-    const batch = rows.flatMap(({ payment, document }) => (isIssued(document) ? [{ payment, document }] : []));
+    const batch = rows.flatMap(({ payment, document }) =>
+      isIssued(document) ? [{ payment, document }] : [],
+    );
     if (batch.length > 0) yield batch;
     if (batch.length < BATCH) return;
     last = batch.at(-1)?.payment;

@@ -14,7 +14,10 @@ const LAST_LETTER = '\u{10ffff}';
 export type Position = [issueDate: Day, seq: number];
 
 export const searchTerms = (text: string) =>
-  [...new Set(foldedWords(text).map(word => [...word].slice(0, LONGEST_WORD).join('')))].slice(0, MOST_TERMS);
+  [...new Set(foldedWords(text).map(word => [...word].slice(0, LONGEST_WORD).join('')))].slice(
+    0,
+    MOST_TERMS,
+  );
 
 /** The different words that begin with a term, found by hopping through the index from each to the next. */
 async function completions(tx: Tx, companyId: string, term: string, countUpTo: number) {
@@ -42,7 +45,10 @@ interface Search {
 }
 
 /** The ids of the newest matches, read from the rarest term's words; or else a condition to filter by. */
-export async function searchCondition(tx: Tx, { companyId, text, narrowed, span, limit }: Search): Promise<string[] | SQL | undefined> {
+export async function searchCondition(
+  tx: Tx,
+  { companyId, text, narrowed, span, limit }: Search,
+): Promise<string[] | SQL | undefined> {
   const terms = searchTerms(text);
   const hasAll = and(...terms.map(term => like(documents.searchText, `% ${term}%`)));
   let rarest: { words: string[]; count: number } | undefined;
@@ -50,7 +56,8 @@ export async function searchCondition(tx: Tx, { companyId, text, narrowed, span,
     const found = await completions(tx, companyId, term, terms.length > 1 ? COUNT_UP_TO : 0);
     if (found.length === 0) return [];
     const count = sumBy(found, one => one.count);
-    if (found.length <= MOST_COMPLETIONS && count < (rarest?.count ?? Infinity)) rarest = { words: found.map(one => one.word), count };
+    if (found.length <= MOST_COMPLETIONS && count < (rarest?.count ?? Infinity))
+      rarest = { words: found.map(one => one.word), count };
   }
   if (!rarest) return hasAll;
   const { rows } = await tx.execute<{ id: string }>(sql`

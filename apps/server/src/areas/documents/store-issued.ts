@@ -18,14 +18,26 @@ export interface PastDocument {
 }
 
 /** Stores documents that were issued in the past, many at a time. The caller holds the lock and moves the counters. */
-export async function storeIssued(scope: Scope, tx: Tx, past: readonly PastDocument[], { imported }: { imported: boolean }): Promise<IssuedDocument[]> {
+export async function storeIssued(
+  scope: Scope,
+  tx: Tx,
+  past: readonly PastDocument[],
+  { imported }: { imported: boolean },
+): Promise<IssuedDocument[]> {
   const noons = new Map<Day, Date>();
-  const noonOf = (day: Day) => noons.get(day) ?? noons.set(day, pragueInstant(day, '12:00')).get(day);
+  const noonOf = (day: Day) =>
+    noons.get(day) ?? noons.set(day, pragueInstant(day, '12:00')).get(day);
   const rows = past.map(({ frozen, content, payment, cancelled = false, sent, pdfFileId }) => {
     const issuedAt = noonOf(frozen.issueDate);
     // With no credit note to offset it, a cancelled one must stay out of sales and VAT periods.
-const row = {
-      ...copiedColumns(frozen), ...(cancelled && { isSale: false, taxableDate: null, payable: 0 }), frozen, content, imported, pdfFileId, issuedAt,
+    const row = {
+      ...copiedColumns(frozen),
+      ...(cancelled && { isSale: false, taxableDate: null, payable: 0 }),
+      frozen,
+      content,
+      imported,
+      pdfFileId,
+      issuedAt,
       id: frozen.id,
       companyId: scope.companyId,
       customerId: content.customerId,
@@ -45,14 +57,31 @@ const row = {
     if (!payment?.amount) return [];
     const source = imported ? 'import' : document.type === 'cashReceipt' ? 'receipt' : 'manual';
     const kind = payment.amount < 0 ? 'refund' : 'payment';
-    return [toPayment(scope, { ...payment, document, kind, source, method: document.frozen.paymentMethod })];
+    return [
+      toPayment(scope, {
+        ...payment,
+        document,
+        kind,
+        source,
+        method: document.frozen.paymentMethod,
+      }),
+    ];
   });
   await insertPayments(tx, payments);
   const history: Happening[] = imported
     ? stored.map(({ id }) => ({ documentId: id, kind: 'imported' }))
     : [
-        ...stored.map(({ id, issueDate }) => ({ documentId: id, kind: 'issued' as const, at: noonOf(issueDate) })),
-        ...payments.map(({ documentId, kind, amount, date }) => ({ documentId, kind, amount, at: noonOf(date) })),
+        ...stored.map(({ id, issueDate }) => ({
+          documentId: id,
+          kind: 'issued' as const,
+          at: noonOf(issueDate),
+        })),
+        ...payments.map(({ documentId, kind, amount, date }) => ({
+          documentId,
+          kind,
+          amount,
+          at: noonOf(date),
+        })),
       ];
   await addHistory(scope, history);
   return stored;

@@ -8,10 +8,15 @@ type DocumentSum = typeof documentSums.$inferSelect;
 type DailySum = typeof dailySums.$inferSelect;
 
 /** Adds up the `figures` of entries that agree in everything else, and drops those that come to nothing. */
-function merge<Figure extends string, Entry extends Record<Figure, number>>(entries: readonly Entry[], figures: readonly Figure[]): Entry[] {
+function merge<Figure extends string, Entry extends Record<Figure, number>>(
+  entries: readonly Entry[],
+  figures: readonly Figure[],
+): Entry[] {
   const merged = new Map<string, Entry>();
   for (const entry of entries) {
-    const key = JSON.stringify(entry, (name, value: unknown) => (figures.includes(name as Figure) ? undefined : value));
+    const key = JSON.stringify(entry, (name, value: unknown) =>
+      figures.includes(name as Figure) ? undefined : value,
+    );
     const before = merged.get(key);
     const sums = figures.map(figure => [figure, entry[figure] + (before?.[figure] ?? 0)]);
     merged.set(key, { ...entry, ...Object.fromEntries(sums) });
@@ -24,10 +29,13 @@ const plus = (table: string, column: string) => sql.raw(`${table}.${column} + ex
 async function addDaily(tx: Tx, entries: readonly DailySum[]): Promise<void> {
   const { companyId, measure, day, currency } = dailySums;
   for (const part of inChunks(merge(entries, ['count', 'amount']))) {
-    await tx.insert(dailySums).values(part).onConflictDoUpdate({
-      target: [companyId, measure, day, currency],
-      set: { count: plus('daily_sums', 'count'), amount: plus('daily_sums', 'amount') },
-    });
+    await tx
+      .insert(dailySums)
+      .values(part)
+      .onConflictDoUpdate({
+        target: [companyId, measure, day, currency],
+        set: { count: plus('daily_sums', 'count'), amount: plus('daily_sums', 'amount') },
+      });
   }
 }
 
@@ -35,15 +43,31 @@ async function addSums(tx: Tx, entries: readonly DocumentSum[]): Promise<void> {
   const { companyId, standing, issueDate, dueDate, type, currency, isSale, count } = documentSums;
   const added = (column: string) => plus('document_sums', column);
   for (const part of inChunks(merge(entries, ['count', 'totalGross', 'paid', 'balance']))) {
-    await tx.insert(documentSums).values(part).onConflictDoUpdate({
-      target: [companyId, standing, issueDate, dueDate, type, currency, isSale],
-      set: { count: added('count'), totalGross: added('total_gross'), paid: added('paid'), balance: added('balance') },
-    });
+    await tx
+      .insert(documentSums)
+      .values(part)
+      .onConflictDoUpdate({
+        target: [companyId, standing, issueDate, dueDate, type, currency, isSale],
+        set: {
+          count: added('count'),
+          totalGross: added('total_gross'),
+          paid: added('paid'),
+          balance: added('balance'),
+        },
+      });
     // Open documents have a row for each due date, and those would pile up.
     const left = part.filter(entry => entry.standing === 'open' && entry.count < 0);
     if (!left[0]) continue;
     await tx.delete(documentSums).where(
-      and(eq(companyId, left[0].companyId), eq(standing, 'open'), inArray(issueDate, left.map(entry => entry.issueDate)), eq(count, 0)),
+      and(
+        eq(companyId, left[0].companyId),
+        eq(standing, 'open'),
+        inArray(
+          issueDate,
+          left.map(entry => entry.issueDate),
+        ),
+        eq(count, 0),
+      ),
     );
   }
 }
@@ -52,7 +76,12 @@ function sumEntry(document: StoredDocument, sign: number): DocumentSum {
   const { companyId, standing, type, currency, isSale } = document;
   const issueDate = startOfMonth(document.issueDate);
   return {
-    companyId, standing, type, currency, isSale, issueDate,
+    companyId,
+    standing,
+    type,
+    currency,
+    isSale,
+    issueDate,
     dueDate: (standing === 'open' && document.dueDate) || issueDate,
     count: sign,
     totalGross: sign * document.totalGross,
@@ -61,7 +90,13 @@ function sumEntry(document: StoredDocument, sign: number): DocumentSum {
   };
 }
 
-function dailyEntries({ companyId, frozen, imported, issuedAt, isSale }: StoredDocument): DailySum[] {
+function dailyEntries({
+  companyId,
+  frozen,
+  imported,
+  issuedAt,
+  isSale,
+}: StoredDocument): DailySum[] {
   if (!frozen?.taxableDate || !isSale) return [];
   const entry = { companyId, day: frozen.taxableDate, currency: 'CZK', count: 1 };
   const entries: DailySum[] = [
@@ -73,20 +108,33 @@ function dailyEntries({ companyId, frozen, imported, issuedAt, isSale }: StoredD
 }
 
 /** Takes documents as they were out of the sums, and puts them in as they are. */
-export async function tallyDocuments(tx: Tx, before: readonly StoredDocument[], after: readonly StoredDocument[]): Promise<void> {
-  await addSums(tx, [...before.map(one => sumEntry(one, -1)), ...after.map(one => sumEntry(one, 1))]);
+export async function tallyDocuments(
+  tx: Tx,
+  before: readonly StoredDocument[],
+  after: readonly StoredDocument[],
+): Promise<void> {
+  await addSums(tx, [
+    ...before.map(one => sumEntry(one, -1)),
+    ...after.map(one => sumEntry(one, 1)),
+  ]);
   const counted = new Set(before.filter(one => one.frozen).map(one => one.id));
   await addDaily(tx, after.filter(one => !counted.has(one.id)).flatMap(dailyEntries));
 }
 
-export function tallyPayments(tx: Tx, payments: readonly StoredPayment[], sign: 1 | -1): Promise<void> {
-  const entries = payments.filter(payment => movesMoney(payment.kind)).map((payment): DailySum => ({
-    companyId: payment.companyId,
-    measure: 'received',
-    day: payment.date,
-    currency: payment.receivedCurrency,
-    count: payment.kind === 'payment' ? sign : 0,
-    amount: sign * payment.receivedAmount,
-  }));
+export function tallyPayments(
+  tx: Tx,
+  payments: readonly StoredPayment[],
+  sign: 1 | -1,
+): Promise<void> {
+  const entries = payments
+    .filter(payment => movesMoney(payment.kind))
+    .map((payment): DailySum => ({
+      companyId: payment.companyId,
+      measure: 'received',
+      day: payment.date,
+      currency: payment.receivedCurrency,
+      count: payment.kind === 'payment' ? sign : 0,
+      amount: sign * payment.receivedAmount,
+    }));
   return addDaily(tx, entries);
 }

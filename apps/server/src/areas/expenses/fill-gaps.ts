@@ -19,12 +19,20 @@ const said = z.union([z.string().max(200), z.number()]).nullish();
  * Asks the operator's model, if there is one, for the main fields that the reader did not find.
  * An answer counts only if it stands in the paper's text, and is then still doubtful.
  */
-export async function fillGaps(platform: Platform, receipt: Receipt, text: string, buyer: Buyer): Promise<Receipt> {
+export async function fillGaps(
+  platform: Platform,
+  receipt: Receipt,
+  text: string,
+  buyer: Buyer,
+): Promise<Receipt> {
   const gaps = GAPS.filter(field => receipt[field] === null);
   if (gaps.length === 0 || text.trim() === '') return receipt;
   const answer = await askModel(platform, {
     instructions: `Find these in a receipt’s text, or give null:\n${gaps.map(gap => QUESTIONS[gap]).join('\n')}`,
-    text: text.length > MAX_TEXT ? `${text.slice(0, MAX_TEXT / 2)}\n${text.slice(-MAX_TEXT / 2)}` : text,
+    text:
+      text.length > MAX_TEXT
+        ? `${text.slice(0, MAX_TEXT / 2)}\n${text.slice(-MAX_TEXT / 2)}`
+        : text,
     answer: z.object(Object.fromEntries(gaps.map(gap => [gap, said]))),
   });
   if (!answer) return receipt;

@@ -16,11 +16,17 @@ function supplierOf(like: Likeness) {
 
 function fromSupplier(like: Likeness) {
   const { ico, key } = supplierOf(like);
-  return or(ico ? eq(expenses.supplierIco, ico) : undefined, key ? eq(expenses.supplierKey, key) : undefined);
+  return or(
+    ico ? eq(expenses.supplierIco, ico) : undefined,
+    key ? eq(expenses.supplierKey, key) : undefined,
+  );
 }
 
 /** The category last chosen for this supplier. */
-export async function rememberedCategory(scope: Scope, like: Likeness): Promise<ExpenseCategory | null> {
+export async function rememberedCategory(
+  scope: Scope,
+  like: Likeness,
+): Promise<ExpenseCategory | null> {
   const supplier = fromSupplier(like);
   if (!supplier) return null;
   const [last] = await scope.transact(tx =>
@@ -53,10 +59,13 @@ export function findDuplicates(scope: Scope, like: Likeness): Promise<SimilarExp
         ? tx
             .select()
             .from(expenses)
-            .where(and(standing(scope), condition, exceptId ? ne(expenses.id, exceptId) : undefined))
+            .where(
+              and(standing(scope), condition, exceptId ? ne(expenses.id, exceptId) : undefined),
+            )
             .limit(20)
         : [];
-    const hashOf = (id: string) => tx.select({ hash: files.hash }).from(files).where(eq(files.id, id));
+    const hashOf = (id: string) =>
+      tx.select({ hash: files.hash }).from(files).where(eq(files.id, id));
     const samePaper = await matching(
       or(
         fileId ? inArray(expenses.fileHash, hashOf(fileId)) : undefined,
@@ -65,7 +74,11 @@ export function findDuplicates(scope: Scope, like: Likeness): Promise<SimilarExp
     );
     const sameSum = await matching(
       date && totalGross && Math.abs(totalGross) <= MAX_AMOUNT
-        ? and(eq(expenses.date, date), eq(expenses.totalGross, totalGross), eq(expenses.currency, currency ?? 'CZK'))
+        ? and(
+            eq(expenses.date, date),
+            eq(expenses.totalGross, totalGross),
+            eq(expenses.currency, currency ?? 'CZK'),
+          )
         : undefined,
     );
     const found = [...samePaper, ...sameSum.filter(row => !differsFrom(like, row))];

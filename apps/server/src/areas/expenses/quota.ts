@@ -14,7 +14,11 @@ export const getReadingQuota = async (scope: Scope): Promise<ReadingQuota> => ({
 
 export async function requireReadingLeft(scope: Scope, fileId: string): Promise<void> {
   const others = and(thisMonth(scope), ne(readings.fileId, fileId));
-  requireRoomFor(scope, 'readingsPerMonth', await scope.transact(tx => tx.$count(readings, others)));
+  requireRoomFor(
+    scope,
+    'readingsPerMonth',
+    await scope.transact(tx => tx.$count(readings, others)),
+  );
 }
 
 /** Counts a reading that succeeded. It checks again, since others may have ended meanwhile. */

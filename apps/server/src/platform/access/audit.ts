@@ -11,17 +11,15 @@ export async function audit(
 ): Promise<void> {
   const { companyId, actor, platform } = scope;
   await scope.transact(tx =>
-    tx
-      .insert(auditLog)
-      .values({
-        companyId,
-        userId: actor.userId,
-        via: actor.via,
-        action,
-        subjectId,
-        details,
-        at: platform.clock.now(),
-      }),
+    tx.insert(auditLog).values({
+      companyId,
+      userId: actor.userId,
+      via: actor.via,
+      action,
+      subjectId,
+      details,
+      at: platform.clock.now(),
+    }),
   );
 }
 
@@ -33,15 +31,13 @@ export async function auditUser(
   details?: Record<string, unknown>,
 ): Promise<void> {
   await platform.db.unrestricted(tx =>
-    tx
-      .insert(auditLog)
-      .values({
-        userId,
-        via: 'system',
-        action,
-        subjectId: userId,
-        details,
-        at: platform.clock.now(),
-      }),
+    tx.insert(auditLog).values({
+      userId,
+      via: 'system',
+      action,
+      subjectId: userId,
+      details,
+      at: platform.clock.now(),
+    }),
   );
 }

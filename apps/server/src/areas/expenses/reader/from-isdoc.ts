@@ -27,7 +27,9 @@ export function receiptFromIsdoc(invoice: IsdocInvoice, buyer: Buyer): Receipt {
     fxRate: invoice.localCurrency === 'CZK' ? invoice.fxRate : null,
     totalGross: invoice.totalGross,
     vatRows: chargesVat
-      ? invoice.vatRows.filter(row => row.base !== 0).map(({ rate, base, vat }) => ({ rate, base, vat }))
+      ? invoice.vatRows
+          .filter(row => row.base !== 0)
+          .map(({ rate, base, vat }) => ({ rate, base, vat }))
       : [],
     vatTreatment: suggestTreatment({
       supplierCountry: supplier.address.country,

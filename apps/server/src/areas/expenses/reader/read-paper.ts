@@ -19,7 +19,11 @@ const MAX_SCANNED_PAGES = 4;
 /** No further page is begun after this, so that the answer comes within the app's 30 seconds. */
 const SCANNING_MS = 10_000;
 
-const fromPaper = (paper: Paper, context: ReceiptContext, source: ReadPaper['source']): ReadPaper => ({
+const fromPaper = (
+  paper: Paper,
+  context: ReceiptContext,
+  source: ReadPaper['source'],
+): ReadPaper => ({
   receipt: readReceipt(paper, context),
   text: printedText(paper.pages),
   source,
@@ -40,20 +44,29 @@ async function readPhoto(bytes: Uint8Array, context: ReceiptContext): Promise<Re
   const qrCodes = await readQrCodes(picture);
   const fromCodes = fromPaper({ pages: [], exact: true, qrCodes }, context, 'photo');
   if (saysEverything(fromCodes.receipt)) return fromCodes;
-  return fromPaper({ pages: [await readPicture(picture)], exact: false, qrCodes }, context, 'photo');
+  return fromPaper(
+    { pages: [await readPicture(picture)], exact: false, qrCodes },
+    context,
+    'photo',
+  );
 }
 
 /** The parties stand on the first page and the sums most often on the last. */
 const endsFirst = ({ pageCount }: OpenPdf) =>
   [...new Set([0, pageCount - 1, 1, pageCount - 2])].filter(page => page >= 0 && page < pageCount);
 
-async function readScan(pdf: OpenPdf, qrCodes: string[], context: ReceiptContext): Promise<ReadPaper> {
+async function readScan(
+  pdf: OpenPdf,
+  qrCodes: string[],
+  context: ReceiptContext,
+): Promise<ReadPaper> {
   const deadline = performance.now() + SCANNING_MS;
   const scanned: PrintedPage[] = [];
   let read = fromPaper({ pages: [], exact: false, qrCodes }, context, 'pdf');
   for (const [done, page] of endsFirst(pdf).slice(0, MAX_SCANNED_PAGES).entries()) {
-    const settled = done >= 2 && !read.receipt.doubtful.includes('totalGross') && read.receipt.vatRows.length > 0;
-    if (settled || saysEverything(read.receipt) && done === 0) return read;
+    const settled =
+      done >= 2 && !read.receipt.doubtful.includes('totalGross') && read.receipt.vatRows.length > 0;
+    if (settled || (saysEverything(read.receipt) && done === 0)) return read;
     if (performance.now() > deadline) break;
     scanned[page] = await readPicture(pdf.picture(page, READING_PIXELS));
     read = fromPaper({ pages: scanned.filter(Boolean), exact: false, qrCodes }, context, 'pdf');
@@ -68,7 +81,8 @@ async function readPdf(pdf: OpenPdf, context: ReceiptContext): Promise<ReadPaper
   const attached = attachedIsdoc(pdf);
   if (attached) return fromIsdoc(attached, context);
   const qrCodes: string[] = [];
-  for (const page of endsFirst(pdf).slice(0, 2)) qrCodes.push(...(await readQrCodes(pdf.picture(page, QR_PIXELS))));
+  for (const page of endsFirst(pdf).slice(0, 2))
+    qrCodes.push(...(await readQrCodes(pdf.picture(page, QR_PIXELS))));
   const pages = Array.from({ length: pdf.pageCount }, (_, page) => pdf.text(page));
   const typed = fromPaper({ pages, exact: true, qrCodes }, context, 'pdf');
   // A scan may carry a typed stamp, and a font without a table of its letters gives nonsense.

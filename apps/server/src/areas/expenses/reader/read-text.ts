@@ -19,7 +19,9 @@ const SCREEN_PIXELS = 2_000_000;
 
 async function textOfPdf(pdf: OpenPdf): Promise<FileText> {
   const pages = Array.from({ length: pdf.pageCount }, (_, page) => printedText([pdf.text(page)]));
-  const bare = [...pages.keys()].filter(page => (pages[page]?.match(/\p{L}/gu)?.length ?? 0) < FEWEST_LETTERS);
+  const bare = [...pages.keys()].filter(
+    page => (pages[page]?.match(/\p{L}/gu)?.length ?? 0) < FEWEST_LETTERS,
+  );
   const chosen = bare.slice(0, MAX_SCANNED_PAGES);
   function* pictures() {
     for (const page of chosen) yield pdf.picture(page, READING_PIXELS);
@@ -38,7 +40,8 @@ async function textOfPdf(pdf: OpenPdf): Promise<FileText> {
 
 function pictureOrPdf(bytes: Uint8Array): 'picture' | 'pdf' {
   const kind = paperKind(bytes);
-  if (kind === 'zip' || kind === 'xml') throw new PaperError('unsupported', 'The file is not a picture or a PDF');
+  if (kind === 'zip' || kind === 'xml')
+    throw new PaperError('unsupported', 'The file is not a picture or a PDF');
   return kind === 'pdf' ? kind : 'picture';
 }
 
@@ -51,5 +54,7 @@ export async function readText(bytes: Uint8Array): Promise<FileText> {
 /** A JPEG of a photo, or of a PDF's first page. */
 export async function drawPaper(bytes: Uint8Array): Promise<Uint8Array> {
   if (pictureOrPdf(bytes) === 'picture') return pictureAsJpeg(bytes, SCREEN_PIXELS);
-  return withPdf(bytes, pdf => editPicture(pdf.picture(0, SCREEN_PIXELS)).jpeg({ quality: 80 }).toBuffer());
+  return withPdf(bytes, pdf =>
+    editPicture(pdf.picture(0, SCREEN_PIXELS)).jpeg({ quality: 80 }).toBuffer(),
+  );
 }
