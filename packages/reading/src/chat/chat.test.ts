@@ -90,6 +90,13 @@ test('a lead-in is no part of the new draft', () => {
   });
 });
 
+test('the number after what was bought is its price, and after an order it is not', () => {
+  expect(intent('Expense: bus ticket 128', idle).expenses).toMatchObject([
+    { total: 12800, description: 'bus ticket' },
+  ]);
+  expect(intent('Expense: order 5531', idle).expenses[0].total).toBeUndefined();
+});
+
 test('an expense is read with its supplier, day and category', () => {
   expect(intent('bought toner at Papírna for 12.50 euros on Monday', idle)).toMatchObject({
     expenses: [

@@ -115,9 +115,18 @@ export function readExpenses(whole: Scan, today: Day): ExpenseReading[] {
   const overall = scan.first(CHAT.category)?.value;
   scan.takeAll<unknown>(CHAT.spend, CHAT.spendLoosely, CHAT.expenseFiller);
   const categories = scan.all(CHAT.category);
+  const amounts = scan.each(i => amountAt(scan, i));
   const { lines, unpriced, currencies, doubtful } = readLines(scan, today);
-  if (lines.length === 0)
-    return [defined({ ...circumstances, description: unpriced, category: overall })];
+  if (lines.length === 0) {
+    // On an invoice "ticket 329" names a job, but on an expense it is the thing and its price.
+    const [only] =
+      amounts.length === 1
+        ? amounts.filter(({ start }) => categories.some(word => word.end === start))
+        : [];
+    const description = only ? unpriced?.replace(scan.slice(only), '').trim() : unpriced;
+
+    return [defined({ ...circumstances, total: only?.minor, description, category: overall })];
+  }
   return lines.map(line =>
     defined({
       ...circumstances,
