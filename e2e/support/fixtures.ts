@@ -23,6 +23,8 @@ export const test = base.extend<{ tidy: void }, { server: TestServer }>({
       await use();
       server.clock.reset();
       await server.platform.outside.clearFaults();
+      // All users share the registers' answers, so one test's would hide the next one's outage.
+      await server.platform.db.query('delete from register_answers');
       expect(crashes).toEqual([]);
     },
     { auto: true },
