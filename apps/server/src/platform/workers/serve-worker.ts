@@ -20,5 +20,6 @@ export function serveWorker(tasks: WorkerTasks): void {
     'message',
     (call: WorkerCall) => void answer(call).then(reply => process.send?.(reply)),
   );
-  process.on('disconnect', () => process.exit());
+  // Both mean that the server has gone.
+  process.on('disconnect', () => process.exit()).on('error', () => process.exit());
 }
