@@ -17,10 +17,10 @@ export interface OcrModels {
   alphabet: string[];
 }
 
-// The worker has a low priority, so its threads give way to the API; idle ones must not spin.
+// A line of text is too small a job for more than two threads. Between runs they must not spin.
 const OPTIONS: InferenceSession.SessionOptions = {
-  intraOpNumThreads: Math.min(4, availableParallelism()),
-  extra: { session: { intra_op: { allow_spinning: '0' } } },
+  intraOpNumThreads: Math.min(2, availableParallelism()),
+  extra: { session: { force_spinning_stop: '1' } },
   interOpNumThreads: 1,
   enableMemPattern: false,
   logSeverityLevel: 3,
