@@ -1,10 +1,9 @@
 import { deliveryRoutes as routes } from '@haler/contract/delivery';
 import { handle, type Area } from '../../platform';
-import { getStoredDocument } from '../documents';
+import { publicLink, getStoredDocument } from '../documents';
 import { getChoices, getMailText, saveChoices, saveMailText } from './choices';
 import { deliverMail } from './deliver';
 import { proposeMail } from './propose';
-import { publicLink } from './public-link';
 import { publicPages } from './public-page/pages';
 import { mailsOf, toOutgoingMail } from './queue';
 import { remindAll, sendAutomaticReminders } from './reminders';

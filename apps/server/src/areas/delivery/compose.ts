@@ -3,8 +3,7 @@ import { paymentFacts } from '@haler/formats/invoice-wording';
 import QRCode from 'qrcode';
 import { getUser, html, type Mail, type Scope } from '../../platform';
 import { getCompany } from '../companies';
-import { currentQr, loadDocumentPdf, type IssuedDocument } from '../documents';
-import { publicLink } from './public-link';
+import { publicLink, currentQr, loadDocumentPdf, type IssuedDocument } from '../documents';
 import type { StoredMail } from './tables';
 import { CUSTOMER_TEXTS } from './texts';
 

@@ -1,4 +1,3 @@
-export { publicLink } from './public-link';
 export { proposeMail } from './propose';
 export { remindAll } from './reminders';
 export { remindCustomer, sendDocument } from './send';

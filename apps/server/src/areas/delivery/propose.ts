@@ -3,7 +3,7 @@ import { fill, formatDay, formatMoney, type Locale } from '@haler/core';
 import { amountDue, type FrozenDocument } from '@haler/core/documents';
 import { AppError, type Scope } from '../../platform';
 import { findCustomer } from '../customers';
-import { getIssuedDocument, getStoredDocument, type IssuedDocument } from '../documents';
+import { getStoredDocument, isIssued, type IssuedDocument } from '../documents';
 import { getMailText } from './choices';
 import { CUSTOMER_TEXTS } from './texts';
 
@@ -14,9 +14,9 @@ function localeOf({ language, customer }: FrozenDocument): Locale {
 }
 
 export async function loadSendable(scope: Scope, documentId: string): Promise<IssuedDocument> {
-  if ((await getStoredDocument(scope, documentId)).number === null)
-    throw new AppError('send_before_issue');
-  return getIssuedDocument(scope, documentId);
+  const document = await getStoredDocument(scope, documentId);
+  if (!isIssued(document)) throw new AppError('send_before_issue');
+  return document;
 }
 
 export async function proposeFor(

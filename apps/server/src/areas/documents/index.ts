@@ -14,6 +14,7 @@ export type { ImportedDocument } from './imported-document';
 export { issueDocument } from './issue';
 export { listDocuments } from './list';
 export { loadDocumentPdf } from './pdf';
+export { publicLink } from './public-link';
 export { previewDraft } from './preview';
 export {
   findByNumber,
@@ -25,7 +26,7 @@ export {
   readPayments,
 } from './read';
 export { recordPayment, recordPayments, type PaymentInput } from './record-payment';
-export { ROW_COLUMNS, toRow } from './rows';
+export { ROW_COLUMNS, isIssued, toRow } from './rows';
 export { listSeries, saveSeries } from './series';
 export {
   byCurrency,

@@ -1,8 +1,9 @@
 import type { FrozenDocument } from '@haler/core/documents';
 import { renderInvoicePdf } from '@haler/formats/invoice-pdf';
 import { and, eq, isNull } from 'drizzle-orm';
-import { hasPublicUrl, loadFile, storeFile, type FileContent, type Scope } from '../../platform';
+import { loadFile, storeFile, type FileContent, type Scope } from '../../platform';
 import { lookUpRate } from './exchange-rate';
+import { publicLink } from './public-link';
 import { resolveDraft } from './resolve-draft';
 import { contentOf, isIssued } from './rows';
 import { loadStored } from './store';
@@ -13,13 +14,10 @@ async function render(
   document: FrozenDocument,
   publicToken: string | null,
 ): Promise<FileContent> {
-  const { settings, urls } = scope.platform;
   const { logoFileId } = document.looks;
   const bytes = await renderInvoicePdf(document, {
     logo: logoFileId ? (await loadFile(scope, logoFileId)).bytes : undefined,
-    // A loopback link would be of no use to the customer.
-    publicUrl:
-      publicToken && hasPublicUrl(settings) ? `${urls.public}/i/${publicToken}` : undefined,
+    publicUrl: publicLink(scope.platform, { publicToken }) ?? undefined,
   });
   const name = `${document.number?.replace(/[^\w.-]+/g, '-') ?? 'draft'}.pdf`;
   return { name, contentType: 'application/pdf', bytes };

@@ -1,8 +1,7 @@
 import type { BotReply } from '@haler/contract/bot';
 import { DOCUMENT_TYPE_NAMES } from '@haler/contract/documents';
 import { amountDue } from '@haler/core/documents';
-import { publicLink } from '../../delivery';
-import { currentQr, getIssuedDocument } from '../../documents';
+import { publicLink, currentQr, getIssuedDocument } from '../../documents';
 import type { Chat } from '../chat';
 
 /** An issued document with its PDF, QR code and link. */
