@@ -1,0 +1,72 @@
+import { bankRoutes } from '@haler/contract/bank';
+import { dataBoxRoutes } from '@haler/contract/data-box';
+import { payrollRoutes } from '@haler/contract/payroll';
+import { todoRoutes } from '@haler/contract/todos';
+import { addMonths, monthOf, yearOf } from '@haler/core';
+import { found } from '../../apps/server/src/platform';
+import type { Books } from './books';
+
+export interface Scene {
+  /** They fill the screen's path, and the rest go in its query. */
+  params?: Record<string, string>;
+  /** Whose books it shows when full. Petra's, unless named. */
+  as?: keyof Books['users'];
+  /** What to press once it is open: a text's key, such as `stock:add`, or the user's own words. */
+  press?: (string | RegExp)[];
+}
+
+/**
+ * How to open the screens that need more than their path. `Screen.variant` is one more view of a
+ * screen, such as a sheet over it, and is taken full only.
+ */
+export async function scenesOf(books: Books): Promise<Record<string, Scene>> {
+  const { payer } = books.users;
+  const of = (record: { id: string } | undefined) => ({ params: { id: found(record).id } });
+  const transactions = (await payer.call(bankRoutes.transactions)).items;
+  const letter = of((await payer.call(dataBoxRoutes.list)).items[0]);
+  const payroll = await payer.call(payrollRoutes.overview);
+  const todos = (await payer.call(todoRoutes.list)).items;
+  const change = todos.find(({ link }) => link?.startsWith('/register/changes/'))?.link;
+  const vat = { form: 'vatReturn', period: monthOf(addMonths(books.today, -1)) };
+  const lastYear = String(yearOf(books.today) - 1);
+
+  return {
+    Clients: { as: 'accountant' },
+    BankTransaction: of(transactions[0]),
+    BankAccount: of((await payer.call(bankRoutes.accounts)).items[0]),
+    Customer: of(books.customer),
+    EditCustomer: of(books.customer),
+    Letter: letter,
+    LetterReply: letter,
+    SendDocument: of(books.invoice),
+    Document: of(books.invoice),
+    'Document.draft': of(books.draft),
+    DocumentPdf: of(books.invoice),
+    Expense: of(books.expense),
+    CorrectExpense: of(books.expense),
+    ExpenseOriginal: { params: { fileId: books.file.id } },
+    Import: of(books.preview),
+    'Import.done': of(books.imported),
+    ImportColumns: { params: { id: books.preview.id, sheet: found(books.preview.sheets[0]).key } },
+    LedgerStatement: { params: { report: 'trialBalance' } },
+    'LedgerStatement.profit': { params: { report: 'profitAndLoss' } },
+    'LedgerStatement.balance': { params: { report: 'balanceSheet' } },
+    Invitations: { as: 'invited' },
+    LeaveCompany: { as: 'accountant' },
+    OccasionalIncome: { as: 'trader' },
+    'Overview.trader': { as: 'trader' },
+    PayrollRun: of(payroll.runs[0]),
+    Employee: of(payroll.employees[0]),
+    'Plan.basic': { as: 'basic' },
+    NewRule: { params: { from: books.invoice.id } },
+    Rule: of(books.rule),
+    RegisterChange: { params: { id: found(change?.split('/').at(-1)) } },
+    StockItem: of(books.item),
+    'Taxes.flat': { as: 'trader' },
+    'Taxes.standard': { as: 'identified' },
+    TaxProfile: { as: 'identified' },
+    TaxForm: { params: vat },
+    'TaxForm.income': { as: 'identified', params: { form: 'incomeTax', period: lastYear } },
+    TaxSources: { params: { ...vat, line: '1' } },
+  };
+}
