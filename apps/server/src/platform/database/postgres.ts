@@ -8,6 +8,9 @@ import type { Connection, Driver, Rows, Tx } from './database';
 import { dialect, lend } from './lend';
 
 const LEAD_RETRY_MS = 2000;
+/** By the system's default, the locks of a machine that lost power would stay for two hours. */
+const NOTICE_LOST_PEER =
+  'set tcp_keepalives_idle = 20; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 4';
 const KEY = 'hashtextextended($1, 1)';
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -25,14 +28,14 @@ const connection = (client: pg.PoolClient): Connection => ({
 });
 
 export function openPostgres(connectionString: string, log: Logger): Driver {
-  const createPool = (max: number) =>
-    new pg.Pool({ connectionString, max, connectionTimeoutMillis: 20_000 })
+  const createPool = (max: number, onConnect?: pg.PoolConfig['onConnect']) =>
+    new pg.Pool({ connectionString, max, onConnect, connectionTimeoutMillis: 20_000 })
       .on('error', err => log.warn({ err }, 'database connection lost'))
       // The query in progress reports it; an event with no listener would end the process.
       .on('connect', client => client.on('error', () => undefined));
   const pool = createPool(10);
   // Holders of a lock need connections for their work, so locks have a pool of their own.
-  const lockPool = createPool(20);
+  const lockPool = createPool(20, client => client.query(NOTICE_LOST_PEER));
 
   async function withClient<T>(
     from: pg.Pool,

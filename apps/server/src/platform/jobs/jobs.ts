@@ -4,23 +4,27 @@ import PgBoss from 'pg-boss';
 import type { Database } from '../database/database';
 import type { Platform } from '../platform';
 import type { Job } from './job';
+import { BEAT_MS, resumeQuietJobs, whileLeased } from './leases';
 import { queueScheduled } from './schedule';
 
-// A job still active after `expireInSeconds` is taken to have died with its process.
-const LANES = {
-  quick: { workers: 4, expireInSeconds: 300 },
-  slow: { workers: 2, expireInSeconds: 1800 },
-};
+const LANES = { quick: { workers: 4 }, slow: { workers: 2 } };
 type Lane = keyof typeof LANES;
+interface Order {
+  name: string;
+  payload: never;
+}
 const LANE_NAMES = Object.keys(LANES) as Lane[];
 const POLL_MS = 3000;
 const SCHEDULE_MS = 20_000;
+/** The queue fails a job that has been quiet this long, which only one that we gave up on is. */
+const EXPIRY_SECONDS = 300;
 
 export class Jobs {
   readonly #boss: PgBoss;
   readonly #queued = new EventEmitter().setMaxListeners(0);
   readonly #stopping = new AbortController();
   #loops: Promise<void>[] = [];
+  #beatsInTouch = 0;
 
   constructor(
     private readonly db: Database,
@@ -55,7 +59,7 @@ export class Jobs {
       { name: job.name, payload },
       {
         startAfter: delaySeconds,
-        expireInSeconds: LANES[lane].expireInSeconds,
+        expireInSeconds: EXPIRY_SECONDS,
         retryLimit: job.retries ?? (job.schedule ? 2 : 8),
         retryDelay: 15,
         retryBackoff: true,
@@ -81,16 +85,19 @@ export class Jobs {
       'schedule',
       SCHEDULE_MS,
     );
-    this.#repeat(async () => void (await this.#boss.maintain()), 'maintain', 60_000);
+    this.#repeat(async () => void (await this.#maintain()), 'maintain', BEAT_MS);
   }
 
   /** Runs queued jobs here and now until none is left. `early` first makes delayed ones due. */
   async drain({ early = false } = {}): Promise<void> {
-    if (early)
-      await this.db.query("update pgboss.job set start_after = now() where state < 'active'");
+    if (early) await this.makeAllDue();
     // A job is due only after the instant of its queueing, and the database's clock is coarse.
     do await sleep(2);
     while ((await this.#runNext('quick')) || (await this.#runNext('slow')));
+  }
+
+  async makeAllDue(): Promise<void> {
+    await this.db.query("update pgboss.job set start_after = now() where state < 'active'");
   }
 
   /** Runs the scheduled jobs whose slot has come by the platform's clock. */
@@ -119,6 +126,15 @@ export class Jobs {
     return this.platform().areas.flatMap(area => area.jobs ?? []);
   }
 
+  /** After an outage every job looks quiet, so living ones first get two beats to show themselves. */
+  async #maintain(): Promise<void> {
+    const beats = this.#beatsInTouch;
+    this.#beatsInTouch = 0;
+    await (beats < 2 ? this.db.query('select 1') : resumeQuietJobs(this.db));
+    if (beats % 6 === 2) await this.#boss.maintain();
+    this.#beatsInTouch = beats + 1;
+  }
+
   /** Repeats `step` at once while it finds work, and otherwise after a pause or when woken. */
   #repeat(step: () => Promise<boolean | undefined>, wakeOn: string, pauseMs: number): void {
     const { signal } = this.#stopping;
@@ -140,10 +156,15 @@ export class Jobs {
   }
 
   async #runNext(lane: Lane): Promise<boolean> {
-    const [taken] = await this.#boss.fetch<{ name: string; payload: never }>(lane, {
+    const [taken] = await this.#boss.fetch<Order>(lane, {
       includeMetadata: true,
     });
     if (!taken) return false;
+    await whileLeased(this.db, taken, () => this.#run(lane, taken));
+    return true;
+  }
+
+  async #run(lane: Lane, taken: PgBoss.JobWithMetadata<Order>): Promise<void> {
     const { name, payload } = taken.data;
     try {
       const job = this.#all().find(one => one.name === name);
@@ -154,6 +175,5 @@ export class Jobs {
       this.platform().log.warn({ err, job: name, attempt: taken.retryCount + 1 }, 'job failed');
       await this.#boss.fail(lane, taken.id);
     }
-    return true;
   }
 }
