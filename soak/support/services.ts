@@ -39,7 +39,7 @@ export async function startPostgres() {
     '-U',
     'postgres',
     '-c',
-    'create role haler login createrole',
+    'create role haler login createrole createdb',
     '-c',
     'create database haler owner haler',
   );

@@ -52,9 +52,11 @@ export class Secrets {
 export const keyPath = (folder: string) => join(folder, 'secret.key');
 
 /** Uses SECRET_KEY, or on a local server a key made at the first start. */
-export async function loadSecrets({ SECRET_KEY, DATA_DIR }: Settings): Promise<Secrets> {
-  if (SECRET_KEY) return new Secrets(SECRET_KEY);
+export async function readSecretKey({ SECRET_KEY, DATA_DIR }: Settings): Promise<string> {
+  if (SECRET_KEY) return SECRET_KEY;
   const path = keyPath(DATA_DIR);
   if (!existsSync(path)) await writeDurably(path, randomToken(32));
-  return new Secrets(await readFile(path, 'utf8'));
+  return readFile(path, 'utf8');
 }
+
+export const loadSecrets = async (settings: Settings) => new Secrets(await readSecretKey(settings));

@@ -1,0 +1,45 @@
+// The second process: the whole server, with the first one's stand-ins.
+import { createPrivateKey } from 'node:crypto';
+import type { Environment, Platform, Stop } from '../../platform';
+import { openHaler, serve } from '../../server';
+import { openChannel } from './channel';
+import type { FirstServer } from './pair';
+import { steer, type Steering } from './steering';
+
+let platform: Platform;
+let stop: Stop;
+let jobsRun = 0;
+
+const asKey = (holder?: { privateKey: string | Buffer }) =>
+  holder && { ...holder, privateKey: createPrivateKey(holder.privateKey) };
+
+const offered = {
+  async start(env: Environment) {
+    platform = await openHaler({ env });
+    platform.outside.standIn = async ({ name }) => {
+      const { url, key, account, root } = await ask('standIn', name);
+      return {
+        url,
+        system: { key: asKey(key), account: asKey(account), chain: { root } },
+      } as never;
+    };
+    for (const job of platform.areas.flatMap(area => area.jobs ?? [])) {
+      const run = job.run.bind(job);
+      job.run = (...given) => (jobsRun++, run(...given));
+    }
+    stop = await serve(platform);
+    return platform.urls.local;
+  },
+  steer: (steering: Steering) => steer(platform, steering),
+  drain: () => platform.jobs.drain(),
+  runScheduled: () => platform.jobs.runScheduled(),
+  async close() {
+    await stop();
+    await platform.close();
+    return { jobsRun };
+  },
+};
+export type SecondServer = typeof offered;
+
+const ask = openChannel<FirstServer>(process, offered);
+process.on('disconnect', () => process.exit());
