@@ -2,7 +2,7 @@
 FROM node:22-bookworm-slim AS build
 WORKDIR /source
 COPY . .
-RUN npm ci && npm pack --ignore-scripts && npm install --global --prefix /opt/haler ./haler-*.tgz
+RUN ONNXRUNTIME_NODE_INSTALL=skip npm ci && npm pack --ignore-scripts && npm install --global --prefix /opt/haler ./haler-*.tgz
 
 FROM node:22-bookworm-slim
 COPY --from=build /opt/haler /opt/haler
