@@ -1,22 +1,18 @@
 #!/usr/bin/env node
-import { runDemo } from './cli/demo';
-import { printHelp, runCommand } from './cli/run-command';
-import { runServer } from './cli/start';
-import { OperatorError } from './platform';
+import { printHelp } from './cli/commands';
+import { OperatorError } from './platform/errors';
 
 const [name = 'help', ...args] = process.argv.slice(2);
 const print = (line: string) => void process.stdout.write(`${line}\n`);
 
 try {
-  if (name === 'start') await runServer(process.env, print);
-  else if (name === 'demo') await runDemo(process.env, print);
+  if (name === 'start') await (await import('./cli/start')).runServer(process.env, print);
+  else if (name === 'demo') await (await import('./cli/demo')).runDemo(process.env, print);
   else if (name === 'help' || name === '--help') printHelp(print);
   else
-    await runCommand(
-      process.env,
-      { name, args, cwd: process.env.INIT_CWD ?? process.cwd() },
-      print,
-    );
+    await (
+      await import('./cli/run-command')
+    ).runCommand(process.env, { name, args, cwd: process.env.INIT_CWD ?? process.cwd() }, print);
 } catch (error) {
   const expected = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
   if (!expected) throw error;

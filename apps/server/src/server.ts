@@ -5,8 +5,10 @@ import { housekeeping } from './platform/housekeeping';
 import { createApp } from './platform/http/create-app';
 import { openPlatform, type PlatformOptions } from './platform/platform';
 
+export const ALL_AREAS = [housekeeping, ...AREAS];
+
 export const openHaler = (options: Omit<PlatformOptions, 'areas'>) =>
-  openPlatform({ ...options, areas: [housekeeping, ...AREAS] });
+  openPlatform({ ...options, areas: ALL_AREAS });
 
 /** Listens and starts the areas. Stopping lets requests in progress finish. */
 export async function serve(platform: Platform): Promise<Stop> {

@@ -7,7 +7,7 @@ import { connect, createServer, type Server, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sha256 } from '../platform';
+import { sha256 } from '../platform/secrets';
 
 const LONGEST_SOCKET_PATH = 100;
 const ABANDONED_MS = 5000;

@@ -1,6 +1,6 @@
 import { OperatorError, type Environment, type Platform } from '../platform';
-import { serve } from '../server';
-import type { Print } from './control';
+import { ALL_AREAS, serve } from '../server';
+import type { Print } from './commands';
 import { openData } from './open-data';
 
 export async function serveUntilStopped(platform: Platform, print: Print): Promise<void> {
@@ -19,7 +19,7 @@ export async function serveUntilStopped(platform: Platform, print: Print): Promi
 }
 
 export async function runServer(env: Environment, print: Print): Promise<void> {
-  const data = await openData(env);
+  const data = await openData(env, ALL_AREAS);
   if ('owner' in data)
     throw new OperatorError(
       'Another Haler process is using this DATA_DIR. Stop it, or use PostgreSQL for several.',

@@ -8,10 +8,8 @@ import type { Job } from './jobs/job';
 import type { Platform } from './platform';
 import type { Environment } from './settings';
 
+/** Listed in `cli/commands.ts`. */
 export interface Command {
-  /** The name and its arguments, such as `token EMAIL`. */
-  usage: string;
-  summary: string;
   /** Throw an OperatorError to fail. */
   run(context: {
     platform: Platform;
@@ -39,7 +37,6 @@ export interface Area {
   settings?: ((env: Environment) => unknown)[];
   /** Long-lived connections, opened once the server listens. */
   start?: (platform: Platform) => Stop | Promise<Stop>;
-  commands?: Command[];
   /** Made-up books for the demo; lower orders run first. */
   demo?: { order: number; seed: (world: DemoWorld) => Promise<void> };
 }

@@ -23,6 +23,11 @@ export function found<T>(value: T | null | undefined): T {
 /** Something that the operator must fix; printed without a stack. */
 export class OperatorError extends Error {}
 
+/** A command's arguments do not fit. The operator is shown its usage. */
+export class UsageError extends OperatorError {
+  override message = 'Wrong usage';
+}
+
 /** The SQLSTATE behind a failed query, such as `23503` for a foreign key. */
 export function sqlState(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;

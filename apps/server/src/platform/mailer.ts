@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { createTransport, type SendMailOptions } from 'nodemailer';
+import type { SendMailOptions } from 'nodemailer';
 import type { Database } from './database/database';
 import { writeDurably } from './files/write-durably';
 import type { Settings } from './settings';
@@ -30,10 +30,8 @@ export const isMailRefusal = (error: unknown) =>
 
 export function createMailer(settings: Settings, db: Database): Mailer {
   const limits = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 60_000 };
-  const smtp = settings.SMTP_URL ? createTransport({ url: settings.SMTP_URL, ...limits }) : null;
-  const outbox = createTransport({ streamTransport: true, buffer: true });
   return {
-    canSend: smtp !== null,
+    canSend: settings.SMTP_URL !== undefined,
     async send({ fromName = 'Haler', attachments = [], ...mail }) {
       db.assertOutsideTransaction('Sending mail');
       const message = {
@@ -43,7 +41,12 @@ export function createMailer(settings: Settings, db: Database): Mailer {
         disableFileAccess: true,
         disableUrlAccess: true,
       };
-      if (smtp) return { rejected: ((await smtp.sendMail(message)).rejected ?? []).map(String) };
+      const { createTransport } = await import('nodemailer');
+      if (settings.SMTP_URL) {
+        const smtp = createTransport({ url: settings.SMTP_URL, ...limits });
+        return { rejected: ((await smtp.sendMail(message)).rejected ?? []).map(String) };
+      }
+      const outbox = createTransport({ streamTransport: true, buffer: true });
       const written = await outbox.sendMail(message);
       await writeDurably(
         join(settings.DATA_DIR, 'outbox', `${Date.now()}-${randomUUID()}.eml`),

@@ -1,5 +1,4 @@
 import { convert } from 'html-to-text';
-import { simpleParser } from 'mailparser';
 import { decodeText } from '../text';
 
 export const MAX_MAIL_BYTES = 35 * 1024 * 1024;
@@ -54,6 +53,7 @@ export const attachmentText = ({ content, contentType }: MailAttachment) =>
   contentType === 'text/html' ? htmlToLines(decodeText(content)) : decodeText(content);
 
 export async function parseMail(bytes: Uint8Array): Promise<ParsedMail> {
+  const { simpleParser } = await import('mailparser');
   const mail = await simpleParser(Buffer.from(bytes), {
     skipHtmlToText: true,
     skipTextToHtml: true,

@@ -1,5 +1,4 @@
 import { addDays, formatDay, yearOf, type Day } from '@haler/core';
-import { renderReport } from '@haler/formats/pdf-kit';
 
 /** Invented letters for the demo and tests, dated `written`. */
 export function madeUpLetters(written: Day) {
@@ -51,6 +50,7 @@ export async function asMessage({
   ...envelope
 }: ReturnType<typeof madeUpLetters>['request']) {
   const blocks = paragraphs.map(text => ({ kind: 'paragraph', text }) as const);
+  const { renderReport } = await import('@haler/formats/pdf-kit');
   const bytes = await renderReport({
     title: envelope.subject,
     hideTitle: true,

@@ -1,14 +1,12 @@
 import { readdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { OperatorError, defineJob, type Command } from '../../platform';
+import { OperatorError, UsageError, defineJob, type Command } from '../../platform';
 import { restoreBackup } from '../../platform/backup/restore-backup';
 import { backupsFolder, newBackupPath, writeBackup } from '../../platform/backup/write-backup';
 
 const KEPT_DAILY = 7;
 
 export const backupCommand: Command = {
-  usage: 'backup [FOLDER]',
-  summary: 'Write the database, files and sealed secrets to a new folder',
   async run({ platform, args: [folder], cwd, print }) {
     const target = folder ? resolve(cwd, folder) : resolve(newBackupPath(platform, 'manual'));
     const missing = await writeBackup(platform, target);
@@ -21,10 +19,8 @@ export const backupCommand: Command = {
 };
 
 export const restoreCommand: Command = {
-  usage: 'restore FOLDER',
-  summary: 'Load a backup into a new DATA_DIR or an empty database',
   async run({ platform, args: [folder], cwd, print }) {
-    if (!folder) throw new OperatorError('usage: haler restore FOLDER');
+    if (!folder) throw new UsageError();
     await restoreBackup(platform, resolve(cwd, folder));
     print('Restored. Check it with: haler verify');
   },

@@ -35,8 +35,6 @@ export async function verifyAll(platform: Platform): Promise<string[]> {
 }
 
 export const verifyCommand: Command = {
-  usage: 'verify',
-  summary: 'Audit number series, totals, balances and stored files',
   async run({ platform, print }) {
     const faults = await verifyAll(platform);
     faults.forEach(fault => print(fault));

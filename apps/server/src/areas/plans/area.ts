@@ -2,7 +2,6 @@ import { planRoutes } from '@haler/contract/plans';
 import { handle, type Area } from '../../platform';
 import { describeOwnPlan, describeUsage } from './describe-plan';
 import { mailLapse, planTodos } from './lapse';
-import { planCommand } from './plan-command';
 import { redeemReceipt } from './purchases';
 import { storeSettings } from './settings';
 import {
@@ -25,5 +24,4 @@ export const plansArea: Area = {
   jobs: [checkSubscription, checkAllSubscriptions, settleEndedPlans, mailLapse],
   todos: planTodos,
   settings: [storeSettings],
-  commands: [planCommand],
 };

@@ -2,20 +2,17 @@ import { day, email } from '@haler/contract';
 import { PLANS, addDays } from '@haler/core';
 import { and, eq } from 'drizzle-orm';
 import * as z from 'zod';
-import { OperatorError, ensureUser, pragueInstant, type Command } from '../../platform';
+import { OperatorError, UsageError, ensureUser, pragueInstant, type Command } from '../../platform';
 import { describeOwnPlan } from './describe-plan';
 import { settlePlan } from './settle-plan';
 import { subscriptions } from './tables';
 
-const usage = 'plan EMAIL [basic|pro|team|default [LAST_DAY]]';
 const argumentList = z.tuple([email, z.enum([...PLANS, 'default']).optional(), day.optional()]);
 
 export const planCommand: Command = {
-  usage,
-  summary: 'Show or set a user’s plan, creating the user if needed',
   async run({ platform, args, print }) {
     const { data } = argumentList.safeParse(args);
-    if (!data) throw new OperatorError(`usage: haler ${usage}`);
+    if (!data) throw new UsageError();
     const [address, plan, lastDay] = data;
     if (lastDay && lastDay < platform.clock.today())
       throw new OperatorError(`${lastDay} has passed.`);

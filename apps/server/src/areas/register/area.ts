@@ -4,7 +4,6 @@ import { getCompany } from '../companies';
 import { getCustomer } from '../customers';
 import { applyChange, dismissChange, getChange } from './changes';
 import { seedRegister } from './demo';
-import { doctor } from './doctor';
 import { lookUpSubject } from './look-up';
 import { partyCard } from './party-card';
 import { saveCustomerFromRegister } from './save-customer';
@@ -43,6 +42,5 @@ export const registerArea: Area = {
   jobs: [watchRegisters, forgetOldAnswers, askForProof],
   listeners: [takeProofOnIssue],
   todos: registerTodos,
-  commands: [doctor],
   demo: { order: 90, seed: seedRegister },
 };

@@ -30,8 +30,6 @@ async function probe<T>(
 }
 
 export const doctor: Command = {
-  usage: 'doctor',
-  summary: 'Ask each register once, past the cache, and say what answered',
   async run({ platform, print }) {
     if (platform.settings.STAND_INS)
       print('STAND_INS is on: these are the stand-ins, not the real registers.');
