@@ -1,19 +1,12 @@
 import { addMonths, endOfMonth, type Day, type Month } from '../dates';
 import { shiftToWorkingDay } from '../holidays';
 import { sumBy, type Minor } from '../money';
+import { HEALTH_INSURERS, healthInsurer } from '../taxes/offices';
 import { employerSocialOn, type PayFigures } from './payslip';
 
-export const INSURER_CODES = ['111', '201', '205', '207', '209', '211', '213'] as const;
+export const INSURER_CODES = HEALTH_INSURERS.map(one => one.code);
 export type Insurer = (typeof INSURER_CODES)[number];
-export const INSURERS: Record<Insurer, string> = {
-  111: 'VZP',
-  201: 'VoZP',
-  205: 'ČPZP',
-  207: 'OZP',
-  209: 'ZPŠ',
-  211: 'ZP MV ČR',
-  213: 'RBP',
-};
+export const insurerLabel = (code: Insurer) => `${healthInsurer(code)?.name} (${code})`;
 
 /** A month's pay of one employee, with what was true of them then. */
 export interface Payslip extends PayFigures {
@@ -81,7 +74,7 @@ export function runPayments(month: Month, slips: readonly Payslip[]): PayrollPay
     ...INSURER_CODES.map(code =>
       levy(
         'health',
-        `${INSURERS[code]} (${code})`,
+        insurerLabel(code),
         sumBy(slips, slip =>
           slip.insurer === code ? slip.employeeHealth + slip.employerHealth : 0,
         ),

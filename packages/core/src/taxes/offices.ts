@@ -37,7 +37,7 @@ export const HEALTH_INSURERS = [
   { code: '205', name: 'ČPZP', box: 'mk5ab8i' },
   { code: '207', name: 'OZP', box: 'q9iadw9' },
   { code: '209', name: 'ZPŠ', box: '5kpadkp' },
-  { code: '211', name: 'ZPMV', box: '9swaix3' },
+  { code: '211', name: 'ZP MV ČR', box: '9swaix3' },
   { code: '213', name: 'RBP', box: 'edyadmh' },
 ] as const;
 

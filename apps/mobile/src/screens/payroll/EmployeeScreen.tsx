@@ -1,6 +1,6 @@
 import { employeeFields, payrollRoutes, type Employee } from '@haler/contract/payroll';
 import { ibanToCzechAccount, startOfMonth } from '@haler/core';
-import { DISABILITIES, INSURERS, INSURER_CODES } from '@haler/core/payroll';
+import { DISABILITIES, INSURER_CODES, insurerLabel } from '@haler/core/payroll';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { number, object } from 'yup';
@@ -115,7 +115,7 @@ function EmployeeForm({ employee }: { employee?: Employee }) {
           control={control}
           name="insurer"
           label={t('insurer')}
-          options={INSURER_CODES.map(value => ({ value, label: `${INSURERS[value]} (${value})` }))}
+          options={INSURER_CODES.map(value => ({ value, label: insurerLabel(value) }))}
         />
         <SwitchField
           control={control}

@@ -9,7 +9,7 @@ import {
   type Translated,
 } from '@haler/core';
 import {
-  INSURERS,
+  insurerLabel,
   runPayments,
   runTotals,
   type PayFigures,
@@ -43,7 +43,7 @@ export async function payrollPdf(
         [say(TEXTS.salary), crowns(slip.salary)],
         [say(TEXTS.extra), crowns(slip.extra)],
         ...rowsOf(slip),
-        [say(TEXTS.insurer), `${INSURERS[slip.insurer]} (${slip.insurer})`],
+        [say(TEXTS.insurer), insurerLabel(slip.insurer)],
         [say(TEXTS.account), accountOf(slip.account)],
       ],
     },
