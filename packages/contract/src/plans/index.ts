@@ -24,6 +24,8 @@ export const ownPlan = z.object({
   plan: z.enum(PLANS),
   /** The stores whose receipts this server takes. */
   stores: z.array(z.enum(STORES)),
+  /** The operator's own pages, which the stores want beside every offer. */
+  legalPages: z.object({ terms: z.url().nullable(), privacy: z.url().nullable() }),
   /** What pays for the plan; null on the server's default plan. */
   subscription: z
     .object({

@@ -6,8 +6,11 @@ import { usePurchases } from '../../hooks/plans/usePurchases';
 import { Banner, Button, Text } from '../common';
 import { PlanCard } from './PlanCard';
 
+const LEGAL_PAGES = ['terms', 'privacy'] as const;
+
 /** The plans, with a way to buy them where this device and this server have one. */
-export function Offers({ own: { plan: current, stores, subscription } }: { own: OwnPlan }) {
+export function Offers({ own }: { own: OwnPlan }) {
+  const { plan: current, stores, subscription } = own;
   const { t } = useTranslation(['plans', 'common']);
   const { service, offers, buy, restore } = usePurchases(stores);
   const source = subscription?.source;
@@ -76,6 +79,19 @@ export function Offers({ own: { plan: current, stores, subscription } }: { own: 
           {t('terms')}
         </Text>
       )}
+      {LEGAL_PAGES.map(page => {
+        const url = own.legalPages[page];
+        return (
+          url && (
+            <Button
+              key={page}
+              variant="plain"
+              label={t(`legalPages.${page}`)}
+              onPress={() => Linking.openURL(url)}
+            />
+          )
+        );
+      })}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { queryClient } from '../../api/query-client';
 import { storage, storedKeys } from '../device/storage';
 
 /** Raise it when an answer changes shape, so that no screen reads an old one. */
-const SHAPE = 1;
+const SHAPE = 2;
 /** Android cannot read back a stored value of more than 2 MB, and a letter takes up to 3 bytes. */
 const MAX_LETTERS = 600_000;
 const WRITE_DELAY_MS = 300;
@@ -45,6 +45,9 @@ export async function openCache(userId: string) {
     .then(text => JSON.parse(text ?? '[]'))
     .catch(() => []);
   hydrate(queryClient, { mutations: [], queries });
+  storedKeys(`cache:${userId}:`)
+    .then(keys => storage.removeMany(keys.filter(old => old !== key)))
+    .catch(() => {});
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   const unsubscribe = queryClient.getQueryCache().subscribe(event => {

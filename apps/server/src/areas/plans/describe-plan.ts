@@ -7,6 +7,7 @@ import { invoicesThisMonth } from '../documents';
 import { getReadingQuota } from '../expenses';
 import { seatHolders } from '../members';
 import { countActiveRules } from '../recurring';
+import { storeSettings } from './settings';
 import { bestSubscription } from './settle-plan';
 import { availableStores } from './stores';
 
@@ -37,6 +38,7 @@ export async function describeOwnPlan(platform: Platform, userId: string): Promi
   return {
     plan: planOf(platform, await getUser(platform, userId)),
     stores: availableStores(platform),
+    legalPages: storeSettings(platform.env).legalPages,
     subscription: best ? { ...best, endsAt: best.endsAt?.toISOString() ?? null } : null,
   };
 }

@@ -17,6 +17,7 @@ import { checkAllSubscriptions, settleEndedPlans } from './store-checks';
 const server = await startTestServer({
   DEFAULT_PLAN: 'basic',
   STORE_REVIEWERS: 'Review@example.com',
+  TERMS_URL: 'https://haler.example/terms',
 });
 afterAll(() => server.close());
 const { platform } = server;
@@ -235,4 +236,11 @@ test('the operator’s plan runs to its last day, and a bought one outlasts it',
   await settleEndedPlans.run(platform);
   expect(await haler(user.user.email)).toContain('pro (fake');
   await expect(haler(user.user.email, 'gold')).rejects.toThrow('usage');
+});
+
+test('the offers come with the operator’s legal pages', async () => {
+  expect((await (await server.user()).call(planRoutes.own)).legalPages).toEqual({
+    terms: 'https://haler.example/terms',
+    privacy: null,
+  });
 });

@@ -12,6 +12,8 @@ const privateKey = z.string().transform((pem, context) => {
   }
 });
 
+const webPage = z.url({ protocol: /^https?$/ }).optional();
+
 const readVariables = defineSettings({
   APP_STORE_ISSUER_ID: z.string().optional(),
   APP_STORE_KEY_ID: z.string().optional(),
@@ -19,6 +21,8 @@ const readVariables = defineSettings({
   GOOGLE_PLAY_EMAIL: z.email().optional(),
   GOOGLE_PLAY_KEY: privateKey.optional(),
   STORE_REVIEWERS: z.string().default(''),
+  TERMS_URL: webPage,
+  PRIVACY_URL: webPage,
 });
 
 export function storeSettings(env: Environment) {
@@ -37,6 +41,7 @@ export function storeSettings(env: Environment) {
   return {
     apple: apple || null,
     google: google || null,
+    legalPages: { terms: set.TERMS_URL ?? null, privacy: set.PRIVACY_URL ?? null },
     reviewers: set.STORE_REVIEWERS.toLowerCase().split(/[\s,]+/),
   };
 }
