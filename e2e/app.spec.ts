@@ -183,6 +183,7 @@ test('a wide window works by keyboard, and Back asks before typed work is lost',
   await button(page, 'Add a customer').press('Enter');
   await button(page, 'Enter details by hand').press('Space');
   await box(page, 'Name').fill('Typed Ltd');
+  await button(page, 'Czechia').press('Enter');
   await page.getByRole('radio', { name: 'Private person' }).press('Space');
   await expect(page.getByRole('radio', { name: 'Private person' })).toBeChecked();
 

@@ -15,6 +15,7 @@ async function addByHand(page, name: string, ico = '') {
   await button(page, 'Add').click();
   await button(page, 'Enter details by hand').click();
   await field(page, 'Name').fill(name);
+  await button(page, 'Czechia').click();
   await field(page, 'Company ID (IČO)').fill(ico);
   await button(page, 'Save').click();
   await expect(waiting(page).filter({ hasText: name })).toBeVisible();
@@ -56,6 +57,22 @@ test('a German VAT number typed by hand makes the customer German', async ({ pag
   await expect(button(page, 'New invoice')).toBeVisible();
   expect((await owner.call(customerRoutes.list)).items).toMatchObject([
     { dic: 'DE811569869', address: { country: 'DE' } },
+  ]);
+});
+
+test('a customer typed by hand has no country until one is chosen', async ({ page, server }) => {
+  const owner = await server.owner();
+  await openApp(page, owner, '/customers/new');
+  await button(page, 'Enter details by hand').click();
+  await field(page, 'Name').fill('Acme Inc.');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Choose one of these.')).toBeInViewport();
+  await button(page, 'Another country').click();
+  await page.getByRole('radio', { name: 'Canada' }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'New invoice')).toBeVisible();
+  expect((await owner.call(customerRoutes.list)).items).toMatchObject([
+    { address: { country: 'CA' } },
   ]);
 });
 

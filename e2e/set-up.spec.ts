@@ -1,6 +1,7 @@
 import { accountRoutes } from '@haler/contract/account';
 import { companyRoutes } from '@haler/contract/companies';
 import { deliveryRoutes } from '@haler/contract/delivery';
+import { taxRoutes } from '@haler/contract/taxes';
 import { documentRoutes } from '@haler/contract/documents';
 import { ARES } from '../apps/server/src/outside/ares/client';
 import { MADE_UP, detailsOf } from '../apps/server/src/outside/registers/made-up-subjects';
@@ -60,7 +61,11 @@ test('with the register down, set-up goes on by hand and guesses nothing', async
   server,
 }) => {
   (await server.standIn(ARES)).fault = 'down';
-  await openApp(page, await server.user());
+  const user = await server.user();
+  await page.route(`**${accountRoutes.serverInfo.path}`, async route =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), canSendMail: false } }),
+  );
+  await openApp(page, user);
   await page.getByRole('searchbox').fill(MADE_UP.freelancer.ico);
   await expect(page.getByText('The register is not answering')).toBeVisible();
   await button(page, 'Enter details by hand').click();
@@ -81,13 +86,33 @@ test('with the register down, set-up goes on by hand and guesses nothing', async
     .first()
     .click();
   await button(page, 'Continue').click();
+  await expect(page.getByText('Choose one of these.')).toBeInViewport();
+  await page.getByRole('radio', { name: /Band 2/ }).click();
+  await button(page, 'Continue').click();
   await field(page, 'Bank account').fill('124/0100');
+  await expect(page.getByRole('switch')).toHaveCount(0);
   await button(page, 'Finish').click();
   await expect(page.getByRole('alert')).toHaveCount(1);
   await field(page, 'Bank account').fill('19-2000145399/0800');
   await expect(page.getByRole('alert')).toHaveCount(0);
   await button(page, 'Finish').click();
   await expect(button(page, 'Prepare document')).toBeVisible();
+
+  const owner = user.in((await user.call(accountRoutes.getMe)).companies[0].id);
+  const query = { year: new Date().getFullYear() };
+  const profile = async () => (await owner.call(taxRoutes.profile, { query })).profile;
+  expect(await profile()).toMatchObject({ regime: 'flat', band: 2 });
+  expect(await owner.call(deliveryRoutes.getSettings)).toEqual({
+    automaticReminders: false,
+    thankYou: false,
+  });
+
+  await page.goto('/settings');
+  await button(page, /VAT and tax/).click();
+  await expect(page.getByRole('radio', { name: /Band 2/ })).toBeChecked();
+  await page.getByRole('radio', { name: /^Yearly tax return/ }).click();
+  await button(page, 'Save').click();
+  await expect.poll(profile).toMatchObject({ regime: 'standard' });
 });
 
 test('a sole trader is greeted by the name that the register gave', async ({ page, server }) => {

@@ -30,6 +30,13 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      // The server's own pages use the same fonts, so those keep their names.
+      output: {
+        assetFileNames: ({ names }) =>
+          `assets/[name]${names[0]?.startsWith('Inter-') ? '' : '-[hash]'}[extname]`,
+      },
+    },
   },
 }));

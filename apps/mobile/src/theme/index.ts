@@ -16,6 +16,7 @@ export const colors = {
   onBrand: '#FFFFFF',
   onBrandSoft: '#EAF2FE',
   glass: 'rgba(255, 255, 255, 0.12)',
+  highlight: 'rgba(30, 91, 172, 0.1)',
   scrim: 'rgba(17, 24, 39, 0.45)',
   camera: '#000000',
   transparent: 'transparent',

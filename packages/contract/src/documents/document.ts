@@ -40,6 +40,10 @@ export const documentRow = z.object({
   variableSymbol: z.string().nullable(),
   relatedDocId: id.nullable(),
   sentAt: instant.nullable(),
+  /** The day of a paid document's last payment. Lists and details give it. */
+  paidOn: day.optional(),
+  /** True for a quote that has become an invoice. Lists and details give it. */
+  invoiced: z.boolean().optional(),
   imported: z.boolean(),
   version,
 });

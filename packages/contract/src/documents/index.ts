@@ -18,6 +18,7 @@ export * from './compose';
 export * from './document';
 export * from './draft';
 export * from './problem-texts';
+export * from './reuse';
 export * from './series';
 export * from './treatment-texts';
 export * from './type-names';

@@ -1,5 +1,5 @@
 import type { Minor } from '../money';
-import type { FlatBand, TaxParameters } from './parameters';
+import { FLAT_BANDS, type FlatBand, type TaxParameters } from './parameters';
 import { crowns } from './rounding';
 
 export const FLAT_INCOME_LIMIT = crowns(2_000_000);
@@ -20,7 +20,7 @@ export function bandLimit(band: FlatBand, { income, income80, income60 }: Income
 }
 
 export const lowestBand = (mix: IncomeMix) =>
-  ([1, 2, 3] as const).find(band => mix.income <= bandLimit(band, mix)) ?? null;
+  FLAT_BANDS.find(band => mix.income <= bandLimit(band, mix)) ?? null;
 
 export function flatTax(
   law: TaxParameters,

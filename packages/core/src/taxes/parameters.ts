@@ -2,7 +2,8 @@ import type { Month } from '../dates';
 import type { Minor } from '../money';
 import { crowns } from './rounding';
 
-export type FlatBand = 1 | 2 | 3;
+export const FLAT_BANDS = [1, 2, 3] as const;
+export type FlatBand = (typeof FLAT_BANDS)[number];
 export type SocialActivity = 'main' | 'starter' | 'secondary';
 
 /** In crowns, as published. Social bases are monthly minimums. */

@@ -67,6 +67,21 @@ export interface TaxProfile extends Person {
   healthAccount: string | null;
 }
 
+/** The amounts that hold for one year only. The advances stay until a return changes them. */
+export const YEARLY_AMOUNTS = [
+  'otherExpenses',
+  'employmentIncome',
+  'employmentTax',
+  'pensionSavings',
+  'mortgageInterest',
+  'gifts',
+  'paidTax',
+  'paidFlatTax',
+  'paidSocial',
+  'paidHealth',
+  'lastTax',
+] as const satisfies (keyof TaxProfile)[];
+
 export const socialActivityOf = ({ activity }: TaxProfile): SocialActivity =>
   activity === 'main' || activity === 'starter' ? activity : 'secondary';
 

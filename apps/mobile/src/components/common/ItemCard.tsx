@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsMagnified } from '../../hooks/common/useLayout';
 import { sizes, space } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
@@ -34,24 +35,26 @@ export function ItemCard({
   testID,
 }: Props) {
   const { t } = useTranslation();
+  const magnified = useIsMagnified();
   const hasMenu = !!actions?.some(Boolean);
   return (
     <View testID={testID}>
       <Card onPress={onPress}>
         <Row>
-          {left}
+          {!magnified && left}
           <Column gap="xs" grow>
             <Row gap="sm" align="flex-start">
               <Text
                 variant="heading"
-                numberOfLines={2}
+                numberOfLines={magnified ? undefined : 2}
                 grow
                 style={hasMenu && !subtitle && !amount && styles.besideMenu}
               >
                 {title}
               </Text>
-              {badge ? <View style={styles.badge}>{badge}</View> : null}
+              {badge && !magnified ? <View style={styles.badge}>{badge}</View> : null}
             </Row>
+            {magnified && badge}
             {subtitle ? (
               <Text variant="small" color="muted" style={hasMenu && styles.besideMenu}>
                 {subtitle}

@@ -4,7 +4,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { copyText } from '../../hooks/device/useFiles';
-import { useIsCramped } from '../../hooks/common/useLayout';
+import { useIsCramped, useIsMagnified } from '../../hooks/common/useLayout';
 import { colors, space, type Tone } from '../../theme';
 import type { Icon } from '../../types/icon';
 import { IconTile } from './Badges';
@@ -51,19 +51,17 @@ export function ListRow({
 }: ListRowProps) {
   const Box = onPress ? Tap : View;
   const valueBelow = useIsCramped() && value;
+  const magnified = useIsMagnified();
+  const lines = brief && !magnified ? 2 : undefined;
   return (
     <Box {...(onPress && { onPress })} testID={testID} style={styles.row}>
-      {left ?? (icon && <IconTile icon={icon} tone={destructive ? 'bad' : tone} />)}
+      {!magnified && (left ?? (icon && <IconTile icon={icon} tone={destructive ? 'bad' : tone} />))}
       <Column gap="none" grow>
-        <Text
-          variant="strong"
-          numberOfLines={brief ? 2 : undefined}
-          color={destructive ? 'bad' : 'text'}
-        >
+        <Text variant="strong" numberOfLines={lines} color={destructive ? 'bad' : 'text'}>
           {title}
         </Text>
         {subtitle ? (
-          <Text numberOfLines={brief ? 2 : undefined} variant="small" color="muted">
+          <Text numberOfLines={lines} variant="small" color="muted">
             {subtitle}
           </Text>
         ) : null}
@@ -73,13 +71,16 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
+        {magnified && right ? <View style={[styles.below, styles.start]}>{right}</View> : null}
       </Column>
       {value && !valueBelow ? (
         <Text color="muted" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {right === undefined ? onPress && <ChevronRight size={18} color={colors.muted} /> : right}
+      {right === undefined
+        ? onPress && <ChevronRight size={18} color={colors.muted} />
+        : !magnified && right}
     </Box>
   );
 }
@@ -182,6 +183,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   below: { marginTop: space.xs },
+  start: { alignItems: 'flex-start' },
   value: { maxWidth: '45%' },
   label: {
     marginTop: space.sm,

@@ -3,7 +3,7 @@ import { DrawerActions, useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped, useIsWide } from '../../hooks/common/useLayout';
+import { useIsCramped, useIsMagnified, useIsWide } from '../../hooks/common/useLayout';
 import { useMe, useOptionalCompany } from '../../hooks/common/useSession';
 import { go, navigationRef } from '../../navigation/go';
 import { ScreenKind } from '../../navigation/screen-kind';
@@ -50,36 +50,29 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const kind = useContext(ScreenKind);
   const cramped = useIsCramped();
+  const magnified = useIsMagnified();
   const focused = useIsFocused();
   useEffect(() => {
     if (focused) setPageTitle(title);
   }, [focused, title]);
 
   const isTab = kind === 'tab';
-  const align = isTab ? 'left' : 'center';
+  const align = isTab || magnified ? 'left' : 'center';
   const large = subtitle && !cramped && title.length < 18 ? 'greeting' : 'title';
   const words = (
-    <Column gap="none" style={isTab ? styles.tabWords : styles.words}>
+    <Column gap="none" style={magnified ? styles.ownRow : isTab ? styles.tabWords : styles.words}>
       {title ? (
         <Text
-          variant={isTab ? large : 'heading'}
+          variant={isTab && !magnified ? large : 'heading'}
           role="heading"
           aria-level={1}
           align={align}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
         >
           {title}
         </Text>
       ) : null}
-      {subtitle ? (
-        <Text
-          variant="small"
-          color="muted"
-          align={align}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
+      {subtitle && !(isTab && magnified) ? (
+        <Text variant="small" color="muted" align={align}>
           {subtitle}
         </Text>
       ) : null}
@@ -99,14 +92,15 @@ export function ScreenHeader({
     );
   return (
     <View style={styles.ground}>
-      <View style={[styles.bar, isTab && styles.tabBar]}>
+      <View style={[styles.bar, isTab && styles.tabBar, magnified && styles.wrapping]}>
         {isTab ? (
           <MenuAvatar />
         ) : (
           <View style={styles.side}>{headerLeft === undefined ? back : headerLeft}</View>
         )}
-        {words}
+        {!magnified && words}
         {right}
+        {magnified && words}
       </View>
     </View>
   );
@@ -127,6 +121,8 @@ const styles = StyleSheet.create({
   },
   tabBar: { flexWrap: 'wrap', alignContent: 'center', minHeight: 76, rowGap: 0, columnGap: 10 },
   tabWords: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  wrapping: { flexWrap: 'wrap', minHeight: 0, rowGap: 0 },
+  ownRow: { width: '100%' },
   words: { flexShrink: 1, flexGrow: 1 },
   side: { flexDirection: 'row', minWidth: sizes.target },
   right: {

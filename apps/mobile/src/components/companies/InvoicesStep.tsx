@@ -2,13 +2,17 @@ import { NUMBER_FORMATS, formatNumber } from '@haler/core/documents';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks';
-import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
 import type { Setup } from '../../hooks/companies/useSetup';
 import { Card, SelectField, SwitchField, TextField } from '../common';
+import { InvoiceLanguageField } from './HabitFields';
 import { PublishedAccounts, UnpublishedWarning } from './PublishedAccounts';
 
-export function InvoicesStep({ form, registered: subject }: Pick<Setup, 'form' | 'registered'>) {
-  const { t } = useTranslation(['companies', 'register']);
+export function InvoicesStep({
+  form,
+  registered: subject,
+  canSendMail,
+}: Pick<Setup, 'form' | 'registered' | 'canSendMail'>) {
+  const { t } = useTranslation('companies');
   const today = useToday();
   const { control } = form;
   const [iban, format, counter, vatStatus] = useWatch({
@@ -37,13 +41,7 @@ export function InvoicesStep({ form, registered: subject }: Pick<Setup, 'form' |
         )}
       </Card>
       <Card>
-        <SelectField
-          control={control}
-          name="invoiceLanguage"
-          label={t('register:fields.language')}
-          hint={t('looks.languageHint')}
-          options={useCompanyOptions().languages}
-        />
+        <InvoiceLanguageField control={control} name="invoiceLanguage" />
         <SelectField
           control={control}
           name="format"
@@ -58,20 +56,22 @@ export function InvoicesStep({ form, registered: subject }: Pick<Setup, 'form' |
           kind="digits"
         />
       </Card>
-      <Card title={t('mails.title')}>
-        <SwitchField
-          control={control}
-          name="automaticReminders"
-          label={t('mails.reminders')}
-          hint={t('mails.remindersHint')}
-        />
-        <SwitchField
-          control={control}
-          name="thankYou"
-          label={t('mails.thankYou')}
-          hint={t('mails.thankYouHint')}
-        />
-      </Card>
+      {canSendMail && (
+        <Card title={t('mails.title')}>
+          <SwitchField
+            control={control}
+            name="automaticReminders"
+            label={t('mails.reminders')}
+            hint={t('mails.remindersHint')}
+          />
+          <SwitchField
+            control={control}
+            name="thankYou"
+            label={t('mails.thankYou')}
+            hint={t('mails.thankYouHint')}
+          />
+        </Card>
+      )}
     </>
   );
 }

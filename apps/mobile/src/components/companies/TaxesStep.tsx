@@ -2,14 +2,15 @@ import { VAT_STATUS_NAMES, type VatStatus } from '@haler/core/companies';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks';
-import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
+import { useVatStatuses } from '../../hooks/companies/useVatStatuses';
 import type { Setup } from '../../hooks/companies/useSetup';
 import { Banner, Card, DateField, RadioField, TextField } from '../common';
+import { PriceModeCard, RegimeFields } from './HabitFields';
 
 export function TaxesStep({ form, registered: subject }: Pick<Setup, 'form' | 'registered'>) {
   const { t } = useTranslation(['companies', 'register']);
   const language = useLanguage();
-  const options = useCompanyOptions();
+  const statuses = useVatStatuses();
   const { control } = form;
   const [status, legalForm] = useWatch({ control, name: ['vatStatus', 'legalForm'] });
   const registered = subject?.vatStatus;
@@ -28,7 +29,7 @@ export function TaxesStep({ form, registered: subject }: Pick<Setup, 'form' | 'r
           name="vatStatus"
           label={t('vat.question')}
           term="vatPayer"
-          options={options.vatStatuses}
+          options={statuses}
           onChange={statusChosen}
         />
         {registered && (
@@ -58,24 +59,9 @@ export function TaxesStep({ form, registered: subject }: Pick<Setup, 'form' | 'r
           </>
         )}
       </Card>
-      {status === 'payer' && (
-        <Card>
-          <RadioField
-            control={control}
-            name="pricesIncludeVat"
-            label={t('vat.prices')}
-            options={options.priceModes}
-          />
-        </Card>
-      )}
+      {status === 'payer' && <PriceModeCard control={control} name="pricesIncludeVat" />}
       <Card>
-        <RadioField
-          control={control}
-          name="taxRegime"
-          label={t('regime.question')}
-          options={options.regimes(legalForm, status === 'payer')}
-          onChange={() => form.clearErrors('taxRegime')}
-        />
+        <RegimeFields control={control} legalForm={legalForm} vatPayer={status === 'payer'} />
       </Card>
     </>
   );

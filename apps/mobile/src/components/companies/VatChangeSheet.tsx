@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { rules, useApiAction, useAppForm, useToday } from '../../hooks';
-import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
+import { useVatStatuses } from '../../hooks/companies/useVatStatuses';
 import { orNull } from '../../hooks/register/party-rules';
 import { DateField, FormSheet, RadioField, TextField } from '../common';
 
@@ -39,7 +39,7 @@ export function VatChangeSheet({ company, onClose }: { company: Company; onClose
         control={control}
         name="status"
         label={t('vat.newStatus')}
-        options={useCompanyOptions().vatStatuses}
+        options={useVatStatuses()}
       />
       <DateField
         control={control}

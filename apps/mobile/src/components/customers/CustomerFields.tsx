@@ -20,14 +20,17 @@ export function IdentityFields({ form }: Props) {
     control,
     name: ['kind', 'address.country', 'ownDic'],
   });
-  const isCzech = country === 'CZ';
+  const isCzech = country === 'CZ' || country === '';
   const statuses = VAT_STATUSES.map(value => ({ value, label: VAT_STATUS_NAMES[value][language] }));
 
-  // Czechia is only the form's default, and left on a foreign customer it would give the wrong VAT.
+  // A VAT number tells the country. Beside a Czech IČO, a foreign one is only a registration abroad.
   function followVatNumber(typed: string) {
     const query = readRegisterQuery(typed);
-    if (query.kind === 'euVat' && isCzech && form.getValues('ico') === '')
-      form.setValue('address.country', vatNumberCountry(query.number), { shouldDirty: true });
+    const isOpen = country === '' || (isCzech && form.getValues('ico') === '');
+    const told =
+      query.kind === 'euVat' ? vatNumberCountry(query.number) : /^CZ/i.test(typed) && 'CZ';
+    if (told && isOpen)
+      form.setValue('address.country', told, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -48,7 +51,7 @@ export function IdentityFields({ form }: Props) {
             name="ico"
             label={t(isCzech ? 'fields.ico' : 'fields.foreignId')}
             term={isCzech ? 'ico' : undefined}
-            kind={isCzech ? 'digits' : 'code'}
+            kind={country === 'CZ' ? 'digits' : 'code'}
           />
           <TextField
             control={control}
@@ -67,7 +70,7 @@ export function IdentityFields({ form }: Props) {
               kind="code"
             />
           )}
-          {isCzech && (
+          {country === 'CZ' && (
             <SelectField
               control={control}
               name="vatStatus"

@@ -46,7 +46,7 @@ const oneLine = ({ address }: Customer, countryName: (code: string) => string) =
   [
     address.street,
     `${address.postalCode} ${address.city}`.trim(),
-    address.country !== 'CZ' && countryName(address.country),
+    (address.country !== 'CZ' || !address.city) && countryName(address.country),
   ]
     .filter(Boolean)
     .join(', ');

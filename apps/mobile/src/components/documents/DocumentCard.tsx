@@ -48,7 +48,7 @@ export function DocumentCard({ row }: { row: DocumentRow }) {
         subtitle={details.filter(Boolean).join(' · ')}
         amount={format.money(row.totalGross, row.currency)}
         amountColor={row.state === 'cancelled' ? 'muted' : 'text'}
-        badge={<StatePill state={row.state} />}
+        badge={<StatePill state={row.state} invoiced={row.invoiced} />}
         onPress={() => go.to('Document', { id: row.id })}
         actions={[...(mayWrite ? changes : []), !isDraft && entry('share', commands.share)]}
       />

@@ -16,7 +16,7 @@ export function RelatedDocuments({ rows }: { rows: readonly DocumentRow[] }) {
           key={row.id}
           title={words.name(row)}
           subtitle={format.money(row.totalGross, row.currency)}
-          right={<StatePill state={row.state} />}
+          right={<StatePill state={row.state} invoiced={row.invoiced} />}
           onPress={() => go.to('Document', { id: row.id })}
         />
       ))}

@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsCramped } from '../../hooks/common/useLayout';
+import { useIsMagnified } from '../../hooks/common/useLayout';
 import { translate, type TextKey } from '../../i18n';
 import { go } from '../../navigation/go';
 import { colors, outOfReach, radius, shadows, sizes } from '../../theme';
@@ -21,13 +21,16 @@ export interface TabItem {
 }
 
 function Caption({ text, active }: { text: string; active?: boolean }) {
+  const { width } = useWindowDimensions();
+  const magnified = useIsMagnified();
   return (
     <Text
       variant="badge"
       color={active ? 'brand' : 'muted'}
-      numberOfLines={1}
-      allowFontScaling={false}
-      style={{ fontSize: useIsCramped() ? 10 : 11 }}
+      align="center"
+      // In one row, a label grows only as far as its fifth of the width allows.
+      maxFontSizeMultiplier={magnified ? 2 : Math.max(1, width / 350)}
+      style={{ fontSize: width < 350 ? 10 : 11, lineHeight: 14 }}
     >
       {text}
     </Text>
@@ -40,6 +43,7 @@ export function TabBar({ tabs, current }: { tabs: readonly TabItem[]; current?: 
   const [adding, setAdding] = useState(false);
   const canAdd = useAddEntries().length > 0;
   const covered = !useIsFocused();
+  const magnified = useIsMagnified();
   const middle = Math.ceil(tabs.length / 2);
 
   const tab = ({ name, path, label, icon: Glyph }: TabItem) => (
@@ -49,24 +53,31 @@ export function TabBar({ tabs, current }: { tabs: readonly TabItem[]; current?: 
       aria-current={name === current && 'page'}
       accessibilityState={{ selected: name === current }}
       onPress={() => go.link(path)}
-      style={styles.slot}
+      style={magnified ? styles.stacked : styles.slot}
     >
-      <Glyph size={22} color={name === current ? colors.brand : colors.muted} />
+      <Glyph size={magnified ? 18 : 22} color={name === current ? colors.brand : colors.muted} />
       <Caption text={translate(label)} active={name === current} />
     </Tap>
   );
+  // Magnified, the tabs stand two by two beside the (+), so that each label is whole.
+  const side = (some: readonly TabItem[]) =>
+    magnified ? <View style={styles.half}>{some.map(tab)}</View> : some.map(tab);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }, covered && outOfReach]}>
-      {tabs.slice(0, middle).map(tab)}
+      {side(tabs.slice(0, middle))}
       {canAdd && (
-        <Tap onPress={() => setAdding(true)} style={[styles.slot, styles.raised]}>
-          <View style={styles.plus}>
+        <Tap
+          label={t('add')}
+          onPress={() => setAdding(true)}
+          style={magnified ? styles.between : [styles.slot, styles.raised]}
+        >
+          <View style={[styles.plus, magnified && styles.ringless]}>
             <Plus size={24} color={colors.onBrand} />
           </View>
-          <Caption text={t('add')} />
+          {!magnified && <Caption text={t('add')} />}
         </Tap>
       )}
-      {tabs.slice(middle).map(tab)}
+      {side(tabs.slice(middle))}
       {adding && <AddMenu onClose={() => setAdding(false)} />}
     </View>
   );
@@ -82,13 +93,23 @@ const styles = StyleSheet.create({
   },
   slot: {
     flex: 1,
-    height: sizes.tabBar,
+    minHeight: sizes.tabBar,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: 3,
-    paddingBottom: 9,
+    gap: 4,
+    paddingBottom: 10,
   },
-  raised: { height: sizes.tabBar + 20, marginTop: -20 },
+  half: { flex: 1, alignSelf: 'stretch' },
+  stacked: {
+    flexGrow: 1,
+    minHeight: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
+  between: { alignSelf: 'center' },
+  ringless: { width: sizes.target, height: sizes.target, borderWidth: 0 },
+  raised: { minHeight: sizes.tabBar + 20, marginTop: -20 },
   plus: {
     width: 56,
     height: 56,

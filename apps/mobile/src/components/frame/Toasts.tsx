@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { colors, radius, shadows, space, type Tone } from '../../theme';
+import { colors, radius, shadows, sizes, space, type Tone } from '../../theme';
 import { IconTile } from '../common/Badges';
 import { TONE_ICONS } from '../common/Banner';
 import { Text } from '../common/Text';
@@ -12,7 +12,9 @@ const inTone = (tone: Tone) =>
     return (
       <View role="alert" aria-live="polite" style={styles.toast}>
         <IconTile icon={TONE_ICONS[tone]} tone={tone} filled size={28} />
-        <Text grow>{text1}</Text>
+        <Text grow color="onBrand">
+          {text1}
+        </Text>
       </View>
     );
   };
@@ -23,12 +25,17 @@ const config: ToastConfig = {
   error: inTone('bad'),
 };
 
-/** Toasts let touches through, so that they never stand in the way of the header's buttons. */
+/** Above the tab bar's (+) or a footer, so that no control is hidden. Touches pass through. */
 export function Toasts() {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <Toast config={config} topOffset={top + space.sm} swipeable={false} />
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={bottom + sizes.tabBar + space.xxl}
+        swipeable={false}
+      />
     </View>
   );
 }
@@ -42,7 +49,7 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     padding: space.md,
     borderRadius: radius.lg,
-    backgroundColor: colors.card,
+    backgroundColor: colors.text,
     pointerEvents: 'none',
     ...shadows.floating,
   },

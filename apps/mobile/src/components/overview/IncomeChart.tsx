@@ -1,12 +1,14 @@
 import { sumBy } from '@haler/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { useFormat } from '../../hooks';
 import { useOverview } from '../../hooks/overview/useOverview';
-import { colors, radius, tones } from '../../theme';
-import { Card, Column, Dot, Row, Tap, Text } from '../common';
+import { colors, radius, space, tones } from '../../theme';
+import { Card, Column, Dot, IconButton, Row, Text } from '../common';
 
 const HEIGHT = 110;
 const SERIES = [
@@ -14,7 +16,7 @@ const SERIES = [
   { name: 'expenses', tone: 'warning' },
 ] as const;
 
-/** Twelve months of income and expenses. Touching a month shows its figures. */
+/** Twelve months of income and expenses. The arrows or a touch on the drawing choose a month. */
 export default function IncomeChart() {
   const { t } = useTranslation('overview');
   const format = useFormat();
@@ -31,17 +33,39 @@ export default function IncomeChart() {
   const points = (name: 'income' | 'expenses') =>
     months.map(month => ({ value: ((month[name] - floor) / span) * 95 }));
   const step = width / months.length;
+  // One step past the last month is the whole year.
+  const at = chosen ? months.findIndex(({ month }) => month === chosen) : months.length;
+  const choose = (index: number) => setChosen(months[index]?.month);
+  const touch = (x: number) => {
+    const index = Math.floor(x / step);
+    choose(index === at ? months.length : index);
+  };
 
   return (
     <Card>
-      <Column gap="none">
-        <Text variant="heading" role="heading" aria-level={2}>
-          {t('chart.title')}
-        </Text>
-        <Text variant="small" color="muted">
-          {chosen ? format.month(chosen) : t('chart.period')}
-        </Text>
-      </Column>
+      <Row gap="none" wrap>
+        <Column gap="none" style={styles.words}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {t('chart.title')}
+          </Text>
+          <Text variant="small" color="muted" aria-live="polite">
+            {chosen ? format.month(chosen) : t('chart.period')}
+          </Text>
+        </Column>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('chart.earlier')}
+          disabled={at === 0}
+          onPress={() => choose(at - 1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('chart.later')}
+          disabled={!chosen}
+          onPress={() => choose(at + 1)}
+          style={styles.last}
+        />
+      </Row>
       <Row wrap gap="xl" style={styles.legend} aria-live="polite">
         {SERIES.map(({ name, tone }) => (
           <View key={name}>
@@ -61,8 +85,14 @@ export default function IncomeChart() {
           </View>
         ))}
       </Row>
-      <View style={styles.chart} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <View aria-hidden style={styles.drawing}>
+      <View
+        aria-hidden
+        style={styles.chart}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={event => touch(event.nativeEvent.locationX)}
+      >
+        <View style={styles.drawing}>
           {width > 0 && (
             <LineChart
               areaChart
@@ -93,8 +123,8 @@ export default function IncomeChart() {
           )}
         </View>
         {months.map(({ month }, index) => (
-          <View key={month} style={styles.month}>
-            {index % 2 === 1 && (
+          <View key={month} style={[styles.month, month === chosen && styles.chosen]}>
+            {index % (step < 18 ? 3 : 2) === 1 && (
               <Text
                 variant="caption"
                 color="muted"
@@ -105,11 +135,6 @@ export default function IncomeChart() {
                 {format.shortMonth(month)}
               </Text>
             )}
-            <Tap
-              label={format.month(month)}
-              onPress={() => setChosen(month === chosen ? undefined : month)}
-              style={[styles.target, month === chosen && styles.chosen]}
-            />
           </View>
         ))}
       </View>
@@ -129,8 +154,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  target: { position: 'absolute', width: '100%', height: '100%', borderRadius: radius.sm },
-  chosen: { borderWidth: 1, borderColor: colors.brand },
+  words: { flexGrow: 1, flexBasis: 130 },
+  last: { marginRight: -space.md },
+  month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'none' },
+  chosen: { borderRadius: radius.sm, backgroundColor: colors.highlight },
   name: { width: 36, fontSize: 11 },
 });

@@ -1,9 +1,9 @@
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCountries } from '../../hooks/register/useCountries';
-import { SelectField, SideBySide, TextField } from '../common';
+import { SideBySide, TextField } from '../common';
+import { CountryField } from './CountryField';
 
-interface Addressed {
+export interface Addressed {
   address: Record<'street' | 'district' | 'postalCode' | 'city' | 'country', string>;
 }
 
@@ -16,6 +16,7 @@ export function AddressFields<Values extends FieldValues & Addressed>(props: {
   const isCzech = useWatch({ control, name: 'address.country' }) === 'CZ';
   return (
     <>
+      <CountryField control={control} />
       <TextField control={control} name="address.street" label={t('fields.street')} />
       <TextField control={control} name="address.district" label={t('fields.district')} />
       <SideBySide>
@@ -27,12 +28,6 @@ export function AddressFields<Values extends FieldValues & Addressed>(props: {
         />
         <TextField control={control} name="address.city" label={t('fields.city')} />
       </SideBySide>
-      <SelectField
-        control={control}
-        name="address.country"
-        label={t('fields.country')}
-        options={useCountries().options}
-      />
     </>
   );
 }

@@ -11,6 +11,12 @@ export function useIsCramped() {
   return width / fontScale < 350;
 }
 
+/** Text near twice its size, or a page zoomed as much: even bars and headers must break into rows. */
+export function useIsMagnified() {
+  const { width, fontScale } = useWindowDimensions();
+  return width < 300 || width / fontScale < 260;
+}
+
 export function usePullToRefresh() {
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = () => {

@@ -3,7 +3,7 @@ import type { BodyInput } from '@haler/contract';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ObjectSchema } from 'yup';
-import { go, useApiAction, useAppForm, useDiscardGuard } from '..';
+import { call, go, useAction, useAppForm, useDiscardGuard } from '..';
 import { useEditedVersion } from '../register/useEditedVersion';
 
 type Changes = Omit<BodyInput<typeof companyRoutes.update>, 'version'>;
@@ -14,14 +14,21 @@ export function useCompanyForm<Values extends FieldValues>(
   schema: ObjectSchema<Values>,
   values: NoInfer<Values>,
   toChanges: (values: NoInfer<Values>) => Changes,
+  saveTheRest?: (values: NoInfer<Values>) => Promise<unknown>,
 ) {
   const { t } = useTranslation();
   const form = useAppForm(schema, values);
   const leave = useDiscardGuard(form.formState.isDirty);
   const version = useEditedVersion(form, { version: company.version, values });
-  const update = useApiAction(companyRoutes.update, { form, success: t('saved') });
+  const update = useAction(
+    async (typed: Values) => {
+      await saveTheRest?.(typed);
+      await call(companyRoutes.update, { body: { ...toChanges(typed), version } });
+    },
+    { form, success: t('saved') },
+  );
   const save = form.handleSubmit(typed =>
-    update.mutate({ body: { ...toChanges(typed), version } }, { onSuccess: () => leave(go.back) }),
+    update.mutate(typed, { onSuccess: () => leave(go.back) }),
   );
   return { form, saving: { label: t('save'), busy: update.isPending, onPress: save } };
 }

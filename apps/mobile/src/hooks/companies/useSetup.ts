@@ -4,8 +4,8 @@ import { companyRoutes } from '@haler/contract/companies';
 import { NO_ADDRESS } from '@haler/contract/customers';
 import { deliveryRoutes } from '@haler/contract/delivery';
 import { documentRoutes, seriesUpdate } from '@haler/contract/documents';
-import { DOCUMENT_LANGUAGES } from '@haler/core';
-import { TAX_REGIMES, VAT_STATUSES } from '@haler/core/companies';
+import { DOCUMENT_LANGUAGES, yearOf } from '@haler/core';
+import { VAT_STATUSES } from '@haler/core/companies';
 import { NUMBER_FORMATS } from '@haler/core/documents';
 import { useEffect, useState } from 'react';
 import { useWatch, type FieldPath } from 'react-hook-form';
@@ -21,16 +21,18 @@ import {
   useAppForm,
   useLanguage,
   useMe,
+  useServerInfo,
+  useToday,
 } from '..';
 import { orNull } from '../register/party-rules';
 import { usePrefill } from '../register/usePrefill';
 import { identityBody, identityPrefill, identityRules, identityValues } from './identity';
+import { regimeRules, saveRegime } from './regime';
 
-const taxRules = object({
+const taxRules = regimeRules.shape({
   vatStatus: rules.oneOf(VAT_STATUSES),
   vatFrom: rules.optionalText(),
   pricesIncludeVat: rules.flag(),
-  taxRegime: rules.oneOf(TAX_REGIMES),
 });
 
 const invoiceRules = object({
@@ -89,15 +91,18 @@ const saveHabits = (
 const saveOwnName = (registered: string) =>
   call(accountRoutes.updateMe, { body: { name: registered.replace(/^(\S+\.\s+)+|,.*/g, '') } });
 
-/** One form over three steps. VAT status and tax regime have no default: a guess would be wrong in silence. */
+/** One form over three steps. VAT status, tax regime and band have no default: a guess would be wrong in silence. */
 export function useSetup() {
   const { t } = useTranslation('companies');
   const me = useMe();
+  const year = yearOf(useToday());
+  const canSendMail = useServerInfo().data?.canSendMail ?? false;
   const [id] = useState(() => newId());
   const [step, setStep] = useState(0);
   const form = useAppForm(schema, {
     ...identityValues({ address: NO_ADDRESS }),
     vatFrom: '',
+    band: null,
     pricesIncludeVat: true,
     iban: '',
     invoiceLanguage: useLanguage() === 'cs' ? 'cs' : 'bilingual',
@@ -133,7 +138,12 @@ export function useSetup() {
   const finish = useAction(
     async (values: SetupValues) => {
       await saveCompany(id, values);
-      await saveHabits(id, values).catch(() => toast.error(t('setup.partly')));
+      // A rule that the user has not seen stays off, also once the server can send.
+      const mails = canSendMail ? {} : { automaticReminders: false, thankYou: false };
+      await Promise.all([
+        saveHabits(id, { ...values, ...mails }),
+        saveRegime(id, year, values),
+      ]).catch(() => toast.error(t('setup.partly')));
       // Only the greeting depends on it, so a failure is not worth a message.
       if (!me.name && registered?.naturalPerson)
         await saveOwnName(registered.name).catch(() => null);
@@ -162,6 +172,7 @@ export function useSetup() {
     form,
     prefill,
     registered,
+    canSendMail,
     step,
     next,
     back: () => setStep(step - 1),

@@ -1,6 +1,7 @@
 import {
   CUSTOMER_DEFAULTS,
   CUSTOMER_KINDS,
+  NO_ADDRESS,
   customerFields,
   customerRoutes,
   readCustomerNumbers,
@@ -88,7 +89,8 @@ function toFields(values: Values): CustomerFields {
 /** A saved customer, one that waits on this device, or what is known of a new one. */
 export type CustomerStart = Partial<Customer>;
 
-const valuesAt = (start: CustomerStart) => toValues({ name: '', ...CUSTOMER_DEFAULTS, ...start });
+const BLANK = { ...CUSTOMER_DEFAULTS, name: '', address: { ...NO_ADDRESS, country: '' } };
+const valuesAt = (start: CustomerStart) => toValues({ ...BLANK, ...start });
 
 /** `onSaved` gets no customer when they wait on the device. */
 export function useCustomerForm(

@@ -12,11 +12,13 @@ export function useDocumentWords() {
   const typeName = (type: DocumentType) => DOCUMENT_TYPE_NAMES[type][format.language];
 
   /** The one date that matters now. */
-  function timing({ state, type, dueDate, issueDate, owed }: DocumentRow): string {
+  function timing(row: DocumentRow): string {
+    const { state, type, dueDate, issueDate, owed, paidOn, invoiced } = row;
     if (state === 'draft') return t('timing.notIssued');
+    if (paidOn) return t('timing.paid', { day: format.shortDay(paidOn) });
     if (state === 'overdue' && dueDate)
       return t('timing.late', { count: daysBetween(dueDate, today) });
-    if (type === 'quote' && dueDate && state !== 'cancelled')
+    if (type === 'quote' && dueDate && state !== 'cancelled' && !invoiced)
       return t('timing.validUntil', { day: format.shortDay(dueDate) });
     return owed > 0 && dueDate
       ? t('timing.due', { day: format.shortDay(dueDate) })

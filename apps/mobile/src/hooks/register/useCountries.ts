@@ -14,13 +14,16 @@ const NAMES: Record<UiLanguage, Record<string, string | string[]>> = {
   ru: ru.countries,
 };
 
+const HOME = { en: 'Czechia', cs: 'Česko', uk: 'Чехія', ru: 'Чехия' };
+
 const rank = (code: string) => (code === 'CZ' ? 0 : isEuCountry(code) ? 1 : 2);
 
 /** Every country by name: Czechia, then the EU, then the rest. */
 export function useCountries() {
   const language = useLanguage();
   return useMemo(() => {
-    const nameOf = (code: string) => [NAMES[language][code] ?? code].flat()[0] ?? code;
+    const nameOf = (code: string) =>
+      code === 'CZ' ? HOME[language] : ([NAMES[language][code] ?? code].flat()[0] ?? code);
     const options = Object.keys(NAMES.en)
       .map(code => ({ value: code, label: nameOf(code), key: rank(code) + fold(nameOf(code)) }))
       .sort((a, b) => (a.key < b.key ? -1 : 1));

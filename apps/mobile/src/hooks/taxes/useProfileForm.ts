@@ -1,27 +1,19 @@
 import { taxProfile, taxRoutes, type YearProfile } from '@haler/contract/taxes';
 import { TAX_REGIMES } from '@haler/core/companies';
 import { ibanToCzechAccount } from '@haler/core';
-import { ACTIVITIES, DISABILITIES, RETURN_TERMS, type TaxProfile } from '@haler/core/taxes';
+import {
+  ACTIVITIES,
+  DISABILITIES,
+  RETURN_TERMS,
+  YEARLY_AMOUNTS,
+  type TaxProfile,
+} from '@haler/core/taxes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { array, number, object } from 'yup';
 import { go, rules, useApiAction, useAppForm, useDiscardGuard } from '..';
 
-const AMOUNTS = [
-  'otherExpenses',
-  'employmentIncome',
-  'employmentTax',
-  'pensionSavings',
-  'mortgageInterest',
-  'gifts',
-  'paidTax',
-  'paidFlatTax',
-  'paidSocial',
-  'paidHealth',
-  'lastTax',
-  'socialAdvance',
-  'healthAdvance',
-] as const;
+const AMOUNTS = [...YEARLY_AMOUNTS, 'socialAdvance', 'healthAdvance'] as const;
 const TEXTS = [
   'firstName',
   'lastName',

@@ -3,13 +3,13 @@ import { DOCUMENT_LANGUAGES } from '@haler/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { Button, Card, Screen, SelectField, TextField } from '../../components/common';
+import { Button, Card, Screen, TextField } from '../../components/common';
 import { ColorChoice } from '../../components/companies/ColorChoice';
 import { CompanyLoader, type CompanyPageProps } from '../../components/companies/CompanyLoader';
+import { InvoiceLanguageField } from '../../components/companies/HabitFields';
 import { Letterhead } from '../../components/companies/Letterhead';
 import { rules } from '../../hooks';
 import { useCompanyForm } from '../../hooks/companies/useCompanyForm';
-import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
 import { dueDaysRule } from '../../hooks/register/party-rules';
 
 const colorRule = companyFields.shape.accentColor;
@@ -46,13 +46,7 @@ function Looks({ title, company }: CompanyPageProps) {
         <TextField control={control} name="accentColor" label={t('looks.ownColor')} kind="code" />
       </Card>
       <Card title={t('looks.defaults')}>
-        <SelectField
-          control={control}
-          name="invoiceLanguage"
-          label={t('register:fields.language')}
-          hint={t('looks.languageHint')}
-          options={useCompanyOptions().languages}
-        />
+        <InvoiceLanguageField control={control} name="invoiceLanguage" />
         <TextField
           control={control}
           name="dueDays"

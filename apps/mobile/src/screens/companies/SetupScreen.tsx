@@ -21,7 +21,7 @@ import { SETUP_STEPS, useSetup } from '../../hooks/companies/useSetup';
 
 export default function SetupScreen() {
   const { t } = useTranslation(['companies', 'common', 'settings', 'accountant']);
-  const { form, prefill, registered, step, next, back, finishing } = useSetup();
+  const { form, prefill, registered, canSendMail, step, next, back, finishing } = useSetup();
   const [byHand, setByHand] = useState(false);
   const isFirstCompany = useOptionalCompany() === undefined;
   useDiscardGuard(form.formState.isDirty && !finishing);
@@ -94,7 +94,9 @@ export default function SetupScreen() {
         />
       )}
       {name === 'taxes' && <TaxesStep form={form} registered={registered} />}
-      {name === 'invoices' && <InvoicesStep form={form} registered={registered} />}
+      {name === 'invoices' && (
+        <InvoicesStep form={form} registered={registered} canSendMail={canSendMail} />
+      )}
     </Screen>
   );
 }

@@ -1,54 +1,54 @@
-import { TAX_OFFICES, TAX_REGIMES } from '@haler/core/companies';
+import { taxRoutes, type YearProfile } from '@haler/contract/taxes';
+import { yearOf } from '@haler/core';
+import { TAX_OFFICES } from '@haler/core/companies';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
-import { Button, Card, RadioField, Screen, SelectField } from '../../components/common';
+import { Button, Card, Pending, Screen, SelectField } from '../../components/common';
 import { CompanyLoader, type CompanyPageProps } from '../../components/companies/CompanyLoader';
+import { PriceModeCard, RegimeFields } from '../../components/companies/HabitFields';
 import { VatHistory } from '../../components/companies/VatHistory';
-import { rules } from '../../hooks';
+import { rules, useApiQuery, useToday } from '../../hooks';
+import { regimeRules, saveRegime } from '../../hooks/companies/regime';
 import { useCompanyForm } from '../../hooks/companies/useCompanyForm';
-import { useCompanyOptions } from '../../hooks/companies/useCompanyOptions';
 import { orNull } from '../../hooks/register/party-rules';
 
-const schema = object({
+const schema = regimeRules.shape({
   pricesIncludeVat: rules.flag(),
-  taxRegime: rules.oneOf(TAX_REGIMES),
   taxOffice: rules.optionalText(),
 });
 const OFFICES = TAX_OFFICES.map(({ code, name }) => ({ value: code, label: name }));
 
-function Taxes({ title, company }: CompanyPageProps) {
+function TaxesForm({
+  title,
+  company,
+  year,
+  saved,
+}: CompanyPageProps & { year: number; saved: YearProfile }) {
   const { t } = useTranslation(['companies', 'register']);
-  const options = useCompanyOptions();
   const { pricesIncludeVat, taxRegime, taxOffice, legalForm, vatPayer } = company;
+  const band =
+    saved.version !== null && saved.profile.regime === 'flat' ? saved.profile.band : null;
   const { form, saving } = useCompanyForm(
     company,
     schema,
-    { pricesIncludeVat, taxRegime, taxOffice: taxOffice ?? '' },
-    values => ({
-      ...values,
-      taxOffice: orNull(values.taxOffice),
-    }),
+    { pricesIncludeVat, taxRegime, band, taxOffice: taxOffice ?? '' },
+    ({ band: _, ...values }) => ({ ...values, taxOffice: orNull(values.taxOffice) }),
+    async values =>
+      (values.taxRegime !== taxRegime || values.band !== band) &&
+      saveRegime(company.id, year, values),
   );
   const { control } = form;
   return (
     <Screen title={title} footer={form.formState.isDirty && <Button grow {...saving} />}>
       <VatHistory company={company} />
       {company.vatHistory.some(change => change.status === 'payer') && (
-        <Card>
-          <RadioField
-            control={control}
-            name="pricesIncludeVat"
-            label={t('vat.prices')}
-            options={options.priceModes}
-          />
-        </Card>
+        <PriceModeCard control={control} name="pricesIncludeVat" />
       )}
       <Card>
-        <RadioField
+        <RegimeFields
           control={control}
-          name="taxRegime"
-          label={t('regime.question')}
-          options={options.regimes(legalForm, vatPayer, taxRegime)}
+          legalForm={legalForm}
+          vatPayer={vatPayer}
+          saved={taxRegime}
         />
         <SelectField
           control={control}
@@ -58,6 +58,17 @@ function Taxes({ title, company }: CompanyPageProps) {
           options={OFFICES}
         />
       </Card>
+    </Screen>
+  );
+}
+
+function Taxes(page: CompanyPageProps) {
+  const year = yearOf(useToday());
+  const profile = useApiQuery(taxRoutes.profile, { query: { year } });
+  if (profile.data) return <TaxesForm {...page} year={year} saved={profile.data} />;
+  return (
+    <Screen title={page.title}>
+      <Pending query={profile} />
     </Screen>
   );
 }

@@ -1,4 +1,9 @@
-import { documentRoutes, draftContent, type DocumentDetail } from '@haler/contract/documents';
+import {
+  documentRoutes,
+  draftContent,
+  repeatedContent,
+  type DocumentDetail,
+} from '@haler/contract/documents';
 import { dayParts, type Day } from '@haler/core';
 import { nextOccurrence } from '@haler/core/recurring';
 import { useTranslation } from 'react-i18next';
@@ -7,29 +12,13 @@ import { RuleEditor, type RuleStart } from '../../components/recurring/RuleEdito
 import { useApiQuery, useParams, useToday } from '../../hooks';
 
 /** The document is the first of the row, so the rule starts with the next one still to come. */
-function ruleFrom(
-  { id, content, frozen, origin, issueDate }: DocumentDetail,
-  today: Day,
-): RuleStart {
+function ruleFrom(source: DocumentDetail, today: Day): RuleStart {
+  const { id, origin, issueDate } = source;
   const interval = origin?.recurring ?? 'monthly';
   let nextDate = issueDate;
   do nextDate = nextOccurrence(nextDate, interval, dayParts(issueDate).date);
   while (nextDate <= today);
-  const once = {
-    issueDate: null,
-    taxableDate: null,
-    dueDate: null,
-    fxRate: null,
-    variableSymbol: null,
-    relatedDocId: null,
-    advanceIds: [],
-  };
-  return {
-    templateDocId: id,
-    interval,
-    nextDate,
-    content: { ...content, ...once, priceMode: frozen.priceMode },
-  };
+  return { templateDocId: id, interval, nextDate, content: repeatedContent(source) };
 }
 
 export default function NewRuleScreen() {

@@ -1,5 +1,6 @@
 import {
   CUSTOMER_DEFAULTS,
+  NO_ADDRESS,
   customerFields,
   readCustomerNumbers,
   type Customer,
@@ -7,7 +8,7 @@ import {
   type CustomerFields,
   type NewCustomer,
 } from '@haler/contract/customers';
-import { fold } from '@haler/core';
+import { fold, normalizeEuVatNumber, vatNumberCountry } from '@haler/core';
 import { searchText } from '@haler/core/register';
 import { eq } from 'drizzle-orm';
 import {
@@ -50,6 +51,12 @@ async function toRow(scope: Scope, base: object, changes: Partial<CustomerFields
   };
 }
 
+/** Where no address is given, another EU state's VAT number tells the country, and so the VAT. */
+function impliedAddress({ ico, dic }: Partial<CustomerFields>) {
+  const number = ico ? null : normalizeEuVatNumber(dic ?? '');
+  return number ? { ...NO_ADDRESS, country: vatNumberCountry(number) } : NO_ADDRESS;
+}
+
 /** Repeated with the same id, it gives the customer that the first call saved. */
 export function createCustomer(scope: Scope, { id, ...input }: NewCustomer): Promise<Customer> {
   requirePermission(scope, 'write');
@@ -57,7 +64,7 @@ export function createCustomer(scope: Scope, { id, ...input }: NewCustomer): Pro
     await lockCustomers(scope, tx);
     const saved = id && (await findCustomer(scope, id));
     if (saved) return saved;
-    const row = await toRow(scope, CUSTOMER_DEFAULTS, input);
+    const row = await toRow(scope, { ...CUSTOMER_DEFAULTS, address: impliedAddress(input) }, input);
     const [customer] = await tx
       .insert(customers)
       .values({ ...row, id, companyId: scope.companyId, createdAt: scope.platform.clock.now() })

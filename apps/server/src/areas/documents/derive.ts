@@ -1,11 +1,11 @@
 // New drafts made from a document. Each takes the new draft's id, so that it can be repeated.
 import {
-  MAX_DUE_DAYS,
+  inheritedContent,
   type DocumentAction,
   type DocumentRow,
   type DraftContent,
 } from '@haler/contract/documents';
-import { daysBetween, percentOf } from '@haler/core';
+import { percentOf } from '@haler/core';
 import { amountsByRate, priceLines } from '@haler/core/documents';
 import { AppError, audit, type Scope, type Tx } from '../../platform';
 import { actionsOf } from './actions';
@@ -31,24 +31,8 @@ interface NewId {
   id?: string;
 }
 
-/** What a document says, without what belongs to that one occasion: its dates, rate, symbol and links. */
-export function reusableContent(source: StoredDocument): DraftContent {
-  const content = contentOf(source);
-  const days = content.dueDate ? daysBetween(source.issueDate, content.dueDate) : content.dueDays;
-  return {
-    ...content,
-    priceMode: source.frozen?.priceMode ?? content.priceMode,
-    issueDate: null,
-    taxableDate: null,
-    dueDate: null,
-    dueDays: days !== null && days >= 0 && days <= MAX_DUE_DAYS ? days : null,
-    fxRate: null,
-    variableSymbol: null,
-    reason: null,
-    relatedDocId: null,
-    advanceIds: [],
-  };
-}
+const reusableContent = (source: StoredDocument) =>
+  inheritedContent({ ...source, content: contentOf(source) });
 
 function requireAction(
   source: StoredDocument,

@@ -5,6 +5,7 @@ import { eq, inArray, or } from 'drizzle-orm';
 import type { Scope, Tx } from '../../platform';
 import { actionsOf } from './actions';
 import { readHistory } from './history';
+import { loadOutcomes } from './outcomes';
 import { loadPayments } from './payment-book';
 import { previewDraft } from './preview';
 import { ROW_COLUMNS, contentOf, copiedColumns, isIssued, toRow } from './rows';
@@ -34,11 +35,13 @@ export async function getDocument(
   loaded?: StoredDocument,
 ): Promise<DocumentDetail> {
   const today = scope.today();
-  const { stored, related, payments } = await scope.transact(async tx => {
+  const { stored, related, payments, outcomes } = await scope.transact(async tx => {
     const stored = loaded ?? (await loadStored(tx, id));
+    const related = await loadRelated(tx, stored);
     return {
       stored,
-      related: await loadRelated(tx, stored),
+      related,
+      outcomes: await loadOutcomes(tx, [stored, ...related]),
       payments: isIssued(stored) ? await loadPayments(tx, id) : [],
     };
   });
@@ -54,6 +57,7 @@ export async function getDocument(
   const { taxableDate, origin, publicToken, paid, credited } = document;
   return {
     ...toRow(document, today),
+    ...outcomes.get(id),
     taxableDate,
     origin,
     publicToken,
@@ -67,7 +71,7 @@ export async function getDocument(
       ...payment,
       canUndo: mayWrite && canUndo(payment, document, related, payments),
     })),
-    related: related.map(one => toRow(one, today)),
+    related: related.map(one => ({ ...toRow(one, today), ...outcomes.get(one.id) })),
     history: await readHistory(scope, id),
     actions: mayWrite ? actionsOf(document, related) : [],
   };

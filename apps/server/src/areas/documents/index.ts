@@ -4,7 +4,6 @@ export {
   correctDocument,
   draftCreditNote,
   duplicateDocument,
-  reusableContent,
 } from './derive';
 export { createDraft, discardDraft, updateDraft } from './drafts';
 export { currentQr, getDocument } from './get-document';

@@ -18,6 +18,7 @@ import {
 } from 'drizzle-orm';
 import * as z from 'zod';
 import { readCursor, toPage, type Scope, type Tx } from '../../platform';
+import { loadOutcomes } from './outcomes';
 import { ROW_COLUMNS, toRow, type LightDocument } from './rows';
 import { searchCondition, type Position } from './search';
 import { documents } from './tables';
@@ -88,8 +89,14 @@ export async function listDocuments(
   { limit = 30, cursor, ...filter }: DocumentFilter & { limit?: number; cursor?: string } = {},
 ): Promise<{ items: DocumentRow[]; nextCursor: string | null }> {
   const after = readCursor(cursor, z.tuple([day, z.int()]));
-  const rows = await scope.transact(tx => findDocuments(scope, tx, filter, limit + 1, after));
-  const { items, nextCursor } = toPage(rows, limit, row => [row.issueDate, row.seq]);
   const today = scope.today();
-  return { items: items.map(row => toRow(row, today)), nextCursor };
+  return scope.transact(async tx => {
+    const rows = await findDocuments(scope, tx, filter, limit + 1, after);
+    const { items, nextCursor } = toPage(rows, limit, row => [row.issueDate, row.seq]);
+    const outcomes = await loadOutcomes(tx, items);
+    return {
+      items: items.map(row => ({ ...toRow(row, today), ...outcomes.get(row.id) })),
+      nextCursor,
+    };
+  });
 }

@@ -266,6 +266,23 @@ describe('corrections and advances', () => {
     });
   });
 
+  test('rows tell the day of the last payment, and that a quote was invoiced', async () => {
+    const { owner, issued, issue, pay, get, on } = await start();
+    const listed = async ({ id }) =>
+      (await owner.call(routes.list)).items.find(one => one.id === id);
+    const quote = await issued({ type: 'quote' });
+    const invoice = await owner.call(routes.convert, { ...on(quote), body: { to: 'invoice' } });
+    expect((await listed(quote)).invoiced).toBeUndefined();
+    await issue(invoice);
+    await pay(invoice, { amount: 100 });
+    expect((await listed(invoice)).paidOn).toBeUndefined();
+    await server.travel('2027-01-09');
+    await pay(invoice);
+    expect(await listed(invoice)).toMatchObject({ paidOn: '2027-01-09' });
+    expect(await listed(quote)).toMatchObject({ state: 'issued', invoiced: true });
+    expect(await get(quote)).toMatchObject({ invoiced: true, related: [{ paidOn: '2027-01-09' }] });
+  });
+
   test('a quote is cancelled, and an invoice is not', async () => {
     const { owner, issued, on } = await start();
     expect(await owner.call(routes.cancel, on(await issued({ type: 'quote' })))).toMatchObject({

@@ -84,6 +84,18 @@ test('by default it only drafts and asks for a check, and a pause is not made up
   await owner.call(recurringRoutes.remove, { params });
 });
 
+test('a rule inherits the time to pay and no symbol, but keeps a symbol of its own', async () => {
+  const { owner, rule } = await setUp();
+  const { content } = await owner.call(recurringRoutes.create, rule({}));
+  const once = { ...content, dueDate: '2027-02-19', variableSymbol: '77', reason: 'Once' };
+  const source = await owner.call(documentRoutes.create, { body: once });
+  const inherited = await owner.call(recurringRoutes.create, rule({ templateDocId: source.id }));
+  const cleared = { dueDate: null, reason: null };
+  expect(inherited.content).toMatchObject({ ...cleared, dueDays: 30, variableSymbol: null });
+  const own = await owner.call(recurringRoutes.create, rule({ content: once }));
+  expect(own.content).toMatchObject({ ...cleared, variableSymbol: '77' });
+});
+
 test('Basic keeps five active rules, also when they race, and names the limit', async () => {
   const { owner, rule } = await setUp({ plan: 'basic' });
   const answers = await Promise.all(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { DraftContent } from '@haler/contract/documents';
+import { ONE_OCCASION, repeatedContent, type DraftContent } from '@haler/contract/documents';
 import type { NewRule, RecurringRule, RuleChanges } from '@haler/contract/recurring';
-import { dayParts, daysBetween } from '@haler/core';
+import { dayParts } from '@haler/core';
 import { asksForPayment } from '@haler/core/documents';
 import { nextOccurrence } from '@haler/core/recurring';
 import { and, eq } from 'drizzle-orm';
@@ -14,7 +14,7 @@ import {
   type Scope,
 } from '../../platform';
 import { getCustomer } from '../customers';
-import { getStoredDocument, reusableContent } from '../documents';
+import { getStoredDocument } from '../documents';
 import { changeRules } from './change-rules';
 import { getRule, loadRule } from './list';
 import { runCompanyRules } from './run';
@@ -28,15 +28,12 @@ export const countActiveRules = (scope: Scope) =>
     ),
   );
 
-// What belongs to one document and never to the next.
-const ONE_OFF = {
-  issueDate: null,
-  taxableDate: null,
-  dueDate: null,
-  fxRate: null,
-  relatedDocId: null,
-  advanceIds: [],
-};
+/** A symbol is never inherited, but one that is given to the rule itself serves a standing order. */
+const asTemplate = (content: DraftContent): DraftContent => ({
+  ...content,
+  ...ONE_OCCASION,
+  variableSymbol: content.variableSymbol,
+});
 
 async function checkRule(scope: Scope, rule: StoredRule, wasActive: boolean): Promise<void> {
   if (!rule.active) return;
@@ -67,15 +64,12 @@ async function templateContent(
   { templateDocId, content }: NewRule,
 ): Promise<DraftContent> {
   const template = templateDocId && (await getStoredDocument(scope, templateDocId));
-  if (content) return { ...content, ...ONE_OFF };
+  if (content) return asTemplate(content);
   if (!template) throw invalidField('templateDocId', 'required');
-  const { currency, issueDate, dueDate } = template;
-  const reusable = reusableContent(template);
-  return {
-    ...reusable,
-    currency,
-    dueDays: dueDate ? Math.max(0, daysBetween(issueDate, dueDate)) : reusable.dueDays,
-  };
+  return repeatedContent({
+    ...template,
+    content: { ...template.content, customerId: template.customerId },
+  });
 }
 
 export function createRule(scope: Scope, input: NewRule): Promise<RecurringRule> {
@@ -120,7 +114,7 @@ export function updateRule(
       ...before,
       ...changes,
       version: version + 1,
-      ...(content && { content: { ...content, ...ONE_OFF } }),
+      ...(content && { content: asTemplate(content) }),
       ...(nextDate && nextDate !== before.nextDate && startingOn(scope, nextDate)),
     };
     // A pause is not downtime: what it skipped is not made up for.

@@ -458,3 +458,12 @@ describe('the watch', () => {
     expect(await todos()).toMatchObject([{ reason: 'Firma 777 s.r.o. → Přejmenovaná s.r.o.' }]);
   });
 });
+
+test('a customer saved with no address is in the country of their VAT number', async () => {
+  const owner = await server.owner();
+  const countryOf = async fields =>
+    (await owner.call(customerRoutes.create, { body: { name: 'A', ...fields } })).address.country;
+  expect(await countryOf({ dic: 'de 811569869' })).toBe('DE');
+  expect(await countryOf({ dic: 'DE811569869', ico: '97000159' })).toBe('CZ');
+  expect(await countryOf({})).toBe('CZ');
+});

@@ -2,7 +2,7 @@ import type { Company } from '@haler/contract/companies';
 import { taxProfile, type YearProfile } from '@haler/contract/taxes';
 import { makeDay } from '@haler/core';
 import { vatStatusOn } from '@haler/core/companies';
-import type { TaxProfile } from '@haler/core/taxes';
+import { YEARLY_AMOUNTS, type TaxProfile } from '@haler/core/taxes';
 import { and, eq, sql } from 'drizzle-orm';
 import {
   audit,
@@ -17,20 +17,10 @@ import { taxProfiles } from './tables';
 
 /** What holds for one year only, and so is never carried to another. */
 const YEARLY = [
+  ...YEARLY_AMOUNTS,
   'eetOff',
-  'otherExpenses',
   'firstMonth',
   'lastMonth',
-  'employmentIncome',
-  'employmentTax',
-  'pensionSavings',
-  'mortgageInterest',
-  'gifts',
-  'paidTax',
-  'paidFlatTax',
-  'paidSocial',
-  'paidHealth',
-  'lastTax',
   'returnTerm',
 ] satisfies (keyof TaxProfile)[];
 

@@ -19,7 +19,10 @@ function render(part: Part): string {
 export const html = (strings: TemplateStringsArray, ...parts: Part[]) =>
   new Html(strings.reduce((page, text, i) => page + render(parts[i - 1]) + text));
 
+// The fonts are the browser app's files, so one download serves both.
 const STYLE = `
+@font-face{font-family:Inter;src:url(/assets/Inter-Regular.ttf);font-display:swap}
+@font-face{font-family:Inter;src:url(/assets/Inter-SemiBold.ttf);font-weight:600 900;font-display:swap}
 *{box-sizing:border-box}
 body{margin:0;background:#F5F7FF;color:#111827;font:15px/1.45 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
 main{max-width:460px;margin:0 auto;padding:24px 16px}

@@ -10,7 +10,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {
-      // Vite puts a hash in the name of everything under assets.
+      // Vite puts a hash in the name of everything under assets but the fonts, which never change.
       response.setHeader(
         'cache-control',
         /[\\/]assets[\\/]/.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',

@@ -52,7 +52,7 @@ function Panel({
         style={[styles.panel, wide && styles.floating, { paddingBottom: insets.bottom }]}
       >
         <Row style={styles.head}>
-          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} grow>
+          <Text variant="heading" role="heading" aria-level={2} grow>
             {title}
           </Text>
           <IconButton icon={X} label={t('close')} color={colors.muted} onPress={onClose} />

@@ -40,10 +40,11 @@ const MENU: Offered[] = [
 ];
 
 /** What the user most likely came to do, the likeliest first. */
-function likeliest({ state, sentAt, type, paid, related }: DocumentDetail): Offered[] {
+function likeliest({ invoiced, state, sentAt, type, paid, related }: DocumentDetail): Offered[] {
   if (state === 'cancelled') return ['refund'];
   if (state === 'overdue') return ['remind', 'pay'];
-  const isInvoiced = related.some(one => one.type === 'invoice' && one.state !== 'cancelled');
+  const isInvoiced =
+    invoiced || related.some(one => one.type === 'invoice' && one.state === 'draft');
   const convert: Offered[] = (type === 'quote' ? !isInvoiced : paid > 0) ? ['toInvoice'] : [];
   return sentAt || state === 'paid' || state === 'partPaid'
     ? ['pay', 'refund', ...convert, 'send']

@@ -23,8 +23,6 @@ export function StandingCard({ document, link, onShare }: Props) {
   const { id, customerId, customerName, currency, owed, paid, frozen } = document;
   const money = (amount: number) => format.money(amount, currency);
   const isPartlySettled = owed > 0 && owed < frozen.totals.payable;
-  const paymentDays = document.payments.filter(one => one.kind === 'payment').map(one => one.date);
-  const paidOn = document.state === 'paid' && paymentDays.sort().at(-1);
   const address = frozen.customer?.address;
   return (
     <Card>
@@ -33,11 +31,11 @@ export function StandingCard({ document, link, onShare }: Props) {
           <Text variant="figure" selectable>
             {money(document.totalGross)}
           </Text>
-          <StatePill state={document.state} />
+          <StatePill state={document.state} invoiced={document.invoiced} />
         </Row>
         <Text variant="small" color={document.state === 'overdue' ? 'bad' : 'muted'}>
           {[
-            paidOn ? t('timing.paid', { day: format.shortDay(paidOn) }) : words.timing(document),
+            words.timing(document),
             owed > 0 && owed !== document.totalGross && t('left', { amount: money(owed) }),
           ]
             .filter(Boolean)

@@ -31,7 +31,7 @@ export async function loadDraft(chat: Chat, task: DocumentTask): Promise<Documen
   }
 }
 
-async function askCustomer(chat: Chat, { origin }: DocumentDetail) {
+async function askCustomer(chat: Chat, { id, origin }: DocumentDetail) {
   const name = origin?.customerName;
   const saved = (origin?.customerCandidates ?? []).flatMap(id => {
     const label = chat.context.directory.nameOf(id);
@@ -60,7 +60,10 @@ async function askCustomer(chat: Chat, { origin }: DocumentDetail) {
           !isNew ? 'whichCustomer' : matches.length > 0 ? 'customerInRegister' : 'customerUnknown',
           { name: name ?? '' },
         );
-  chat.ask({ text }, { asks: 'customer', choices, actions: ['cancel'] });
+  const reply: Parameters<Chat['ask']>[0] = isNew
+    ? { text: `${chat.text('customerAbroad')}\n\n${text}`, open: { kind: 'draft', id } }
+    : { text };
+  chat.ask(reply, { asks: 'customer', choices, actions: ['cancel'] });
 }
 
 interface Options {

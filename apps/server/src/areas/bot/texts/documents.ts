@@ -167,10 +167,16 @@ export const documents = {
     ru: 'Я не нашёл «{name}». Напишите другое название или IČO либо выберите:',
   },
   addCustomer: {
-    en: 'Add “{name}” as a new customer',
-    cs: 'Přidat „{name}“ jako nového odběratele',
-    uk: 'Додати «{name}» як нового клієнта',
-    ru: 'Добавить «{name}» как нового клиента',
+    en: 'Add “{name}”, based in Czechia',
+    cs: 'Přidat „{name}“ se sídlem v Česku',
+    uk: 'Додати «{name}» як клієнта з Чехії',
+    ru: 'Добавить «{name}» как клиента из Чехии',
+  },
+  customerAbroad: {
+    en: 'If they are abroad, add them on the draft in the app, since their country decides the VAT.',
+    cs: 'Odběratele ze zahraničí přidejte u konceptu v aplikaci, protože jeho země rozhoduje o DPH.',
+    uk: 'Клієнта з-за кордону додайте в чернетці в застосунку, бо від його країни залежить ПДВ.',
+    ru: 'Клиента из-за границы добавьте в черновике в приложении, так как от его страны зависит НДС.',
   },
   askLines: {
     en: 'What is it for, and how much? For example “translation 12,400”.',
