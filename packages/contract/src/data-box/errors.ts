@@ -5,8 +5,8 @@ export const dataBoxErrors = {
     status: 400,
     en: 'Enter the 7 characters of the data box ID, as in the letter.',
     cs: 'Zadejte 7 znaků ID datové schránky podle dopisu.',
-    uk: 'Введіть 7 символів ID датової скриньки, як у листі.',
-    ru: 'Введите 7 символов ID датового ящика, как в письме.',
+    uk: 'Введіть 7 символів ID скриньки даних, як у листі.',
+    ru: 'Введите 7 символов ID ящика данных, как в письме.',
   },
   data_box_consent_missing: {
     status: 400,
@@ -47,8 +47,8 @@ export const dataBoxErrors = {
     status: 503,
     en: 'The data box system is not answering. Try again later, or use the state’s portal.',
     cs: 'Systém datových schránek neodpovídá. Zkuste to později, nebo použijte státní portál.',
-    uk: 'Система датових скриньок не відповідає. Спробуйте пізніше або скористайтеся державним порталом.',
-    ru: 'Система датовых ящиков не отвечает. Попробуйте позже или воспользуйтесь государственным порталом.',
+    uk: 'Система скриньок даних не відповідає. Спробуйте пізніше або скористайтеся державним порталом.',
+    ru: 'Система ящиков данных не отвечает. Попробуйте позже или воспользуйтесь государственным порталом.',
   },
   data_box_refused: {
     status: 422,

@@ -11,7 +11,7 @@ export const deliveryErrors = {
   no_recipient: {
     status: 422,
     en: 'This customer has no e-mail address. Add one, or share the PDF.',
-    cs: 'Zákazník nemá e-mailovou adresu. Doplňte ji, nebo PDF sdílejte.',
+    cs: 'Odběratel nemá e-mailovou adresu. Doplňte ji, nebo PDF sdílejte.',
     uk: 'У клієнта немає адреси e-mail. Додайте її або поділіться PDF.',
     ru: 'У клиента нет адреса e-mail. Добавьте его или поделитесь PDF.',
   },

@@ -185,8 +185,8 @@ export const PROBLEM_TEXTS: Record<ProblemCode, Translated> = {
   taxable_after_issue: {
     en: 'The taxable date is after the issue date. A service counts for VAT on the day of the invoice at the latest.',
     cs: 'Datum plnění je po datu vystavení. Služba se považuje za uskutečněnou nejpozději dnem vystavení dokladu.',
-    uk: 'Дата постачання пізніша за дату виставлення. Для ПДВ послуга вважається наданою не пізніше дня рахунку.',
-    ru: 'Дата поставки позже даты выставления. Для НДС услуга считается оказанной не позднее дня счёта.',
+    uk: 'Дата оподаткування пізніша за дату виставлення. Для ПДВ послуга вважається наданою не пізніше дня рахунку.',
+    ru: 'Дата налогообложения позже даты выставления. Для НДС услуга считается оказанной не позднее дня счёта.',
   },
   issued_late: {
     en: 'The 15 days for issuing this have passed. Its VAT still belongs to the month of the taxable date.',
@@ -197,19 +197,19 @@ export const PROBLEM_TEXTS: Record<ProblemCode, Translated> = {
   due_before_issue: {
     en: 'The due date is before the issue date, so this will be overdue at once.',
     cs: 'Datum splatnosti je před datem vystavení, doklad bude hned po splatnosti.',
-    uk: 'Термін оплати раніший за дату виставлення, тож документ одразу буде прострочено.',
+    uk: 'Строк оплати раніший за дату виставлення, тож документ одразу буде прострочено.',
     ru: 'Срок оплаты раньше даты выставления, поэтому документ сразу будет просрочен.',
   },
   due_after_60_days: {
     en: 'More than 60 days to pay needs an express agreement with the customer.',
     cs: 'Splatnost delší než 60 dnů vyžaduje výslovnou dohodu s odběratelem.',
-    uk: 'Термін оплати понад 60 днів потребує окремої домовленості з клієнтом.',
+    uk: 'Строк оплати понад 60 днів потребує окремої домовленості з клієнтом.',
     ru: 'Срок оплаты более 60 дней требует отдельной договорённости с клиентом.',
   },
   symbol_in_use: {
     en: 'Another unpaid document has this variable symbol, so a payment may be matched to the wrong one.',
     cs: 'Stejný variabilní symbol má jiný neuhrazený doklad, platba se proto může spárovat chybně.',
-    uk: 'Такий самий змінний символ має інший неоплачений документ, тож платіж може бути зіставлено хибно.',
-    ru: 'Такой же переменный символ есть у другого неоплаченного документа, поэтому платёж может быть сопоставлен неверно.',
+    uk: 'Такий самий варіабельний символ має інший несплачений документ, тож платіж може бути зіставлено хибно.',
+    ru: 'Такой же вариабельный символ есть у другого неоплаченного документа, поэтому платёж может быть сопоставлен неверно.',
   },
 };

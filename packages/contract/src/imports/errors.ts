@@ -25,15 +25,15 @@ export const importsErrors = {
   import_nothing: {
     status: 422,
     en: 'The file holds no documents, expenses or customers.',
-    cs: 'Soubor neobsahuje žádné doklady, výdaje ani zákazníky.',
+    cs: 'Soubor neobsahuje žádné doklady, výdaje ani odběratele.',
     uk: 'У файлі немає документів, витрат чи клієнтів.',
     ru: 'В файле нет документов, расходов или клиентов.',
   },
   import_columns: {
     status: 422,
     en: 'Choose the columns. Documents need a number, a date and a total; expenses a date and a total; customers a name.',
-    cs: 'Přiřaďte sloupce. Doklady potřebují číslo, datum a částku, výdaje datum a částku, zákazníci název.',
-    uk: 'Оберіть стовпці. Документам потрібні номер, дата й сума, витратам — дата й сума, клієнтам — назва.',
+    cs: 'Přiřaďte sloupce. Doklady potřebují číslo, datum a částku, výdaje datum a částku, odběratelé název.',
+    uk: 'Виберіть стовпці. Документам потрібні номер, дата й сума, витратам — дата й сума, клієнтам — назва.',
     ru: 'Выберите столбцы. Документам нужны номер, дата и сумма, расходам — дата и сумма, клиентам — название.',
   },
   import_no_number: {
@@ -61,7 +61,7 @@ export const importsErrors = {
     status: 422,
     en: 'It is marked as part paid, but the paid amount is missing.',
     cs: 'Doklad je částečně uhrazený, ale chybí uhrazená částka.',
-    uk: 'Позначено як частково оплачене, але немає сплаченої суми.',
+    uk: 'Позначено як частково сплачене, але немає сплаченої суми.',
     ru: 'Отмечено как частично оплаченное, но нет оплаченной суммы.',
   },
   import_no_name: {

@@ -12,7 +12,7 @@ export const plansErrors = {
     status: 422,
     en: 'This subscription has ended, was refunded or is not paid yet.',
     cs: 'Toto předplatné skončilo, bylo vráceno nebo ještě není zaplaceno.',
-    uk: 'Ця підписка закінчилася, кошти за неї повернуто або її ще не оплачено.',
+    uk: 'Ця підписка закінчилася, кошти за неї повернуто або її ще не сплачено.',
     ru: 'Эта подписка закончилась, деньги за неё возвращены или она ещё не оплачена.',
   },
   purchase_taken: {

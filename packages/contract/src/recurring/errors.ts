@@ -4,7 +4,7 @@ export const recurringErrors = {
   cannot_repeat: {
     status: 422,
     en: 'Only an invoice or advance invoice with a customer and a line can repeat.',
-    cs: 'Opakovat lze jen fakturu nebo zálohovou fakturu se zákazníkem a položkou.',
+    cs: 'Opakovat lze jen fakturu nebo zálohovou fakturu se odběratelem a položkou.',
     uk: 'Повторювати можна лише рахунок або авансовий рахунок із клієнтом і позицією.',
     ru: 'Повторять можно только счёт или авансовый счёт с клиентом и позицией.',
   },

@@ -11,7 +11,7 @@ export const conversation = {
   help: {
     en: 'You can write, for example:\n• Invoice Nord Corp 12,400 for translation, due in 14 days\n• The same as last month for Nord Corp\n• I spent 350 on a taxi yesterday (or send a photo or PDF)\n• Who owes me? What is overdue?\n• How much did I invoice last month?\n• Send me invoice 20270001\n• Remind Nord Corp; mark 20270001 paid\n• Look up 27074358\n• Switch company; turn notices on\nNothing is issued, saved or sent until you confirm it.',
     cs: 'Můžete napsat například:\n• Faktura Nord Corp 12 400 za překlad, splatnost 14 dní\n• Stejně jako minulý měsíc pro Nord Corp\n• Včera jsem utratil 350 za taxi (nebo pošlete fotku či PDF)\n• Kdo mi dluží? Co je po splatnosti?\n• Kolik jsem vyfakturoval minulý měsíc?\n• Pošli mi fakturu 20270001\n• Upomeň Nord Corp; označ 20270001 jako zaplacenou\n• Vyhledej 27074358\n• Přepni firmu; zapni upozornění\nBez vašeho potvrzení nic nevystavím, neuložím ani neodešlu.',
-    uk: 'Можна написати, наприклад:\n• Рахунок Nord Corp 12 400 за переклад, оплата через 14 днів\n• Як минулого місяця для Nord Corp\n• Вчора витратив 350 на таксі (або надішліть фото чи PDF)\n• Хто мені винен? Що прострочено?\n• Скільки я виставив минулого місяця?\n• Надішли мені рахунок 20270001\n• Нагадай Nord Corp; познач 20270001 оплаченим\n• Перевір 27074358\n• Зміни компанію; увімкни сповіщення\nБез вашого підтвердження я нічого не виставлю, не збережу й не надішлю.',
+    uk: 'Можна написати, наприклад:\n• Рахунок Nord Corp 12 400 за переклад, оплата через 14 днів\n• Як минулого місяця для Nord Corp\n• Вчора витратив 350 на таксі (або надішліть фото чи PDF)\n• Хто мені винен? Що прострочено?\n• Скільки я виставив минулого місяця?\n• Надішли мені рахунок 20270001\n• Нагадай Nord Corp; познач 20270001 сплаченим\n• Перевір 27074358\n• Зміни компанію; увімкни сповіщення\nБез вашого підтвердження я нічого не виставлю, не збережу й не надішлю.',
     ru: 'Можно написать, например:\n• Счёт Nord Corp 12 400 за перевод, оплата через 14 дней\n• Как в прошлом месяце для Nord Corp\n• Вчера потратил 350 на такси (или пришлите фото либо PDF)\n• Кто мне должен? Что просрочено?\n• Сколько я выставил в прошлом месяце?\n• Пришли мне счёт 20270001\n• Напомни Nord Corp; отметь 20270001 оплаченным\n• Проверь 27074358\n• Смени компанию; включи уведомления\nБез вашего подтверждения я ничего не выставлю, не сохраню и не отправлю.',
   },
   notUnderstood: {
@@ -119,13 +119,13 @@ export const conversation = {
   noticePaid: {
     en: 'Paid: {number}, {name}, {amount}.',
     cs: 'Zaplaceno: {number}, {name}, {amount}.',
-    uk: 'Оплачено: {number}, {name}, {amount}.',
+    uk: 'Сплачено: {number}, {name}, {amount}.',
     ru: 'Оплачено: {number}, {name}, {amount}.',
   },
   noticeManyPaid: {
     en: '{count} invoices have been paid.',
     cs: 'Bylo zaplaceno {count} faktur.',
-    uk: 'Оплачено рахунків: {count}.',
+    uk: 'Сплачено рахунків: {count}.',
     ru: 'Оплачено счетов: {count}.',
   },
   noticeDeadline: {

@@ -18,8 +18,8 @@ export const documents = {
   supplied: {
     en: 'taxable date {date}',
     cs: 'DUZP {date}',
-    uk: 'дата постачання {date}',
-    ru: 'дата поставки {date}',
+    uk: 'дата оподаткування {date}',
+    ru: 'дата налогообложения {date}',
   },
   toOriginal: { en: 'to {number}', cs: 'k dokladu {number}', uk: 'до {number}', ru: 'к {number}' },
   language_cs: { en: 'in Czech', cs: 'česky', uk: 'чеською', ru: 'на чешском' },

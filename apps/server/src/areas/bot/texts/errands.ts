@@ -28,7 +28,7 @@ export const errands = {
   nothingOwed: {
     en: 'Nothing is unpaid.',
     cs: 'Nic není neuhrazeno.',
-    uk: 'Неоплачених рахунків немає.',
+    uk: 'Несплачених рахунків немає.',
     ru: 'Неоплаченных счетов нет.',
   },
   nothingOverdue: {
@@ -58,7 +58,7 @@ export const errands = {
   stillUnpaid: {
     en: 'Still unpaid: {amount}.',
     cs: 'Zbývá uhradit: {amount}.',
-    uk: 'Ще не оплачено: {amount}.',
+    uk: 'Ще не сплачено: {amount}.',
     ru: 'Ещё не оплачено: {amount}.',
   },
   receivedSum: {
@@ -94,7 +94,7 @@ export const errands = {
   statusPaid: {
     en: '{title}: paid.',
     cs: '{title}: zaplaceno.',
-    uk: '{title}: оплачено.',
+    uk: '{title}: сплачено.',
     ru: '{title}: оплачено.',
   },
   statusNothingOwed: {
@@ -106,7 +106,7 @@ export const errands = {
   statusOwed: {
     en: '{title}: {amount} unpaid, {when}.',
     cs: '{title}: zbývá {amount}, {when}.',
-    uk: '{title}: не оплачено {amount}, {when}.',
+    uk: '{title}: не сплачено {amount}, {when}.',
     ru: '{title}: не оплачено {amount}, {when}.',
   },
   askSend: {
@@ -142,7 +142,7 @@ export const errands = {
   markedPaid: {
     en: '{number} is paid.',
     cs: 'Doklad {number} je zaplacen.',
-    uk: '{number} оплачено.',
+    uk: '{number} сплачено.',
     ru: '{number} оплачен.',
   },
   partPaid: {

@@ -10,7 +10,7 @@ export const expenses = {
   thisExpense: { en: 'this expense', cs: 'tento výdaj', uk: 'ця витрата', ru: 'этот расход' },
   sure: { en: 'Sure', cs: 'Jisté', uk: 'Певно', ru: 'Точно' },
   unsure: { en: 'Check', cs: 'Zkontrolujte', uk: 'Перевірте', ru: 'Проверьте' },
-  unpaid: { en: 'unpaid', cs: 'neuhrazeno', uk: 'не оплачено', ru: 'не оплачено' },
+  unpaid: { en: 'unpaid', cs: 'neuhrazeno', uk: 'не сплачено', ru: 'не оплачено' },
   reverseCharge: {
     en: 'reverse charge',
     cs: 'přenesená daňová povinnost',

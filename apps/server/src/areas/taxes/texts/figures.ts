@@ -44,7 +44,7 @@ export const FIGURES = {
   howRevenue: {
     en: 'The year’s sales without VAT, paid or not.',
     cs: 'Tržby roku bez DPH, i nezaplacené.',
-    uk: 'Продажі за рік без ПДВ, зокрема неоплачені.',
+    uk: 'Продажі за рік без ПДВ, зокрема несплачені.',
     ru: 'Продажи за год без НДС, включая неоплаченные.',
   },
   expenses: { en: 'Expenses', cs: 'Výdaje', uk: 'Витрати', ru: 'Расходы' },
