@@ -2,12 +2,20 @@ import { Writable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { accountRoutes } from '@haler/contract/account';
 import { MAX_FILE_BYTES, fileRoutes } from '@haler/contract/files';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../testing';
 import { auditLog, companies, users } from './access/tables';
 import { migrate } from './database/migrate';
-import { blobKey, createCompany, defineJob, keepFile, pragueInstant } from './index';
+import {
+  blobKey,
+  builtOnce,
+  createCompany,
+  defineJob,
+  insertRows,
+  keepFile,
+  pragueInstant,
+} from './index';
 import { createLog } from './log';
 import { readSettings } from './settings';
 
@@ -52,6 +60,26 @@ describe('row-level security', () => {
     await expect(scope.transact(tx => tx.delete(auditLog))).rejects.toThrow();
   });
 
+  test('holds for a statement that is built and planned once, whoever runs it', async () => {
+    const byId = builtOnce(['id'], (tx, { id }) =>
+      tx
+        .select({ id: companies.id, owner: { id: users.id } })
+        .from(companies)
+        .leftJoin(users, eq(users.id, companies.ownerId))
+        .where(eq(companies.id, id)),
+    );
+    const [{ scope }, other] = [await bareCompany(), await bareCompany()];
+    const id = scope.companyId;
+    // PostgreSQL keeps a plan from the sixth run on.
+    for (let run = 0; run < 7; run++)
+      expect(await scope.transact(tx => byId(tx, { id }))).toEqual([{ id, owner: null }]);
+    expect(await other.scope.transact(tx => byId(tx, { id }))).toEqual([]);
+    expect(await db.statement(tx => byId(tx, { id }))).toEqual([
+      { id, owner: { id: scope.ownerId } },
+    ]);
+    expect(await other.scope.transact(tx => byId(tx, { id }))).toEqual([]);
+  });
+
   test('comes back after a nested unrestricted step', async () => {
     const { scope } = await bareCompany();
     await scope.transact(async tx => {
@@ -86,6 +114,26 @@ describe('transactions', () => {
     await Promise.all([work('a'), work('b')]);
     expect(order.join('')).toBe('aabb');
   });
+});
+
+test('rows inserted together keep their order and their text, and only their own company', async () => {
+  const [{ scope }, other] = [await bareCompany(), await bareCompany()];
+  const texts = ['"\'); --', '\\ud83d', '\\\ud83d', 'Žďár 😀', ...Array(600).fill('x')];
+  const at = new Date('2027-01-06T10:00:00.123Z');
+  const rows = texts.map((action, position) => ({
+    companyId: scope.companyId,
+    via: 'app',
+    action,
+    details: position === 0 ? { action } : undefined,
+    at,
+  }));
+  const stored = await scope.transact(tx => insertRows(tx, auditLog, rows, 'returning action'));
+  expect(stored.map(row => row.action)).toEqual(texts.with(2, '\\\ufffd'));
+  const [first] = await scope.transact(tx =>
+    tx.select().from(auditLog).where(eq(auditLog.action, texts[0])),
+  );
+  expect(first).toMatchObject({ ...rows[0], userId: null });
+  await expect(other.scope.transact(tx => insertRows(tx, auditLog, rows))).rejects.toThrow();
 });
 
 describe('jobs', () => {

@@ -1,5 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import type { Clock } from './clock';
+import { builtOnce } from './database/built-once';
 import type { Database } from './database/database';
 import { AppError } from './errors';
 import { sha256 } from './secrets';
@@ -16,6 +17,21 @@ interface Window {
   count: number;
   endsAt: Date;
 }
+
+const countInWindow = builtOnce(['key', 'now', 'endsAt'], (tx, { key, now, endsAt }) => {
+  const ended = sql`${rateWindows.endsAt} <= ${now}`;
+  return tx
+    .insert(rateWindows)
+    .values({ key, count: 1, endsAt })
+    .onConflictDoUpdate({
+      target: rateWindows.key,
+      set: {
+        count: sql`case when ${ended} then 1 else ${rateWindows.count} + 1 end`,
+        endsAt: sql`case when ${ended} then excluded.ends_at else ${rateWindows.endsAt} end`,
+      },
+    })
+    .returning();
+});
 
 /** Fixed windows, shared by all processes. Count outside a transaction: a rollback would uncount. */
 export class RateLimits {
@@ -56,19 +72,8 @@ export class RateLimits {
   }
 
   async #countShared(key: string, now: Date, fresh: Window): Promise<Window> {
-    const ended = sql`${rateWindows.endsAt} <= ${now.toISOString()}`;
     const [window = fresh] = await this.db.statement(tx =>
-      tx
-        .insert(rateWindows)
-        .values({ key: sha256(key), ...fresh })
-        .onConflictDoUpdate({
-          target: rateWindows.key,
-          set: {
-            count: sql`case when ${ended} then 1 else ${rateWindows.count} + 1 end`,
-            endsAt: sql`case when ${ended} then excluded.ends_at else ${rateWindows.endsAt} end`,
-          },
-        })
-        .returning(),
+      countInWindow(tx, { key: sha256(key), now: now.toISOString(), endsAt: fresh.endsAt }),
     );
     return window;
   }

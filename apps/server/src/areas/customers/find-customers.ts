@@ -1,6 +1,6 @@
 import type { Customer } from '@haler/contract/customers';
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
-import { found, inChunks, type Scope } from '../../platform';
+import { builtOnce, found, inChunks, type Scope } from '../../platform';
 import { customers } from './tables';
 
 const {
@@ -21,8 +21,12 @@ const select = (scope: Scope, filter?: SQL): Promise<Customer[]> =>
       .orderBy(sortKey, customers.id),
   );
 
-export const findCustomer = async (scope: Scope, customerId: string) =>
-  (await select(scope, eq(customers.id, customerId)))[0] ?? null;
+const selectById = builtOnce(['id'], (tx, { id }) =>
+  tx.select(columns).from(customers).where(eq(customers.id, id)),
+);
+
+export const findCustomer = async (scope: Scope, id: string): Promise<Customer | null> =>
+  (await scope.transact(tx => selectById(tx, { id })))[0] ?? null;
 
 export const getCustomer = async (scope: Scope, customerId: string) =>
   found(await findCustomer(scope, customerId));

@@ -8,15 +8,7 @@ import {
   type DraftUpdate,
   type NewDraft,
 } from '@haler/contract/documents';
-import {
-  AppError,
-  audit,
-  found,
-  requireVersion,
-  validate,
-  type Scope,
-  type Tx,
-} from '../../platform';
+import { AppError, audit, requireVersion, validate, type Scope, type Tx } from '../../platform';
 import { addHistory } from './history';
 import { resolveDraft } from './resolve-draft';
 import { contentOf, copiedColumns, isIssued, toRow } from './rows';
@@ -63,13 +55,13 @@ export async function insertDraft(
 ): Promise<StoredDocument> {
   const existing = extras.id && (await findStored(tx, extras.id));
   if (existing) return existing;
-  const { id = randomUUID(), origin = null, paymentId } = extras;
+  const { id = randomUUID(), origin = null, paymentId = null } = extras;
   const columns = await draftColumns(scope, tx, id, content, origin);
-  const [draft] = await insertDocuments(tx, [
+  await insertDocuments(tx, [
     { ...columns, id, paymentId, companyId: scope.companyId, standing: 'draft' },
   ]);
   await addHistory(scope, { documentId: id, kind: 'created' });
-  return found(draft);
+  return loadStored(tx, id);
 }
 
 /** It calls nothing outside, so it can be part of the caller's transaction. */

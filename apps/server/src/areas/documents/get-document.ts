@@ -1,15 +1,15 @@
 import type { DocumentDetail } from '@haler/contract/documents';
 import { memberMay, type Day } from '@haler/core';
 import { documentQr, withoutPastDate } from '@haler/core/documents';
-import { eq, inArray, or } from 'drizzle-orm';
-import type { Scope, Tx } from '../../platform';
+import { eq } from 'drizzle-orm';
+import { builtOnce, type Scope, type Tx } from '../../platform';
 import { actionsOf } from './actions';
 import { readHistory } from './history';
 import { loadOutcomes } from './outcomes';
 import { loadPayments } from './payment-book';
 import { previewDraft } from './preview';
 import { ROW_COLUMNS, contentOf, copiedColumns, isIssued, toRow } from './rows';
-import { loadStored } from './store';
+import { loadMany, loadStored } from './store';
 import { documents, type IssuedDocument, type StoredDocument } from './tables';
 import { canUndo } from './undo-payment';
 
@@ -19,13 +19,14 @@ export function currentQr(document: IssuedDocument, today: Day): string | null {
   return payload && withoutPastDate(payload, today);
 }
 
-function loadRelated(tx: Tx, { id, relatedDocId, deductedById, content }: StoredDocument) {
-  const linked = [relatedDocId, deductedById, ...content.advanceIds].filter(one => one !== null);
-  return tx
-    .select(ROW_COLUMNS)
-    .from(documents)
-    .where(or(eq(documents.relatedDocId, id), inArray(documents.id, linked)))
-    .orderBy(documents.seq);
+const selectChildren = builtOnce(['id'], (tx, { id }) =>
+  tx.select(ROW_COLUMNS).from(documents).where(eq(documents.relatedDocId, id)),
+);
+
+async function loadRelated(tx: Tx, { id, relatedDocId, deductedById, content }: StoredDocument) {
+  const ids = [relatedDocId, deductedById, ...content.advanceIds].filter(one => one !== null);
+  const related = [...(await selectChildren(tx, { id })), ...(await loadMany(tx, ids))];
+  return [...new Map(related.map(one => [one.id, one])).values()].sort((a, b) => a.seq - b.seq);
 }
 
 /** For a draft it may ask ČNB and the registers, so call it outside a transaction. */

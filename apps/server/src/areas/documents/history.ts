@@ -1,7 +1,7 @@
 import type { HistoryEntry, HistoryKind } from '@haler/contract/documents';
 import type { Minor } from '@haler/core';
 import { and, desc, eq, isNull } from 'drizzle-orm';
-import { inChunks, type Scope } from '../../platform';
+import { builtOnce, insertRows, type Scope } from '../../platform';
 import { users } from '../../platform/access/tables';
 import { loadIssued } from './store';
 import { documentHistory, documents } from './tables';
@@ -24,11 +24,8 @@ export async function addHistory(
 ): Promise<void> {
   const { companyId, actor, platform } = scope;
   const common = { companyId, userId: actor.userId, via: actor.via, at: platform.clock.now() };
-  await scope.transact(async tx => {
-    for (const part of inChunks([happenings].flat())) {
-      await tx.insert(documentHistory).values(part.map(one => ({ ...common, ...one })));
-    }
-  });
+  const rows = [happenings].flat().map(one => ({ ...common, ...one }));
+  await scope.transact(tx => insertRows(tx, documentHistory, rows));
 }
 
 /** The mail server took it (`sent`), or the user handed it over themselves (`shared`). */
@@ -48,22 +45,24 @@ export function markSent(
   });
 }
 
+const selectHistory = builtOnce(['companyId', 'documentId'], (tx, { companyId, documentId }) => {
+  const { id, kind, at, via, amount, detail } = documentHistory;
+  return tx
+    .select({ id, kind, at, via, amount, detail, by: users.email })
+    .from(documentHistory)
+    .leftJoin(users, eq(users.id, documentHistory.userId))
+    .where(
+      and(eq(documentHistory.documentId, documentId), eq(documentHistory.companyId, companyId)),
+    )
+    .orderBy(desc(documentHistory.seq))
+    .limit(SHOWN);
+});
+
 /** Reads past row-level security, because users are hidden from company transactions. */
 export async function readHistory(
   { platform, companyId }: Scope,
   documentId: string,
 ): Promise<HistoryEntry[]> {
-  const { id, kind, at, via, amount, detail } = documentHistory;
-  const rows = await platform.db.statement(tx =>
-    tx
-      .select({ id, kind, at, via, amount, detail, by: users.email })
-      .from(documentHistory)
-      .leftJoin(users, eq(users.id, documentHistory.userId))
-      .where(
-        and(eq(documentHistory.documentId, documentId), eq(documentHistory.companyId, companyId)),
-      )
-      .orderBy(desc(documentHistory.seq))
-      .limit(SHOWN),
-  );
+  const rows = await platform.db.statement(tx => selectHistory(tx, { companyId, documentId }));
   return rows.map(row => ({ ...row, at: row.at.toISOString() }));
 }

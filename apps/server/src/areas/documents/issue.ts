@@ -5,6 +5,7 @@ import { and, eq, isNotNull, or } from 'drizzle-orm';
 import {
   AppError,
   audit,
+  builtOnce,
   emit,
   randomToken,
   requireRoomFor,
@@ -24,6 +25,19 @@ import { changeDocuments, loadStored, replaceDraft, requireIssued } from './stor
 import { invoicesThisMonth } from './sums';
 import { documents, type IssuedDocument, type StoredDocument } from './tables';
 
+const selectRivals = builtOnce(['companyId', 'number', 'key'], (tx, { companyId, number, key }) => {
+  const ours = eq(documents.companyId, companyId);
+  return tx
+    .select({ type: documents.type, number: documents.number })
+    .from(documents)
+    .where(
+      and(
+        isNotNull(documents.number),
+        or(and(ours, eq(documents.number, number)), and(ours, eq(documents.symbolKey, key))),
+      ),
+    );
+});
+
 /**
  * The next number, and the symbol that goes with it. Imports and changed formats can get in the
  * way: a number that exists is passed over, and a symbol that exists is replaced by one of its own.
@@ -36,19 +50,11 @@ async function nextNumber(
   for (let again = false; ; again = true) {
     const number = await takeNumber(tx, draft.companyId, draft.type, issueDate, { again });
     const symbol = defaultSymbol(number);
-    const ours = eq(documents.companyId, draft.companyId);
-    const rivals = await tx
-      .select({ type: documents.type, number: documents.number })
-      .from(documents)
-      .where(
-        and(
-          isNotNull(documents.number),
-          or(
-            and(ours, eq(documents.number, number)),
-            and(ours, eq(documents.symbolKey, symbolKey(symbol))),
-          ),
-        ),
-      );
+    const rivals = await selectRivals(tx, {
+      companyId: draft.companyId,
+      number,
+      key: symbolKey(symbol),
+    });
     if (rivals.some(rival => rival.type === draft.type && rival.number === number)) continue;
     return {
       number,

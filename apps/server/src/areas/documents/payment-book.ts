@@ -8,7 +8,16 @@ import {
   type PaymentSource,
 } from '@haler/core/documents';
 import { and, eq, isNull } from 'drizzle-orm';
-import { AppError, audit, emit, emitAll, inChunks, type Scope, type Tx } from '../../platform';
+import {
+  AppError,
+  audit,
+  builtOnce,
+  emit,
+  emitAll,
+  insertRows,
+  type Scope,
+  type Tx,
+} from '../../platform';
 import { auditLog } from '../../platform/access/tables';
 import { documentPaid, paymentRecorded, paymentUndone, type PaymentChange } from './events';
 import { addHistory } from './history';
@@ -33,12 +42,15 @@ export interface Booking {
   detail?: string;
 }
 
-export const loadPayments = (tx: Tx, documentId: string) =>
+const selectPayments = builtOnce(['documentId'], (tx, { documentId }) =>
   tx
     .select()
     .from(payments)
     .where(and(eq(payments.documentId, documentId), isNull(payments.undoneAt)))
-    .orderBy(payments.date, payments.createdAt);
+    .orderBy(payments.date, payments.createdAt),
+);
+
+export const loadPayments = (tx: Tx, documentId: string) => selectPayments(tx, { documentId });
 
 export function toPayment(scope: Scope, booking: Booking): StoredPayment {
   const { document, kind, date, amount, received, method, source } = booking;
@@ -61,15 +73,9 @@ export function toPayment(scope: Scope, booking: Booking): StoredPayment {
 }
 
 export async function insertPayments(tx: Tx, rows: readonly StoredPayment[]): Promise<void> {
-  for (const part of inChunks(rows)) {
-    const stored = await tx
-      .insert(payments)
-      .values(part)
-      .onConflictDoNothing()
-      .returning({ id: payments.id });
-    // The id belongs to another company, whose row we cannot see.
-    if (stored.length < part.length) throw new AppError('not_found');
-  }
+  const stored = await insertRows(tx, payments, rows, 'on conflict do nothing returning id');
+  // The id belongs to another company, whose row we cannot see.
+  if (stored.length < rows.length) throw new AppError('not_found');
   await tallyPayments(tx, rows, 1);
 }
 
@@ -79,16 +85,16 @@ async function auditPayments(
   rows: readonly StoredPayment[],
 ): Promise<void> {
   const common = { companyId, userId: actor.userId, via: actor.via, action: 'payment.recorded' };
-  for (const part of inChunks(rows)) {
-    await tx.insert(auditLog).values(
-      part.map(({ id, documentId, kind, amount, source, createdAt }) => ({
-        ...common,
-        subjectId: documentId,
-        at: createdAt,
-        details: { paymentId: id, kind, amount, source },
-      })),
-    );
-  }
+  await insertRows(
+    tx,
+    auditLog,
+    rows.map(({ id, documentId, kind, amount, source, createdAt }) => ({
+      ...common,
+      subjectId: documentId,
+      at: createdAt,
+      details: { paymentId: id, kind, amount, source },
+    })),
+  );
 }
 
 /** A statement's thousands of payments take a few statements, not a few each. */

@@ -13,6 +13,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import {
   AppError,
   audit,
+  builtOnce,
   found,
   invalidField,
   requirePermission,
@@ -24,11 +25,12 @@ import { documentCounters, documentSeries } from './tables';
 
 const COUNTER_KEY = [documentCounters.companyId, documentCounters.type, documentCounters.year];
 
+const selectSeries = builtOnce(['companyId'], (tx, { companyId }) =>
+  tx.select().from(documentSeries).where(eq(documentSeries.companyId, companyId)),
+);
+
 export async function loadSeries(tx: Tx, companyId: string): Promise<Record<DocumentType, Series>> {
-  const rows = await tx
-    .select()
-    .from(documentSeries)
-    .where(eq(documentSeries.companyId, companyId));
+  const rows = await selectSeries(tx, { companyId });
   return {
     ...DEFAULT_SERIES,
     ...Object.fromEntries(
@@ -52,6 +54,21 @@ export async function storeSeries(
     });
 }
 
+const countOne = builtOnce(['companyId', 'type', 'year', 'given'], (tx, { given, ...key }) =>
+  tx
+    .insert(documentCounters)
+    .values({ ...key, last: 1, used: true, given: 1 })
+    .onConflictDoUpdate({
+      target: COUNTER_KEY,
+      set: {
+        last: sql`${documentCounters.last} + 1`,
+        given: sql`${documentCounters.given} + ${given}`,
+        used: true,
+      },
+    })
+    .returning({ last: documentCounters.last }),
+);
+
 /** Taken inside the issuing transaction, so that a refused issue uses no number. */
 export async function takeNumber(
   tx: Tx,
@@ -61,25 +78,8 @@ export async function takeNumber(
   { again = false } = {},
 ): Promise<string> {
   const series = (await loadSeries(tx, companyId))[type];
-  const [counter] = await tx
-    .insert(documentCounters)
-    .values({
-      companyId,
-      type,
-      year: counterYear(series, issueDate),
-      last: 1,
-      used: true,
-      given: 1,
-    })
-    .onConflictDoUpdate({
-      target: COUNTER_KEY,
-      set: {
-        last: sql`${documentCounters.last} + 1`,
-        given: sql`${documentCounters.given} + ${again ? 0 : 1}`,
-        used: true,
-      },
-    })
-    .returning();
+  const year = counterYear(series, issueDate);
+  const [counter] = await countOne(tx, { companyId, type, year, given: again ? 0 : 1 });
   return formatNumber(series.format, issueDate, found(counter).last);
 }
 

@@ -36,7 +36,7 @@ export async function storeIssued(
       frozen,
       content,
       imported,
-      pdfFileId,
+      pdfFileId: pdfFileId ?? null,
       issuedAt,
       id: frozen.id,
       companyId: scope.companyId,

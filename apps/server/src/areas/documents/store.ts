@@ -2,8 +2,10 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import {
   AppError,
+  builtOnce,
   found,
   inChunks,
+  insertRows,
   lockKey,
   requirePermission,
   type Scope,
@@ -13,7 +15,26 @@ import { isIssued, wordsOf } from './rows';
 import { documentWords, documents, type IssuedDocument, type StoredDocument } from './tables';
 import { tallyDocuments } from './tally';
 
-export type NewRow = typeof documents.$inferInsert;
+const BLANK = {
+  customerId: null,
+  relatedDocId: null,
+  paymentId: null,
+  origin: null,
+  frozen: null,
+  paid: 0,
+  credited: 0,
+  balance: 0,
+  deductedById: null,
+  pdfFileId: null,
+  publicToken: null,
+  imported: false,
+  issuedAt: null,
+  sentAt: null,
+  version: 1,
+};
+
+export type NewRow = Omit<StoredDocument, 'seq' | keyof typeof BLANK> &
+  Partial<Pick<StoredDocument, keyof typeof BLANK>>;
 
 export interface Change<D = IssuedDocument> {
   before: D;
@@ -29,8 +50,12 @@ export function changeDocuments<T>(scope: Scope, work: (tx: Tx) => Promise<T>): 
   });
 }
 
+const selectStored = builtOnce(['id'], (tx, { id }) =>
+  tx.select().from(documents).where(eq(documents.id, id)),
+);
+
 export async function findStored(tx: Tx, id: string): Promise<StoredDocument | undefined> {
-  return (await tx.select().from(documents).where(eq(documents.id, id)))[0];
+  return (await selectStored(tx, { id }))[0];
 }
 
 export const loadStored = async (tx: Tx, id: string) => found(await findStored(tx, id));
@@ -101,18 +126,18 @@ async function removeWords(tx: Tx, row: StoredDocument, except: string[] = []): 
 }
 
 export async function insertDocuments(tx: Tx, rows: readonly NewRow[]): Promise<StoredDocument[]> {
-  const inserted: StoredDocument[] = [];
-  for (const part of inChunks(rows)) {
-    const stored = await tx
-      .insert(documents)
-      .values(part)
-      .onConflictDoNothing({ target: documents.id })
-      .returning();
-    // The id belongs to another company, whose row we cannot see.
-    if (stored.length < part.length) throw new AppError('not_found');
-    await addWords(tx, stored);
-    inserted.push(...stored);
-  }
+  const whole = rows.map(row => ({ ...BLANK, ...row }));
+  const stored = await insertRows(
+    tx,
+    documents,
+    whole,
+    'on conflict (id) do nothing returning id, seq',
+  );
+  // The id belongs to another company, whose row we cannot see.
+  if (stored.length < rows.length) throw new AppError('not_found');
+  const seqOf = new Map(stored.map(({ id, seq }) => [id, Number(seq)]));
+  const inserted = whole.map(row => ({ ...row, seq: found(seqOf.get(row.id.toLowerCase())) }));
+  for (const part of inChunks(inserted)) await addWords(tx, part);
   await tallyDocuments(tx, [], inserted);
   return inserted;
 }

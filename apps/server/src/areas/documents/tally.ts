@@ -1,7 +1,7 @@
 import { startOfMonth } from '@haler/core';
 import { movesMoney, salesOf, turnoverOf } from '@haler/core/documents';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { inChunks, pragueDay, type Tx } from '../../platform';
+import { and, eq, inArray } from 'drizzle-orm';
+import { inChunks, insertRows, pragueDay, type Tx } from '../../platform';
 import { dailySums, documentSums, type StoredDocument, type StoredPayment } from './tables';
 
 type DocumentSum = typeof documentSums.$inferSelect;
@@ -14,47 +14,36 @@ function merge<Figure extends string, Entry extends Record<Figure, number>>(
 ): Entry[] {
   const merged = new Map<string, Entry>();
   for (const entry of entries) {
-    const key = JSON.stringify(entry, (name, value: unknown) =>
-      figures.includes(name as Figure) ? undefined : value,
-    );
-    const before = merged.get(key);
-    const sums = figures.map(figure => [figure, entry[figure] + (before?.[figure] ?? 0)]);
-    merged.set(key, { ...entry, ...Object.fromEntries(sums) });
+    const key = Object.entries(entry)
+      .map(([name, value]) => (figures.includes(name as Figure) ? '' : value))
+      .join();
+    const sum: Record<Figure, number> | undefined = merged.get(key);
+    if (!sum) merged.set(key, { ...entry });
+    else for (const figure of figures) sum[figure] += entry[figure];
   }
   return [...merged.values()].filter(entry => figures.some(figure => entry[figure] !== 0));
 }
 
-const plus = (table: string, column: string) => sql.raw(`${table}.${column} + excluded.${column}`);
+/** Adds the entries' figures to those of the rows with the same key. */
+const adding = (table: string, key: string, figures: string[]) =>
+  `on conflict (company_id, ${key}) do update set ` +
+  figures.map(figure => `${figure} = ${table}.${figure} + excluded.${figure}`).join();
+
+const ADD_DAILY = adding('daily_sums', 'measure, day, currency', ['count', 'amount']);
+const ADD_SUMS = adding(
+  'document_sums',
+  'standing, issue_date, due_date, type, currency, is_sale',
+  ['count', 'total_gross', 'paid', 'balance'],
+);
 
 async function addDaily(tx: Tx, entries: readonly DailySum[]): Promise<void> {
-  const { companyId, measure, day, currency } = dailySums;
-  for (const part of inChunks(merge(entries, ['count', 'amount']))) {
-    await tx
-      .insert(dailySums)
-      .values(part)
-      .onConflictDoUpdate({
-        target: [companyId, measure, day, currency],
-        set: { count: plus('daily_sums', 'count'), amount: plus('daily_sums', 'amount') },
-      });
-  }
+  await insertRows(tx, dailySums, merge(entries, ['count', 'amount']), ADD_DAILY);
 }
 
 async function addSums(tx: Tx, entries: readonly DocumentSum[]): Promise<void> {
-  const { companyId, standing, issueDate, dueDate, type, currency, isSale, count } = documentSums;
-  const added = (column: string) => plus('document_sums', column);
+  const { companyId, standing, issueDate, count } = documentSums;
   for (const part of inChunks(merge(entries, ['count', 'totalGross', 'paid', 'balance']))) {
-    await tx
-      .insert(documentSums)
-      .values(part)
-      .onConflictDoUpdate({
-        target: [companyId, standing, issueDate, dueDate, type, currency, isSale],
-        set: {
-          count: added('count'),
-          totalGross: added('total_gross'),
-          paid: added('paid'),
-          balance: added('balance'),
-        },
-      });
+    await insertRows(tx, documentSums, part, ADD_SUMS);
     // Open documents have a row for each due date, and those would pile up.
     const left = part.filter(entry => entry.standing === 'open' && entry.count < 0);
     if (!left[0]) continue;

@@ -34,10 +34,12 @@ export async function findSavedCustomers(
         .from(customers)
         .where(and(eq(companyId, scope.companyId), alike)),
     );
+    const byIco = new Map(rows.map(row => [`${row.country} ${row.ico}`, row]));
     for (const one of part) {
+      const name = nameKey(one.name);
       const saved =
-        rows.find(row => one.ico && row.ico === one.ico && row.country === one.address?.country) ??
-        rows.find(row => !(one.ico && row.ico) && row.sortKey === nameKey(one.name));
+        (one.ico && byIco.get(customerKey(one))) ||
+        rows.find(row => row.sortKey === name && !(one.ico && row.ico));
       if (saved) ids.set(customerKey(one), saved.id);
     }
   }

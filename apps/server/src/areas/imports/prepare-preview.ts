@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { inChunks } from '../../platform';
+import { insertRows } from '../../platform';
 import { getCompany } from '../companies';
 import { deductAdvances } from './deduct-advances';
 import { defineImportJob } from './import-job';
@@ -57,7 +57,7 @@ export const preparePreview = defineImportJob(
         .set({ state: 'preview', sheets, questions })
         .where(unchanged)
         .returning({ id: imports.id });
-      if (still) for (const part of inChunks(rows)) await tx.insert(importRecords).values(part);
+      if (still) await insertRows(tx, importRecords, rows);
     });
   },
 );

@@ -28,6 +28,7 @@ import type { ImportedDocument } from '../documents';
 import type { CustomerToSave } from './tables';
 
 const numbered = z.object({ number: text(40) });
+const someCustomerFields = customerFields.partial();
 const cut = (value: string | null | undefined, most: number) =>
   oneLine((value ?? '').slice(0, most)) || null;
 
@@ -44,7 +45,7 @@ export function toCustomer(party: ExchangeCustomer): CustomerToSave {
     phone: cut(party.phone, 40),
     note: cut(party.note, 2000),
   };
-  validate(customerFields.partial(), fields);
+  validate(someCustomerFields, fields);
   return fields;
 }
 

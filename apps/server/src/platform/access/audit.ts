@@ -1,3 +1,4 @@
+import { insertRows } from '../database/insert-rows';
 import type { Platform } from '../platform';
 import type { Scope } from './scope';
 import { auditLog } from './tables';
@@ -11,15 +12,17 @@ export async function audit(
 ): Promise<void> {
   const { companyId, actor, platform } = scope;
   await scope.transact(tx =>
-    tx.insert(auditLog).values({
-      companyId,
-      userId: actor.userId,
-      via: actor.via,
-      action,
-      subjectId,
-      details,
-      at: platform.clock.now(),
-    }),
+    insertRows(tx, auditLog, [
+      {
+        companyId,
+        userId: actor.userId,
+        via: actor.via,
+        action,
+        subjectId,
+        details,
+        at: platform.clock.now(),
+      },
+    ]),
   );
 }
 

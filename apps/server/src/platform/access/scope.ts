@@ -1,6 +1,7 @@
 import { type Day, type Pause, type Plan, type Role, type UiLanguage } from '@haler/core';
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { builtOnce } from '../database/built-once';
 import type { Work } from '../database/database';
 import { found } from '../errors';
 import type { Platform } from '../platform';
@@ -65,20 +66,22 @@ interface Entry {
   language?: UiLanguage;
 }
 
+const selectMember = builtOnce(['companyId', 'userId'], (tx, { companyId, userId }) =>
+  tx
+    .select({ id: companies.id, role: members.role, uiLanguage: users.uiLanguage, owner: OWNER })
+    .from(members)
+    .innerJoin(users, eq(users.id, members.userId))
+    .innerJoin(companies, eq(companies.id, members.companyId))
+    .innerJoin(owners, eq(owners.id, companies.ownerId))
+    .where(and(eq(members.companyId, companyId), eq(members.userId, userId))),
+);
+
 /** The one gate. To someone who is not a member, a company does not exist. */
 export async function openScope(
   platform: Platform,
   { userId, companyId, via, language }: Entry,
 ): Promise<Scope> {
-  const [row] = await platform.db.statement(tx =>
-    tx
-      .select({ id: companies.id, role: members.role, uiLanguage: users.uiLanguage, owner: OWNER })
-      .from(members)
-      .innerJoin(users, eq(users.id, members.userId))
-      .innerJoin(companies, eq(companies.id, members.companyId))
-      .innerJoin(owners, eq(owners.id, companies.ownerId))
-      .where(and(eq(members.companyId, companyId), eq(members.userId, userId))),
-  );
+  const [row] = await platform.db.statement(tx => selectMember(tx, { companyId, userId }));
   const { id, role, uiLanguage, owner } = found(row);
   const scope = createScope(platform, id, owner, {
     userId,

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { HOUR_MS } from '../clock';
+import { builtOnce } from '../database/built-once';
 import { AppError } from '../errors';
 import type { Platform } from '../platform';
 import { randomToken, sha256 } from '../secrets';
@@ -25,19 +26,21 @@ export async function createSession(
   return token;
 }
 
+const selectSession = builtOnce(['hash'], (tx, { hash }) =>
+  tx
+    .select({ sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, hash)),
+);
+
 export async function authenticate(
   platform: Platform,
   authorization = '',
 ): Promise<{ user: User; sessionId: string }> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!token) throw new AppError('signed_out');
-  const [session] = await platform.db.statement(tx =>
-    tx
-      .select({ sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, user: users })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(eq(sessions.tokenHash, sha256(token))),
-  );
+  const [session] = await platform.db.statement(tx => selectSession(tx, { hash: sha256(token) }));
   const now = platform.clock.now();
   const idle = session ? now.getTime() - session.lastUsedAt.getTime() : Infinity;
   if (!session || idle > SESSION_IDLE_MS) throw new AppError('signed_out');

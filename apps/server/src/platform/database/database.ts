@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import { validate as isUuid } from 'uuid';
 import type { Stop } from '../area';
+import { BY_KEY } from './built-once';
 
 interface Result<Row> {
   rows: Row[];
@@ -179,7 +180,9 @@ export class Database {
 
 /** Makes other transactions that lock the same key wait until this one ends. */
 export async function lockKey(tx: Tx, key: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  await tx.execute(
+    sql`${sql.raw(BY_KEY)} select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+  );
 }
 
 /** A statement takes at most 32,767 values, so long inserts and id lists go in parts. */

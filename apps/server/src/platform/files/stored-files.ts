@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Scope } from '../access/scope';
 import { DAY_MS } from '../clock';
+import { builtOnce } from '../database/built-once';
 import { lockKey } from '../database/database';
 import { found } from '../errors';
 import { sha256 } from '../secrets';
@@ -21,6 +22,15 @@ export const blobKey = ({ companyId, hash }: Pick<FileRow, 'companyId' | 'hash'>
 
 const inADay = (scope: Scope) => new Date(scope.platform.clock.now().getTime() + TEMPORARY_MS);
 
+const insertFile = builtOnce(
+  ['companyId', 'hash', 'name', 'contentType', 'size', 'expiresAt'],
+  (tx, { expiresAt, ...file }) =>
+    tx
+      .insert(files)
+      .values({ ...file, expiresAt: sql`${expiresAt}` })
+      .returning(),
+);
+
 /** The bytes are on disk before the row commits. A temporary file goes after a day unless kept. */
 export function storeFile(
   scope: Scope,
@@ -33,13 +43,13 @@ export function storeFile(
     name,
     contentType,
     size: bytes.length,
-    expiresAt: temporary ? inADay(scope) : null,
+    expiresAt: temporary ? inADay(scope).toISOString() : null,
   };
   return scope.transact(async tx => {
     // Keeps the same bytes from being deleted under the new row.
     await lockKey(tx, blobKey(values));
     await scope.platform.blobs.put(blobKey(values), bytes);
-    return found((await tx.insert(files).values(values).returning())[0]);
+    return found((await insertFile(tx, values))[0]);
   });
 }
 
