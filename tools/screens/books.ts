@@ -1,5 +1,6 @@
 import { assistantRoutes } from '@haler/contract/assistant';
 import { botRoutes } from '@haler/contract/bot';
+import { channelRoutes } from '@haler/contract/channels';
 import { expenseRoutes } from '@haler/contract/expenses';
 import { fileRoutes } from '@haler/contract/files';
 import { memberRoutes } from '@haler/contract/members';
@@ -92,6 +93,14 @@ export async function fillBooks(server: TestServer) {
     body: { email: users.invited.user.email, role: 'member' },
   });
   await server.join(payer, 'member', { email: 'bohuslava.novotna-prochazkova@example.com' });
+
+  await payer.call(channelRoutes.linkMail, { body: { companyId: payer.companyId } });
+  // Set after the start, so the app offers Matrix and nothing connects.
+  Object.assign(server.env, {
+    MATRIX_URL: 'http://localhost',
+    MATRIX_USER: '@haler:haler.test',
+    MATRIX_PASSWORD: 'made-up',
+  });
 
   const imported = await (await previewImport(payer, [invoicesCsv('F', today)])).run();
   const preview = await previewImport(payer, [invoicesCsv('G', today)]);

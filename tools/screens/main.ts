@@ -7,20 +7,9 @@ import { CHROMIUM } from '../chromium';
 import { finish } from '../modules';
 import { fillBooks } from './books';
 import { registeredScreens } from './registered';
-import { scenesOf, type Scene } from './scenes';
+import { scenesOf } from './scenes';
 import { writeSheets } from './sheets';
 import { openViewer, type View } from './views';
-
-function linkOf(name: string, path: string, { params }: Scene) {
-  const query = new URLSearchParams(params);
-  const filled = path.replace(/:(\w+)/g, (_, key: string) => {
-    const value = query.get(key);
-    if (!value) throw new Error(`${name} needs "${key}": give it one in tools/screens/scenes.ts`);
-    query.delete(key);
-    return value;
-  });
-  return query.size > 0 ? `${filled}?${query}` : filled;
-}
 
 /** Each fault once, with the views that have it. */
 function faultsOf(views: View[]) {
@@ -50,7 +39,9 @@ const visits = [...names].sort().map(name => {
   const entry = registered.find(({ screen }) => screen === name.split('.')[0]);
   if (!entry) throw new Error(`The scene ${name} is of no screen`);
   const scene = scenes[name] ?? {};
-  return { ...entry, ...scene, name, link: linkOf(name, entry.path, scene) };
+  const missing = entry.path.match(/(?<=:)\w+/g)?.find(key => !scene.params?.[key]);
+  if (missing) throw new Error(`${name} needs "${missing}": give it in tools/screens/scenes.ts`);
+  return { ...entry, ...scene, name };
 });
 const answersTo = ({ area, screen, name }: (typeof visits)[number], word: string) =>
   [area, screen, name].includes(word);
@@ -63,9 +54,9 @@ const chosen = visits.filter(
 const browser = await chromium.launch(CHROMIUM);
 const viewsOf = await openViewer(browser, server.url);
 const count = { views: 0, faults: 0 };
-for (const { area, screen, name, link, press, as = 'payer' } of chosen) {
-  const newcomer = name === screen ? books.users.newcomer : undefined;
-  const faults = await viewsOf({ link, press, newcomer, user: books.users[as] }).then(
+for (const { area, name, as = 'payer', ...place } of chosen) {
+  const newcomer = name === place.screen ? books.users.newcomer : undefined;
+  const faults = await viewsOf({ ...place, newcomer, user: books.users[as] }).then(
     async views => {
       count.views += views.length;
       await writeSheets(join(folder, `${area}-${name}`), views);

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
 const SCREENS = fileURLToPath(new URL('../../apps/mobile/src/screens', import.meta.url));
-type Routes = Record<string, { screens?: Record<string, { path: string }> }>;
+type Routes = Record<string, { screens?: Record<string, { path: string; tab?: object }> }>;
 
 /** Runs the areas' own `routes.ts`, without their icons and screens, which need React Native. */
 export async function registeredScreens() {
@@ -33,6 +33,6 @@ export async function registeredScreens() {
     ([area, routes]) =>
       Object.values(routes)
         .flatMap(({ screens = {} }) => Object.entries(screens))
-        .map(([screen, { path }]) => ({ area, screen, path })),
+        .map(([screen, { path, tab }]) => ({ area, screen, path, isTab: !!tab })),
   );
 }

@@ -7,7 +7,6 @@ import { found } from '../../apps/server/src/platform';
 import type { Books } from './books';
 
 export interface Scene {
-  /** They fill the screen's path, and the rest go in its query. */
   params?: Record<string, string>;
   /** Whose books it shows when full. Petra's, unless named. */
   as?: keyof Books['users'];

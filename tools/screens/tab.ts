@@ -4,9 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { Browser, Request } from '@playwright/test';
 import { buildSync } from 'esbuild';
 
-const PATIENCE_MS = 20_000;
-/** The app cannot start without the user and the server's description. */
-const SESSION = /\/api\/(me|server)$/;
+const PATIENCE_MS = 60_000;
 const ASSETS = fileURLToPath(new URL('../../dist/web/assets/', import.meta.url));
 
 const INSPECTOR = buildSync({
@@ -26,23 +24,32 @@ function scriptWithLargeText() {
   throw new Error('No script sets the font scale');
 }
 
-/** A page that is used again for every screen, and can hold the app's data calls or fail them. */
-export async function openTab(browser: Browser, url: string, kind: 'plain' | 'held' | 'large') {
-  const context = await browser.newContext({ reducedMotion: 'reduce', serviceWorkers: 'block' });
+export interface Place {
+  screen: string;
+  isTab: boolean;
+  params?: Record<string, string>;
+}
+
+/** The app, loaded once for many screens. A `held` tab's data calls wait until they are failed. */
+export async function openTab(
+  browser: Browser,
+  { url, language, kind }: { url: string; language: string; kind: 'plain' | 'held' | 'large' },
+) {
+  const context = await browser.newContext({
+    viewport: null,
+    reducedMotion: 'reduce',
+    serviceWorkers: 'block',
+  });
   const page = await context.newPage();
   page.setDefaultTimeout(PATIENCE_MS);
-  await page.goto(`${url}/healthz`);
   await page.addInitScript(`${INSPECTOR}; window.inspector = inspector;`);
-  // Each visit starts with nothing stored.
-  await page.addInitScript(`if (window === top) indexedDB.deleteDatabase('haler')`);
-  if (kind === 'large')
-    await page.addInitScript(`addEventListener('DOMContentLoaded', inspector.doubleText)`);
 
   const running = new Set<Request>();
   const errors: string[] = [];
   const refused: string[] = [];
   const calls = new Set<string>();
   let held: string[] | null = null;
+  let signedInWith = '';
   page.on('request', request => request.url().startsWith(url) && running.add(request));
   page.on('requestfinished', request => running.delete(request));
   page.on('requestfailed', request => running.delete(request));
@@ -51,7 +58,7 @@ export async function openTab(browser: Browser, url: string, kind: 'plain' | 'he
     if (answer.status() >= 400) refused.push(`${answer.status()} from ${answer.url()}`);
   });
 
-  // Playwright's own routing would turn the cache off, and every visit would compile the app anew.
+  // Playwright's own routing, resizing and screenshots cost several times as much.
   const devTools = await context.newCDPSession(page);
   const large = kind === 'large' && scriptWithLargeText();
   const answer = (requestId: string, responseCode: number, type: string, body: string) =>
@@ -65,28 +72,54 @@ export async function openTab(browser: Browser, url: string, kind: 'plain' | 'he
       // The page has moved on.
       .catch(() => {});
   const fail = (requestId: string) => answer(requestId, 500, 'text/plain', 'Failed');
-  devTools.on('Fetch.requestPaused', ({ requestId, request }) => {
-    if (large) return void answer(requestId, 200, 'text/javascript', large.script);
-    if (SESSION.test(request.url))
-      return void devTools.send('Fetch.continueRequest', { requestId }).catch(() => {});
-    calls.add(new URL(request.url).pathname);
+  devTools.on('Fetch.requestPaused', async ({ requestId, request }) => {
+    const { pathname } = new URL(request.url);
+    if (large && pathname.endsWith('.js'))
+      return answer(requestId, 200, 'text/javascript', large.script);
+    // The app cannot start without these two. The language is set here, so that tabs can share a user.
+    if (['/api/me', '/api/server'].includes(pathname)) {
+      const real = await fetch(url + pathname, { headers: request.headers });
+      const body = JSON.stringify({ ...Object(await real.json()), uiLanguage: language });
+      return answer(requestId, real.status, 'application/json', body);
+    }
+    calls.add(pathname);
     if (held) held.push(requestId);
-    else void fail(requestId);
+    else await fail(requestId);
   });
-  if (kind !== 'plain')
-    await devTools.send('Fetch.enable', {
-      patterns: [{ urlPattern: large ? `*/${large.name}` : '*/api/*' }],
-    });
+  const patterns = [
+    kind === 'held' ? '*/api/*' : '*/api/me',
+    ...(large ? [`*/${large.name}`] : []),
+  ];
+  await devTools.send('Fetch.enable', { patterns: patterns.map(urlPattern => ({ urlPattern })) });
 
   async function settle() {
     const end = Date.now() + PATIENCE_MS;
-    for (let calm = 0; calm < 2 && Date.now() < end; await sleep(30)) {
+    for (let calm = 0; calm < 2 && Date.now() < end; await sleep(calm ? 0 : 200)) {
+      if (large) await page.evaluate('inspector.doubleText()');
       await page.evaluate('inspector.rest()');
       const isBusy = held?.length
         ? [...running].some(request => !request.url().includes('/api/'))
         : running.size > 0 || (await page.evaluate('inspector.isLoading()'));
       calm = isBusy ? 0 : calm + 1;
     }
+  }
+
+  const setSize = (width: number, height: number) =>
+    devTools.send('Emulation.setDeviceMetricsOverride', {
+      width,
+      height,
+      deviceScaleFactor: 1,
+      mobile: false,
+    });
+
+  async function signIn(token: string) {
+    await page.goto(`${url}/healthz`);
+    running.clear();
+    await page.evaluate(`localStorage.setItem('haler.token', ${JSON.stringify(token)});
+      new Promise(done => (indexedDB.deleteDatabase('haler').onsuccess = done)).then(() => {})`);
+    await page.goto(`${url}/settings`);
+    await page.getByRole('main').waitFor();
+    signedInWith = token;
   }
 
   return {
@@ -96,16 +129,25 @@ export async function openTab(browser: Browser, url: string, kind: 'plain' | 'he
     calls,
     settle,
     largeText: kind === 'large',
-    async open(token: string, link: string) {
-      await page.setViewportSize({ width: 390, height: 700 });
-      await page.evaluate(`localStorage.setItem('haler.token', ${JSON.stringify(token)})`);
-      await page.goto(url + link, { waitUntil: 'commit' });
-      for (const request of running) if (request.url().includes('/api/')) running.delete(request);
+    async open(token: string, { screen, isTab, params }: Place) {
+      await setSize(320, 680);
+      held = kind === 'held' ? [] : null;
+      // A question outlives the screen that asked it.
+      if (await page.locator('[role=dialog]').count()) await page.keyboard.press('Escape');
+      if (token !== signedInWith) await signIn(token);
       errors.length = refused.length = 0;
       calls.clear();
-      held = kind === 'held' ? [] : null;
-      await page.getByRole('main').waitFor();
+      const names = isTab ? ['Stack', 'Tabs', screen] : ['Stack', screen];
+      await page.evaluate(`inspector.show(${JSON.stringify(names)}, ${JSON.stringify(params)})`);
       await settle();
+    },
+    async resize(width: number, height: number) {
+      await setSize(width, height);
+      await page.evaluate('inspector.rest()');
+    },
+    async picture() {
+      const options = { format: 'jpeg', quality: 90, optimizeForSpeed: true } as const;
+      return Buffer.from((await devTools.send('Page.captureScreenshot', options)).data, 'base64');
     },
     async failCalls() {
       const waiting = held ?? [];

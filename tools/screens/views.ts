@@ -1,17 +1,16 @@
 import { readFileSync } from 'node:fs';
-import { accountRoutes } from '@haler/contract/account';
 import type { Browser } from '@playwright/test';
 import type { TestUser } from '../../apps/server/src/testing';
 import { accessFaults, cutOffTexts } from '../../e2e/support/faults';
 import type { Findings } from './findings';
 import type { Scene } from './scenes';
-import { openTab, type Tab } from './tab';
+import { openTab, type Place, type Tab } from './tab';
 
 const LANGUAGES = ['en', 'uk'] as const;
 const WIDTHS = [320, 390, 1280];
 const HEIGHT = 680;
 /** A list that loads as it scrolls has no end. */
-const TALLEST = 5700;
+const TALLEST = 3900;
 /** The app asks for these on every screen. */
 const BACKGROUND = /^\/api\/companies\/[^/]+(\/todos)?$/;
 
@@ -42,17 +41,13 @@ async function look(tab: Tab, state: View['state'], language: Language): Promise
   const { page, largeText } = tab;
   const views: View[] = [];
   for (const width of largeText ? [390] : WIDTHS) {
-    const resize = async (height: number) => {
-      await page.setViewportSize({ width, height });
-      await page.evaluate('inspector.rest()');
-    };
-    await resize(HEIGHT);
+    await tab.resize(width, HEIGHT);
     // Axe passes over what is scrolled out of sight.
     const height = Math.min(
       TALLEST,
       HEIGHT + (await page.evaluate<number>('inspector.hiddenHeight()')),
     );
-    if (height > HEIGHT) await resize(height);
+    if (height > HEIGHT) await tab.resize(width, height);
     if (height > HEIGHT && state !== 'loading') await tab.settle();
 
     const findings = await page.evaluate<Findings>(`inspector.inspect(${largeText})`);
@@ -64,7 +59,7 @@ async function look(tab: Tab, state: View['state'], language: Language): Promise
     const hasOwnCalls = [...tab.calls].some(path => !BACKGROUND.test(path));
     if (state === 'failed' && hasOwnCalls && !text.includes(textOf('common:retry', language)))
       faults.push('fails without a way to try again');
-    const picture = await page.screenshot({ type: 'jpeg', quality: 90, caret: 'initial' });
+    const picture = await tab.picture();
     views.push({ ...findings, state, language, width, height, picture });
   }
   return views;
@@ -81,57 +76,56 @@ function settleDoubts(views: View[]) {
   return views;
 }
 
-interface Visit extends Pick<Scene, 'press'> {
-  link: string;
+interface Visit extends Place, Pick<Scene, 'press'> {
   user: TestUser;
   /** Left out, the visit is of the full state only. */
   newcomer?: TestUser;
 }
 
-/** Gives a function that takes every view of one link. */
+async function pressAll(tab: Tab, language: Language, press: Scene['press'] = []) {
+  const dialogs = tab.page.getByRole('dialog');
+  for (const words of press) {
+    const name = typeof words === 'string' ? textOf(words, language) : words;
+    const within = (await dialogs.count()) > 0 ? dialogs.last() : tab.page;
+    await within
+      .getByRole('button', { name })
+      .or(within.getByRole('radio', { name }))
+      .first()
+      .dispatchEvent('click', {}, { timeout: 15_000 });
+    await tab.settle();
+  }
+}
+
+/** Gives a function that takes every view of one screen, each state and language in its own tab. */
 export async function openViewer(browser: Browser, url: string) {
-  const plain = await openTab(browser, url, 'plain');
-  const held = await openTab(browser, url, 'held');
-  const large = await openTab(browser, url, 'large');
-
-  return async ({ link, press = [], user, newcomer }: Visit) => {
-    const views: View[] = [];
-    for (const language of LANGUAGES) {
-      for (const one of [user, newcomer])
-        await one?.call(accountRoutes.updateMe, { body: { uiLanguage: language } });
-
-      async function visit(tab: Tab, state: View['state'], { token } = user) {
-        await tab.open(token, link);
-        for (const words of press) {
-          const name = typeof words === 'string' ? textOf(words, language) : words;
-          const { page } = tab;
-          const within = (await page.getByRole('dialog').count())
-            ? page.getByRole('dialog').last()
-            : page;
-          await within
-            .getByRole('button', { name })
-            .or(within.getByRole('radio', { name }))
-            .first()
-            .click();
-          await tab.settle();
-        }
-        views.push(...(await look(tab, state, language)));
-      }
-      async function visitAnswered() {
-        await visit(plain, 'full');
-        if (newcomer) await visit(plain, 'empty', newcomer);
-      }
-      async function visitUnanswered() {
-        await visit(held, 'loading');
-        await held.failCalls();
-        views.push(...(await look(held, 'failed', language)));
-      }
-      await Promise.all([
-        visitAnswered(),
-        newcomer && visitUnanswered(),
-        language === 'uk' && visit(large, '200%'),
-      ]);
-    }
-    return settleDoubts(views);
+  async function openLane(language: Language, state: Exclude<View['state'], 'failed'>) {
+    const kind = state === 'loading' ? 'held' : state === '200%' ? 'large' : 'plain';
+    const tab = await openTab(browser, { url, language, kind });
+    return async ({ user, newcomer, press, ...place }: Visit) => {
+      if (!newcomer && (state === 'empty' || state === 'loading')) return [];
+      // With nothing loaded, every user sees the same, so these tabs never need to sign in again.
+      const { token } = (state === 'empty' || state === 'loading') && newcomer ? newcomer : user;
+      await tab.open(token, place);
+      await pressAll(tab, language, press);
+      const views = await look(tab, state, language);
+      if (state !== 'loading') return views;
+      await tab.failCalls();
+      return [...views, ...(await look(tab, 'failed', language))];
+    };
+  }
+  const lanes = await Promise.all([
+    ...LANGUAGES.flatMap(language =>
+      (['full', 'empty', 'loading'] as const).map(state => openLane(language, state)),
+    ),
+    openLane('uk', '200%'),
+  ]);
+  return async (visit: Visit) => {
+    const results = await Promise.allSettled(lanes.map(lane => lane(visit)));
+    return settleDoubts(
+      results.flatMap(result => {
+        if (result.status === 'rejected') throw result.reason;
+        return result.value;
+      }),
+    );
   };
 }

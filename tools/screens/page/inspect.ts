@@ -4,7 +4,8 @@ import type { Findings } from '../findings';
 const TARGET = 44;
 /** Large text breaks a long word even in a fair column, so only one narrower than this counts. */
 const FAIR_COLUMN = 200;
-const AMOUNT = /\d{1,3}(?:[,\s]\d{3})*[.,]\d\d(?!\d)|\d{1,3}(?:[,\s]\d{3})+(?!\d)/g;
+const AMOUNT =
+  /\d{1,3}(?:[,\s]\d{3})*[.,]\d\d(?!\d)|\d{1,3}(?:[,\s]\d{3})+(?!\d)|\b(?:CZK|EUR|USD)\b/g;
 const WORD = /(?<![\p{L}\d@./_=-])\p{L}{2,}(?![\p{L}\d@/_=]|\.\p{L})/gu;
 const KEY = /^[a-z]\w*[:.][a-z]\w*(\.\w+)*$|\{\{\w+\}\}|\bundefined\b|\bNaN\b|\[object /;
 const NAME_OF_FILE_OR_HOST = /\.(csv|pdf|xml|zfo|com|cz|example)$/;
@@ -36,6 +37,11 @@ function split(text: HTMLElement, pattern: RegExp) {
     );
 }
 
+function spills(text: HTMLElement) {
+  const box = text.parentElement?.getBoundingClientRect();
+  return !!box && box.width > 0 && text.getBoundingClientRect().right > box.right + 2;
+}
+
 function isTooSmall(element: HTMLElement) {
   // A field's box focuses it, and a switch lies in a row that toggles it.
   const target = element.matches('input, textarea') ? element.parentElement : element;
@@ -52,6 +58,7 @@ export function inspect(largeText: boolean): Findings {
     faults.push(...split(text, AMOUNT).map(amount => `amount wraps: ${amount}`));
     if (!largeText || text.offsetWidth < FAIR_COLUMN)
       doubts.push(...split(text, WORD).map(word => ({ fault: 'word broken', words: word })));
+    if (spills(text)) doubts.push({ fault: 'spills out of its box', words });
     if (text.scrollHeight > text.clientHeight + 4 && getComputedStyle(text).overflowY !== 'visible')
       doubts.push({ fault: 'clamped', words });
   }
@@ -92,18 +99,44 @@ export async function rest() {
 /** What the app's `maxFontSizeMultiplier`s allow, which a browser ignores. */
 const TEXT_SCALES = { '*': 2, 'h1, h1 + *': 1.4, '[role=navigation] *': 1 };
 
-/** Enlarges letters and lines and nothing else, as a phone at 200% does. */
+const SIZES = ['font-size', 'line-height'];
+const enlarged = new CSSStyleSheet();
+
+/** Enlarges letters and lines and nothing else, as a phone at 200% does. Screens add styles as they load. */
 export function doubleText() {
+  const classes = [...document.styleSheets]
+    .flatMap(sheet => [...sheet.cssRules])
+    .filter(rule => rule instanceof CSSStyleRule);
   const rules = Object.entries(TEXT_SCALES).flatMap(([where, scale]) =>
-    ['font-size', 'line-height'].flatMap(name =>
-      Array.from(
-        { length: 40 },
-        (_, size) =>
-          `:where(${where})[style*="${name}: ${size}px"] { ${name}: ${scale * size}px !important }`,
-      ),
+    SIZES.flatMap(name =>
+      [
+        ...classes
+          .filter(({ style }) => style.length === 1 && style.getPropertyValue(name).endsWith('px'))
+          .map(rule => [rule.selectorText, parseFloat(rule.style.getPropertyValue(name))] as const),
+        ...Array.from(
+          { length: 40 },
+          (_, size) => [`[style*="${name}: ${size}px"]`, size] as const,
+        ),
+      ].map(([what, size]) => `:where(${where})${what} { ${name}: ${scale * size}px !important }`),
     ),
   );
-  const sheet = new CSSStyleSheet();
-  sheet.replaceSync(rules.join('\n'));
-  document.adoptedStyleSheets = [sheet];
+  enlarged.replaceSync(rules.join('\n'));
+  document.adoptedStyleSheets = [enlarged];
+}
+
+let navigator: { resetRoot(state: object): void } | undefined;
+
+// React Navigation hands its container to developer tools through this map.
+Object.defineProperty(window, 'REACT_NAVIGATION_DEVTOOLS', {
+  get: () => ({ set: (container: typeof navigator) => (navigator = container) }),
+  set() {},
+});
+
+/** Shows one screen afresh, with none under it: far cheaper than loading the app again. */
+export function show(names: string[], params?: object) {
+  const stateOf = ([name, ...inner]: string[]): object => ({
+    routes: [inner.length > 0 ? { name, state: stateOf(inner) } : { name, params }],
+  });
+  if (!navigator) throw new Error('The navigator has not started');
+  navigator.resetRoot(stateOf(names));
 }
