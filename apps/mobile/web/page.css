@@ -40,3 +40,8 @@ input:focus-visible:not([type='checkbox']),
 textarea:focus-visible {
   outline: none;
 }
+
+/* Where the keyboard lands on a new screen, which is no control. */
+[data-landing]:focus-visible {
+  outline: none;
+}

@@ -78,6 +78,14 @@ test('Ukrainian and Russian are not mixed up', () => {
 });
 
 test.each([
+  ['cs', /(?<!odvede )zákazní/i],
+  ['uk', /оплачен|змінн\S+ символ|датов\S+ скрин|термін оплати/i],
+  ['ru', /переменн\S+ символ|датов\S+ ящик|подоходн/i],
+])('%s uses none of the second names that a thing could have', (language, secondNames) => {
+  expect([...textsOf(language)].filter(([, text]) => secondNames.test(text))).toEqual([]);
+});
+
+test.each([
   ['cs', 3, 'za 3 dny'],
   ['cs', 5, 'za 5 dní'],
   ['uk', 21, 'за 21 день'],

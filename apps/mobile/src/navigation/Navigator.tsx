@@ -1,15 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SideMenu } from '../components/frame/SideMenu';
 import { TabBar } from '../components/frame/TabBar';
 import { useIsWide } from '../hooks/common/useLayout';
 import { useMe, useOptionalCompany } from '../hooks/common/useSession';
 import { noteScreen } from '../services/device/crash-reports';
+import { inertIf } from '../services/device/page';
 import { colors, sizes } from '../theme';
 import { SCREEN_AREAS } from './areas';
 import { currentLink, go, linkScreens, navigationRef } from './go';
@@ -50,23 +51,27 @@ function TabScreens() {
 
 function StackScreens() {
   const still = useReducedMotion() || Platform.OS === 'web';
+  const wide = useIsWide();
+  const underDrawer = useDrawerStatus() === 'open' && !wide;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-      <Stack.Screen name="Tabs" component={TabScreens} />
-      {screens
-        .filter(screen => !screen.tab)
-        .map(({ name, form, Scene }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={Scene}
-            options={{
-              animation: still ? 'none' : form ? 'slide_from_bottom' : 'default',
-              ...(form && { gestureEnabled: false }),
-            }}
-          />
-        ))}
-    </Stack.Navigator>
+    <View style={{ flex: 1 }} {...inertIf(underDrawer)}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Tabs" component={TabScreens} />
+        {screens
+          .filter(screen => !screen.tab)
+          .map(({ name, form, Scene }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={Scene}
+              options={{
+                animation: still ? 'none' : form ? 'slide_from_bottom' : 'default',
+                ...(form && { gestureEnabled: false }),
+              }}
+            />
+          ))}
+      </Stack.Navigator>
+    </View>
   );
 }
 

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../../hooks/common/useLayout';
+import { useIsCramped, useIsMagnified } from '../../hooks/common/useLayout';
 import { colors, radius, space, tones, type Tone } from '../../theme';
 import type { Icon } from '../../types/icon';
 import { IconTile } from './Badges';
@@ -28,13 +28,14 @@ interface Props {
 
 export function Banner({ title, message, tone = 'brand', icon = TONE_ICONS[tone], action }: Props) {
   const below = useIsCramped() || !!message || (action && action.label.length > 14);
+  const magnified = useIsMagnified();
   const button = action && (
     <Button small variant={tone === 'bad' ? 'danger' : 'primary'} {...action} />
   );
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
       <Row align={message ? 'flex-start' : 'center'}>
-        <IconTile icon={icon} tone={tone} filled size={34} />
+        {!magnified && <IconTile icon={icon} tone={tone} filled size={34} />}
         <Column gap="none" justify="center" grow style={styles.words}>
           {title ? <Text variant="strong">{title}</Text> : null}
           {message ? (

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { space, type Tone } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, shadows, space, type Tone } from '../../theme';
 import type { Icon } from '../../types/icon';
 import { IconTile } from './Badges';
 import { Button, type Action } from './Button';
@@ -19,7 +19,9 @@ interface Props {
 export function EmptyState({ icon, title, hint, tone, action, compact }: Props) {
   return (
     <Column align="center" style={!compact && styles.box}>
-      <IconTile icon={icon} tone={tone} size={compact ? 48 : 64} />
+      <View style={!compact && styles.halo}>
+        <IconTile icon={icon} tone={tone} size={compact ? 48 : 60} />
+      </View>
       <Column gap="xs" style={styles.words}>
         <Text variant="heading" align="center">
           {title}
@@ -37,5 +39,7 @@ export function EmptyState({ icon, title, hint, tone, action, compact }: Props) 
 
 const styles = StyleSheet.create({
   box: { paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  // A tint alone would not show on the canvas.
+  halo: { padding: 6, borderRadius: 24, backgroundColor: colors.card, ...shadows.card },
   words: { width: '100%', maxWidth: 340 },
 });

@@ -63,7 +63,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       icon={TriangleAlert}
       tone="bad"
       title={t('errors.notLoaded')}
-      hint={hint}
+      hint={hint === t('errors.unknown') ? t('errors.notLoadedHint') : hint}
       action={retry}
     />
   );

@@ -8,7 +8,7 @@ import {
   type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePullToRefresh } from '../../hooks/common/useLayout';
+import { useIsMagnified, usePullToRefresh } from '../../hooks/common/useLayout';
 import { ScreenKind } from '../../navigation/screen-kind';
 import { colors, sizes, space } from '../../theme';
 import { StatusStrip } from '../frame/StatusStrip';
@@ -30,6 +30,7 @@ export function Screen({ children, footer, scroll = true, scrollRef, testID, ...
   const insets = useSafeAreaInsets();
   const kind = useContext(ScreenKind);
   const pull = usePullToRefresh();
+  const magnified = useIsMagnified();
   const bottom = kind === 'tab' ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
@@ -64,7 +65,9 @@ export function Screen({ children, footer, scroll = true, scrollRef, testID, ...
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={[styles.column, styles.footerRow]}>{footer}</View>
+          <View style={[styles.column, styles.footerRow, magnified && styles.wrapping]}>
+            {footer}
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -78,6 +81,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
   content: { gap: space.md, padding: space.lg },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  wrapping: { flexWrap: 'wrap' },
   footerRow: {
     flexDirection: 'row',
     alignItems: 'center',

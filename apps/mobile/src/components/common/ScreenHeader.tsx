@@ -1,13 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { DrawerActions, useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCramped, useIsMagnified, useIsWide } from '../../hooks/common/useLayout';
 import { useMe, useOptionalCompany } from '../../hooks/common/useSession';
 import { go, navigationRef } from '../../navigation/go';
 import { ScreenKind } from '../../navigation/screen-kind';
-import { setPageTitle } from '../../services/device/page';
+import { moveFocusTo, setPageTitle } from '../../services/device/page';
 import { colors, sizes, space } from '../../theme';
 import { Avatar } from './Badges';
 import { Button, type Action } from './Button';
@@ -55,6 +55,10 @@ export function ScreenHeader({
   useEffect(() => {
     if (focused) setPageTitle(title);
   }, [focused, title]);
+  const header = useRef<View>(null);
+  useEffect(() => {
+    if (focused) moveFocusTo(header.current);
+  }, [focused]);
 
   const isTab = kind === 'tab';
   const align = isTab || magnified ? 'left' : 'center';
@@ -91,7 +95,7 @@ export function ScreenHeader({
       <IconButton icon={ArrowLeft} label={t('back')} onPress={onBack} style={styles.arrow} />
     );
   return (
-    <View style={styles.ground}>
+    <View ref={header} style={styles.ground}>
       <View style={[styles.bar, isTab && styles.tabBar, magnified && styles.wrapping]}>
         {isTab ? (
           <MenuAvatar />

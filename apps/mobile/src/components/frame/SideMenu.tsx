@@ -1,7 +1,7 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { enterCompany, useMe, useOptionalCompany } from '../../hooks/common/useS
 import { translate, type TextKey } from '../../i18n';
 import { useEntries } from '../../navigation/entries';
 import { currentLink, go, navigationRef } from '../../navigation/go';
+import { moveFocusTo, rememberFocus } from '../../services/device/page';
 import { colors, outOfReach, radius, sizes, space } from '../../theme';
 import type { Icon } from '../../types/icon';
 import { Avatar } from '../common/Badges';
@@ -36,6 +37,13 @@ export function SideMenu({ tabs, onClose }: { tabs: readonly TabItem[]; onClose:
   const here = useSyncExternalStore(watchNavigation, currentLink);
   const pinned = tabs.length > 0;
   const hidden = useDrawerStatus() === 'closed' && !pinned;
+  const menu = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (hidden || pinned) return;
+    const returnFocus = rememberFocus();
+    moveFocusTo(menu.current);
+    return returnFocus;
+  }, [hidden, pinned]);
   if (!company) return null;
 
   function item(label: TextKey, Glyph: Icon, link: string) {
@@ -62,6 +70,7 @@ export function SideMenu({ tabs, onClose }: { tabs: readonly TabItem[]; onClose:
   const several = companies.length > 1;
   return (
     <ScrollView
+      ref={menu}
       role="navigation"
       aria-label={t('menu')}
       style={hidden && outOfReach}

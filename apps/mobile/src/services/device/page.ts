@@ -4,3 +4,6 @@ export const setPageLanguage = (_language: string) => {};
 export const setPageTitle = (_title: string) => {};
 export const reloadPage = () => {};
 export const forgetAddress = () => {};
+export const moveFocusTo = (_view: unknown) => {};
+export const rememberFocus = () => () => {};
+export const inertIf = (_covered: boolean) => ({});

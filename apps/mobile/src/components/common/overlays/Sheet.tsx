@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../../hooks/common/useLayout';
+import { rememberFocus } from '../../../services/device/page';
 import { colors, radius, space } from '../../../theme';
 import { confirm } from '../../../utils/feedback';
 import { Appear } from '../Appear';
@@ -40,6 +41,9 @@ function Panel({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  // Taken while rendering, before a field of the sheet takes the focus.
+  const [returnFocus] = useState(rememberFocus);
+  useEffect(() => returnFocus, [returnFocus]);
   const [error, setError] = useState<string>();
   return (
     <KeyboardAvoidingView
