@@ -47,7 +47,7 @@ export async function scenesOf(books: Books): Promise<Record<string, Scene>> {
     'Document.customer': { ...of(books.draft), press: [/Českomoravská/, 'register:search.byHand'] },
     'NewCustomer.byHand': { press: ['register:search.byHand'] },
     'NewExpense.byHand': { press: ['expenses:byHand'] },
-    'CompanyAccounts.add': { press: ['companies:accounts.add'] },
+    'CompanyAccounts.add': { press: ['common:add'] },
     'CompanyTaxes.flat': { as: 'trader' },
     'CompanyTaxes.change': { press: ['companies:vat.change'] },
     'MailSettings.text': { press: ['delivery:settings.kinds.reminder'] },

@@ -139,26 +139,26 @@ export function Composer({ text, onChange, onSend, onFiles, busy }: Props) {
   );
 }
 
+const PADDING = { paddingHorizontal: space.md, paddingVertical: 11 };
 const styles = StyleSheet.create({
   box: {
     flex: 1,
     minHeight: sizes.target,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    marginVertical: -1,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.field,
   },
   focused: { borderColor: colors.brand },
-  copy: { opacity: 0 },
+  copy: { ...PADDING, opacity: 0 },
   input: {
     ...typography.input,
     position: 'absolute',
     width: '100%',
     height: '100%',
-    padding: 0,
+    ...PADDING,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

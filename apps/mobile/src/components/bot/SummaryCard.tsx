@@ -1,6 +1,7 @@
 import type { BotCard } from '@haler/contract/bot';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { tones } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { space, tones } from '../../theme';
 import { Column, Divider, Pill, Row, Text } from '../common';
 
 export function SummaryCard({ card, waiting }: { card: BotCard; waiting: boolean }) {
@@ -21,19 +22,19 @@ export function SummaryCard({ card, waiting }: { card: BotCard; waiting: boolean
       </Column>
       <Divider />
       {card.rows.map(({ label, value }, i) => (
-        <Row key={i} align="flex-start">
-          <Text grow>{label}</Text>
-          <Text figures align="right">
+        <Row key={i} align="flex-start" gap="none" wrap style={styles.pair}>
+          <Text style={styles.label}>{label}</Text>
+          <Text figures align="right" style={styles.value}>
             {value}
           </Text>
         </Row>
       ))}
       {card.total && (
-        <Row>
-          <Text variant="strong" grow>
+        <Row gap="none" wrap style={styles.pair}>
+          <Text variant="strong" style={styles.label}>
             {card.total.label}
           </Text>
-          <Text variant="strong" color="brand" figures>
+          <Text variant="strong" color="brand" figures style={styles.value}>
             {card.total.value}
           </Text>
         </Row>
@@ -54,3 +55,9 @@ export function SummaryCard({ card, waiting }: { card: BotCard; waiting: boolean
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { columnGap: space.md },
+  label: { flexGrow: 1, flexBasis: '50%' },
+  value: { marginLeft: 'auto' },
+});

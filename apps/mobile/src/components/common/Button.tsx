@@ -59,6 +59,7 @@ export function Button({
           small ? styles.small : styles.large,
           { backgroundColor: ground },
           variant === 'secondary' && styles.outlined,
+          variant === 'tinted' && styles.edged,
           variant === 'plain' && small && styles.bare,
         ]}
       >
@@ -97,11 +98,14 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     minHeight: 34,
+    marginVertical: 3,
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: radius.full,
   },
   outlined: { borderWidth: 1, borderColor: colors.hairline },
+  // The tint alone would not show on the canvas.
+  edged: { borderWidth: 1, borderColor: colors.avatar },
   bare: { paddingHorizontal: 0 },
 });

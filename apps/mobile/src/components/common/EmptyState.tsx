@@ -18,7 +18,7 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, tone, action, compact }: Props) {
   return (
-    <Column align="center" style={!compact && styles.box}>
+    <Column align="center" gap={compact ? 'md' : 'lg'} style={!compact && styles.box}>
       <View style={!compact && styles.halo}>
         <IconTile icon={icon} tone={tone} size={compact ? 48 : 60} />
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsMagnified } from '../../hooks/common/useLayout';
+import { useIsCramped, useIsMagnified } from '../../hooks/common/useLayout';
 import { sizes, space } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
@@ -36,6 +36,7 @@ export function ItemCard({
 }: Props) {
   const { t } = useTranslation();
   const magnified = useIsMagnified();
+  const cramped = useIsCramped();
   const hasMenu = !!actions?.some(Boolean);
   return (
     <View testID={testID}>
@@ -46,7 +47,7 @@ export function ItemCard({
             <Row gap="sm" align="flex-start">
               <Text
                 variant="heading"
-                numberOfLines={magnified ? undefined : 2}
+                numberOfLines={cramped ? undefined : 2}
                 grow
                 style={hasMenu && !subtitle && !amount && styles.besideMenu}
               >

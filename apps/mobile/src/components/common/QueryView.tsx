@@ -7,6 +7,7 @@ import { lowestPlanWith, type PlanFeature } from '@haler/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, describeError, hasCode, isUnanswered } from '../../api/errors';
+import { refreshAll } from '../../api/query-client';
 import { useLanguage } from '../../hooks/common/useFormat';
 import { canOpen, go } from '../../navigation/go';
 import { Banner } from './Banner';
@@ -36,7 +37,8 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const { t } = useTranslation();
   const plans = usePlansAction();
   const hint = describeError(error);
-  const retry = { label: t('retry'), onPress: onRetry };
+  // What failed with it on the same screen comes back too.
+  const retry = { label: t('retry'), onPress: () => Promise.all([onRetry(), refreshAll()]) };
   if (isUnanswered(error))
     return (
       <EmptyState

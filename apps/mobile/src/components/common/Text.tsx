@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { useIsMagnified } from '../../hooks/common/useLayout';
 import { colors, tones, typography, type Tone } from '../../theme';
 
 const INKS = {
@@ -23,17 +24,11 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
+const LARGE = ['greeting', 'figure', 'title', 'amount'];
+const MODEST: TextStyle = { fontSize: 15, lineHeight: 20 };
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  align,
-  figures,
-  grow,
-  style,
-  ...rest
-}: Props) {
+function Plain({ variant = 'body', color = 'text', align, figures, grow, style, ...rest }: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -48,3 +43,11 @@ export function Text({
     />
   );
 }
+
+/** Doubled, the large sizes would break an amount or a word, so they grow less than the small ones. */
+function Large({ style, ...rest }: Props) {
+  return <Plain {...rest} style={[useIsMagnified() && MODEST, style]} />;
+}
+
+export const Text = (props: Props) =>
+  props.variant && LARGE.includes(props.variant) ? <Large {...props} /> : <Plain {...props} />;

@@ -1,7 +1,7 @@
 import { keepsVatRate, type FrozenDocument, type PricedLine } from '@haler/core/documents';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsCramped } from '../../hooks';
 import { sizes, space } from '../../theme';
 import { Column, Tap, Text } from '../common';
 
@@ -14,6 +14,7 @@ interface Props {
 export function LineRow({ line, treatment, onPress }: Props) {
   const { t } = useTranslation('documents');
   const format = useFormat();
+  const cramped = useIsCramped();
   const Box = onPress ? Tap : View;
   const details = [
     `${`${format.decimal(line.qty)} ${line.unit ?? ''}`.trim()} × ${format.amount(line.unitPrice)}`,
@@ -22,12 +23,12 @@ export function LineRow({ line, treatment, onPress }: Props) {
     keepsVatRate(treatment) && t('vat.atRate', { rate: line.vatRate }),
   ];
   return (
-    <Box {...(onPress && { onPress })} style={styles.row}>
-      <Column gap="none" grow>
+    <Box {...(onPress && { onPress })} style={cramped ? styles.stack : styles.row}>
+      <Column gap="none" grow={!cramped}>
         <Text
           variant="strong"
           color={line.text ? 'text' : 'warning'}
-          numberOfLines={onPress ? 4 : undefined}
+          numberOfLines={onPress && !cramped ? 4 : undefined}
         >
           {line.text || t('lines.noText')}
         </Text>
@@ -35,7 +36,7 @@ export function LineRow({ line, treatment, onPress }: Props) {
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      <Text variant="strong" figures>
+      <Text variant="strong" align="right" figures>
         {format.amount(line.amount)}
       </Text>
     </Box>
@@ -44,4 +45,5 @@ export function LineRow({ line, treatment, onPress }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: sizes.target },
+  stack: { minHeight: sizes.target },
 });

@@ -1,4 +1,5 @@
 import { documentRoutes } from '@haler/contract/documents';
+import { useTranslation } from 'react-i18next';
 import { Pending, Screen } from '../../components/common';
 import { IssuedDocument } from '../../components/documents/detail/IssuedDocument';
 import { DraftEditor } from '../../components/documents/draft/DraftEditor';
@@ -7,6 +8,7 @@ import { draftOfWaiting } from '../../hooks/documents/useDraft';
 
 /** One link for a document's whole life: the form while it is a draft, then its detail. */
 export default function DocumentScreen() {
+  const { t } = useTranslation('documents');
   const { id } = useParams<'Document'>();
   const query = useApiQuery(documentRoutes.get, { params: { documentId: id } });
   const allWaiting = useAllWaiting();
@@ -19,5 +21,5 @@ export default function DocumentScreen() {
     return <IssuedDocument document={saved} />;
   if (allWaiting && draft)
     return <DraftEditor id={id} start={draft} saved={saved} onIssued={query.refetch} />;
-  return <Screen title="">{allWaiting && <Pending query={query} />}</Screen>;
+  return <Screen title={t('one')}>{allWaiting && <Pending query={query} />}</Screen>;
 }

@@ -18,7 +18,7 @@ import { FigureTiles } from '../../components/overview/FigureTiles';
 import { LimitMeters } from '../../components/overview/LimitMeters';
 import { SentenceCard } from '../../components/overview/SentenceCard';
 import { TodoBell, TodoSection } from '../../components/overview/Todos';
-import { go, refreshAll, useCompany, useFormat, useMay, useMe, useToday } from '../../hooks';
+import { go, useCompany, useFormat, useMay, useMe, useToday } from '../../hooks';
 import { useOverview } from '../../hooks/overview/useOverview';
 import { useEntries } from '../../navigation/entries';
 import { componentOf } from '../../navigation/scene';
@@ -57,7 +57,7 @@ export default function OverviewScreen() {
           go.link(kind === 'draft' ? `/documents/${id}` : `/customers/${id}/edit`)
         }
       />
-      <QueryView query={{ ...overview, refetch: refreshAll }} skeleton={<Skeleton cards={1} />}>
+      <QueryView query={overview} skeleton={<Skeleton cards={1} />}>
         {figures => (
           <Appear order={1}>
             {started || !mayWrite ? (

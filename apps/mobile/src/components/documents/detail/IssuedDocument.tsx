@@ -4,11 +4,11 @@ import type { DocumentDetail } from '@haler/contract/documents';
 import { asksForPayment } from '@haler/core/documents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { go, useIsCramped } from '../../../hooks';
+import { go } from '../../../hooks';
 import { useDocumentCommands } from '../../../hooks/documents/useDocumentCommands';
 import { useDocumentWords } from '../../../hooks/documents/useDocumentWords';
 import { useMails } from '../../../hooks/documents/useMails';
-import { Button, Column, MenuButton, Row, Screen } from '../../common';
+import { Button, MenuButton, Row, Screen } from '../../common';
 import { DocumentRecords } from '../../sales-records/DocumentRecords';
 import { MailStatus } from '../../delivery/MailStatus';
 import { ViesProof } from '../../register/ViesProof';
@@ -57,7 +57,6 @@ export function IssuedDocument({ document }: { document: DocumentDetail }) {
   const words = useDocumentWords();
   const commands = useDocumentCommands(document);
   const mails = useMails(document);
-  const cramped = useIsCramped();
   const [sheet, setSheet] = useState<'pay' | 'refund' | 'correct' | 'toAdvance' | null>(null);
   const close = () => setSheet(null);
   const may = (name: Offered) => document.actions.includes(name);
@@ -71,7 +70,6 @@ export function IssuedDocument({ document }: { document: DocumentDetail }) {
         : commands[name],
   });
   const [first, second] = likeliest(document).filter(may);
-  const Buttons = cramped ? Column : Row;
 
   const menu = [
     may('remind') && {
@@ -105,17 +103,12 @@ export function IssuedDocument({ document }: { document: DocumentDetail }) {
       }
       footer={
         first && (
-          <Buttons grow gap="sm">
+          <Row grow wrap gap="sm">
             {second && (
-              <Button
-                grow={!cramped}
-                variant="secondary"
-                disabled={commands.busy}
-                {...action(second)}
-              />
+              <Button grow variant="secondary" disabled={commands.busy} {...action(second)} />
             )}
-            <Button grow={!cramped} busy={commands.busy} {...action(first)} />
-          </Buttons>
+            <Button grow busy={commands.busy} {...action(first)} />
+          </Row>
         )
       }
     >
