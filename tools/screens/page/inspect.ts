@@ -97,7 +97,7 @@ export async function rest() {
 }
 
 /** What the app's `maxFontSizeMultiplier`s allow, which a browser ignores. */
-const TEXT_SCALES = { '*': 2, 'h1, h1 + *': 1.4, '[role=navigation] *': 1 };
+const TEXT_SCALES = { '*': 2, '[role=status] *': 1.3 };
 
 const SIZES = ['font-size', 'line-height'];
 const enlarged = new CSSStyleSheet();
