@@ -71,6 +71,7 @@ test('an import waits until it is told which invoice includes a paid advance', a
   await expect(button(page, 'Import 2')).toBeDisabled();
   expect([...(await accessFaults(page)), ...(await cutOffTexts(page))]).toEqual([]);
   await page.getByRole('radio', { name: /^F-1/ }).click();
+  await page.getByRole('radio', { name: /^The whole price/ }).click();
   await button(page, 'Import 2').click();
   await expect(page.getByText('no automatic mail')).toBeVisible();
 });

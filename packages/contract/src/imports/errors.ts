@@ -134,6 +134,27 @@ export const importsErrors = {
     uk: 'Прочитано з друкованої сторінки. Порівняйте з PDF.',
     ru: 'Прочитано с печатной страницы. Сравните с PDF.',
   },
+  import_rows_joined: {
+    status: 422,
+    en: 'Several rows have this number, so their amounts were added up. Check the total and what was paid.',
+    cs: 'Toto číslo má více řádků, jejich částky se proto sečetly. Zkontrolujte součet a úhradu.',
+    uk: 'Цей номер мають кілька рядків, тому їхні суми додано. Перевірте підсумок і оплату.',
+    ru: 'Этот номер у нескольких строк, поэтому их суммы сложены. Проверьте итог и оплату.',
+  },
+  import_rows_repeat: {
+    status: 422,
+    en: 'Several rows have this number and this total, which is taken once. If they are separate items, put their sum on one row.',
+    cs: 'Více řádků má toto číslo i tuto částku, která se započte jednou. Jde-li o různé položky, uveďte jejich součet na jednom řádku.',
+    uk: 'Кілька рядків мають цей номер і цю суму, її враховано один раз. Якщо це окремі позиції, вкажіть їхню суму в одному рядку.',
+    ru: 'У нескольких строк этот номер и эта сумма, она учтена один раз. Если это отдельные позиции, укажите их сумму в одной строке.',
+  },
+  import_advance_missing: {
+    status: 422,
+    en: 'This is a tax document for a payment. Its money counts as income through the advance invoice, so import that too.',
+    cs: 'Jde o daňový doklad k přijaté platbě. Peníze se do příjmů počítají přes zálohovou fakturu, importujte ji proto také.',
+    uk: 'Це податковий документ на отриманий платіж. Гроші зараховуються в дохід через авансовий рахунок, тож імпортуйте і його.',
+    ru: 'Это налоговый документ на полученный платёж. Деньги учитываются в доходе через авансовый счёт, поэтому импортируйте и его.',
+  },
   import_vat_unknown: {
     status: 422,
     en: 'The file gives no VAT, so it will be imported without any.',
@@ -168,6 +189,13 @@ export const importsErrors = {
     cs: 'Nejdřív u každé zaplacené zálohy určete, která faktura ji odečítá.',
     uk: 'Спершу вкажіть, у якому рахунку зараховано кожен сплачений аванс.',
     ru: 'Сначала укажите, в каком счёте зачтён каждый оплаченный аванс.',
+  },
+  import_needs_final_totals: {
+    status: 422,
+    en: 'Say first whether the totals of final invoices include their advances.',
+    cs: 'Nejdřív určete, zda částky konečných faktur zahrnují zálohy.',
+    uk: 'Спершу вкажіть, чи суми остаточних рахунків включають аванси.',
+    ru: 'Сначала укажите, включают ли суммы итоговых счетов авансы.',
   },
   import_started: {
     status: 409,

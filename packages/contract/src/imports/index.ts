@@ -12,10 +12,14 @@ const sheetMapping = z.object({
   columns: z.partialRecord(z.enum(SHEET_FIELDS), z.int().min(0).max(1000)),
 });
 
+/** A final invoice's total is the `whole` price, or only the `rest` after its advances. */
+export const FINAL_TOTALS = ['whole', 'rest'] as const;
+
 export const importChoices = z.object({
   /** By each sheet's `key`. */
   mappings: z.record(z.string().regex(/^\w{16}$/), sheetMapping).default({}),
   dateOrder: z.enum(DATE_ORDERS).nullable().default(null),
+  finalTotals: z.enum(FINAL_TOTALS).nullable().default(null),
   /** Takes files that name another company as their owner. */
   anyCompany: z.boolean().default(false),
   /** Takes as paid whatever comes from a file that has no paid state. */
@@ -69,6 +73,7 @@ export type AdvanceQuestion = z.infer<typeof advanceQuestion>;
 
 export const importQuestions = z.object({
   advances: z.array(advanceQuestion).default([]),
+  finalTotals: z.boolean().default(false),
   dateOrder: z.boolean(),
   anyCompany: z.boolean(),
   assumePaid: z.boolean(),
@@ -81,7 +86,7 @@ export const dataImport = z.object({
   state: z.enum(['reading', 'preview', 'running', 'done', 'failed']),
   fileNames: z.array(z.string()),
   choices: importChoices,
-  /** The choices that these files call for. An open `dateOrder` or advance must be answered before it starts. */
+  /** The choices that these files call for. An open `dateOrder`, `finalTotals` or advance must be answered before it starts. */
   questions: importQuestions,
   sheets: z.array(importSheet),
   counts: z.record(z.enum(RECORD_STATES), z.int()),

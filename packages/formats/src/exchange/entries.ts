@@ -43,6 +43,8 @@ export type Content =
       ownerIco?: string | null;
       /** The file gives no VAT at all, or only its sum over several rates. */
       vatDoubt?: 'unknown' | 'estimated';
+      /** Several rows had its number: their amounts were added up, or one total was repeated. */
+      rows?: 'joined' | 'repeat';
     }
   | { customer: ExchangeCustomer }
   | { problem: Problem };

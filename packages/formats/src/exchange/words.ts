@@ -20,6 +20,13 @@ export const TYPE_WORDS: Record<DocumentType, Names> = {
     'FV',
     'FP',
     'Vrubopis',
+    'Konečná faktura',
+    'Vyúčtovací faktura',
+    'Final invoice',
+    'Sales invoice',
+    'Рахунок',
+    'Счёт',
+    'Фактура',
   ],
   advance: [
     'Zálohová faktura',
@@ -32,6 +39,8 @@ export const TYPE_WORDS: Record<DocumentType, Names> = {
     'Proforma faktura',
     'Proforma invoice',
     'ZF',
+    'Partial proforma',
+    'Аванс',
   ],
   credit: [
     'Dobropis',
@@ -41,6 +50,8 @@ export const TYPE_WORDS: Record<DocumentType, Names> = {
     'Opravný doklad',
     'ODD',
     'Correction',
+    'Sales credit note',
+    'Credit memo',
   ],
   quote: ['Nabídka', 'Quote', 'Cenová nabídka', 'Estimate'],
   cashReceipt: [
@@ -56,6 +67,10 @@ export const TYPE_WORDS: Record<DocumentType, Names> = {
     'Daňový doklad k přijaté platbě',
     'Tax document for a payment',
     'Daňový doklad k platbě',
+    'Daňový doklad k záloze',
+    'Daňový doklad k přijaté záloze',
+    'Tax document for a received payment',
+    'DDPP',
   ],
 };
 

@@ -15,9 +15,9 @@ async function read(content, name = 'file') {
   });
   return files
     .flatMap(file => file.entries)
-    .map(({ document, problem, customer, vatDoubt }) =>
+    .map(({ document, problem, customer, vatDoubt, rows }) =>
       document
-        ? { ...document, vatDoubt, total: totalOf(document), payable: payableOf(document) }
+        ? { ...document, vatDoubt, rows, total: totalOf(document), payable: payableOf(document) }
         : (problem?.code ?? customer),
     );
 }
@@ -49,6 +49,26 @@ test.each([
   [
     'with VAT under its rate',
     'Číslo;Datum;Zákazník;Základ;DPH 21 %;Celkem\n7;2026-03-14;Žďárská škola;1000;210;1210',
+  ],
+  [
+    'with words run together',
+    'ContactName,InvoiceNumber,InvoiceDate,Total\nŽďárská škola,7,14 Mar 2026,"1,210 Kč"',
+  ],
+  [
+    'in Ukrainian',
+    '№;Дата;Замовник;Сума;Оплачено\n7;14.03.2026;Žďárská škola;1.210,-;так\nРазом;;;1 210;',
+  ],
+  [
+    'with only the crowns of a foreign invoice',
+    'Číslo;Datum;Firma;Měna;Celkem v Kč\n7;14.3.2026;Žďárská škola;EUR;1210',
+  ],
+  [
+    'with a total that lacks the advance',
+    'Číslo;Datum;Firma;Odečtená záloha;K úhradě\n7;14.3.2026;Žďárská škola;210;1000',
+  ],
+  [
+    'with a base that shows it',
+    'Číslo;Datum;Firma;Základ;DPH;Odpočet zálohy;Celkem\n7;14.3.2026;Žďárská škola;1000;210;-500;710',
   ],
 ])('a sheet: %s', async (_, content) => expect(await read(content)).toMatchObject([INVOICE]));
 
@@ -166,4 +186,47 @@ test('hostile and oversized files are refused by name', async () => {
   expect(
     await read(zipSync({ 'in.zip': zipSync({ 'a.csv': Buffer.from('Name;City\nA;B') }) })),
   ).toEqual(['import_unknown_file']);
+});
+
+test('a foreign amount is not replaced by its conversion', async () => {
+  expect(await read('Číslo;Datum;Částka;Měna;Celkem v Kč\n1;2.2.2026;40;EUR;1000')).toMatchObject([
+    { currency: 'EUR', total: 4000 },
+  ]);
+});
+
+test('a currency that Excel shows only by the cell’s format is kept', async () => {
+  const formats = ['#,##0.00\\ [$€-407]', '"$"#,##0', '#,##0 [$Kč-405]', '[$-405]#,##0'];
+  const rows = formats.map((format, i) => [i, '2026-02-02', { value: 1234.5, format }]);
+  const found = await read(await writeExcel([['No', 'Date', 'Total'], ...rows]).toBuffer());
+  expect(found.map(one => `${one.total} ${one.currency}`)).toEqual(
+    ['EUR', 'USD', 'CZK', 'CZK'].map(code => `123450 ${code}`),
+  );
+});
+
+test.each([
+  [
+    'are added up',
+    'Amount',
+    ['1,a,900', '1,b,-100', '2,a,50', '2,b,50'],
+    [
+      [800, 'joined'],
+      [100, 'joined'],
+    ],
+  ],
+  ['may repeat its total', 'Amount', ['1,a,50', '1,b,50'], [[50, 'repeat']]],
+  [
+    'do repeat it beside their own',
+    'Total,Line amount',
+    ['1,a,50,20', '1,b,50,30'],
+    [[50, undefined]],
+  ],
+])('the rows of one invoice %s', async (_, columns, rows, expected) => {
+  const lines = [`Date,Invoice,Item,${columns}`, ...rows.map(row => `2026-02-02,${row}`)];
+  expect((await read(lines.join('\n'))).map(one => [one.total / 100, one.rows])).toEqual(expected);
+});
+
+test('an item under its invoice is reported, and not taken for a footer', async () => {
+  expect(await read('No,Date,Item,Total\n1,2026-02-02,Logo,50\n,,Cards,20')).toContain(
+    'import_no_date',
+  );
 });

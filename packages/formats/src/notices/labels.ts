@@ -24,12 +24,14 @@ const LABELS = {
     'datum (?:a cas|transakce|platby|provedeni|pohybu|pripsani|uhrady|zpracovani)',
     'datum splatnosti',
     'datum',
-    '(?:transaction |value )?date',
+    'date and time',
+    '(?:transaction |value |payment |due )?date',
   ],
   direction: [
     'smer(?: platby| uhrady| transakce)?',
     'direction',
-    'typ (?:pohybu|platby|transakce)',
+    'typ(?: pohybu| platby| transakce)?',
+    '(?:transaction |payment )?type',
   ],
   id: ['kod transakce', 'id (?:transakce|pohybu)', 'transaction id'],
   ownAccount: [

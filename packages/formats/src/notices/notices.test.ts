@@ -73,3 +73,14 @@ it('refuses a mail with endless headers, and passes over one that is only enclos
   const attachments = [{ contentType: 'message/rfc822', content }];
   expect(await readNotice({ ...mail, attachments }, new Date())).toEqual([]);
 });
+
+it.each([
+  ['Card transaction\nDate and time: 2 January 2027 10:00\nAmount: 80.00 CZK', -8000, null],
+  [
+    'Platba z účtu 19/0100 na Váš účet, částka 80,00 CZK, datum splatnosti 2.1.2027, variabilní symbol platby 12.',
+    8000,
+    '12',
+  ],
+])('takes the day, direction and symbol from %j', async (body, amount, symbol) =>
+  expect(await read(body)).toEqual([['2027-01-02', amount, 'CZK', symbol]]),
+);

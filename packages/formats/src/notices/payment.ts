@@ -11,12 +11,15 @@ const MONEY_IN_SENTENCE = RegExp(
   `(?:(?:zvysil|snizil|zvysen|snizen)\\w* o(?: castku)?|ve vysi|castk[au]:?|amount of) ()${MONEY}`,
   'u',
 );
-const DATE = /\d{4}-\d\d-\d\d|\d\d?[-./] ?\d\d?[-./] ?(?:\d{4}|\d\d(?![\d:]))/;
+const DATE =
+  /\d{4}-\d\d-\d\d|\d\d?[-./] ?\d\d?[-./] ?(?:\d{4}|\d\d(?![\d:]))|\d\d?\.? \p{L}{3,9} \d{4}|\p{L}{3,9} \d\d?, \d{4}/u;
+const DATED = /\b(?:dne|se|datum \p{L}+:?) (\d.*)/u;
+const SYMBOL = /variabiln[ií] symbol(?: platby)?|variable symbol/gi;
 const ACCOUNT = /[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){3,7}\b|(?:\d{1,6}-)?[\d*.]{4,16}(?:\/\d{4})?/;
 const OUT =
-  /\b(odch(oz\w*|\.)|odesl[aoy]\b|odeslan|vydaj|snizil|snizen|odepsa|debet|debited|outgoing|decreased|platba kartou|vyber|zaplatil)/;
+  /\b(odch(oz\w*|\.)|odesl[aoy]\b|odeslan|vydaj|snizil|snizen|odepsa|debet|debited|outgoing|decreased|platba kartou|karetni transakc|card (payment|transaction)|you (have )?(sent|paid)|z vaseho uctu|from your account|vyber|zaplatil)/;
 const IN =
-  /\b(prich(oz\w*|\.)|prisl[aoy]|dosl[aoy]|prijem\b|prijat|zvysil|zvysen|dorazil|pripsa|kredit\b|credited|incoming|increased|received)/;
+  /\b(prich(oz\w*|\.)|prisl[aoy]|dosl[aoy]|prijem\b|prijat|zvysil|zvysen|dorazil|pripsa|kredit\b|credited|incoming|increased|received|na vas ucet|to your account)/;
 /** Holds, refusals and announcements name an amount that has not been booked. */
 const NOT_BOOKED =
   /\b(blokace|blokovana|(za|pred)blokov|rezervac|neproved|nezauct|nebyl[ao]? (proved|zauct|prips)|nepodaril|zamitn|odmitn|zadost o (platbu|uhradu)|bude (proved|zauct|prips|odesl)|ceka na|pending|declined|rejected)/;
@@ -79,15 +82,17 @@ export function readPayment(fields: Field[], subject: string, sentOn: Day): Bank
   const ownInText =
     /(?:zůstatek|zustatek|na) (?:na )?(?:účtu|účet|uctu|ucet)\D{0,60}(\d[-\d/*]{5,})/i.exec(text);
   const payer = /úhrada (?:z účtu|na účet) (.{0,80}?) ?číslo (\S+)/.exec(text);
-  const dated = prose.find(one => /\b(dne|se) \d/.test(one));
+  const dated = prose.find(one => DATED.test(one));
   return {
-    date: dayIn(value('date')) ?? dayIn(/\b(?:dne|se) (\d.*)/.exec(dated ?? '')?.[1]) ?? sentOn,
+    date: dayIn(value('date')) ?? dayIn(DATED.exec(dated ?? '')?.[1]) ?? sentOn,
     amount: out ? negate(Math.abs(written)) : written,
     currency: currencyIn(`${before ?? ''} ${after ?? ''} ${value('currency') ?? ''}`),
     variableSymbol: symbolField
       ? plainSymbol(/^\d+(?![\d.,/-]\d)/.exec(symbolField.value)?.[0])
       : symbolInText(
-          [value('message'), ...fields.filter(one => !one.kind).map(one => one.value)].join(' '),
+          [value('message'), ...fields.filter(one => !one.kind).map(one => one.value)]
+            .join(' ')
+            .replace(SYMBOL, 'VS'),
         ),
     bankId: plainId(value('id')),
     ownAccount: accountIn(value(own) ?? value('ownAccount') ?? ownInText?.[1]),

@@ -2,6 +2,7 @@ import type { DateOrder, SheetField, SheetMapping } from '@haler/core/sheets';
 import { badValue, wordReader } from '../exchange';
 import {
   amountReader,
+  columnKey,
   currencyIn,
   dateReader,
   decimalReader,
@@ -15,8 +16,8 @@ const AMOUNTS: SheetField[] = ['total', 'net', 'vat', 'paidAmount', 'owed'];
 /** The user's answer counts like a cell that can be read only one way. */
 const PROOFS = { dayFirst: '31/01/2000', monthFirst: '01/31/2000' };
 
-export const YES = ['ano', 'yes', 'true', 'pravda', '1', 'x', 'a', 'y'];
-export const NO = ['ne', 'no', 'false', 'nepravda', '0', 'n'];
+export const YES = ['ano', 'yes', 'true', 'pravda', '1', 'x', 'a', 'y', 'так', 'да'];
+export const NO = ['ne', 'no', 'false', 'nepravda', '0', 'n', 'ні', 'нет'];
 const readFlag = wordReader({ yes: YES, no: NO });
 
 /** A document number or IČO that a spreadsheet formatted as an amount: "20 260 031", "20260031,00". */
@@ -49,7 +50,9 @@ export function cellReader(
   // No exchange rate or percentage runs into thousands, so "24,335" has decimals.
   const readRate: CellReader<string> = (cell, line) =>
     decimalReader(['0.5'])(cell.replace(',', '.').replace(/ ?%$/, ''), line);
-  const headed = currencyIn(header.cells[columns.total ?? columns.net ?? -1] ?? '');
+  const heading = header.cells[columns.total ?? columns.net ?? -1] ?? '';
+  const headed = currencyIn(heading);
+  const totalIsDue = /k uhrade|\bdue\b/.test(columnKey(heading));
 
   return (row: Row) => {
     const text = (field: SheetField) => textIn(row, field);
@@ -68,6 +71,7 @@ export function cellReader(
     };
     return {
       has: (field: SheetField) => columns[field] !== undefined,
+      totalIsDue,
       text,
       word,
       identifier: by(plainDigits),
@@ -76,6 +80,7 @@ export function cellReader(
       rate: by(readRate),
       flag: (field: SheetField) => word(field, readFlag),
       currency: () =>
+        (headed === 'CZK' && !currencyIn(text('total') ?? '') ? headed : null) ??
         word('currency', currencyIn) ??
         currencyIn(text('total') ?? text('net') ?? '') ??
         headed ??

@@ -12,6 +12,8 @@ export const SUPPLIER: Names = [
   'Payee',
   'Prodejce',
   'Obchod',
+  'Постачальник',
+  'Поставщик',
 ];
 export const CUSTOMER: Names = [
   'Odběratel',
@@ -25,6 +27,10 @@ export const CUSTOMER: Names = [
   'Bill to',
   'Billed to',
   'Buyer',
+  'Клієнт',
+  'Замовник',
+  'Клиент',
+  'Заказчик',
 ];
 
 /** A party's column, bare or with the party named: "Client city", "IČO odběratele". */
@@ -43,12 +49,12 @@ const ofParty = (cs: string, en: string, ...others: string[]): Names => [
 /** The surest name comes first. Those of Fakturoid and iDoklad are among them. */
 // prettier-ignore
 export const COLUMN_NAMES: Record<SheetField, Names> = {
-  number: ['Číslo dokladu', 'Document number', 'Číslo faktury', 'Invoice number', 'Original number', 'Invoice no', 'Invoice nr', 'Invoice num', 'Inv no', 'Č. faktury', 'Č. dokladu', 'Faktura č.', 'Faktura číslo', 'Evidenční číslo', 'Document no', 'Number', 'Číslo', 'Invoice', 'Faktura', 'Doklad', 'Invoice ID', 'No', 'Reference'],
-  type: ['Typ dokladu', 'Document type', 'Druh dokladu', 'Typ', 'Type', 'Druh'],
-  issueDate: ['Datum vystavení', 'Issue date', 'Vystaveno', 'Issued on', 'Invoice date', 'Date of issue', 'Date issued', 'Issued', 'Vystavena', 'Vystaveno dne', 'Vystavení', 'Datum vyst.', 'Dat. vystavení', 'Datum faktury', 'Datum dokladu', 'Datum', 'Date', 'Dne'],
+  number: ['Číslo dokladu', 'Document number', 'Číslo faktury', 'Invoice number', 'Original number', 'Invoice no', 'Invoice nr', 'Invoice num', 'Inv no', 'Č. faktury', 'Č. dokladu', 'Faktura č.', 'Faktura číslo', 'Evidenční číslo', 'Document no', 'Number', 'Číslo', 'Invoice', 'Faktura', 'Doklad', 'Invoice ID', 'Номер рахунку', 'Номер счёта', 'Номер', 'Inv', 'Č.', 'No', 'Nr', 'Reference'],
+  type: ['Typ dokladu', 'Document type', 'Druh dokladu', 'Typ', 'Type', 'Druh', 'Тип'],
+  issueDate: ['Datum vystavení', 'Issue date', 'Vystaveno', 'Issued on', 'Invoice date', 'Date of issue', 'Date issued', 'Issued', 'Vystavena', 'Vystaveno dne', 'Vystavení', 'Datum vyst.', 'Dat. vystavení', 'Datum faktury', 'Datum dokladu', 'Datum', 'Date', 'Dne', 'Дата'],
   taxableDate: ['DUZP', 'Taxable date', 'Taxable fulfillment due', 'Datum zdanitelného plnění', 'Datum uskutečnění zdanitelného plnění', 'Zdanitelné plnění', 'Datum plnění', 'Tax date', 'Tax point', 'Date of supply'],
   dueDate: ['Datum splatnosti', 'Due date', 'Due on', 'Splatnost', 'Splatno', 'Splatná', 'Payment due', 'Due'],
-  name: ['Název', 'Name', 'Název/Jméno', 'Název firmy', 'Obchodní jméno', 'Firma', 'Společnost', 'Company name', 'Company', 'Jméno', 'Full name', 'Kontakt', 'Contact', 'Partner'],
+  name: ['Název', 'Name', 'Název/Jméno', 'Název firmy', 'Obchodní jméno', 'Firma', 'Společnost', 'Company name', 'Company', 'Jméno', 'Full name', 'Kontakt', 'Contact', 'Contact name', 'Partner'],
   ico: ofParty('IČO', 'Company ID', 'IČ', 'Registration no', 'Registration number', 'Reg no', 'Company number'),
   dic: ofParty('DIČ', 'VAT number', 'DIČ / IČ DPH', 'VAT no', 'VAT ID', 'Tax ID'),
   street: ofParty('Ulice', 'Street', 'Adresa', 'Address'),
@@ -58,18 +64,18 @@ export const COLUMN_NAMES: Record<SheetField, Names> = {
   email: ofParty('E-mail', 'E-mail', 'Email', 'Mail'),
   phone: ofParty('Telefon', 'Phone', 'Mobil', 'Tel', 'Mobile'),
   note: ['Poznámka', 'Note', 'Notes'],
-  subject: ['Popis', 'Description', 'Subject', 'Předmět', 'Text', 'Položka', 'Item', 'Služba', 'Service'],
+  subject: ['Popis', 'Description', 'Subject', 'Předmět', 'Text', 'Položka', 'Item', 'Služba', 'Service', 'Опис', 'Описание'],
   category: ['Kategorie', 'Category'],
-  total: ['Celkem s DPH', 'Total with VAT', 'Celkem vč. DPH', 'Celkem včetně DPH', 'Cena s DPH', 'Částka s DPH', 'Částka vč. DPH', 'Cena celkem s DPH', 'Cena vč. DPH', 'Total incl. VAT', 'Total including VAT', 'Total inc VAT', 'Amount incl. VAT', 'Amount with VAT', 'Grand total', 'Total gross', 'Gross amount', 'Gross', 'Celkem', 'Total', 'Celková částka', 'Částka celkem', 'Cena celkem', 'Celková cena', 'Total amount', 'Invoice total', 'Invoice amount', 'Celkem k úhradě', 'Částka k úhradě', 'K úhradě', 'S DPH', 'Částka', 'Amount', 'Cena', 'Price', 'Suma', 'Sum'],
+  total: ['Celkem s DPH', 'Total with VAT', 'Celkem vč. DPH', 'Celkem včetně DPH', 'Cena s DPH', 'Částka s DPH', 'Částka vč. DPH', 'Cena celkem s DPH', 'Cena vč. DPH', 'Total incl. VAT', 'Total including VAT', 'Total inc VAT', 'Amount incl. VAT', 'Amount with VAT', 'Grand total', 'Total gross', 'Gross amount', 'Gross', 'Celkem', 'Total', 'Celková částka', 'Částka celkem', 'Cena celkem', 'Celková cena', 'Total amount', 'Invoice total', 'Invoice amount', 'Celkem k úhradě', 'Částka k úhradě', 'K úhradě', 'S DPH', 'Částka', 'Amount', 'Cena', 'Price', 'Suma', 'Sum', 'Сума', 'Сумма', 'Разом', 'Итого'],
   net: ['Celkem bez DPH', 'Total without VAT', 'Subtotal', 'Základ daně', 'Základ DPH', 'Základ', 'Cena bez DPH', 'Částka bez DPH', 'Bez DPH', 'Net amount', 'Total net', 'Net total', 'Net', 'Total excl. VAT', 'Amount excl. VAT', 'Amount without VAT', 'Tax base'],
-  vat: ['DPH', 'VAT', 'DPH celkem', 'Celkem DPH', 'Částka DPH', 'VAT amount', 'Total VAT', 'Tax amount', 'Tax', 'Daň'],
+  vat: ['DPH', 'VAT', 'DPH celkem', 'Celkem DPH', 'Částka DPH', 'VAT amount', 'Total VAT', 'Tax total', 'Tax amount', 'Tax', 'Daň', 'ПДВ', 'НДС'],
   vatRate: ['Sazba DPH', 'VAT rate', 'Sazba', 'Tax rate', 'DPH procent', 'VAT procent', 'procent DPH', 'Sazba DPH procent', 'VAT rate procent'],
-  currency: ['Měna', 'Currency', 'Kód měny', 'Currency code'],
+  currency: ['Měna', 'Currency', 'Kód měny', 'Currency code', 'Валюта'],
   fxRate: ['Kurz', 'Exchange rate', 'Kurs'],
-  state: ['Stav úhrady', 'Payment status', 'Stav', 'Status', 'State'],
+  state: ['Stav úhrady', 'Payment status', 'Stav', 'Status', 'State', 'Статус'],
   paidDate: ['Datum platby', 'Paid on', 'Datum úhrady', 'Datum zaplacení', 'Uhrazeno dne', 'Zaplaceno dne', 'Payment date', 'Date paid', 'Paid date'],
-  paidAmount: ['Uhrazená částka', 'Amount paid', 'Paid amount', 'Zaplacená částka'],
-  owed: ['Zbývá uhradit', 'Amount due', 'Remaining amount', 'Balance due', 'Balance', 'Outstanding', 'Zbývá', 'K likvidaci'],
+  paidAmount: ['Uhrazená částka', 'Amount paid', 'Paid amount', 'Invoice amount paid', 'Zaplacená částka'],
+  owed: ['Zbývá uhradit', 'Amount due', 'Invoice amount due', 'Remaining amount', 'Balance due', 'Balance', 'Outstanding', 'Zbývá', 'K likvidaci'],
   paymentMethod: ['Způsob úhrady', 'Payment method', 'Forma úhrady', 'Způsob platby'],
   treatment: ['Režim DPH', 'VAT treatment'],
   baseHigh: ['Základ – základní sazba', 'Base at the standard rate', 'Základ 21 procent', 'Základ DPH 21 procent', 'Base 21 procent'],
@@ -81,7 +87,7 @@ export const COLUMN_NAMES: Record<SheetField, Names> = {
   rounding: ['Zaokrouhlení', 'Rounding', 'Rounding adjustment'],
   advances: ['Odečtené zálohy', 'Advances deducted', 'Odečtená záloha', 'Odpočet zálohy', 'Odpočet záloh', 'Uhrazené zálohy', 'Uhrazeno zálohou', 'Zaplacené zálohy', 'Advance deducted', 'Advances paid', 'Paid advances', 'Less advance', 'Deposit paid'],
   advancesVat: ['DPH z odečtených záloh', 'VAT in the advances'],
-  variableSymbol: ['Variabilní symbol', 'Variable symbol', 'Var. symbol', 'VS'],
+  variableSymbol: ['Variabilní symbol', 'Variable symbol', 'Var. symbol', 'Varsym', 'VS'],
   orderNumber: ['Číslo objednávky', 'Order number', 'Objednávka', 'PO number'],
   originalNumber: ['Opravovaný doklad', 'Corrected document', 'Původní doklad'],
   sourceId: ['ID v původním programu', 'ID in the source program', 'Id'],
@@ -93,4 +99,13 @@ export const COLUMN_NAMES: Record<SheetField, Names> = {
 };
 
 /** Each of these heads a column of yes and no, of dates or of amounts; its cells tell which. */
-export const PAID_NAMES = ['Uhrazeno', 'Zaplaceno', 'Paid', 'Uhrazena', 'Zaplacena', 'Úhrada'];
+export const PAID_NAMES = [
+  'Uhrazeno',
+  'Zaplaceno',
+  'Paid',
+  'Uhrazena',
+  'Zaplacena',
+  'Úhrada',
+  'Оплачено',
+  'Сплачено',
+];

@@ -1,4 +1,5 @@
 import type { Minor } from '@haler/core';
+import type { DocumentType } from '@haler/core/documents';
 import {
   EXPENSE_CATEGORIES,
   EXPENSE_CATEGORY_NAMES,
@@ -20,14 +21,15 @@ import {
   type ExchangeDocument,
   type Names,
 } from '../exchange';
+import { columnKey } from '../table';
 import { NO, YES, type Cells } from './cells';
 import { rowSums } from './row-sums';
 
 // prettier-ignore
 export const STATE_WORDS = {
-  paid: ['Uhrazeno', 'Paid', 'Uhrazená', 'Uhrazena', 'Uhrazen', 'Zaplaceno', 'Zaplacená', 'Zaplacen', 'Přeplaceno', 'Přeplatek', 'Overpaid', 'Settled', 'OK', ...YES],
+  paid: ['Uhrazeno', 'Paid', 'Uhrazená', 'Uhrazena', 'Uhrazen', 'Zaplaceno', 'Zaplacená', 'Zaplacen', 'Přeplaceno', 'Přeplatek', 'Overpaid', 'Settled', 'OK', 'Оплачено', 'Сплачено', ...YES],
   partPaid: ['Částečně uhrazeno', 'Part paid', 'Částečně uhrazená', 'Částečně uhrazeno a po splatnosti', 'Částečně zaplaceno', 'Partially paid', 'Partly paid', 'Partial'],
-  unpaid: ['Neuhrazeno', 'Unpaid', 'Neuhrazená', 'Neuhrazeno a po splatnosti', 'Nezaplaceno', 'Nezaplacená', 'Po splatnosti', 'Vystaveno', 'Vystavená', 'Odesláno', 'Odeslaná', 'Čeká na platbu', 'Čeká', 'Nedobytná', 'Not paid', 'Open', 'Issued', 'Sent', 'Overdue', 'Due', 'Late', 'Pending', 'Outstanding', 'Awaiting payment', 'Uncollectible', ...NO],
+  unpaid: ['Neuhrazeno', 'Unpaid', 'Neuhrazená', 'Neuhrazeno a po splatnosti', 'Nezaplaceno', 'Nezaplacená', 'Po splatnosti', 'Vystaveno', 'Vystavená', 'Odesláno', 'Odeslaná', 'Čeká na platbu', 'Čeká', 'Nedobytná', 'Not paid', 'Open', 'Issued', 'Sent', 'Overdue', 'Due', 'Late', 'Pending', 'Outstanding', 'Awaiting payment', 'Uncollectible', 'Не оплачено', 'Не сплачено', ...NO],
   credited: ['Dobropisováno', 'Credited'],
   cancelled: ['Stornováno', 'Cancelled', 'Storno', 'Stornovaná', 'Stornována', 'Zrušeno', 'Zrušená', 'Canceled', 'Void', 'Voided'],
 } satisfies Record<string, Names>;
@@ -63,11 +65,23 @@ function paidOf(cells: Cells, payable: Minor): ExchangeDocument['paid'] {
   return (['state', 'paidDate', 'paidAmount'] as const).some(cells.has) ? null : undefined;
 }
 
+/** Only at the start: a final invoice mentions the one that it deducts further on. */
+export const namesPaymentTax = (text: string) =>
+  /^(ddpp|dd k|(dan|danov\w+) dokl\w* (k|ke|o|na|pri) (prij\w* )?(platb|zaloh|zaloz|uhrad|uplat)|zdaneni zaloh|tax documents? for (an? |the )?(received )?(payment|advance))/.test(
+    columnKey(text),
+  );
+
+function typeOf(cells: Cells, usual: DocumentType): DocumentType {
+  if (cells.flag('isAdvance') === 'yes') return 'advance';
+  const type = cells.word('type', readType) ?? usual;
+  return type === 'invoice' && namesPaymentTax(cells.text('subject') ?? '') ? 'paymentTax' : type;
+}
+
 export function readRow(
   cells: Cells,
   kind: SheetKind,
   related: string[],
-  usualType: 'invoice' | 'advance',
+  usualType: DocumentType,
 ): Content {
   const party = partyOf(cells);
   if (kind === 'customers') {
@@ -92,8 +106,7 @@ export function readRow(
     party,
     currency,
     side: kind === 'expenses' ? 'received' : 'issued',
-    type:
-      cells.flag('isAdvance') === 'yes' ? 'advance' : (cells.word('type', readType) ?? usualType),
+    type: typeOf(cells, usualType),
     number: cells.identifier('number'),
     dueDate: cells.day('dueDate'),
     fxRate: currency === 'CZK' ? null : cells.rate('fxRate'),

@@ -3,7 +3,8 @@ import type { DateOrder, SheetMapping } from '@haler/core/sheets';
 import { entryAt, required, type Entry } from '../exchange';
 import { columnKey, findTable, type Row } from '../table';
 import { cellReader, type Cells } from './cells';
-import { readRow } from './read-row';
+import { joinRows } from './join-rows';
+import { namesPaymentTax, readRow } from './read-row';
 import { relatedReader } from './related';
 import { headerScore, suggestMapping } from './suggest-mapping';
 
@@ -38,11 +39,13 @@ function isFooter(row: Row, { text }: Cells, { kind }: SheetMapping): boolean {
   if (/\d/.test(text('issueDate') ?? text('taxableDate') ?? ''))
     return row.cells.filter(Boolean).length === 1;
   const saysSum = row.cells.some(cell =>
-    /^(celkem|celkovy|soucet|suma|total|totals|sum|grand total|subtotal|mezisoucet)\b/.test(
+    /^(celkem|celkovy|soucet|suma|total|totals|sum|grand total|subtotal|mezisoucet|разом|всього|итого|всего)( |$)/.test(
       columnKey(cell),
     ),
   );
-  const isBare = text('name') === null && text('number') === null;
+  // An item with its amount may continue the invoice above it, and must not vanish.
+  const isItem = text('subject') !== null && /\d/.test(text('total') ?? text('net') ?? '');
+  const isBare = text('name') === null && text('number') === null && !isItem;
   return (
     saysSum || isBare || (row.cells.filter(Boolean).length === 1 && /\s/.test(row.cells.join('')))
   );
@@ -84,7 +87,10 @@ export function readSheet(
     ...table.above.slice(0, 3).flatMap(row => row.cells),
   ];
   const hasTypes = (mapping.columns.type ?? mapping.columns.isAdvance) !== undefined;
-  const usualType = !hasTypes && titles.some(namesAdvances) ? 'advance' : 'invoice';
+  const named = titles.some(namesPaymentTax)
+    ? 'paymentTax'
+    : titles.some(namesAdvances) && 'advance';
+  const usualType = (!hasTypes && named) || 'invoice';
   const relatedOf = relatedReader(table.rows.map(cellsOf));
   const entries = table.rows.flatMap(row => {
     const cells = cellsOf(row);
@@ -92,5 +98,5 @@ export function readSheet(
       ? []
       : entryAt(row.line, () => readRow(cells, mapping.kind, relatedOf(cells), usualType));
   });
-  return { outline, entries };
+  return { outline, entries: joinRows(entries, table) };
 }

@@ -66,15 +66,30 @@ function advancesOf(cells: Cells, day: Day): RateTotal[] {
   return rate === null ? estimateRates(gross - vat, vat, day) : [{ rate, base: gross - vat, vat }];
 }
 
+/** The total with the advances that the row deducts, where its other cells show that it lacks them. */
+function wholeTotal(cells: Cells, summed: Minor | null): Minor | null {
+  const [total, advances] = [cells.amount('total'), Math.abs(cells.amount('advances') ?? 0)];
+  if (total === null || total < 0 || advances === 0) return total;
+  const isRest =
+    summed === null
+      ? cells.totalIsDue || total < advances
+      : Math.abs(total + advances - summed) <= 100;
+  return isRest ? total + advances : total;
+}
+
 /** The row's own total stands. What the sheet leaves out is worked out from what it gives. */
 export function rowSums(
   cells: Cells,
   day: Day,
 ): ExchangeSums & { vatDoubt?: 'unknown' | 'estimated' } {
-  const [total, givenNet, rate] = [cells.amount('total'), cells.amount('net'), statedRate(cells)];
+  const [givenNet, rate] = [cells.amount('net'), statedRate(cells)];
   const stated = cells.amount('rounding') ?? 0;
   const levels = ratesByLevel(cells, day);
   const givenVat = cells.amount('vat') ?? (levels.length > 0 ? vatOfRates(levels) : null);
+  const total = wholeTotal(
+    cells,
+    givenNet === null ? null : givenNet + (givenVat ?? percentOf(givenNet, rate ?? 0)),
+  );
   const gross = total === null ? null : total - stated;
 
   let vat = givenVat ?? 0;

@@ -5,14 +5,20 @@ import {
   type SheetKind,
   type SheetMapping,
 } from '@haler/core/sheets';
-import { columnKey, currencyIn, findColumn, type Table } from '../table';
+import { columnKey, currencyIn, findColumn, findColumns, type Table } from '../table';
 import { COLUMN_NAMES, CUSTOMER, PAID_NAMES, SUPPLIER } from './column-names';
 
 /** "Total (CZK)" and "Částka v Kč" are "total" and "castka". The sign in "DPH %" is kept as a word. */
 function nameKey(name: string): string {
   const words = columnKey(name.replace(/%/g, ' procent ')).split(' ');
   const hasUnit = words.length > 1 && currencyIn(words.at(-1) ?? '') !== null;
-  return (hasUnit ? words.slice(0, -1) : words).join(' ').replace(/ (v|in)$/, '');
+  return (hasUnit ? words.slice(0, -1) : words).join(' ').replace(/ (v|in|utc)$/, '');
+}
+
+/** Some programs run the words together: "InvoiceNumber". */
+function knownKey(name: string): string {
+  const key = nameKey(name);
+  return KNOWN.has(key) ? key : nameKey(name.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' '));
 }
 
 const keysOf = (names: readonly string[]) => names.map(nameKey);
@@ -55,7 +61,7 @@ function meaningOfPaid(cells: string[]): SheetField {
 }
 
 export function suggestMapping({ header, above, rows }: Table, fileName: string): SheetMapping {
-  const keys = header.cells.map(nameKey);
+  const keys = header.cells.map(knownKey);
   const kind = kindOf(
     keys,
     [fileName.split('/').at(-1), ...above.slice(0, 3).flatMap(row => row.cells)].join(' '),
@@ -63,9 +69,13 @@ export function suggestMapping({ header, above, rows }: Table, fileName: string)
   const fields: readonly SheetField[] = FIELDS_OF_SHEET[kind];
   const cellsOf = (column: number) => rows.map(row => row.cells[column] ?? '');
   const columns: SheetMapping['columns'] = {};
+  const hasCurrencies = findColumn(keys, KEYS.get('currency') ?? []) !== undefined;
   for (const field of fields) {
     const party = field === 'name' ? (kind === 'expenses' ? SUPPLIER_KEYS : CUSTOMER_KEYS) : [];
-    const column = findColumn(keys, [...party, ...(KEYS.get(field) ?? [])]);
+    const found = findColumns(keys, [...party, ...(KEYS.get(field) ?? [])]);
+    // Beside a column of currencies, "Celkem v Kč" is only the conversion.
+    const isOwn = (at: number) => !hasCurrencies || currencyIn(header.cells[at] ?? '') !== 'CZK';
+    const column = found.find(isOwn) ?? found[0];
     if (column !== undefined) columns[field] = column;
   }
   if (kind === 'customers') return { kind, columns };

@@ -14,9 +14,9 @@ const texts = (element: XmlElement, path: string) => elementsAt(element, path).m
 function signedAmount(element: XmlElement | undefined): Minor | null {
   const text = (element && firstText(element, 'Amt')) ?? '';
   const mark = element && firstText(element, 'CdtDbtInd');
-  if (!/^\d{1,12}(\.\d{1,2}0{0,3})?$/.test(text) || (mark !== 'CRDT' && mark !== 'DBIT'))
+  if (!/^(?=.)\d{0,12}(\.\d{1,2}0{0,3})?$/.test(text) || (mark !== 'CRDT' && mark !== 'DBIT'))
     return null;
-  const amount = decimalToMinor(text);
+  const amount = decimalToMinor(text.replace(/^\./, '0.'));
   if (amount > MAX_AMOUNT) return null;
   return mark === 'DBIT' ? negate(amount) : amount;
 }

@@ -4,8 +4,8 @@ const withCurrency = (...names: string[]) => names.map(one => RegExp(`^${one}${C
 
 export const COLUMNS = {
   bookingDate: [
-    /^datum (za)?uctovani/,
-    /^datum zpracovani/,
+    /^datum (za|z)?uctovani/,
+    /^datum (zpracovani|dokonceni)|^processing date|^дата (выполнения|виконання|завершення)/,
     /^(date completed|completed date|completed on|finished on|completion date)/,
     /^(booking|posting|posted|booked|accounting) date|^date (booked|posted|of (booking|posting))/,
     /^(zauctovano|zauctovano dne|zauctovani|den zauctovani|ucetni datum|booked|buchungs(tag|datum))$/,
@@ -23,7 +23,7 @@ export const COLUMNS = {
     ...withCurrency(
       'zauctovana castka',
       '(booked|posted|accounted) amount',
-      '(castka|ciastka|objem|amount|betrag)',
+      '(castka|ciastka|objem|amount|betrag|сумм?а)',
       'castka (transakce|pohybu|operace|a mena)',
       'transaction amount',
       '(castka (platby|uhrady)|payment amount)',
@@ -44,7 +44,15 @@ export const COLUMNS = {
   ],
   kind: [/^(typ|druh|type)( (transakce|pohybu|uhrady|platby|operace))?$/, 'transaction type'],
   status: [/^(state|status|stav)( (transakce|platby|pohybu))?$/, /^ucetni neucetni/, 'zauctovano'],
-  currency: ['mena uctu', 'account currency', 'mena', 'currency', 'payment currency', 'wahrung'],
+  currency: [
+    'mena uctu',
+    'account currency',
+    'mena',
+    'currency',
+    'payment currency',
+    'wahrung',
+    'валюта',
+  ],
   symbol: [/^(variabilni|variabilny|variable|var|v) ?(symbol|sym|code)/, 'vs', /\bvs$/],
   reference: [/^(payment )?reference( platby| platce)?$/, /^e2e|^end to end/],
   id: [
@@ -78,9 +86,9 @@ export const COLUMNS = {
 export type ColumnName = keyof typeof COLUMNS;
 
 export const BOOKED =
-  /^(completed?|booked|book|posted|settled|executed|done|yes|ano|ucetni|ok|(zauctovan|proveden|dokoncen|zpracovan|realizovan|zuctovan)\w*|\d.*)$/;
+  /^(completed?|booked|book|posted|settled|executed|done|yes|ano|ucetni|ok|(zauctovan|proveden|dokoncen|zpracovan|realizovan|zuctovan)\w*|выполнено|виконано|завершено|\d.*)$/;
 export const NOT_BOOKED =
-  /^(pending|pdng|declined|reverted|failed|cancell?ed|rejected|processing|created|scheduled|on hold|hold|no$|ne$|ne(ucetni|zauct|zuct|proved|dokonc|zprac|realiz)|cek|blok|zamitn|zrusen|odmitn|rezerv|vracen|stornov)/;
+  /^(pending|pdng|declined|reverted|failed|cancell?ed|rejected|processing|created|scheduled|on hold|hold|no$|ne$|ne(ucetni|zauct|zuct|proved|dokonc|zprac|realiz)|cek|blok|zamitn|zrusen|odmitn|rezerv|vracen|stornov|в ожидании|ожида|отмен|отклон|возвращ|очіку|скасов|відхил|поверн)/;
 export const MONEY_OUT = /^(odchoz|odesl|vydaj|vydej|debet|debit|dbit|out(going)?\b|(d|dr|md)$)/;
 export const MONEY_IN = /^(prichoz|dosl|prijem|prijat|kredit|credit|crdt|in(coming)?\b|(c|cr|k)$)/;
 export const TOTAL =

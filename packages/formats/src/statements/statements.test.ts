@@ -122,6 +122,36 @@ describe('tables of banks that we have never seen', () => {
         '16.1.2027;;99;5',
       ],
     ],
+    [
+      [
+        'Datum provedení;Datum zúčtování;Částka;VS',
+        '2.1.2027;4.1.2027;12400;2027010',
+        '9.1.2027;15.1.2027;-350,5;',
+      ],
+    ],
+    [
+      [
+        'Datum zahájení,Datum dokončení,Popis,Částka,State',
+        '2027-01-03,2027-01-04,VS2027010,12400.00,DOKONČENO',
+        '2027-01-15,2027-01-15,a,-350.50,DOKONČENO',
+        '2027-01-16,,b,-1.00,ČEKAJÍCÍ',
+      ],
+    ],
+    [
+      [
+        'Дата начала,Дата выполнения,Сумма,VS,State',
+        '2027-01-03,2027-01-04,12400.00,2027010,ВЫПОЛНЕНО',
+        '2027-01-15,2027-01-15,-350.50,,ВЫПОЛНЕНО',
+      ],
+    ],
+    [
+      [
+        'ID,Status,Direction,Finished on,Source amount (after fees),Source currency,Target amount (after fees),Target currency,Reference',
+        'T-1,COMPLETED,IN,2027-01-04 09:00:00,500.00,EUR,12400.00,CZK,2027010',
+        'T-2,COMPLETED,OUT,2027-01-15 09:00:00,350.50,CZK,14.00,EUR,',
+        'T-3,CANCELLED,OUT,,9.00,CZK,9.00,CZK,',
+      ],
+    ],
   ])('reads %j', async lines => expect(brief(await read(...lines))).toEqual(expected));
 
   it('reads a workbook', async () => {

@@ -8,6 +8,7 @@ import { StatementError, balancesAgree, combine, joined, plainId } from './state
 import type { Statement, StatementErrorCode } from './statement';
 import { headerScore, mapColumns, missingHeader } from './table-columns';
 import { isRemark, readDetails } from './table-details';
+import { withOneAmount } from './wise-history';
 
 const refusal = (code: StatementErrorCode, row: Row, value: string) =>
   new StatementError(code, { line: row.line, value: value.slice(0, 40) });
@@ -122,7 +123,7 @@ function readTable(table: Table): Statement {
 /** A workbook may hold a cover sheet, and a sheet for each month. */
 export function readTableStatement(sheets: Row[][]): Statement {
   const parts = sheets.flatMap(rows => {
-    const table = findTable(rows, headerScore);
+    const table = findTable(withOneAmount(rows), headerScore);
     return table ? [readTable(table)] : [];
   });
   if (!parts[0]) throw missingHeader(sheets.flat());

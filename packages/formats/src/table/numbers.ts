@@ -32,8 +32,9 @@ const PLAIN = /^(?=.*\d)(\d*)(?:([.,])(\d*))?(?:e([-+]?\d{1,2}))?$/i;
 /** The decimal mark that a cell proves, if any. */
 function provenMark(cell: string): string | undefined {
   const { digits } = unsigned(cell);
-  if (EITHER.test(digits)) return undefined;
   const group = GROUPED.exec(digits)?.[1];
+  // Money that is written for people, as "9,000 Kč" or "9.000,-", has no third decimal place.
+  if (EITHER.test(digits) && !currencyIn(cell) && !/,-\s*$/.test(cell)) return undefined;
   if (group) return group === ',' ? '.' : ',';
   return PLAIN.exec(digits)?.[2];
 }
@@ -53,8 +54,9 @@ export function decimalReader(column: readonly string[]): CellReader<Decimal> {
     let group = GROUPED.exec(digits)?.[1];
     if (group && EITHER.test(digits)) {
       marks ??= new Set(column.map(provenMark).filter(Boolean));
-      if (marks.size !== 1) throw cellError('table_ambiguous_number', line, cell);
-      if (marks.has(group)) group = undefined;
+      const own = provenMark(cell);
+      if (!own && marks.size !== 1) throw cellError('table_ambiguous_number', line, cell);
+      if (!own && marks.has(group)) group = undefined;
     }
     const parts = PLAIN.exec(group ? digits.replaceAll(group, '') : digits);
     if (!parts) throw cellError('table_bad_number', line, cell);

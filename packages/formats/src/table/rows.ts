@@ -1,7 +1,8 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { zipSync } from 'fflate';
-import readExcel from 'read-excel-file/node';
 import { decodeText, oneLine } from '../text';
+import { XmlError } from '../xml';
+import { styleCurrencies, withCurrencies } from './cell-currencies';
 import { TableError } from './error';
 import { isZip, unzipLimited } from './zip';
 
@@ -99,9 +100,23 @@ function refuseSparse(sheet: Uint8Array) {
   if (rows * columns > MAX_CELLS) throw tooManyRows();
 }
 
+function currenciesOf(styles: Uint8Array | undefined) {
+  try {
+    return styles && styles.length <= MAX_TABLE_BYTES ? styleCurrencies(styles) : [];
+  } catch (error) {
+    throw error instanceof XmlError ? new TableError('table_damaged') : error;
+  }
+}
+
 async function readWorkbook(bytes: Uint8Array): Promise<Row[][]> {
   const parts = unzipLimited(bytes, name => /\.(xml|rels)$/i.test(name));
-  for (const [name, part] of parts) if (name.includes('worksheets/')) refuseSparse(part);
+  const currencies = currenciesOf(parts.get('xl/styles.xml'));
+  for (const [name, part] of parts) {
+    if (!name.includes('worksheets/')) continue;
+    refuseSparse(part);
+    parts.set(name, withCurrencies(part, currencies, cellText));
+  }
+  const { default: readExcel } = await import('read-excel-file/node');
   // Packed again, so that the reader sees only what was measured.
   const measured = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
   const sheets = await readExcel(measured).catch(() => {

@@ -40,7 +40,9 @@ export function findAmount(sentences: readonly Passage[]): { amount: Minor | nul
       const inTotalRow = /^celkem[\d ,.kc]*$/.test(plain) && !/\d/.test(plain.slice(previousEnd));
       const isTotal = inTotalRow || (TOTAL.test(lead) && !/^ ?\d/.test(plain.slice(previousEnd)));
       const isPayable = /k uhrade|k zaplaceni|zbyva/.test(lead) || ORDER.test(before);
-      const rank = isTotal ? (isPayable ? 5 : 4) : ORDER.test(plain) ? 3 : DEBT.test(plain) ? 2 : 1;
+      // "Žaloba o zaplacení 40 000 Kč" only names the case.
+      const isOrdered = ORDER.test(plain) && !/\bo (?:zaplaceni )?(?:castk[uy] )?$/.test(lead);
+      const rank = isTotal ? (isPayable ? 5 : 4) : isOrdered ? 3 : DEBT.test(plain) ? 2 : 1;
       return [{ amount, rank }];
     });
   });

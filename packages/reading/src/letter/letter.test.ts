@@ -58,6 +58,11 @@ describe('the leading deadline', () => {
     ['Doklady zašlete bez zbytečného odkladu.', 'none?'],
   ])('%s', (body, expected) => expect(lead(body)).toBe(expected));
 
+  test('is not a date that an undated letter says was missed', () => {
+    const text = 'Výzva\n\nPřehled měl být podán do 1. 2. 2027. Podejte jej do 10 dnů od doručení.';
+    expect(deadlinesOf(readLetter(text, DAYS.arrived), DAYS).deadlines[0].date).toBe('2027-02-15');
+  });
+
   test('months run a day longer under the Tax Code', () => {
     expect(
       lead('Doložte do 1 měsíce od doručení.', 'Výzva', 'Finanční úřad pro Kraj Vysočina'),
@@ -99,6 +104,7 @@ test.each([
   ['Ukládá se penále Kč 310,50 z již uhrazeného pojistného 9 000 Kč.', 31050],
   ['Evidujeme neuhrazené pojistné 4 200 Kč.', 420000],
   ['Přeplatek 900 Kč Vám vrátíme.', null],
+  ['Zaplaťte poplatek za žalobu o zaplacení 90 000 Kč, který činí 4 500 Kč.', 450000],
 ])('the amount of: %s', (body, amount) => expect(read(body, 'Platební výměr').amount).toBe(amount));
 
 test.each([

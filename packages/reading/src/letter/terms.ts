@@ -128,6 +128,8 @@ function readDate(plain: string, date: Found<Day>, setting: Setting): Reading | 
   // A date that passed before the letter was written is part of its story.
   const oldest = setting.isDated ? setting.written : addDays(setting.written, -10);
   if (date.value < oldest || /\b(?:ze dne|ode?(?: dne)?) $/.test(before)) return null;
+  // So is one that was already missed when the letter came: "mělo být podáno do".
+  if (date.value < setting.written && /\bmel[aoiy]? byt\b/.test(before)) return null;
   if (!DUE_BEFORE.test(before)) {
     if (date.value <= setting.written) return null;
     if (APPEAR.test(plain) || /^,? (?:v|ve|od) \d{1,2}(?:[:.]\d\d| hod)/.test(near.after))

@@ -1,4 +1,9 @@
-import { importRoutes, type DataImport, type ImportChoices } from '@haler/contract/imports';
+import {
+  FINAL_TOTALS,
+  importRoutes,
+  type DataImport,
+  type ImportChoices,
+} from '@haler/contract/imports';
 import { DATE_ORDERS } from '@haler/core/sheets';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +51,17 @@ export function ImportQuestions({
         answers={choices.advances}
         onChange={advances => change({ advances })}
       />
+      {questions.finalTotals && (
+        <Card>
+          <Text variant="heading">{t('finalTotals.question')}</Text>
+          <RadioList
+            label={t('finalTotals.question')}
+            value={choices.finalTotals}
+            onChange={finalTotals => change({ finalTotals })}
+            options={FINAL_TOTALS.map(value => ({ value, label: t(`finalTotals.${value}`) }))}
+          />
+        </Card>
+      )}
       <RowGroup>
         {sheets.map(({ key, file, kind }) => (
           <ListRow

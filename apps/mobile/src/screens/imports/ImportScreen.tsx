@@ -101,6 +101,7 @@ export default function ImportScreen() {
       state === 'preview' &&
       counts.new > 0 &&
       !(questions.dateOrder && !choices.dateOrder) &&
+      !(questions.finalTotals && !choices.finalTotals) &&
       questions.advances.every(one => one.isAnswered);
     return (
       <>

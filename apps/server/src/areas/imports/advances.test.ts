@@ -70,7 +70,12 @@ test('any other advance is asked about before the import can start', async () =>
     code: 'import_needs_advances',
   });
   const [a, b] = questions.advances;
-  await (await previewImport(owner, files, { advances: { [a.key]: '101', [b.key]: null } })).run();
+  await (
+    await previewImport(owner, files, {
+      advances: { [a.key]: '101', [b.key]: null },
+      finalTotals: 'whole',
+    })
+  ).run();
   expect(await money(owner)).toEqual({ A: [1000, 0], B: [1400, 0] });
   expect((await previewImport(owner, files)).questions.advances).toEqual([]);
 });
@@ -93,7 +98,88 @@ test('an advance and its invoice may come in separate imports, in either order',
   const owner = await server.owner();
   await (await previewImport(owner, sheet(advance('A'), invoice('B', 102)))).run();
   const advances = { '1 ZF-A01': '101', '1 ZF-B01': '102' };
-  await (await previewImport(owner, sheet(invoice('A', 101), advance('B')), { advances })).run();
+  await (
+    await previewImport(owner, sheet(invoice('A', 101), advance('B')), {
+      advances,
+      finalTotals: 'whole',
+    })
+  ).run();
   expect(await money(owner)).toEqual({ A: [1000, 0], B: [1000, 0] });
   expect((await previewImport(owner, sheet(invoice('A', 103)))).questions.advances).toEqual([]);
+});
+
+const payerSheet = (...rows) => [
+  {
+    name: 'list.csv',
+    bytes: ['Číslo;Typ;Datum;Odběratel;Základ;DPH;Celkem;Stav;Datum úhrady;Popis', ...rows].join(
+      '\n',
+    ),
+  },
+];
+const ADVANCE = 'ZF-001;Záloha;1.3.2026;A;400;84;484;Uhrazeno;3.3.2026;';
+
+/** Each document's type, total and the VAT that it still declares, in crowns. */
+async function books(owner) {
+  const found = {};
+  for (const { id } of (await owner.call(documentRoutes.list)).items) {
+    const { number, type, totals } = (
+      await owner.call(documentRoutes.get, { params: { documentId: id } })
+    ).frozen;
+    found[number] = [
+      type,
+      totals.gross / 100,
+      totals.dueRates.reduce((sum, one) => sum + one.vat, 0) / 100,
+    ];
+  }
+  return found;
+}
+
+test.each([
+  ['its description', 'F-0050', 'Daňový doklad k přijaté platbě', 'Vyúčtování ZF-001'],
+  ['its series', 'DD-001', '', 'Vyúčtování ZF-001'],
+  ['the invoice that settles it', 'F-0050', '', 'Odpočet F-0050'],
+])('a tax document listed as an invoice is known by %s', async (_, number, own, final) => {
+  const owner = await server.owner({ vatPayer: true });
+  const files = payerSheet(
+    ADVANCE,
+    `${number};Faktura;3.3.2026;A;400;84;484;Uhrazeno;3.3.2026;${own}`,
+    `F-0051;Faktura;1.6.2026;A;1000;210;1210;Uhrazeno;9.6.2026;${final}`,
+  );
+  await (await previewImport(owner, files, { finalTotals: 'whole' })).run();
+  expect(await money(owner)).toEqual({ A: [1210, 0] });
+  expect(await books(owner)).toMatchObject({
+    [number]: ['paymentTax', 484, 84],
+    'F-0051': ['invoice', 1210, 126],
+  });
+  expect((await previewImport(owner, files)).counts).toMatchObject({ new: 0, bad: 0, known: 3 });
+});
+
+test('a tax document without its advance is marked', async () => {
+  const row = 'F-0050;Faktura;3.3.2026;A;400;84;484;Uhrazeno;3.3.2026;DDPP';
+  const preview = await previewImport(await server.owner(), payerSheet(row));
+  expect((await preview.records('toCheck'))[0].remark).toContain('advance invoice');
+});
+
+test('a total that may be only the rest after the advance is asked about', async () => {
+  const owner = await server.owner({ vatPayer: true });
+  const files = payerSheet(
+    ADVANCE,
+    'F-0051;Faktura;1.6.2026;A;100;21;121;Uhrazeno;9.6.2026;Doplatek ZF-001',
+  );
+  const { params, version } = await previewImport(owner, files);
+  expect(await owner.refusal(importRoutes.start, { params, body: { version } })).toMatchObject({
+    code: 'import_needs_final_totals',
+  });
+  await (await previewImport(owner, files, { finalTotals: 'rest' })).run();
+  expect(await money(owner)).toEqual({ A: [605, 0] });
+  expect(await books(owner)).toMatchObject({ 'F-0051': ['invoice', 605, 21] });
+  expect((await previewImport(owner, files)).counts).toMatchObject({ new: 0, bad: 0 });
+});
+
+test('a final invoice for nothing needs no question', async () => {
+  const owner = await server.owner();
+  const final = '11,A1,101,false,2026-04-01,A,0,paid,,,,,';
+  await (await previewImport(owner, sheet(advance('A'), final))).run();
+  expect(await money(owner)).toEqual({ A: [400, 0] });
+  expect(await books(owner)).toMatchObject({ 101: ['invoice', 400, 0] });
 });

@@ -35,7 +35,11 @@ export async function uploadImport(scope: Scope, uploads: FileContent[]): Promis
   for (const upload of uploads)
     files.push({ id: (await storeFile(scope, upload, { temporary: true })).id, name: upload.name });
   return scope.transact(async tx => {
-    const questions = { dateOrder: false, anyCompany: false, assumePaid: false, advances: [] };
+    const questions = importQuestions.parse({
+      dateOrder: false,
+      anyCompany: false,
+      assumePaid: false,
+    });
     const [row] = await tx
       .insert(imports)
       .values({
@@ -87,6 +91,8 @@ export function startImport(scope: Scope, importId: string, version: number): Pr
         throw new AppError('import_needs_date_order');
       if (importQuestions.parse(row.questions).advances.some(one => !one.isAnswered))
         throw new AppError('import_needs_advances');
+      if (row.questions.finalTotals && !row.choices.finalTotals)
+        throw new AppError('import_needs_final_totals');
       await tx
         .update(imports)
         .set({ state: 'running', userId: found(scope.actor.userId) })

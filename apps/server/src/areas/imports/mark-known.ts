@@ -1,6 +1,6 @@
 import type { NewExpense } from '@haler/contract/expenses';
 import { foldedWords, groupBy } from '@haler/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { v5 as uuidOf } from 'uuid';
 import { inChunks, type Scope } from '../../platform';
 import { documents } from '../documents/tables';
@@ -15,17 +15,25 @@ async function markDocuments(scope: Scope, records: PlannedRecord[]) {
   const all = records.flatMap(record =>
     record.planned?.kind === 'documents' ? { record, document: record.planned.document } : [],
   );
-  const saved = new Map<string, string>();
+  const saved = new Map<string, string[]>();
+  const asInvoices = new Set<string>();
   for (const numbers of inChunks([...new Set(all.map(one => one.document.number))])) {
     const { type, number, issueDate, totalGross, currency, companyId } = documents;
+    const deducted = sql`${documents.frozen} -> 'totals' ->> 'deducted'`.mapWith(Number);
     const rows = await scope.transact(tx =>
       tx
-        .select({ type, number, issueDate, totalGross, currency })
+        .select({ type, number, issueDate, totalGross, currency, deducted })
         .from(documents)
         .where(and(eq(companyId, scope.companyId), inArray(number, numbers))),
     );
-    for (const row of rows)
-      saved.set(`${row.type} ${row.number}`, `${row.issueDate} ${row.totalGross} ${row.currency}`);
+    for (const row of rows) {
+      // The source may give only the rest after an advance, and list a tax document as an invoice.
+      const facts = [row.totalGross, row.totalGross - row.deducted].map(
+        total => `${row.issueDate} ${total} ${row.currency}`,
+      );
+      saved.set(`${row.type} ${row.number}`, facts);
+      if (row.type === 'paymentTax') asInvoices.add(`invoice ${row.number} ${facts[0]}`);
+    }
   }
   for (const [key, twins] of groupBy(
     all,
@@ -50,7 +58,8 @@ async function markDocuments(scope: Scope, records: PlannedRecord[]) {
         isSettled: twins.some(one => one.record.ties.isSettled),
       };
     for (const { record, document } of twins) {
-      if (saved.has(key) ? saved.get(key) !== factsOf(record) : !agree) {
+      if (asInvoices.has(`${key} ${factsOf(record)}`)) markKnown(record);
+      else if (!(saved.get(key)?.includes(factsOf(record)) ?? agree)) {
         Object.assign(record, {
           state: 'bad',
           planned: null,

@@ -28,6 +28,23 @@ export interface Pair<T> {
   advance: T;
   invoice: T;
   amount: Minor;
+  /** The invoice's total is what was left after the advance. */
+  isRest: boolean;
+  /** The source had deducted it itself. */
+  isStated: boolean;
+}
+
+/** What it shows as paid, or as still to pay, differs from its total by exactly the advance. */
+export const isShortBy = (invoice: Sale, amount: Minor) =>
+  invoice.paid < invoice.total &&
+  (invoice.isSettled ? invoice.total - invoice.paid : invoice.paid) === amount;
+
+/** Whether an invoice's own figures show that its total leaves the advance out. Null if they cannot. */
+export function showsRest(advance: Sale, invoice: Sale): boolean | null {
+  if (invoice.total === 0) return true;
+  const isSamePayment =
+    invoice.paid === advance.paid && invoice.paidOn !== null && invoice.paidOn === advance.paidOn;
+  return isSamePayment || isShortBy(invoice, advance.paid) ? false : null;
 }
 
 /** What an advance and its invoice have in common, the surest first. */
@@ -52,7 +69,7 @@ const byDate = (a: Sale, b: Sale) => a.date.localeCompare(b.date);
 export function pairAdvances<T extends Sale>(
   paidAdvances: T[],
   allInvoices: T[],
-  answers: ImportChoices['advances'],
+  { advances: answers, finalTotals }: ImportChoices,
 ) {
   const [advances, invoices] = [[...paidAdvances].sort(byDate), [...allInvoices].sort(byDate)];
   const left = new Map(advances.map(one => [one, one.paid]));
@@ -71,10 +88,11 @@ export function pairAdvances<T extends Sale>(
         !invoice.isSaved ||
         (!advance.isSaved && leftOf(advance) === advance.paid && roomOf(invoice) >= advance.paid));
     function take(advance: T, invoice: T) {
-      const amount = Math.min(leftOf(advance), roomOf(invoice));
+      const isRest = record && (showsRest(advance, invoice) ?? finalTotals === 'rest');
+      const amount = isRest ? leftOf(advance) : Math.min(leftOf(advance), roomOf(invoice));
       left.set(advance, leftOf(advance) - amount);
-      room.set(invoice, roomOf(invoice) - amount);
-      if (record) pairs.push({ advance, invoice, amount });
+      if (!isRest) room.set(invoice, roomOf(invoice) - amount);
+      pairs.push({ advance, invoice, amount, isRest, isStated: !record });
     }
     function match(evidence: typeof EVIDENCE, mayPrecede = false) {
       const open = invoices.filter(one => roomOf(one) > 0);
@@ -98,7 +116,7 @@ export function pairAdvances<T extends Sale>(
   stated.match([[() => ['any'], () => ['any']]]);
 
   const roomIn = (one: T) =>
-    one.deducted > 0 || !one.mayHideAdvance ? 0 : one.isSaved ? one.paid : one.total;
+    one.deducted > 0 || !one.mayHideAdvance ? 0 : one.isSaved ? one.paid : one.total || Infinity;
   const { fits, take, match } = matcher(new Map(invoices.map(one => [one, roomIn(one)])), true);
   match(EVIDENCE.slice(0, 1), true);
   match(EVIDENCE.slice(1));

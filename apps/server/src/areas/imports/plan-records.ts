@@ -22,8 +22,9 @@ export type PlannedRecord = Pick<RecordRow, 'state' | 'kind' | 'shown' | 'remark
 export const isOfAnother = ({ ownerIco }: Found, company: Company) =>
   Boolean(ownerIco) && normalizeIco(ownerIco ?? '') !== company.ico;
 
-function doubtOf({ document, vatDoubt, isPrinted }: Found, company: Company): Remark | null {
+function doubtOf({ document, vatDoubt, rows, isPrinted }: Found, company: Company): Remark | null {
   if (isPrinted) return { code: 'import_check_pdf' };
+  if (rows) return { code: `import_rows_${rows}` };
   if (vatDoubt === 'estimated') return { code: 'import_vat_estimated' };
   const isPayer = document && vatStatusOn(company.vatHistory, document.issueDate) === 'payer';
   return vatDoubt && isPayer ? { code: 'import_vat_unknown' } : null;

@@ -24,7 +24,7 @@ export const preparePreview = defineImportJob(
     const records = await planRecords(scope, company, row.choices, found);
     await markKnownRecords(scope, records);
     const questions = {
-      advances: await deductAdvances(scope, records, row.choices.advances),
+      ...(await deductAdvances(scope, records, row.choices)),
       dateOrder:
         row.choices.dateOrder !== null ||
         found.some(one => one.problem?.code === 'table_ambiguous_date'),

@@ -30,6 +30,7 @@ export interface Found {
   problem?: Remark;
   ownerIco?: string | null;
   vatDoubt?: 'unknown' | 'estimated';
+  rows?: 'joined' | 'repeat';
   isPrinted?: boolean;
   pdfFileId?: string;
 }
