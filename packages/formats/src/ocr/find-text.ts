@@ -60,11 +60,10 @@ async function textDirection(models: OcrModels, { picture, boxes }: Look): Promi
     .slice(0, 5)
     .map(box => ({ ...box, length: Math.min(box.length, 7 * box.height) }));
   const scoreTurnedBy = async (turn: number) => {
-    let total = 0;
-    for (const box of samples) {
-      total += (await readBox(models, picture, { ...box, angle: box.angle + turn }, 0.85)).score;
-    }
-    return total / Math.max(samples.length, 1);
+    const texts = await Promise.all(
+      samples.map(box => readBox(models, picture, { ...box, angle: box.angle + turn }, 0.85)),
+    );
+    return texts.reduce((total, { score }) => total + score, 0) / Math.max(samples.length, 1);
   };
   const asItLies = await scoreTurnedBy(0);
   return asItLies < SURE && (await scoreTurnedBy(Math.PI)) > asItLies ? slope + Math.PI : slope;

@@ -17,54 +17,54 @@ const HEIGHT = 48;
 const MAX_WIDTH = 2400;
 /** The model was trained on Chinese, and is slow to see a space. */
 const SPACE_THRESHOLD = 0.06;
-const LATIN = /^[ -~\u00a3\u00a7\u00b0\u00c0-\u017f€–]$/;
 
 function brightnessAt({ data, width, height }: GreyPicture, atX: number, atY: number): number {
   const x = Math.min(Math.max(atX - 0.5, 0), width - 1.001);
   const y = Math.min(Math.max(atY - 0.5, 0), height - 1.001);
-  const [dx, dy] = [x % 1, y % 1];
-  const i = (y - dy) * width + (x - dx);
+  const dx = x - (x | 0);
+  const dy = y - (y | 0);
+  const i = (y | 0) * width + (x | 0);
   const upper = (data[i] ?? 0) * (1 - dx) + (data[i + 1] ?? 0) * dx;
   const lower = (data[i + width] ?? 0) * (1 - dx) + (data[i + width + 1] ?? 0) * dx;
   return upper * (1 - dy) + lower * dy;
 }
 
 /** The strip, level and at full contrast, which brings back faded and shadowed print. */
-function straighten(picture: GreyPicture, box: TextBox, width: number): Float32Array {
+function straighten(picture: GreyPicture, box: TextBox, width: number) {
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
   const strip = new Float32Array(width * HEIGHT);
   for (let row = 0; row < HEIGHT; row++) {
     const across = ((row + 0.5) / HEIGHT - 0.5) * box.height;
     for (let column = 0; column < width; column++) {
       const along = ((column + 0.5) / width - 0.5) * box.length;
-      const [x, y] = [box.x + along * cos - across * sin, box.y + along * sin + across * cos];
+      const x = box.x + along * cos - across * sin;
+      const y = box.y + along * sin + across * cos;
       strip[row * width + column] = brightnessAt(picture, x, y);
     }
   }
-  const sample = strip.filter((_, i) => i % 7 === 0).sort();
+  const sample = new Float32Array(Math.ceil(strip.length / 7));
+  for (let i = 0; i < sample.length; i++) sample[i] = strip[7 * i] ?? 0;
+  sample.sort();
   const [dark = 0, light = 255] = [0.01, 0.95].map(
     share => sample[Math.floor(sample.length * share)],
   );
   const range = Math.max(light - dark, 24);
   const planes = new Float32Array(3 * strip.length);
-  const scaled = strip.map(value => Math.min(Math.max((2 * (value - dark)) / range - 1, -1), 1));
-  for (const plane of [0, 1, 2]) planes.set(scaled, plane * strip.length);
+  for (let i = 0; i < strip.length; i++) {
+    strip[i] = Math.min(Math.max((2 * ((strip[i] ?? 0) - dark)) / range - 1, -1), 1);
+  }
+  for (const plane of [0, 1, 2]) planes.set(strip, plane * strip.length);
   return planes;
 }
 
-const latinClasses = new WeakMap<string[], number[]>();
-
-/** Greedy CTC decoding over the Latin part of the alphabet. */
+/** Greedy CTC decoding. */
 function decode(values: Float32Array, steps: number, alphabet: string[]): BoxText {
-  const classes =
-    latinClasses.get(alphabet) ?? alphabet.flatMap((sign, i) => (LATIN.test(sign) ? [i] : []));
-  latinClasses.set(alphabet, classes);
   const space = alphabet.length - 1;
   const signs: { sign: string; chance: number }[] = [];
   let previous = 0;
   for (let step = 0; step < steps; step++) {
     const chanceOf = (sign: number) => values[step * alphabet.length + sign] ?? 0;
-    let best = classes.reduce((most, one) => (chanceOf(one) > chanceOf(most) ? one : most), 0);
+    let best = alphabet.reduce((most, _, one) => (chanceOf(one) > chanceOf(most) ? one : most), 0);
     if (best === 0 && chanceOf(space) > SPACE_THRESHOLD) best = space;
     const last = signs.at(-1);
     if (best !== 0 && best === previous && last)

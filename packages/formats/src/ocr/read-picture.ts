@@ -1,10 +1,12 @@
 import type { PrintedPage } from '@haler/core/printed';
+import pLimit from 'p-limit';
 import type { GreyPicture } from '../pictures';
 import { findText } from './find-text';
-import { intoLines, type ReadBox } from './into-lines';
-import { ocrModels, type OcrModels } from './models';
+import { intoLines } from './into-lines';
+import type { OcrModels } from './models';
 import { readBox, SURE } from './read-box';
 import type { TextBox } from './text-boxes';
+import { OCR_THREADS } from './threads';
 
 const MAX_BOXES = 400;
 const STRETCHES = [0.85, 1.2, 0.65];
@@ -21,16 +23,16 @@ async function readCarefully(models: OcrModels, picture: GreyPicture, box: TextB
 }
 
 /** The text of a photo or scan, whichever way up it lies. Czech letters lose their marks. */
-export async function readPicture(given: GreyPicture): Promise<PrintedPage> {
-  const models = await ocrModels();
+export async function readPicture(models: OcrModels, given: GreyPicture): Promise<PrintedPage> {
   const { picture, boxes } = await findText(models, given);
-  const read: ReadBox[] = [];
-  // Of a page too dense to read whole, the top and the bottom matter most.
-  const ends = boxes.filter((_, i) => i < MAX_BOXES / 2 || i >= boxes.length - MAX_BOXES / 2);
-  for (const box of ends) {
-    if (Math.abs(box.angle) > Math.PI / 4) continue;
-    const text = await readCarefully(models, picture, box);
-    if (text.text !== '' && text.score > 0.5) read.push({ ...box, ...text });
-  }
-  return intoLines(read);
+  const level = boxes
+    // Of a page too dense to read whole, the top and the bottom matter most.
+    .filter((_, i) => i < MAX_BOXES / 2 || i >= boxes.length - MAX_BOXES / 2)
+    .filter(box => Math.abs(box.angle) <= Math.PI / 4);
+  // Each thread's next strip is cut out while it reads.
+  const read = await pLimit(2 * OCR_THREADS).map(level, async box => ({
+    ...box,
+    ...(await readCarefully(models, picture, box)),
+  }));
+  return intoLines(read.filter(({ text, score }) => text !== '' && score > 0.5));
 }

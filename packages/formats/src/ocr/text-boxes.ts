@@ -1,5 +1,5 @@
 import { editPicture, toGrey, type GreyPicture } from '../pictures';
-import type { Network } from './models';
+import type { Network } from './network';
 
 /** A strip of text: its centre, its size, and its slope in radians, clockwise. */
 export interface TextBox {
@@ -71,9 +71,12 @@ function boxAround(patch: Patch, angle: number, pixel: number): TextBox {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   let [first, last, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
   for (const { x, y } of patch) {
-    const [along, across] = [x * cos + y * sin, y * cos - x * sin];
-    [first, last] = [Math.min(first, along), Math.max(last, along)];
-    [top, bottom] = [Math.min(top, across), Math.max(bottom, across)];
+    const along = x * cos + y * sin;
+    const across = y * cos - x * sin;
+    first = Math.min(first, along);
+    last = Math.max(last, along);
+    top = Math.min(top, across);
+    bottom = Math.max(bottom, across);
   }
   const [length, height] = [last - first + pixel, bottom - top + pixel];
   const margin = (GROWTH * patch.length * pixel ** 2) / (length + height);
@@ -124,9 +127,9 @@ export async function detectTextBoxes(
   );
   const planes = new Float32Array(3 * data.length);
   CHANNELS.forEach(({ mean, deviation }, plane) => {
-    for (let i = 0; i < data.length; i++) {
-      planes[plane * data.length + i] = ((data[i] ?? 0) / 255 - mean) / deviation;
-    }
+    const scaled = Float32Array.from({ length: 256 }, (_, grey) => (grey / 255 - mean) / deviation);
+    const target = planes.subarray(plane * data.length);
+    for (let i = 0, end = data.length; i < end; i++) target[i] = scaled[data[i] ?? 0] ?? 0;
   });
   const { values } = await detect(planes, width, height);
   const [stretchX, stretchY] = [region.width / width, region.height / height];

@@ -1,10 +1,12 @@
+import { join } from 'node:path';
 import { printedText, type PrintedPage } from '@haler/core/printed';
 import { attachedIsdoc, readIsdoc, type IsdocInvoice } from '@haler/formats/isdoc-reading';
-import { readPicture } from '@haler/formats/ocr';
+import { loadOcrModels, readPicture, type OcrModels } from '@haler/formats/ocr';
 import { PaperError, paperKind } from '@haler/formats/paper';
 import { withPdf, type OpenPdf } from '@haler/formats/pdf-reading';
 import { decodePicture, READING_PIXELS, readQrCodes } from '@haler/formats/pictures';
 import { readReceipt, type Paper, type Receipt, type ReceiptContext } from '@haler/reading/receipt';
+import { ROOT, workerPath } from '../../../platform/paths';
 import { receiptFromIsdoc } from './from-isdoc';
 
 export interface ReadPaper {
@@ -18,6 +20,9 @@ const QR_PIXELS = 2_000_000;
 const MAX_SCANNED_PAGES = 4;
 /** No further page is begun after this, so that the answer comes within the app's 30 seconds. */
 const SCANNING_MS = 10_000;
+
+let loading: Promise<OcrModels> | undefined;
+const ocrModels = () => (loading ??= loadOcrModels(join(ROOT, 'dist/ocr'), workerPath('ocr')));
 
 const fromPaper = (
   paper: Paper,
@@ -40,12 +45,12 @@ const saysEverything = ({ supplierIco, doubtful }: Receipt) =>
   supplierIco !== null && doubtful.every(field => field === 'supplierName');
 
 async function readPhoto(bytes: Uint8Array, context: ReceiptContext): Promise<ReadPaper> {
-  const picture = await decodePicture(bytes);
+  const [picture, models] = await Promise.all([decodePicture(bytes), ocrModels()]);
   const qrCodes = await readQrCodes(picture);
   const fromCodes = fromPaper({ pages: [], exact: true, qrCodes }, context, 'photo');
   if (saysEverything(fromCodes.receipt)) return fromCodes;
   return fromPaper(
-    { pages: [await readPicture(picture)], exact: false, qrCodes },
+    { pages: [await readPicture(models, picture)], exact: false, qrCodes },
     context,
     'photo',
   );
@@ -68,7 +73,7 @@ async function readScan(
       done >= 2 && !read.receipt.doubtful.includes('totalGross') && read.receipt.vatRows.length > 0;
     if (settled || (saysEverything(read.receipt) && done === 0)) return read;
     if (performance.now() > deadline) break;
-    scanned[page] = await readPicture(pdf.picture(page, READING_PIXELS));
+    scanned[page] = await readPicture(await ocrModels(), pdf.picture(page, READING_PIXELS));
     read = fromPaper({ pages: scanned.filter(Boolean), exact: false, qrCodes }, context, 'pdf');
   }
   if (scanned.filter(Boolean).length === pdf.pageCount) return read;

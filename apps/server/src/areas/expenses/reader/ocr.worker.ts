@@ -1,0 +1,4 @@
+// A thread of papers.worker.ts, not a process of its own.
+import { serveNetwork } from '@haler/formats/ocr';
+
+await serveNetwork();
