@@ -1,10 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import type { DestinationStream, Logger } from 'pino';
 import type { Area } from './area';
-import { newBackupPath, writeBackup } from './backup/write-backup';
+import { upgrade } from './backup/upgrade';
 import { Clock } from './clock';
 import { Database, type Driver } from './database/database';
-import { appliedSteps, migrate, pendingSteps } from './database/migrate';
 import { openDriver } from './database/open-driver';
 import { createBlobStore, type BlobStore } from './files/blob-store';
 import { Jobs } from './jobs/jobs';
@@ -79,10 +78,7 @@ export async function openPlatform({
     },
   };
   try {
-    if ((await pendingSteps(db)).length > 0 && (await appliedSteps(db)).length > 0) {
-      await writeBackup(platform, newBackupPath(platform, 'upgrade'));
-    }
-    await migrate(db);
+    await upgrade(platform);
     await platform.jobs.open();
   } catch (error) {
     await db.close();
