@@ -55,6 +55,7 @@ export async function halerProcess(settings = {}) {
       });
       await eventually(async () => (await fetch(`${url}/healthz`)).ok, 120);
     },
+    signal: name => child.kill(name),
     async stop(signal = 'SIGKILL') {
       if (!haler.running()) return null;
       child.kill(signal);

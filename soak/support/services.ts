@@ -28,7 +28,9 @@ export async function startPostgres() {
     'UTF8',
     '--locale=C.UTF-8',
   );
-  await control('-o', `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1`, 'start');
+  const start = () =>
+    control('-o', `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1`, 'start');
+  await start();
   onTestFinished(() => control('-m', 'immediate', 'stop'));
   await run(
     'psql',
@@ -45,7 +47,11 @@ export async function startPostgres() {
   );
   return {
     env: { DATABASE_URL: `postgres://haler@127.0.0.1:${port}/haler` },
-    crash: () => control('-m', 'immediate', 'restart'),
+    async crash(meanwhile) {
+      await control('-m', 'immediate', 'stop');
+      await meanwhile?.();
+      await start();
+    },
   };
 }
 

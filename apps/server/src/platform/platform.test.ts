@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { accountRoutes } from '@haler/contract/account';
 import { MAX_FILE_BYTES, fileRoutes } from '@haler/contract/files';
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { startTestServer } from '../testing';
 import { auditLog, companies, users } from './access/tables';
 import { migrate } from './database/migrate';
@@ -16,6 +16,7 @@ import {
   keepFile,
   pragueInstant,
 } from './index';
+import { resumeQuietJobs } from './jobs/leases';
 import { createLog } from './log';
 import { readSettings } from './settings';
 
@@ -151,7 +152,44 @@ describe('jobs', () => {
     schedule: { dailyAtHour: 8 },
     run: async () => runs.push('daily'),
   });
-  platform.areas = [...platform.areas, { jobs: [flaky, daily] }];
+  let release;
+  const stalling = defineJob({
+    name: 'stalling',
+    async run() {
+      runs.push('began');
+      if (!release) await new Promise(resolve => (release = resolve));
+      runs.push('ended');
+    },
+  });
+  platform.areas = [...platform.areas, { jobs: [flaky, daily, stalling] }];
+  const quietFor = async seconds => {
+    await db.query(`update pgboss.job set started_on = now() - interval '${seconds} seconds'`);
+    await resumeQuietJobs(db);
+  };
+
+  test('that were cut off resume once they have been quiet for half a minute', async () => {
+    await jobs.enqueue(daily);
+    await db.query("update pgboss.job set state = 'active' where state = 'created'");
+    await quietFor(5);
+    await jobs.drain();
+    expect(runs).toEqual([]);
+    await quietFor(31);
+    await jobs.drain();
+    expect(runs.splice(0)).toEqual(['daily']);
+  });
+
+  test('that have only stalled are not run beside themselves', async () => {
+    await jobs.enqueue(stalling);
+    const first = jobs.drain();
+    await vi.waitUntil(() => release, 60_000);
+    await quietFor(31);
+    const second = jobs.drain();
+    const retaken = "select 1 from pgboss.job where state = 'active' and retry_count = 1";
+    await vi.waitUntil(async () => (await db.query(retaken)).length, 60_000);
+    release();
+    await Promise.all([first, second]);
+    expect(runs.splice(0)).toEqual(['began', 'ended']);
+  });
 
   test('are queued only by a commit, and tried again', async () => {
     const rolledBack = db.unrestricted(async () => {

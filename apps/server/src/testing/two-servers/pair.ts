@@ -1,6 +1,6 @@
 // Turns a test's server into two: itself, and a process that shares only PostgreSQL, the S3 store,
 // the mail server and the stand-ins with it. Requests alternate, and both take jobs.
-import { fork } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
 import { randomUUID, type KeyObject } from 'node:crypto';
 import { appendFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -46,9 +46,12 @@ const offeredBy = (platform: Platform) => ({
 });
 export type FirstServer = ReturnType<typeof offeredBy>;
 
+/** Loading the server takes longer than most test files, so a process serves one after another. */
+const idle: ChildProcess[] = [];
+
 /** `tallyFile` gets a line of how much each process did. */
 export async function preparePair(tallyFile: string) {
-  const child = fork(at('second-server.ts'), { execArgv: ['--import', 'tsx'] });
+  const child = idle.pop() ?? fork(at('second-server.ts'), { execArgv: ['--import', 'tsx'] });
   const tally = { first: 0, second: 0 };
   let pick: () => Promise<string>;
   let closeSecond: () => Promise<object>;
@@ -102,7 +105,7 @@ export async function preparePair(tallyFile: string) {
     async close(): Promise<void> {
       balancer.close();
       appendFileSync(tallyFile, `${JSON.stringify({ ...tally, ...(await closeSecond()) })}\n`);
-      child.disconnect();
+      idle.push(child.removeAllListeners('message'));
     },
   };
 }

@@ -1,7 +1,7 @@
 // The second process: the whole server, with the first one's stand-ins.
 import { createPrivateKey } from 'node:crypto';
 import type { Environment, Platform, Stop } from '../../platform';
-import { openHaler, serve } from '../../server';
+import { ALL_AREAS, openHaler, serve } from '../../server';
 import { openChannel } from './channel';
 import type { FirstServer } from './pair';
 import { steer, type Steering } from './steering';
@@ -9,6 +9,11 @@ import { steer, type Steering } from './steering';
 let platform: Platform;
 let stop: Stop;
 let jobsRun = 0;
+
+for (const job of ALL_AREAS.flatMap(area => area.jobs ?? [])) {
+  const run = job.run.bind(job);
+  job.run = (...given) => (jobsRun++, run(...given));
+}
 
 const asKey = (holder?: { privateKey: string | Buffer }) =>
   holder && { ...holder, privateKey: createPrivateKey(holder.privateKey) };
@@ -23,10 +28,7 @@ const offered = {
         system: { key: asKey(key), account: asKey(account), chain: { root } },
       } as never;
     };
-    for (const job of platform.areas.flatMap(area => area.jobs ?? [])) {
-      const run = job.run.bind(job);
-      job.run = (...given) => (jobsRun++, run(...given));
-    }
+    jobsRun = 0;
     stop = await serve(platform);
     return platform.urls.local;
   },
