@@ -1,8 +1,15 @@
 import { customerRoutes } from '@haler/contract/customers';
 import { documentRoutes } from '@haler/contract/documents';
 import { ARES } from '../apps/server/src/outside/ares/client';
-import { MADE_UP, detailsOf } from '../apps/server/src/outside/registers/made-up-subjects';
+import {
+  MADE_UP,
+  MADE_UP_ABROAD,
+  detailsOf,
+} from '../apps/server/src/outside/registers/made-up-subjects';
+import { VAT_REGISTER } from '../apps/server/src/outside/vat-register/client';
+import { VIES } from '../apps/server/src/outside/vies/client';
 import { TEST_ADDRESS } from '../apps/server/src/testing';
+import { openBooks } from '../apps/server/src/testing/books';
 import { accessFaults, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -113,6 +120,42 @@ test('the search says when the register is down, limited, garbled, slow or has t
     .toHaveLength(1);
   await expect(page.getByText('Too many businesses match')).toBeVisible();
   await expect(page.getByText('Soumrak Logistika')).toBeHidden();
+});
+
+test('with the VAT register down, a customer is filled in and its VAT status is said to be unchecked', async ({
+  page,
+  server,
+}) => {
+  (await server.standIn(VAT_REGISTER)).fault = 'down';
+  await openApp(page, await server.owner(), '/customers/new');
+  await page.getByRole('searchbox').fill(MADE_UP.unreliable.ico);
+  await expect(field(page, 'Name')).toHaveValue(MADE_UP.unreliable.name);
+  await expect(page.getByText('VAT status not checked')).toBeVisible();
+  await button(page, 'Save').click();
+  const card = page.getByTestId('register-card');
+  await expect(card).toContainText('Not known right now');
+  await expect(card).not.toContainText('with no warnings');
+});
+
+test('with VIES down, a number is not called invalid, and its invoice waits for the proof', async ({
+  page,
+  server,
+}) => {
+  const vies = await server.standIn(VIES);
+  vies.fault = 'down';
+  const dic = MADE_UP_ABROAD.german.vatNumber;
+  const owner = await server.owner({ vatPayer: true });
+  await openApp(page, owner, '/customers/new');
+  await page.getByRole('searchbox').fill(dic);
+  await expect(page.getByText('The register is not answering')).toBeVisible();
+  await expect(button(page, 'Enter details by hand')).toBeVisible();
+
+  const books = await openBooks(owner, { dic, address: { ...TEST_ADDRESS, country: 'DE' } });
+  await page.goto(`/documents/${(await books.issued()).id}`);
+  await expect(page.getByText('VIES has not answered yet')).toBeVisible();
+  vies.fault = null;
+  await server.platform.jobs.drain({ early: true });
+  await expect(page.getByText(`${dic} was valid on`)).toBeVisible({ timeout: 15_000 });
 });
 
 test('a German VAT number, which discloses no name, keeps nothing of the business filled in before', async ({

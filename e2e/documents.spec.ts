@@ -351,6 +351,20 @@ test('a credit note from a sentence asks for its invoice, and credits a part of 
   expect(await books.get(invoice)).toMatchObject({ owed: 1_000_000 });
 });
 
+test('a credit note for an invoice issued elsewhere takes its number', async ({ page, server }) => {
+  const owner = await server.owner({ vatPayer: true });
+  await openBooks(owner);
+  await openApp(page, owner);
+  await say(page, 'Credit note to invoice 20250090 for Nord Corp CZK 2,400 for translation');
+  await expect(box(page, 'Or its number')).toHaveValue('20250090');
+  await box(page, 'Or its number').fill('');
+  await expect(page.getByText('A credit note names the invoice')).toBeVisible();
+  await box(page, 'Or its number').fill('FV 90/2025');
+  await button(page, 'Issue').click();
+  await expect(button(page, 'View PDF')).toBeVisible();
+  await expect(page.getByText('FV 90/2025')).toBeVisible();
+});
+
 test('currency, rate and VAT treatment are the user’s to change', async ({ page, server }) => {
   const owner = await server.owner({ vatPayer: true });
   const books = await openBooks(owner);

@@ -101,7 +101,7 @@ export function composeDocument(sources: Sources): {
   choice: TreatmentChoice;
 } {
   const { id, content, company, customer, original = null } = sources;
-  const { type } = content;
+  const { type, originalNumber } = content;
   const corrected = type === 'credit' ? original : null;
   const dates = datesOf(content, sources.today);
   const vatStatus =
@@ -136,6 +136,7 @@ export function composeDocument(sources: Sources): {
     account: account && asksForPayment(type) ? { iban: account.iban, bic: account.bic } : null,
     variableSymbol: content.variableSymbol,
     original: original && originalOf(original),
+    ...(type === 'credit' && !original && originalNumber && { originalNumber }),
     reason: (type === 'credit' && content.reason) || null,
     orderNumber: content.orderNumber || null,
     intro: content.intro || null,

@@ -79,6 +79,8 @@ export const draftContent = z.object({
   reason: auto(text(500)),
   /** A credit note's original, or the document that this one was made from. */
   relatedDocId: auto(id),
+  /** The number of a credit note's original where that is not in Haler. */
+  originalNumber: text(60).nullish(),
   /** The advance invoices that an invoice deducts. */
   advanceIds: z.array(id).max(50).default([]),
 });

@@ -141,10 +141,22 @@ export const PROBLEM_TEXTS: Record<ProblemCode, Translated> = {
     ru: 'В кредит-ноте нужно указать причину. Добавьте её.',
   },
   original_missing: {
-    en: 'This credit note is tied to no invoice. Make it from the invoice, or name that invoice in the reason.',
-    cs: 'Dobropis není spojen s žádnou fakturou. Vytvořte ho z faktury, nebo její číslo uveďte v důvodu opravy.',
-    uk: 'Кредит-нота не пов’язана з рахунком. Створіть її з рахунку або вкажіть його номер у причині.',
-    ru: 'Кредит-нота не связана со счётом. Создайте её из счёта или укажите его номер в причине.',
+    en: 'A credit note names the invoice that it corrects. Choose it, or type its number if it was issued elsewhere.',
+    cs: 'Dobropis uvádí fakturu, kterou opravuje. Vyberte ji, nebo napište její číslo, pokud byla vystavena jinde.',
+    uk: 'У кредит-ноті зазначають рахунок, який вона виправляє. Виберіть його або введіть номер, якщо його виставлено деінде.',
+    ru: 'В кредит-ноте указывают счёт, который она исправляет. Выберите его или введите номер, если он выставлен в другом месте.',
+  },
+  original_not_tied: {
+    en: 'The document with this number is in Haler. Choose it, or open it and make the credit note there, so that the two are set against each other.',
+    cs: 'Doklad s tímto číslem je v Haleru. Vyberte ho, nebo ho otevřete a vytvořte dobropis z něj, aby se vzájemně započetly.',
+    uk: 'Документ із цим номером є в Haler. Виберіть його або відкрийте та створіть кредит-ноту з нього, щоб їх було взаємно зараховано.',
+    ru: 'Документ с этим номером есть в Haler. Выберите его или откройте и создайте кредит-ноту из него, чтобы они были взаимно зачтены.',
+  },
+  original_rate_unknown: {
+    en: 'A credit note takes the exchange rate of the invoice that it corrects. Enter that rate.',
+    cs: 'Pro dobropis platí kurz opravované faktury. Zadejte ho.',
+    uk: 'Для кредит-ноти діє курс рахунку, який вона виправляє. Введіть цей курс.',
+    ru: 'Для кредит-ноты действует курс исправляемого счёта. Введите этот курс.',
   },
   exempt_section_missing: {
     en: 'Choose why this is exempt from VAT; the document must say so.',

@@ -11,6 +11,7 @@ export const ONE_OCCASION = {
   variableSymbol: null,
   reason: null,
   relatedDocId: null,
+  originalNumber: undefined,
   advanceIds: [],
 } satisfies Partial<DraftContent>;
 

@@ -94,6 +94,8 @@ export const dataImport = z.object({
   kinds: z.record(z.enum(SHEET_KINDS), z.int()),
   /** New records that carry a remark. */
   toCheck: z.int(),
+  /** Once documents are imported, the number that the next invoice will get. */
+  nextNumber: z.string().nullable(),
 });
 export type DataImport = z.infer<typeof dataImport>;
 

@@ -23,6 +23,10 @@ export const isSale = ({ type, original }: Pick<FrozenDocument, 'type' | 'origin
   type === 'cashReceipt' ||
   (type === 'credit' && original?.type !== 'paymentTax');
 
+/** The number of the document that this one follows, whether or not that is in the books. */
+export const originalNumberOf = ({ original, originalNumber }: FrozenDocument) =>
+  original?.number ?? originalNumber ?? null;
+
 export const canBeCredited = (type: DocumentType) =>
   type === 'invoice' || type === 'cashReceipt' || type === 'paymentTax';
 

@@ -1,4 +1,5 @@
 import { yearOf, type Day } from '../dates';
+import { hasTaxableDate } from './kinds';
 import type { DocumentType } from './types';
 
 export interface Series {
@@ -47,6 +48,10 @@ export const formatNumber = (format: string, day: Day, counter: number) =>
 
 /** One counter per series and year of the issue date; 0 for a series that never restarts. */
 export const counterYear = (series: Series, day: Day) => (series.yearlyReset ? yearOf(day) : 0);
+
+/** No two documents that enter the books may have one number; quotes and advance invoices count apart. */
+export const sharesNumbers = (one: DocumentType, other: DocumentType) =>
+  one === other || (hasTaxableDate(one) && hasTaxableDate(other));
 
 export const defaultSymbol = (number: string) => digitsOf(number).slice(-SYMBOL_LENGTH);
 

@@ -2,7 +2,13 @@ import { isEuCountry, type Address } from '../address';
 import { addDays, daysBetween, endOfMonth, type Day } from '../dates';
 import { MAX_AMOUNT } from '../money';
 import { amountsByRate } from './freeze';
-import { SIMPLIFIED_LIMIT, asksForPayment, isTaxDocument, keepsVatRate } from './kinds';
+import {
+  SIMPLIFIED_LIMIT,
+  asksForPayment,
+  isTaxDocument,
+  keepsVatRate,
+  originalNumberOf,
+} from './kinds';
 import { czkSums } from './totals';
 import { hasForeignEuVatNumber, isEuBusiness, vatRatesOn } from './treatment';
 import type { FrozenDocument } from './types';
@@ -31,6 +37,8 @@ export interface Circumstances {
   accountCurrency?: string | null;
   /** A credit note's original, with the credit notes that it already has. */
   corrected?: readonly FrozenDocument[];
+  /** The number typed for its original is that of the customer's document in the books. */
+  originalInBooks?: boolean;
   /** An advance was paid too early for the invoice to cover, and its tax document is still a draft. */
   paymentTaxPending?: boolean;
   /** A chosen advance is deducted elsewhere, or is in another currency or of another customer. */
@@ -47,18 +55,18 @@ export interface Circumstances {
 
 interface Rule {
   fix: ProblemFix;
-  blocks: boolean;
+  blocks: (document: FrozenDocument) => boolean;
   applies: (document: FrozenDocument, circumstances: Circumstances) => unknown;
 }
 
 const blocks = (fix: ProblemFix, applies: Rule['applies']): Rule => ({
   fix,
-  blocks: true,
+  blocks: () => true,
   applies,
 });
 const warns = (fix: ProblemFix, applies: Rule['applies']): Rule => ({
   fix,
-  blocks: false,
+  blocks: () => false,
   applies,
 });
 
@@ -125,6 +133,13 @@ const RULES = {
   ),
   payment_tax_pending: blocks('openRelated', (_, books) => books.paymentTaxPending),
   advance_unusable: blocks('openRelated', (_, books) => books.advanceUnusable),
+  original_not_tied: blocks('reason', (_, books) => books.originalInBooks),
+  // §45(1): a corrective tax document states the number of its original.
+  original_missing: {
+    fix: 'reason',
+    blocks: isTaxDocument,
+    applies: d => d.type === 'credit' && !originalNumberOf(d),
+  },
 
   payer_by_law: warns(
     'editCompany',
@@ -164,7 +179,11 @@ const RULES = {
       asksForTransfer(d) && accountCurrency && accountCurrency !== d.currency,
   ),
   reason_missing: warns('reason', d => d.type === 'credit' && !d.reason),
-  original_missing: warns('reason', d => d.type === 'credit' && !d.original),
+  // §42: a correction takes the exchange rate of the supply that it corrects.
+  original_rate_unknown: warns(
+    'fxRate',
+    d => d.type === 'credit' && !d.original && isTaxDocument(d) && d.exchangeRate?.date,
+  ),
   exempt_section_missing: warns('treatment', d => d.treatment === 'exempt' && !d.exemptSection),
   vat_rate_not_in_force: warns('lines', d => {
     const inForce = vatRatesOn(d.taxableDate ?? d.issueDate);
@@ -216,4 +235,4 @@ export interface Problem {
 export const findProblems = (document: FrozenDocument, circumstances: Circumstances): Problem[] =>
   (Object.entries(RULES) as [ProblemCode, Rule][])
     .filter(([, rule]) => rule.applies(document, circumstances))
-    .map(([code, rule]) => ({ code, blocks: rule.blocks, fix: rule.fix }));
+    .map(([code, rule]) => ({ code, blocks: rule.blocks(document), fix: rule.fix }));

@@ -199,6 +199,8 @@ export interface FrozenDocument {
   /** QR Platba or EPC for `amountDue`; null when the document asks for no transfer. */
   qrPayload: string | null;
   original: OriginalDocument | null;
+  /** On a credit note with no `original`: the number of the document that it corrects, issued elsewhere. */
+  originalNumber?: string;
   /** Why a credit note was issued (§45). */
   reason: string | null;
   orderNumber: string | null;

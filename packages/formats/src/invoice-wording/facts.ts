@@ -17,6 +17,7 @@ import {
   chargesVat,
   hasTaxableDate,
   isTaxDocument,
+  originalNumberOf,
   type FrozenDocument,
   type Party,
 } from '@haler/core/documents';
@@ -65,7 +66,7 @@ export function documentFacts(document: FrozenDocument): Fact[] {
     [taxableKey, isTaxDocument(document) && day(document.taxableDate)],
     [type === 'quote' ? 'validUntil' : 'dueDate', day(document.dueDate)],
     ['paymentMethod', type !== 'quote' && label(document.paymentMethod, language)],
-    [original?.type === 'advance' ? 'advance' : 'original', original?.number],
+    [original?.type === 'advance' ? 'advance' : 'original', originalNumberOf(document)],
     ['orderNumber', document.orderNumber],
   );
 }

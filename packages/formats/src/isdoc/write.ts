@@ -1,5 +1,10 @@
 import { ibanToCzechAccount } from '@haler/core';
-import { amountDue, isTaxDocument, type FrozenDocument } from '@haler/core/documents';
+import {
+  amountDue,
+  isTaxDocument,
+  originalNumberOf,
+  type FrozenDocument,
+} from '@haler/core/documents';
 import { legalNotes } from '../invoice-wording';
 import { tag, writeXml } from '../xml';
 import { amountsOf } from './amounts';
@@ -49,14 +54,15 @@ function paymentMeans(document: FrozenDocument) {
   ]);
 }
 
-function references({ orderNumber, original, type }: FrozenDocument) {
+function references(document: FrozenDocument) {
+  const { orderNumber, original, type } = document;
   const order = [tag('SalesOrderID', ''), tag('ExternalOrderID', orderNumber)];
-  const corrected = type === 'credit' &&
-    original && [
-      tag('ID', original.number),
-      tag('IssueDate', original.issueDate),
-      tag('UUID', original.id.toUpperCase()),
-    ];
+  // Every credit note needs the reference, so one that names no original has an empty number.
+  const corrected = type === 'credit' && [
+    tag('ID', originalNumberOf(document) ?? ''),
+    original && tag('IssueDate', original.issueDate),
+    original && tag('UUID', original.id.toUpperCase()),
+  ];
   return [
     orderNumber ? tag('OrderReferences', [tag('OrderReference', order, { id: 'order' })]) : null,
     corrected &&

@@ -66,6 +66,7 @@ export function PrefillSearch({
                 : t('filled')
             }
           />
+          {card.subject?.vatStatus === null && <Banner tone="warning" message={t('pill.noVat')} />}
           <RegisterWarnings warnings={card.warnings} />
         </>
       ) : (

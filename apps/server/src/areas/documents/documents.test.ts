@@ -271,6 +271,29 @@ describe('imports and lists', () => {
     expect((await issued()).number).toBe('FV-2027/032');
   });
 
+  test('an imported number is never given again, and the next one is known beforehand', async () => {
+    const { owner, issued } = await start();
+    const next = async () =>
+      (await owner.call(routes.listSeries)).items.map(one => [one.type, one.nextNumber]);
+    await issued();
+    const [, credit] = await importDocuments(await owner.scope(), [
+      source('FV2027003'),
+      source('20270002', { type: 'credit', originalNumber: 'FV2025090' }),
+    ]);
+    expect(credit.frozen).toMatchObject({ original: null, originalNumber: 'FV2025090' });
+    expect(Object.fromEntries(await next())).toMatchObject({
+      invoice: '20270003',
+      credit: 'OD3270001',
+    });
+    await owner.call(routes.saveSeries, {
+      params: { type: 'invoice' },
+      body: { format: 'FV{YYYY}{NNN}', yearlyReset: true },
+    });
+    expect((await issued()).number).toBe('FV2027002');
+    expect(Object.fromEntries(await next()).invoice).toBe('FV2027004');
+    expect((await issued()).number).toBe('FV2027004');
+  });
+
   test('search ignores diacritics, combines with filters, and pages', async () => {
     const { owner, customer, draft, issued } = await start({}, { name: 'Žďárský Ťuhýk s.r.o.' });
     const scope = await owner.scope();

@@ -1,4 +1,6 @@
-// All are emitted inside the transaction that makes the change; a listener that throws undoes it.
+// A change is told inside the transaction that makes it; a listener that throws undoes it.
+import type { Customer } from '@haler/contract/customers';
+import type { DraftProblem } from '@haler/contract/documents';
 import type { PaymentKind } from '@haler/core/documents';
 import { defineEvent } from '../../platform';
 import type { IssuedDocument, StoredPayment } from './tables';
@@ -7,6 +9,9 @@ export interface PaymentChange {
   document: IssuedDocument;
   payment: StoredPayment;
 }
+
+/** Asks what to say before this customer is invoiced. Never inside a transaction, so it may call out. */
+export const customerReviewed = defineEvent<Customer, DraftProblem[]>('draft.customer-reviewed');
 
 export const documentIssued = defineEvent<{ document: IssuedDocument }>('document.issued');
 

@@ -6,6 +6,7 @@ import {
   counterYear,
   inferSeries,
   readNumber,
+  sharesNumbers,
   type DocumentType,
 } from '@haler/core/documents';
 import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
@@ -65,7 +66,8 @@ async function continueSeries(
   added: readonly IssuedDocument[],
 ): Promise<void> {
   const { companyId } = scope;
-  let series = (await loadSeries(tx, companyId))[type];
+  const all = await loadSeries(tx, companyId);
+  let series = all[type];
   const newest = await tx
     .select({ number: documents.number, issueDate: documents.issueDate })
     .from(documents)
@@ -80,8 +82,12 @@ async function continueSeries(
     .limit(200);
   const known = [...added, ...newest.map(one => ({ ...one, number: one.number ?? '' }))];
   const theirs = inferSeries(known);
+  // Where the source numbered credit notes among its invoices, two counters would race for one row of numbers.
+  const followsInvoices =
+    type !== 'invoice' && sharesNumbers(type, 'invoice') && theirs?.format === all.invoice.format;
   if (
     theirs &&
+    !followsInvoices &&
     !(await loadCounter(tx, companyId, type, counterYear(series, scope.today()))).used
   ) {
     await storeSeries(tx, companyId, type, (series = theirs));
@@ -97,15 +103,11 @@ async function continueSeries(
 }
 
 /** Sets each credit note against its original where we have that; its refund is then the original's. */
-async function storeCredits(
-  scope: Scope,
-  tx: Tx,
-  credits: readonly (PastDocument & { originalNumber?: string | null })[],
-) {
+async function storeCredits(scope: Scope, tx: Tx, credits: readonly PastDocument[]) {
   const candidates = await loadByNumbers(
     scope,
     tx,
-    credits.flatMap(one => one.originalNumber ?? []),
+    credits.flatMap(one => one.frozen.originalNumber ?? []),
   );
   const before = new Map(
     candidates.filter(one => canBeCredited(one.type)).map(one => [one.number, one]),
@@ -113,7 +115,8 @@ async function storeCredits(
   const after = new Map<string, IssuedDocument>();
   const refunds: (Omit<Booking, 'document'> & { number: string })[] = [];
   const linked = credits.map(credit => {
-    const { frozen, content, payment, originalNumber } = credit;
+    const { content, payment } = credit;
+    const { originalNumber, ...frozen } = credit.frozen;
     const original = after.get(originalNumber ?? '') ?? before.get(originalNumber ?? '');
     if (!original || original.currency !== frozen.currency || credit.cancelled) return credit;
     const credited = original.credited - frozen.totals.payable;
@@ -168,15 +171,14 @@ export function importDocuments(
       ...new Set(fresh.flatMap(one => one.customerId ?? [])),
     ]);
     const customers = new Map(saved.map(customer => [customer.id, customer]));
-    const past = fresh.map(source => ({
-      ...freezeImported(
+    const past = fresh.map(source =>
+      freezeImported(
         source,
         company,
         source.customerId ? found(customers.get(source.customerId)) : null,
         scope.today(),
       ),
-      originalNumber: source.originalNumber,
-    }));
+    );
     const stored = [
       ...(await storeIssued(
         scope,

@@ -39,8 +39,6 @@ export interface ImportedDocument extends Omit<DraftContentInput, 'relatedDocId'
   paid?: { date: Day; amount?: Minor } | null;
   /** Voided in the source with no credit note: it keeps its number, and counts nowhere. */
   cancelled?: boolean;
-  /** The invoice that a credit note corrects. */
-  originalNumber?: string | null;
   /** The source's own PDF, already kept as a file of this company. */
   pdfFileId?: string | null;
 }

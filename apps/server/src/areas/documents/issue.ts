@@ -1,11 +1,9 @@
 import type { DocumentRow } from '@haler/contract/documents';
-import { PLAN_TERMS, type Day } from '@haler/core';
-import { defaultSymbol, findProblems, symbolKey, type ExchangeRate } from '@haler/core/documents';
-import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { PLAN_TERMS } from '@haler/core';
+import { findProblems, type ExchangeRate } from '@haler/core/documents';
 import {
   AppError,
   audit,
-  builtOnce,
   emit,
   randomToken,
   requireRoomFor,
@@ -20,48 +18,10 @@ import { addHistory } from './history';
 import { storePdf } from './pdf';
 import { resolveDraft } from './resolve-draft';
 import { contentOf, copiedColumns, isIssued, settle, toRow } from './rows';
-import { takeNumber } from './series';
+import { takeNumber } from './next-number';
 import { changeDocuments, loadStored, replaceDraft, requireIssued } from './store';
 import { invoicesThisMonth } from './sums';
-import { documents, type IssuedDocument, type StoredDocument } from './tables';
-
-const selectRivals = builtOnce(['companyId', 'number', 'key'], (tx, { companyId, number, key }) => {
-  const ours = eq(documents.companyId, companyId);
-  return tx
-    .select({ type: documents.type, number: documents.number })
-    .from(documents)
-    .where(
-      and(
-        isNotNull(documents.number),
-        or(and(ours, eq(documents.number, number)), and(ours, eq(documents.symbolKey, key))),
-      ),
-    );
-});
-
-/**
- * The next number, and the symbol that goes with it. Imports and changed formats can get in the
- * way: a number that exists is passed over, and a symbol that exists is replaced by one of its own.
- */
-async function nextNumber(
-  tx: Tx,
-  draft: StoredDocument,
-  issueDate: Day,
-): Promise<{ number: string; symbol: string }> {
-  for (let again = false; ; again = true) {
-    const number = await takeNumber(tx, draft.companyId, draft.type, issueDate, { again });
-    const symbol = defaultSymbol(number);
-    const rivals = await selectRivals(tx, {
-      companyId: draft.companyId,
-      number,
-      key: symbolKey(symbol),
-    });
-    if (rivals.some(rival => rival.type === draft.type && rival.number === number)) continue;
-    return {
-      number,
-      symbol: rivals.length > 0 ? `9${String(draft.seq).padStart(9, '0').slice(-9)}` : symbol,
-    };
-  }
-}
+import type { IssuedDocument, StoredDocument } from './tables';
 
 /** For callers that hold the lock. */
 export async function issueDraft(
@@ -81,7 +41,7 @@ export async function issueDraft(
     requireRoomFor(scope, 'invoicesPerMonth', await invoicesThisMonth(scope));
   }
 
-  const { number, symbol } = await nextNumber(tx, draft, resolved.frozen.issueDate);
+  const { number, symbol } = await takeNumber(tx, draft, resolved.frozen.issueDate);
   const frozen = resolved.freeze({
     number,
     variableSymbol: draft.type === 'quote' ? null : (content.variableSymbol ?? symbol),

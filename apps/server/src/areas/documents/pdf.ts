@@ -1,5 +1,4 @@
 import type { FrozenDocument } from '@haler/core/documents';
-import { renderInvoicePdf } from '@haler/formats/invoice-pdf';
 import { and, eq, isNull } from 'drizzle-orm';
 import { loadFile, storeFile, type FileContent, type Scope } from '../../platform';
 import { lookUpRate } from './exchange-rate';
@@ -15,6 +14,7 @@ async function render(
   publicToken: string | null,
 ): Promise<FileContent> {
   const { logoFileId } = document.looks;
+  const { renderInvoicePdf } = await import('@haler/formats/invoice-pdf');
   const bytes = await renderInvoicePdf(document, {
     logo: logoFileId ? (await loadFile(scope, logoFileId)).bytes : undefined,
     publicUrl: publicLink(scope.platform, { publicToken }) ?? undefined,

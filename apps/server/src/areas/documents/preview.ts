@@ -1,31 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { Customer } from '@haler/contract/customers';
 import {
   PROBLEM_TEXTS,
   TREATMENT_REASON_TEXTS,
   type DraftContent,
   type DraftPreview,
-  type DraftProblem,
 } from '@haler/contract/documents';
-import { warningText } from '@haler/contract/register';
 import { allowedTreatments, findProblems } from '@haler/core/documents';
-import type { Scope } from '../../platform';
-import { customerWarnings } from '../register';
+import { emit, type Scope } from '../../platform';
+import { customerReviewed } from './events';
 import { lookUpRate } from './exchange-rate';
 import { resolveDraft } from './resolve-draft';
 import { watchTurnover } from './sums';
-
-async function registerProblems(scope: Scope, customer: Customer | null): Promise<DraftProblem[]> {
-  return (customer ? await customerWarnings(scope, customer) : []).map(warning => {
-    const { title, advice } = warningText(warning, scope.actor.language);
-    return {
-      code: `register.${warning.code}`,
-      blocks: false,
-      fix: 'editCustomer',
-      text: `${title}. ${advice}`,
-    };
-  });
-}
 
 /** How a draft would be issued today. It may ask ČNB and the registers, so never inside a transaction. */
 export async function previewDraft(
@@ -45,13 +30,14 @@ export async function previewDraft(
     rateProvisional: rate?.provisional,
     payerByLawFrom,
   }).map(problem => ({ ...problem, text: PROBLEM_TEXTS[problem.code][language] }));
+  const warnings = customer ? (await emit(scope, customerReviewed, customer)).flat() : [];
   const fixed = choice.reason === 'asOriginal' || content.type === 'paymentTax';
   return {
     frozen,
     review: {
       treatmentReason: TREATMENT_REASON_TEXTS[choice.reason][language],
       allowedTreatments: fixed ? [frozen.treatment] : allowedTreatments(frozen.seller.vatStatus),
-      problems: [...problems, ...(await registerProblems(scope, customer))],
+      problems: [...problems, ...warnings],
       canIssue: !problems.some(problem => problem.blocks),
     },
   };

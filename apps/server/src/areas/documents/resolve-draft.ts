@@ -32,6 +32,21 @@ async function isSymbolOpen(tx: Tx, companyId: string, symbol: string | null): P
   return (await tx.$count(documents, same)) > 0;
 }
 
+async function isOriginalInBooks(
+  tx: Tx,
+  companyId: string,
+  number: string | undefined,
+  customerId: string | null,
+): Promise<boolean> {
+  if (!number) return false;
+  const same = await tx
+    .select({ type: documents.type, customerId: documents.customerId })
+    .from(documents)
+    .where(and(eq(documents.companyId, companyId), eq(documents.number, number)));
+  // Another program may have given the same number to someone else's invoice.
+  return same.some(one => canBeCredited(one.type) && (one.customerId ?? customerId) === customerId);
+}
+
 /** Reads all that a draft rests on. Saving, previewing and issuing share it, so they cannot disagree. */
 export async function resolveDraft(
   scope: Scope,
@@ -72,6 +87,7 @@ export async function resolveDraft(
   const circumstances: Circumstances = {
     today,
     corrected,
+    originalInBooks: await isOriginalInBooks(tx, scope.companyId, parts.originalNumber, customerId),
     accountCurrency: accountOf(company, content, parts.currency)?.currency,
     paymentTaxPending: needsTaxDocumentFirst(advances, parts.taxableDate ?? today),
     advanceUnusable: usable.length < advanceIds.length,

@@ -1,10 +1,9 @@
 import type { SeriesView } from '@haler/contract/documents';
-import { yearOf, type Day } from '@haler/core';
+import { yearOf } from '@haler/core';
 import {
   DEFAULT_SERIES,
   DOCUMENT_TYPES,
   counterYear,
-  formatNumber,
   symbolsCanClash,
   type DocumentType,
   type Series,
@@ -14,16 +13,20 @@ import {
   AppError,
   audit,
   builtOnce,
-  found,
   invalidField,
   requirePermission,
   type Scope,
   type Tx,
 } from '../../platform';
+import { firstFreeNumber } from './free-number';
 import { changeDocuments } from './store';
 import { documentCounters, documentSeries } from './tables';
 
-const COUNTER_KEY = [documentCounters.companyId, documentCounters.type, documentCounters.year];
+export const COUNTER_KEY = [
+  documentCounters.companyId,
+  documentCounters.type,
+  documentCounters.year,
+];
 
 const selectSeries = builtOnce(['companyId'], (tx, { companyId }) =>
   tx.select().from(documentSeries).where(eq(documentSeries.companyId, companyId)),
@@ -52,35 +55,6 @@ export async function storeSeries(
       target: [documentSeries.companyId, documentSeries.type],
       set: { format, yearlyReset },
     });
-}
-
-const countOne = builtOnce(['companyId', 'type', 'year', 'given'], (tx, { given, ...key }) =>
-  tx
-    .insert(documentCounters)
-    .values({ ...key, last: 1, used: true, given: 1 })
-    .onConflictDoUpdate({
-      target: COUNTER_KEY,
-      set: {
-        last: sql`${documentCounters.last} + 1`,
-        given: sql`${documentCounters.given} + ${given}`,
-        used: true,
-      },
-    })
-    .returning({ last: documentCounters.last }),
-);
-
-/** Taken inside the issuing transaction, so that a refused issue uses no number. */
-export async function takeNumber(
-  tx: Tx,
-  companyId: string,
-  type: DocumentType,
-  issueDate: Day,
-  { again = false } = {},
-): Promise<string> {
-  const series = (await loadSeries(tx, companyId))[type];
-  const year = counterYear(series, issueDate);
-  const [counter] = await countOne(tx, { companyId, type, year, given: again ? 0 : 1 });
-  return formatNumber(series.format, issueDate, found(counter).last);
 }
 
 /** Moves a counter forward, never back. */
@@ -126,7 +100,7 @@ async function describe(
     type,
     ...series,
     nextCounter: last + 1,
-    nextNumber: formatNumber(series.format, today, last + 1),
+    nextNumber: await firstFreeNumber(tx, scope.companyId, type, series.format, today, last + 1),
     canSetStart: !used,
   };
 }

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { documentRoutes as routes } from '@haler/contract/documents';
 import { todoRoutes } from '@haler/contract/todos';
-import { isPaidOnIssue, paymentFacts, totalSteps } from '@haler/formats/invoice-wording';
+import {
+  documentFacts,
+  isPaidOnIssue,
+  paymentFacts,
+  totalSteps,
+} from '@haler/formats/invoice-wording';
 import { writeIsdoc } from '@haler/formats/isdoc';
 import { describe, expect, test } from 'vitest';
 import { findOpenBySymbols, readIssued, readPayments, recordPayments } from '.';
@@ -151,6 +156,42 @@ describe('corrections and advances', () => {
       lines: [line(121000)],
     });
     expect([credit.totalNet, credit.totalGross]).toEqual([-100000, -121000]);
+  });
+
+  test('a credit note names its original, also one that was issued elsewhere', async () => {
+    const { owner, draft, issued, on } = await start({ vatPayer: true });
+    const invoice = await issued();
+    const credit = { type: 'credit', reason: 'Discount', ...net(line(10000)) };
+    for (const [originalNumber, problem] of [
+      [null, 'original_missing'],
+      [invoice.number, 'original_not_tied'],
+    ]) {
+      const refused = await draft({ ...credit, originalNumber });
+      expect(refused.review.problems[0]).toMatchObject({ code: problem, blocks: true });
+      expect(await owner.refusal(routes.issue, on(refused))).toMatchObject({
+        code: 'cannot_issue',
+      });
+    }
+    const inEuros = { ...credit, originalNumber: 'FV 7/2025', currency: 'EUR' };
+    expect(codes(await draft(inEuros))).toContain('original_rate_unknown');
+    expect(codes(await draft({ ...inEuros, fxRate: '25.1' }))).not.toContain(
+      'original_rate_unknown',
+    );
+
+    const { number, frozen, overpaid } = await issued({ ...credit, originalNumber: 'FV 7/2025' });
+    expect([number, overpaid]).toEqual(['OD3270001', 12100]);
+    expect(documentFacts(frozen).map(fact => fact.value)).toContain('FV 7/2025');
+    expect(writeIsdoc(frozen)).toMatch(
+      /<OriginalDocumentReference id="original">\s*<ID>FV 7\/2025</,
+    );
+  });
+
+  test('a non-payer is only warned of a credit note with no original', async () => {
+    const { draft } = await start();
+    expect((await draft({ type: 'credit' })).review).toMatchObject({
+      canIssue: true,
+      problems: expect.arrayContaining([expect.objectContaining({ code: 'original_missing' })]),
+    });
   });
 
   test('a duplicate keeps the time to pay, and nothing else of the occasion', async () => {

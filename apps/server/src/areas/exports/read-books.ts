@@ -2,10 +2,11 @@ import { sumBy, type Day, type Period } from '@haler/core';
 import { vatStatusOn } from '@haler/core/companies';
 import {
   DOCUMENT_TYPES,
-  hasTaxableDate,
   czkSums,
   grossOfRates,
+  hasTaxableDate,
   negateRates,
+  originalNumberOf,
   type Sums,
 } from '@haler/core/documents';
 import { inCrowns } from '@haler/core/expenses';
@@ -77,7 +78,7 @@ function fromDocument(document: IssuedDocument, paidOn: Day | null): ExportedDoc
       base: line.net,
       vat: line.vat,
     })),
-    originalNumber: type === 'credit' ? frozen.original?.number : null,
+    originalNumber: type === 'credit' ? originalNumberOf(frozen) : null,
     paid: paid === 0 ? null : { date: paidOn ?? taxableDate, amount: paid },
     isClosed: document.balance === 0,
     isCredited: document.standing === 'cancelled' && document.credited > 0,

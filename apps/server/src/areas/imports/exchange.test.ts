@@ -47,7 +47,12 @@ test('a sheet is previewed, imported once, and its series goes on', async () => 
   ]);
   expect(await listed(owner)).toEqual([]);
 
-  expect((await preview.run()).counts.imported).toBe(12);
+  const done = await preview.run();
+  expect([done.counts.imported, preview.nextNumber, done.nextNumber]).toEqual([
+    12,
+    null,
+    'FV2027-022',
+  ]);
   const documents = await listed(owner);
   expect(documents.find(one => one.number === 'FV2027-010')).toMatchObject({
     state: 'paid',

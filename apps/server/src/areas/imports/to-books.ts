@@ -98,7 +98,6 @@ export function toDocument(given: ExchangeDocument, today: Day): ImportedDocumen
     advances,
     paid,
     cancelled,
-    originalNumber,
   } = source;
   const content = {
     type,
@@ -112,13 +111,13 @@ export function toDocument(given: ExchangeDocument, today: Day): ImportedDocumen
     lines: linesOf(source),
     variableSymbol: /^\d{1,10}$/.test(source.variableSymbol ?? '') ? source.variableSymbol : null,
     orderNumber: cut(source.orderNumber, 60),
+    originalNumber: cut(source.originalNumber, 60),
   };
   validate(draftContent, content);
   return {
     ...content,
     ...validate(numbered, source),
     cancelled,
-    originalNumber,
     customer: source.party,
     totals: {
       rates,

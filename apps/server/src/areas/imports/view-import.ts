@@ -5,6 +5,7 @@ import type { SheetKind } from '@haler/core/sheets';
 import { and, count, desc, eq, gt, isNotNull } from 'drizzle-orm';
 import * as z from 'zod';
 import { found, readCursor, toPage, type Scope, type Tx } from '../../platform';
+import { listSeries } from '../documents';
 import { importRecords, imports, type ImportRow } from './tables';
 
 export const loadImport = async (tx: Tx, importId: string) =>
@@ -42,9 +43,11 @@ export function getImport(scope: Scope, importId: string): Promise<DataImport> {
     const taken = groups.filter(group => group.state === 'new' || group.state === 'imported');
     const ofKind = (wanted: SheetKind) =>
       sumBy(taken, group => (group.kind === wanted ? group.size : 0));
+    const series = row.state === 'done' && ofKind('documents') > 0 ? await listSeries(scope) : [];
     return {
       ...row,
       ...headOf(row),
+      nextNumber: series.find(one => one.type === 'invoice')?.nextNumber ?? null,
       counts: {
         new: inState('new'),
         bad: inState('bad'),

@@ -4,6 +4,7 @@ import { getCompany } from '../companies';
 import { getCustomer } from '../customers';
 import { applyChange, dismissChange, getChange } from './changes';
 import { seedRegister } from './demo';
+import { warnOnDraft } from './draft-warnings';
 import { lookUpSubject } from './look-up';
 import { partyCard } from './party-card';
 import { saveCustomerFromRegister } from './save-customer';
@@ -40,7 +41,7 @@ export const registerArea: Area = {
     ),
   ],
   jobs: [watchRegisters, forgetOldAnswers, askForProof],
-  listeners: [takeProofOnIssue],
+  listeners: [warnOnDraft, takeProofOnIssue],
   todos: registerTodos,
   demo: { order: 90, seed: seedRegister },
 };

@@ -1,4 +1,4 @@
 export { lookUpSubject } from './look-up';
 export { saveCustomerFromRegister } from './save-customer';
 export { searchRegister } from './search';
-export { customerWarnings, supplierWarnings } from './warnings';
+export { supplierWarnings } from './warnings';

@@ -74,6 +74,7 @@ export async function saveReading(
       customerId: original.customerId,
       currency: original.currency,
     });
+  else if (reading.type === 'credit') content.originalNumber = reading.originalNumber?.slice(0, 60);
 
   const origin: DraftOrigin = {
     sentence,

@@ -29,6 +29,9 @@ export function ContentCard({ frozen }: { frozen: FrozenDocument }) {
           <ValueRow label={t('vat.title')} value={t(`vat.treatments.${treatment}.name`)} />
         )}
         {orderNumber && <ValueRow label={t('fields.orderNumber')} value={orderNumber} />}
+        {frozen.originalNumber && (
+          <ValueRow label={t('fields.original')} value={frozen.originalNumber} />
+        )}
         {reason && <ValueRow label={t('fields.reason')} value={reason} />}
       </Column>
       <Divider />

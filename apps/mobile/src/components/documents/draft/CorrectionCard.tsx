@@ -26,7 +26,7 @@ export function CorrectionCard({ content, change, choosesOriginal }: Props) {
       {choosesOriginal && (
         <Select<string | null>
           label={t('fields.original')}
-          doubtful={content.relatedDocId === null}
+          doubtful={content.relatedDocId === null && !content.originalNumber}
           value={content.relatedDocId}
           options={open.map(one => ({
             value: one.id,
@@ -40,9 +40,20 @@ export function CorrectionCard({ content, change, choosesOriginal }: Props) {
           onChange={id =>
             change({
               relatedDocId: id,
+              originalNumber: null,
               customerId: open.find(one => one.id === id)?.customerId ?? null,
             })
           }
+        />
+      )}
+      {content.relatedDocId === null && (
+        <Input
+          label={t('fields.originalNumber')}
+          hint={t('draft.originalNumberHint')}
+          maxLength={60}
+          autoCapitalize="characters"
+          value={content.originalNumber ?? ''}
+          onChangeText={number => change({ originalNumber: number || null })}
         />
       )}
       <Input

@@ -2,7 +2,7 @@ import type { DraftProblem } from '@haler/contract/documents';
 import { useTranslation } from 'react-i18next';
 import { Banner, Column } from '../../common';
 
-const OWN_FIXES = ['advance_unusable', 'original_missing'] as const;
+const OWN_FIXES = ['advance_unusable', 'original_missing', 'original_not_tied'] as const;
 
 interface Props {
   problems: readonly DraftProblem[];

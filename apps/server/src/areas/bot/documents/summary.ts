@@ -1,7 +1,7 @@
 import type { BotCard } from '@haler/contract/bot';
 import { DOCUMENT_TYPE_NAMES, type DocumentDetail } from '@haler/contract/documents';
 import { formatAmount, formatDecimal } from '@haler/core';
-import { amountDue, type PricedLine } from '@haler/core/documents';
+import { amountDue, originalNumberOf, type PricedLine } from '@haler/core/documents';
 import type { Chat } from '../chat';
 import type { DocumentTask } from '../state';
 import type { TextKey } from '../texts';
@@ -40,9 +40,10 @@ export function draftCard(
   const money = (amount: number) => chat.money(amount, currency);
   const typeName = DOCUMENT_TYPE_NAMES[type][chat.language];
   const vatLabel = frozen.priceMode === 'gross' ? 'vatIncluded' : 'vatAdded';
+  const original = originalNumberOf(frozen);
   const facts = [
     frozen.customer?.name,
-    frozen.original && chat.text('toOriginal', { number: frozen.original.number }),
+    original && chat.text('toOriginal', { number: original }),
     content.issueDate && chat.text('dated', { date: chat.day(frozen.issueDate) }),
     content.taxableDate && chat.text('supplied', { date: chat.day(content.taxableDate) }),
     dueDate && chat.text(type === 'quote' ? 'validUntil' : 'due', { date: chat.day(dueDate) }),
