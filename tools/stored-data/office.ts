@@ -1,4 +1,5 @@
 import { dataBoxRoutes } from '@haler/contract/data-box';
+import { expenseRoutes } from '@haler/contract/expenses';
 import { ledgerRoutes } from '@haler/contract/ledger';
 import { taxRoutes } from '@haler/contract/taxes';
 import { asMessage, madeUpLetters } from '../../apps/server/src/areas/data-box/made-up-letters';
@@ -38,6 +39,8 @@ export async function writeOffice(server: TestServer, owner: TestUser) {
   });
   // Reading the books posts what is not in them yet.
   await owner.call(ledgerRoutes.trialBalance);
+  // This one waits in the books' queue.
+  await owner.call(expenseRoutes.create, { body: { date: '2027-01-06', totalGross: 9900 } });
   await owner.call(taxRoutes.saveProfile, {
     body: { year: 2026, version: null, profile: { regime: 'company', activityCode: '731100' } },
   });

@@ -80,3 +80,17 @@ export const quarterPeriod = (year: number, quarter: number): Period => ({
 /** From 1 to 4. */
 export const quarterOf = (day: Day | Month) => Math.ceil(Number(day.slice(5, 7)) / 3);
 export const quarterAround = (day: Day): Period => quarterPeriod(yearOf(day), quarterOf(day));
+
+/** The whole months of a period whose ends may be open, and what is left before and after them. */
+export function splitByMonths({ from, to }: Partial<Period>) {
+  const whole: Partial<Period> = {
+    from: from && (from === startOfMonth(from) ? from : addDays(endOfMonth(from), 1)),
+    to: to && (to === endOfMonth(to) ? to : addDays(startOfMonth(to), -1)),
+  };
+  if (whole.from && whole.to && whole.from > whole.to)
+    return { whole: null, parts: [{ from, to }] };
+  const parts: Partial<Period>[] = [];
+  if (from && from !== whole.from) parts.push({ from, to: endOfMonth(from) });
+  if (to && to !== whole.to) parts.push({ from: startOfMonth(to), to });
+  return { whole, parts };
+}

@@ -9,6 +9,7 @@ export * from './clock';
 export { builtOnce } from './database/built-once';
 export { inChunks, lockKey, type Tx } from './database/database';
 export { insertRows } from './database/insert-rows';
+export { containsAll, pageOfMatches } from './database/find-matches';
 export * from './demo';
 export * from './errors';
 export * from './events';

@@ -50,6 +50,13 @@ export const ledgerErrors = {
     uk: 'Проведення вже сторновано або воно автоматичне. Автоматичне виправте в його документі.',
     ru: 'Проводка уже сторнирована или автоматическая. Автоматическую исправьте в её документе.',
   },
+  ledger_catching_up: {
+    status: 409,
+    en: 'Your records are still being posted to the books. Try again in a few minutes.',
+    cs: 'Vaše doklady se ještě účtují. Zkuste to za několik minut.',
+    uk: 'Ваші документи ще проводяться в обліку. Спробуйте за кілька хвилин.',
+    ru: 'Ваши документы ещё проводятся в учёте. Попробуйте через несколько минут.',
+  },
   ledger_rates_missing: {
     status: 409,
     en: 'Some payments wait for the Czech National Bank’s rate, so the books are incomplete. Try again later.',

@@ -1,5 +1,5 @@
 import { day, id, instant } from '@haler/contract';
-import { and, desc, inArray, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { found, readCursor, toPage, type Tx } from '../../platform';
 import { LETTER_COLUMNS, toLetterRow } from '../data-box';
@@ -23,21 +23,21 @@ async function readAcross<Row extends { companyId: string }>(
 export async function listClientDocuments(call: ListCall) {
   const { limit, cursor } = call.query;
   const after = readCursor(cursor, z.tuple([day, z.int()]));
-  const rows = await readAcross(call, (tx, ids) =>
-    tx
+  const rows = await readAcross(call, (tx, ids) => {
+    // Each client's newest come straight from an index; all of them together would have to be sorted.
+    const newest = sql`(
+      select newest.id from unnest(${`{${ids.join()}}`}::text::uuid[]) as client, lateral (
+        select id, issue_date, seq from ${documents}
+        where company_id = client and number is not null
+          ${after ? sql`and (issue_date, seq) < (${after[0]}::date, ${after[1]}::bigint)` : sql``}
+        order by issue_date desc, seq desc limit ${limit + 1}) as newest
+      order by newest.issue_date desc, newest.seq desc limit ${limit + 1})`;
+    return tx
       .select(ROW_COLUMNS)
       .from(documents)
-      .where(
-        and(
-          inArray(documents.companyId, ids),
-          isNotNull(documents.number),
-          after &&
-            sql`(${documents.issueDate}, ${documents.seq}) < (${after[0]}::date, ${after[1]}::bigint)`,
-        ),
-      )
-      .orderBy(desc(documents.issueDate), desc(documents.seq))
-      .limit(limit + 1),
-  );
+      .where(inArray(documents.id, newest))
+      .orderBy(desc(documents.issueDate), desc(documents.seq));
+  });
   const page = toPage(rows, limit, ({ row }) => [row.issueDate, row.seq]);
   const today = call.platform.clock.today();
   return {

@@ -3,7 +3,7 @@ import { daysBetween, groupBy } from '@haler/core';
 import { chooseDocument, sameAccount, type Payable } from '@haler/core/matching';
 import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { inChunks, type Scope, type Tx } from '../../platform';
+import { inChunks, insertRows, type Scope, type Tx } from '../../platform';
 import { recordPayments, type PaymentInput } from '../documents';
 import { documents, payments } from '../documents/tables';
 import { bankMatches, bankTransactions, type StoredMatch, type Transaction } from './tables';
@@ -149,7 +149,7 @@ export async function matchBySymbol(
   }
 
   await recordPayments(scope, toRecord);
-  for (const part of inChunks(matches)) await tx.insert(bankMatches).values(part);
+  await insertRows(tx, bankMatches, matches);
   await mark(
     tx,
     matches.map(one => one.transactionId),

@@ -1,5 +1,5 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { found, inChunks, lockKey, requirePermission, type Scope, type Tx } from '../../platform';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { found, insertRows, lockKey, requirePermission, type Scope, type Tx } from '../../platform';
 import { bankTransactions, type Transaction } from './tables';
 
 const { seq: _seq, ...columns } = getTableColumns(bankTransactions);
@@ -18,15 +18,10 @@ export const loadTransaction = async (tx: Tx, id: string): Promise<Transaction> 
   found((await tx.select(columns).from(bankTransactions).where(eq(bankTransactions.id, id)))[0]);
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
-const REPLACE_ALL = Object.fromEntries(
-  Object.keys(columns).map(name => [name, sql.raw(`excluded.${snakeCase(name)}`)]),
-);
+const REPLACE_ALL = Object.keys(columns)
+  .map(snakeCase)
+  .map(name => `"${name}" = excluded."${name}"`)
+  .join();
 
-export async function saveTransactions(tx: Tx, rows: readonly Transaction[]): Promise<void> {
-  for (const part of inChunks(rows)) {
-    await tx
-      .insert(bankTransactions)
-      .values(part)
-      .onConflictDoUpdate({ target: bankTransactions.id, set: REPLACE_ALL });
-  }
-}
+export const saveTransactions = (tx: Tx, rows: readonly Transaction[]) =>
+  insertRows(tx, bankTransactions, rows, `on conflict (id) do update set ${REPLACE_ALL}`);

@@ -40,6 +40,10 @@ export const bankTransactions = pgTable(
   },
   table => [
     index().on(table.companyId, table.date, table.seq),
+    index().on(table.accountId, table.date, table.seq),
+    index('bank_transactions_unmatched_index')
+      .on(table.companyId, table.date, table.seq)
+      .where(sql`amount > matched`),
     index('bank_transactions_look_index')
       .on(table.companyId, table.date)
       .where(sql`needs_look`),

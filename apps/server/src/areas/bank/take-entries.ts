@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@haler/core';
 import { BOOKING_DELAY_DAYS, findRepeats, type BankEntry } from '@haler/core/matching';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { audit, type Scope, type Tx } from '../../platform';
 import { flagReturned } from './flag-returned';
 import { matchBySymbol } from './match-by-symbol';
@@ -56,10 +56,12 @@ async function loadAround(scope: Scope, tx: Tx, arriving: Transaction[]): Promis
     addDays(first, -BOOKING_DELAY_DAYS),
     addDays(last, BOOKING_DELAY_DAYS),
   );
+  const amounts = [...new Set(arriving.map(one => one.amount))].join();
+  const sameAmount = sql`${bankTransactions.amount} = any (${`{${amounts}}`}::text::bigint[])`;
   const rows = await tx
     .select(TRANSACTION_COLUMNS)
     .from(bankTransactions)
-    .where(and(eq(bankTransactions.companyId, scope.companyId), near))
+    .where(and(eq(bankTransactions.companyId, scope.companyId), near, sameAmount))
     .orderBy(bankTransactions.seq);
   // A notice's account may be a guess, and a file filed under the wrong account must not pay twice.
   const accounts = new Set(arriving.map(one => (one.source === 'email' ? 'any' : one.accountId)));

@@ -1,7 +1,7 @@
 import { searchTerms } from '@haler/core/register';
-import { and, eq, like, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { readCursor, toPage, type Scope } from '../../platform';
+import { containsAll, pageOfMatches, readCursor, toPage, type Scope } from '../../platform';
 import { CUSTOMER_COLUMNS } from './find-customers';
 import { customers } from './tables';
 
@@ -12,20 +12,21 @@ export async function listCustomers(
   { search = '', limit, cursor }: { search?: string; limit: number; cursor?: string },
 ) {
   const after = readCursor(cursor, cursorKey);
-  const rows = await scope.transact(tx =>
-    tx
+  const order = [customers.sortKey, customers.id];
+  const rows = await scope.transact(async tx => {
+    const page = await pageOfMatches(scope, {
+      table: customers,
+      where: after && sql`(${customers.sortKey}, ${customers.id}) > (${after[0]}, ${after[1]})`,
+      ...containsAll(scope, customers, searchTerms(search)),
+      order,
+      limit: limit + 1,
+    });
+    return tx
       .select({ ...CUSTOMER_COLUMNS, sortKey: customers.sortKey })
       .from(customers)
-      .where(
-        and(
-          eq(customers.companyId, scope.companyId),
-          after && sql`(${customers.sortKey}, ${customers.id}) > (${after[0]}, ${after[1]})`,
-          // Terms are letters and digits, so none of them is a pattern.
-          ...searchTerms(search).map(term => like(customers.searchText, `%${term}%`)),
-        ),
-      )
-      .orderBy(customers.sortKey, customers.id)
-      .limit(limit + 1),
-  );
+      .where(page)
+      .orderBy(...order)
+      .limit(limit + 1);
+  });
   return toPage(rows, limit, row => [row.sortKey, row.id]);
 }

@@ -1,6 +1,7 @@
 import type { CustomerKind } from '@haler/contract/customers';
 import type { Address, DocumentLanguage, Locale } from '@haler/core';
 import type { VatStatus } from '@haler/core/companies';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { companyId } from '../../platform/access/tables';
 import { companyRows, createdAt, id, version } from '../../platform/database/columns';
@@ -36,6 +37,9 @@ export const customers = pgTable(
     unique().on(table.companyId, table.id),
     unique().on(table.companyId, table.ico, table.country),
     index().on(table.companyId, table.sortKey, table.id),
+    index('customers_search_index')
+      .using('gin', sql`search_keys(company_id, search_text)`)
+      .with({ fastupdate: false }),
     companyRows(),
   ],
 );

@@ -65,7 +65,7 @@ export const letters = pgTable(
     unique().on(table.companyId, table.sourceKey),
     index().on(table.companyId, table.receivedAt, table.id),
     index('letters_open')
-      .on(table.companyId)
+      .on(table.companyId, table.receivedAt, table.id)
       .where(sql`${table.state} <> 'done'`),
     companyRows(),
   ],

@@ -30,6 +30,7 @@ export { listSeries, saveSeries } from './series';
 export {
   byCurrency,
   invoicesThisMonth,
+  moneyReceived,
   owedTotals,
   readDailySums,
   salesByMonth,
@@ -37,6 +38,6 @@ export {
   watchTurnover,
 } from './sums';
 export { findSalesMissingVat, findUntaxedAdvances } from './vat-gaps';
-export { readVatShifts, vatInPayment } from './vat-in-payments';
+export { readVatShifts, vatInPayment, vatShare } from './vat-in-payments';
 export type { IssuedDocument, StoredDocument, StoredPayment } from './tables';
 export { undoPayment } from './undo-payment';

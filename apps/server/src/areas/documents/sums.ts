@@ -1,19 +1,18 @@
 import type { CurrencySums, DocumentScope, DocumentSummary } from '@haler/contract/documents';
 import {
-  endOfMonth,
+  makeDay,
   monthOf,
   monthPeriod,
-  startOfMonth,
+  splitByMonths,
   sumBy,
-  makeDay,
   yearOf,
   type Minor,
   type Period,
 } from '@haler/core';
 import { vatTurnoverWatch } from '@haler/core/documents';
-import { and, between, eq, gte, inArray, lte, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNull, lte, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Scope } from '../../platform';
-import { dailySums, documentSums, documents, type Measure } from './tables';
+import { dailySums, documentSums, documents, payments, type Measure } from './tables';
 
 const total = (column: SQLWrapper) => sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 
@@ -32,10 +31,12 @@ export function byCurrency<Row extends { currency: string; count: number }>(
     .filter(one => one.count > 0 || one.amount !== 0);
 }
 
-/** Whole months are read from the kept sums; a customer or a part of a month from the documents. */
-function loadGroups(scope: Scope, { type, customerId, from, to }: DocumentScope, onlyOpen = false) {
-  const kept =
-    !customerId && (!from || from === startOfMonth(from)) && (!to || to === endOfMonth(to));
+function loadGroups(
+  scope: Scope,
+  { type, customerId, from, to }: DocumentScope,
+  kept: boolean,
+  onlyOpen = false,
+) {
   const table = kept ? documentSums : documents;
   const { standing, currency, isSale } = table;
   return scope.transact(tx =>
@@ -76,13 +77,19 @@ const owedIn = (groups: Awaited<ReturnType<typeof loadGroups>>) => ({
   ),
 });
 
-export const owedTotals = async (scope: Scope) => owedIn(await loadGroups(scope, {}, true));
+export const owedTotals = async (scope: Scope) => owedIn(await loadGroups(scope, {}, true, true));
 
+/** Whole months are read from the kept sums; a customer and parts of months from the documents. */
 export async function summarizeDocuments(
   scope: Scope,
   filter: DocumentScope = {},
 ): Promise<DocumentSummary> {
-  const groups = await loadGroups(scope, filter);
+  const { whole, parts } = filter.customerId
+    ? { whole: null, parts: [filter] }
+    : splitByMonths(filter);
+  const groups = whole ? await loadGroups(scope, { ...filter, ...whole }, true) : [];
+  for (const part of parts)
+    groups.push(...(await loadGroups(scope, { ...filter, ...part }, false)));
   const issued = groups.filter(one => one.standing !== 'draft');
   // Among all types a cancelled invoice stays, because its credit note takes it away again.
   const invoiced = issued.filter(one => (filter.type ? one.standing !== 'cancelled' : one.isSale));
@@ -109,6 +116,33 @@ export const readDailySums = (scope: Scope, measures: Measure[], { from, to }: P
         and(eq(companyId, scope.companyId), inArray(measure, measures), between(day, from, to)),
       );
   });
+
+/** Payments less refunds, in the currencies that they came in. */
+export async function moneyReceived(
+  scope: Scope,
+  period: Period,
+  customerId?: string,
+): Promise<CurrencySums> {
+  if (!customerId)
+    return byCurrency(await readDailySums(scope, ['received'], period), one => one.amount);
+  const { receivedCurrency: currency, receivedAmount, kind, date, undoneAt, documentId } = payments;
+  const rows = await scope.transact(tx =>
+    tx
+      .select({ currency, amount: total(receivedAmount), count: total(sql`1`) })
+      .from(payments)
+      .innerJoin(documents, eq(documents.id, documentId))
+      .where(
+        and(
+          eq(documents.customerId, customerId),
+          between(date, period.from, period.to),
+          inArray(kind, ['payment', 'refund']),
+          isNull(undoneAt),
+        ),
+      )
+      .groupBy(currency),
+  );
+  return byCurrency(rows, one => one.amount);
+}
 
 /** `hasApplied`: the seller has registered for VAT from a later day. */
 export async function watchTurnover(scope: Scope, hasApplied = false) {

@@ -98,9 +98,12 @@ export const documents = pgTable(
     index('documents_overpaid_index')
       .on(table.companyId, table.seq)
       .where(sql`balance < 0`),
-    index('documents_eu_index')
+    index('documents_eu_services_index')
       .on(table.companyId, table.taxableDate)
-      .where(sql`frozen->>'treatment' in ('euService', 'euGoods')`),
+      .where(sql`frozen->>'treatment' = 'euService'`),
+    index('documents_eu_goods_index')
+      .on(table.companyId, table.taxableDate)
+      .where(sql`frozen->>'treatment' = 'euGoods'`),
     index('documents_sent_index')
       .on(table.companyId, table.sentAt)
       .where(sql`sent_at is not null`),

@@ -33,6 +33,8 @@ export async function findSalesMissingVat(
         and(
           eq(documents.companyId, scope.companyId),
           between(documents.taxableDate, from, to),
+          // Only so that the frozen copy of a taxed sale need not be opened.
+          eq(documents.totalVat, 0),
           sql`${documents.frozen}->>'treatment' = 'nonPayer'`,
         ),
       ),
@@ -64,6 +66,7 @@ export async function findUntaxedAdvances(
           between(payments.date, from, to),
           isNull(payments.undoneAt),
           eq(payments.kind, 'payment'),
+          eq(documents.companyId, scope.companyId),
           eq(documents.type, 'advance'),
           eq(documents.imported, false),
           ne(documents.standing, 'cancelled'),

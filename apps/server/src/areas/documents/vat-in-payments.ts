@@ -9,6 +9,9 @@ import { advanceTaxedOn } from './payment-tax';
 import { isIssued } from './rows';
 import { documents, payments, type IssuedDocument } from './tables';
 
+export const vatShare = (amount: Minor, vat: Minor, whole: Minor): Minor =>
+  whole === 0 ? 0 : scale(amount, vat * Math.sign(whole), Math.abs(whole));
+
 /** An advance is taxed by the seller's status on the day it is paid, whatever it printed. */
 export function vatInPayment(
   document: IssuedDocument,
@@ -20,8 +23,7 @@ export function vatInPayment(
     document.type === 'advance'
       ? advanceTaxedOn(document, vatHistory, day)?.totals
       : document.frozen.totals;
-  const whole = totals ? grandTotal(totals) : 0;
-  return totals && whole !== 0 ? scale(amount, totals.vat * Math.sign(whole), Math.abs(whole)) : 0;
+  return totals ? vatShare(amount, totals.vat, grandTotal(totals)) : 0;
 }
 
 export interface VatShift {
@@ -58,7 +60,12 @@ export function readVatShifts(
       .innerJoin(documents, eq(documents.id, payments.documentId))
       .innerJoin(finals, eq(finals.id, documents.deductedById))
       .where(
-        and(stands, eq(finals.companyId, scope.companyId), between(finals.taxableDate, from, to)),
+        and(
+          stands,
+          eq(documents.companyId, scope.companyId),
+          eq(documents.type, 'advance'),
+          between(finals.taxableDate, from, to),
+        ),
       );
     const moved = await tx
       .select({ payment: payments, document: documents })

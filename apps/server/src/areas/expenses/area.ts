@@ -4,12 +4,14 @@ import { handle, loadFile, type Area } from '../../platform';
 import { correctExpense, voidExpense } from './change-expense';
 import { seedExpenses } from './demo';
 import { findDuplicates, rememberedCategory } from './hints';
-import { getExpense, listExpenses, summarizeExpenses } from './list-expenses';
+import { getExpense, listExpenses } from './list-expenses';
 import { proposeExpense } from './propose-expense';
 import { getReadingQuota } from './quota';
 import { drawFile } from './reader/workers';
 import { saveExpense } from './save-expense';
 import { settleExpenseRates } from './settle-rates';
+import { summarizeExpenses } from './sums';
+import { verifyExpenses } from './verify';
 
 export const expensesArea: Area = {
   handlers: [
@@ -34,6 +36,7 @@ export const expensesArea: Area = {
     })),
   ],
   jobs: [settleExpenseRates],
+  verify: verifyExpenses,
   settings: [modelSettings],
   demo: { order: 30, seed: seedExpenses },
 };

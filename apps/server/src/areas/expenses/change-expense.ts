@@ -15,7 +15,8 @@ import {
 } from '../../platform';
 import { expenseCorrected, expenseVoided } from './events';
 import { toExpense } from './rows';
-import { expenses } from './tables';
+import { expenses, type ExpenseRow } from './tables';
+import { tallyExpenses } from './tally';
 import { rateFor, toColumns } from './to-columns';
 
 type Changes = Partial<typeof expenses.$inferInsert>;
@@ -25,12 +26,13 @@ async function lockRow(tx: Tx, id: string) {
   return found(row);
 }
 
-async function update(tx: Tx, before: Expense, changes: Changes) {
+async function update(tx: Tx, before: ExpenseRow, changes: Changes) {
   const [row] = await tx
     .update(expenses)
     .set({ ...changes, version: before.version + 1 })
     .where(eq(expenses.id, before.id))
     .returning();
+  await tallyExpenses(tx, [before], [found(row)]);
   return toExpense(found(row));
 }
 
@@ -43,8 +45,8 @@ const changedFields = (before: Expense, after: Expense) =>
       .map(field => [field, { from: before[field], to: after[field] }]),
   );
 
-async function change(scope: Scope, tx: Tx, before: Expense, changes: Changes) {
-  const after = await update(tx, before, changes);
+async function change(scope: Scope, tx: Tx, row: ExpenseRow, changes: Changes) {
+  const [before, after] = [toExpense(row), await update(tx, row, changes)];
   await audit(scope, 'expense.corrected', before.id, changedFields(before, after));
   await emit(scope, expenseCorrected, { before, after });
   return after;
@@ -58,8 +60,7 @@ export async function correctExpense(
   requirePermission(scope, 'write');
   const rate = await rateFor(scope, fields);
   return scope.transact(async tx => {
-    const row = await lockRow(tx, id);
-    const before = toExpense(row);
+    const before = await lockRow(tx, id);
     if (before.voidedAt) throw new AppError('expense_voided');
     requireVersion(before, version);
     // The original must be kept for ten years (VAT Act §35): it can be replaced but not removed.
@@ -68,8 +69,8 @@ export async function correctExpense(
       category: fields.category ?? before.category,
     };
     // The form sends the stand-in rate back with every other field, which does not make it the user's own.
-    const isSameRate = fields.fxRate === row.fxRate && fields.currency === row.currency;
-    const awaitsRate = rate.awaitsRate || (row.awaitsRate && isSameRate);
+    const isSameRate = fields.fxRate === before.fxRate && fields.currency === before.currency;
+    const awaitsRate = rate.awaitsRate || (before.awaitsRate && isSameRate);
     return change(
       scope,
       tx,
@@ -86,7 +87,7 @@ export function settleRate(
   fxRate: Decimal,
 ) {
   return scope.transact(async tx => {
-    const before = toExpense(await lockRow(tx, id));
+    const before = await lockRow(tx, id);
     if (before.version !== version) return;
     const totalCzk = inCrowns(before.totalGross, { fxRate });
     await change(scope, tx, before, {
@@ -101,8 +102,8 @@ export function settleRate(
 export function voidExpense(scope: Scope, id: string): Promise<Expense> {
   requirePermission(scope, 'write');
   return scope.transact(async tx => {
-    const before = toExpense(await lockRow(tx, id));
-    if (before.voidedAt) return before;
+    const before = await lockRow(tx, id);
+    if (before.voidedAt) return toExpense(before);
     const voided = await update(tx, before, { voidedAt: scope.platform.clock.now() });
     await audit(scope, 'expense.voided', id);
     await emit(scope, expenseVoided, voided);

@@ -14,30 +14,32 @@ function supplierOf(like: Likeness) {
   return { ico: normalizeIco(like.supplierIco ?? ''), key: supplierKeyOf(like.supplierName ?? '') };
 }
 
+/** One condition for the IČO and one for the name, as far as they are known. */
 function fromSupplier(like: Likeness) {
   const { ico, key } = supplierOf(like);
-  return or(
-    ico ? eq(expenses.supplierIco, ico) : undefined,
-    key ? eq(expenses.supplierKey, key) : undefined,
-  );
+  return [
+    ...(ico ? [eq(expenses.supplierIco, ico)] : []),
+    ...(key ? [eq(expenses.supplierKey, key)] : []),
+  ];
 }
 
 /** The category last chosen for this supplier. */
-export async function rememberedCategory(
-  scope: Scope,
-  like: Likeness,
-): Promise<ExpenseCategory | null> {
-  const supplier = fromSupplier(like);
-  if (!supplier) return null;
-  const [last] = await scope.transact(tx =>
-    tx
-      .select({ category: expenses.category })
-      .from(expenses)
-      .where(and(standing(scope), supplier))
-      .orderBy(desc(expenses.updatedAt))
-      .limit(1),
-  );
-  return last?.category ?? null;
+export function rememberedCategory(scope: Scope, like: Likeness): Promise<ExpenseCategory | null> {
+  const { category, updatedAt } = expenses;
+  return scope.transact(async tx => {
+    let last: Pick<ExpenseRow, 'category' | 'updatedAt'> | undefined;
+    // Asked apart, each is the end of an index; together they would sort all of the supplier's.
+    for (const supplier of fromSupplier(like)) {
+      const [row] = await tx
+        .select({ category, updatedAt })
+        .from(expenses)
+        .where(and(standing(scope), supplier))
+        .orderBy(desc(updatedAt))
+        .limit(1);
+      if (row && (!last || row.updatedAt > last.updatedAt)) last = row;
+    }
+    return last?.category ?? null;
+  });
 }
 
 /** Two purchases of one day and amount differ only if both name different suppliers or numbers. */
@@ -52,7 +54,7 @@ function differsFrom(like: Likeness, row: ExpenseRow): boolean {
 /** Saved expenses with the same file, the same supplier and number, or the same day and amount. */
 export function findDuplicates(scope: Scope, like: Likeness): Promise<SimilarExpense[]> {
   const { fileId, number, date, totalGross, currency, exceptId } = like;
-  const supplier = fromSupplier(like);
+  const supplier = or(...fromSupplier(like));
   return scope.transact(async tx => {
     const matching = (condition: ReturnType<typeof or>) =>
       condition

@@ -4,6 +4,7 @@ import { expenseSaved } from './events';
 import { getExpense } from './list-expenses';
 import { toExpense } from './rows';
 import { expenses } from './tables';
+import { tallyExpenses } from './tally';
 import { rateFor, toColumns } from './to-columns';
 
 /**
@@ -22,6 +23,7 @@ export async function saveExpense(scope: Scope, input: NewExpense): Promise<Expe
       .onConflictDoNothing()
       .returning();
     if (!row) return getExpense(scope, id ?? '');
+    await tallyExpenses(tx, [], [row]);
     const expense = toExpense(row);
     await audit(scope, 'expense.saved', row.id, {
       totalGross: row.totalGross,

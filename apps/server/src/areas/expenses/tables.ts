@@ -71,10 +71,30 @@ export const expenses = pgTable(
   },
   table => [
     index().on(table.companyId, table.date, table.createdAt, table.id),
-    index().on(table.companyId, table.paidDate),
+    index('expenses_category_index').on(
+      table.companyId,
+      table.category,
+      table.date,
+      table.createdAt,
+      table.id,
+    ),
+    index('expenses_unpaid_index')
+      .on(table.companyId, table.date, table.createdAt, table.id)
+      .where(sql`paid_date is null`),
+    index('expenses_voided_index')
+      .on(table.companyId, table.date, table.createdAt, table.id)
+      .where(sql`voided_at is not null`),
+    index('expenses_from_abroad_index')
+      .on(table.companyId, table.vatTreatment, table.date)
+      .where(sql`vat_treatment <> 'domestic' and voided_at is null`),
+    index('expenses_search_index')
+      .using('gin', sql`search_keys(company_id, search_text)`)
+      .with({ fastupdate: false }),
+    index().on(table.companyId, table.paidDate, table.createdAt, table.id),
+    index().on(table.companyId, table.number),
     index().on(table.companyId, table.totalGross),
-    index().on(table.companyId, table.supplierIco),
-    index().on(table.companyId, table.supplierKey),
+    index().on(table.companyId, table.supplierIco, table.updatedAt),
+    index().on(table.companyId, table.supplierKey, table.updatedAt),
     index().on(table.companyId, table.fileHash),
     index().on(table.fileId),
     index()
@@ -85,6 +105,28 @@ export const expenses = pgTable(
 );
 
 export type ExpenseRow = typeof expenses.$inferSelect;
+
+/** Kept by `tallyExpenses`, so that the donut and the chart need not read every expense. */
+export const expenseSums = pgTable(
+  'expense_sums',
+  {
+    companyId: companyId(),
+    /** Its first day. */
+    month: day().notNull(),
+    category: text().$type<ExpenseCategory>().notNull(),
+    state: text().$type<'paid' | 'unpaid' | 'voided'>().notNull(),
+    count: integer().notNull(),
+    totalCzk: money().notNull(),
+    /** The cost under each VAT status, since the company's history can be changed afterwards. */
+    payer: money().notNull(),
+    identified: money().notNull(),
+    nonPayer: money().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.companyId, table.month, table.category, table.state] }),
+    companyRows(),
+  ],
+);
 
 /** One row for each upload that was read, so that asking again after a lost answer is free. */
 export const readings = pgTable(

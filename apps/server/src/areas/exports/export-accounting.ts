@@ -6,17 +6,10 @@ import { writePohoda } from '@haler/formats/pohoda';
 import { AppError, loadFile, requireFeature, type Download, type Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { loadDocumentPdf } from '../documents';
+import { expenseRowsIn } from '../expenses';
 import { periodName, safeName, textDownload, zipDownload, type ArchiveEntry } from './downloads';
 import { csvPieces } from './export-csv';
-import {
-  booked,
-  expensesIn,
-  isVoided,
-  issuedIn,
-  readPurchases,
-  readSales,
-  type Selection,
-} from './read-books';
+import { booked, isVoided, issuedIn, readPurchases, readSales, type Selection } from './read-books';
 
 const pohoda = (scope: Scope, ico: string, period: Selection) =>
   writePohoda(ico, booked(readSales(scope, period), readPurchases(scope, period)));
@@ -48,7 +41,7 @@ async function* bundle(scope: Scope, ico: string, period: Selection): AsyncGener
       };
     }
   }
-  for await (const batch of expensesIn(scope, period)) {
+  for await (const batch of expenseRowsIn(scope, period)) {
     for (const { fileId, date, supplierName, number } of batch) {
       if (!fileId) continue;
       const { name, bytes } = await loadFile(scope, fileId);

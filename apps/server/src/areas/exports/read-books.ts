@@ -16,13 +16,14 @@ import {
   type ExchangeSums,
   type ExportedDocument,
 } from '@haler/formats/exchange';
-import { and, between, eq, inArray, isNull, max, sql } from 'drizzle-orm';
+import { and, inArray, isNull, max } from 'drizzle-orm';
 import type { Scope } from '../../platform';
 import { getCompany } from '../companies';
 import { listCustomers } from '../customers';
 import { readIssued, type IssuedDocument } from '../documents';
 import { payments } from '../documents/tables';
-import { expenses, type ExpenseRow } from '../expenses/tables';
+import { expenseRowsIn } from '../expenses';
+import type { ExpenseRow } from '../expenses/tables';
 
 const BATCH = 500;
 
@@ -178,43 +179,13 @@ function fromExpense(row: ExpenseRow): ExportedDocument {
   };
 }
 
-export async function* expensesIn(
-  scope: Scope,
-  { from, to }: Period,
-): AsyncGenerator<ExpenseRow[]> {
-  const { companyId, date, createdAt, id, voidedAt } = expenses;
-  for (let last: ExpenseRow | undefined; ;) {
-    const after =
-      last &&
-      sql`(${date}, ${createdAt}, ${id}) > (${last.date}::date, ${last.createdAt.toISOString()}::timestamptz, ${last.id}::uuid)`;
-    const rows = await scope.transact(tx =>
-      tx
-        .select()
-        .from(expenses)
-        .where(
-          and(
-            eq(companyId, scope.companyId),
-            isNull(voidedAt),
-            between(date, last?.date ?? from, to),
-            after,
-          ),
-        )
-        .orderBy(date, createdAt, id)
-        .limit(BATCH),
-    );
-    yield rows;
-    if (rows.length < BATCH) return;
-    last = rows.at(-1);
-  }
-}
-
 export async function* readPurchases(
   scope: Scope,
   period: Period,
 ): AsyncGenerator<ExportedDocument[]> {
   const { vatHistory } = await getCompany(scope);
   const claims = (row: ExpenseRow) => row.claimVat && vatStatusOn(vatHistory, row.date) === 'payer';
-  for await (const rows of expensesIn(scope, period))
+  for await (const rows of expenseRowsIn(scope, period))
     yield rows.map(row => fromExpense({ ...row, claimVat: claims(row) }));
 }
 

@@ -2,7 +2,7 @@ import { ledgerRoutes as routes } from '@haler/contract/ledger';
 import { handle, type Area } from '../../platform';
 import { findBooks, getChart, saveAccount, startBooks } from './books';
 import { closeBooks, postEntry, reverseEntry } from './by-hand';
-import { catchUp } from './catch-up';
+import { catchUp, catchUpInTurns } from './catch-up';
 import { exportReport } from './export';
 import { listEntries } from './journal';
 import { trialBalance } from './trial-balance';
@@ -32,6 +32,7 @@ export const ledgerArea: Area = {
     })),
     handle(routes.export, ({ scope, query }) => exportReport(scope, query)),
   ],
+  jobs: [catchUpInTurns],
   demo: {
     order: 73,
     async seed(world) {

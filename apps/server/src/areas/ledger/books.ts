@@ -2,7 +2,7 @@ import type { LedgerAccount } from '@haler/contract/ledger';
 import { addDays, type Day } from '@haler/core';
 import { STANDARD_CHART } from '@haler/core/ledger';
 import { eq } from 'drizzle-orm';
-import { AppError, audit, inChunks, lockKey, type Scope, type Tx } from '../../platform';
+import { AppError, audit, insertRows, lockKey, type Scope, type Tx } from '../../platform';
 import { ledgerAccounts, ledgerBooks, ledgerEntries, type Books, type StoredEntry } from './tables';
 
 export const findBooks = async (scope: Scope) =>
@@ -14,6 +14,8 @@ export const findBooks = async (scope: Scope) =>
 
 export const startBooks = (scope: Scope) =>
   scope.transact(async tx => {
+    // The triggers that queue changes hold this lock shared.
+    await lockKey(tx, `ledger-start:${scope.companyId}`);
     await tx.insert(ledgerBooks).values({ companyId: scope.companyId }).onConflictDoNothing();
     await audit(scope, 'ledger.started', null);
   });
@@ -45,15 +47,9 @@ export const changeBooks = <T>(
       return { number, date };
     };
     const result = await work(tx, post, books);
-    for (const part of inChunks(rows)) {
-      const stored = await tx
-        .insert(ledgerEntries)
-        .values(part)
-        .onConflictDoNothing({ target: ledgerEntries.id })
-        .returning({ id: ledgerEntries.id });
-      // The id belongs to another company, whose row we cannot see.
-      if (stored.length < part.length) throw new AppError('not_found');
-    }
+    const stored = await insertRows(tx, ledgerEntries, rows, 'on conflict (id) do nothing returning 1');
+    // The id belongs to another company, whose row we cannot see.
+    if (stored.length < rows.length) throw new AppError('not_found');
     if (rows.length > 0)
       await tx
         .update(ledgerBooks)

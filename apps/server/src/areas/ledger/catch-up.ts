@@ -1,136 +1,94 @@
 // The books catch up when they are read, so issuing and paying never wait for them, and records
-// from before they were started need no path of their own.
-import { isDeepStrictEqual } from 'node:util';
-import type { BankRate } from '@haler/contract/rates';
-import { addDays } from '@haler/core';
-import { reversed, type Posting, type RateOn } from '@haler/core/ledger';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { AppError, found, inChunks, type Scope } from '../../platform';
+// from before they were started need no path of their own. What takes long goes on in a job.
+import { eq } from 'drizzle-orm';
+import { AppError, defineJob, forEachCompany, found, type Scope } from '../../platform';
 import { getCompany } from '../companies';
-import { getRate } from '../rates';
-import { changeBooks, findBooks, type Post } from './books';
-import { sourcesOf, type Source } from './sources';
-import { ledgerSources, type Posted } from './tables';
+import { findBooks } from './books';
+import { forgetChanges, nextChanges, queueAllChanged } from './changes';
+import { postChanged } from './post-changed';
+import { sourcesOf, vatStamp } from './sources';
+import { ledgerBooks, type Books } from './tables';
 
-/** Never a source's own stamp, so it is looked at again. */
-const UNSETTLED = '';
+/** A reader waits this long, well within the app's time-out. */
+const READER_MS = 5000;
+/** A server that is stopping waits for the turn under way. */
+const TURN_MS = 3000;
+/** After this long with no turn, the job is taken to be lost and a reader starts another. */
+const SILENCE_MS = 5 * 60_000;
 
-const recordsOf = (scope: Scope, { kind }: Source) =>
-  and(eq(ledgerSources.companyId, scope.companyId), eq(ledgerSources.kind, kind));
-
-function findChanged(scope: Scope, source: Source, among?: string[]) {
-  const { table, only, order, stamp } = source;
-  return scope.transact(tx =>
-    tx
-      .select({ id: sql<string>`${table.id}`, stamp })
-      .from(table)
-      .leftJoin(ledgerSources, and(recordsOf(scope, source), eq(ledgerSources.sourceId, table.id)))
-      .where(
-        and(
-          eq(table.companyId, scope.companyId),
-          only,
-          among && inArray(table.id, among),
-          sql`${ledgerSources.stamp} is distinct from ${stamp}`,
-        ),
-      )
-      .orderBy(order),
+const update = (scope: Scope, values: Partial<Books>) =>
+  scope.transact(tx =>
+    tx.update(ledgerBooks).set(values).where(eq(ledgerBooks.companyId, scope.companyId)),
   );
-}
 
-/** Posts once to learn which rates are needed, and again with them. Null while one is missing. */
-async function withRates({ platform }: Scope, post: (rateOn: RateOn) => Posting[]) {
-  const needed: [currency: string, day: string][] = [];
-  const draft = post((...key) => (needed.push(key), '1'));
-  if (needed.length === 0) return { postings: draft, final: true };
-  const rates = new Map<string, BankRate>();
-  for (const [currency, day] of needed) {
-    const rate = await getRate(platform, currency, day);
-    if (!rate) return null;
-    rates.set(currency + day, rate);
-  }
-  // Until the day's own list is out, the last one stands in.
-  const recent = addDays(platform.clock.today(), -7);
-  const final = !needed.some(
-    ([currency, day]) => rates.get(currency + day)?.provisional && day > recent,
-  );
-  return { postings: post((currency, day) => found(rates.get(currency + day)).rate), final };
-}
-
-function reconcile(post: Post, sourceId: string, before: Posted[], wanted: Posting[]): Posted[] {
-  const kept = before.filter(one =>
-    wanted.some(posting => isDeepStrictEqual(posting, one.posting)),
-  );
-  for (const {
-    posting: { kind, text, lines },
-    number,
-    date,
-  } of before.filter(one => !kept.includes(one)))
-    post({ kind, text, date, sourceId, lines: reversed(lines), reverses: number });
-  return wanted.map(posting => {
-    const { key, ...entry } = posting;
-    return (
-      kept.find(one => one.posting.key === key) ?? { posting, ...post({ ...entry, sourceId }) }
-    );
+const handOver = (scope: Scope, after: number) =>
+  scope.transact(async () => {
+    const { platform, companyId } = scope;
+    await update(scope, { busyUntil: new Date(platform.clock.now().getTime() + SILENCE_MS) });
+    await platform.jobs.enqueue(catchUpInTurns, { companyId, after });
   });
-}
 
-/** Gives how many records still wait for a rate. */
-async function postChanged(
-  scope: Scope,
-  source: Source,
-  changed: { id: string; stamp: string }[],
-): Promise<number> {
-  const stamps = new Map(changed.map(({ id, stamp }) => [id, stamp]));
-  const ready: { sourceId: string; postings: Posting[]; stamp: string }[] = [];
-  for (const { id, post } of await scope.transact(tx => source.load(tx, [...stamps.keys()]))) {
-    const result = await withRates(scope, post);
-    if (result)
-      ready.push({
-        sourceId: id,
-        postings: result.postings,
-        stamp: result.final ? found(stamps.get(id)) : UNSETTLED,
-      });
+/** Gives how many records wait for a rate, or null if time ran out and the job goes on. */
+async function postQueue(scope: Scope, forMs: number, after = 0): Promise<number | null> {
+  const deadline = performance.now() + forMs;
+  const books = found(await findBooks(scope));
+  const { vatHistory } = await getCompany(scope);
+  const sources = sourcesOf(vatHistory);
+  if (books.queuedFor !== vatStamp(vatHistory)) {
+    for (const source of sources) await queueAllChanged(scope, source);
+    await update(scope, { queuedFor: vatStamp(vatHistory) });
   }
-  await changeBooks(scope, async (tx, post) => {
-    // Another reader may have posted some meanwhile, or they have changed again.
-    const still = new Map(
-      (await findChanged(scope, source, [...stamps.keys()])).map(({ id, stamp }) => [id, stamp]),
+
+  const waiting = new Set<string>();
+  let changes = await nextChanges(scope, after);
+  while (changes.length > 0) {
+    const unsettled = new Set<string>();
+    for (const source of sources) {
+      const ids = changes.filter(one => one.kind === source.kind).map(one => one.sourceId);
+      if (ids.length === 0) continue;
+      const { withoutRate, provisional } = await postChanged(scope, source, ids);
+      for (const id of withoutRate) waiting.add(id);
+      for (const id of [...withoutRate, ...provisional]) unsettled.add(id);
+    }
+    await forgetChanges(
+      scope,
+      changes.filter(one => !unsettled.has(one.sourceId)),
     );
-    const due = ready.filter(({ sourceId }) => still.get(sourceId) === stamps.get(sourceId));
-    if (due.length === 0) return;
-    const old = await tx
-      .delete(ledgerSources)
-      .where(
-        and(
-          recordsOf(scope, source),
-          inArray(
-            ledgerSources.sourceId,
-            due.map(one => one.sourceId),
-          ),
-        ),
-      )
-      .returning();
-    const before = new Map(old.map(one => [one.sourceId, one.posted]));
-    await tx.insert(ledgerSources).values(
-      due.map(({ sourceId, stamp, postings }) => ({
-        sourceId,
-        stamp,
-        companyId: scope.companyId,
-        kind: source.kind,
-        posted: reconcile(post, sourceId, before.get(sourceId) ?? [], postings),
-      })),
-    );
-  });
-  return changed.length - ready.length;
+    const { seq } = found(changes.at(-1));
+    changes = await nextChanges(scope, seq);
+    if (changes.length > 0 && performance.now() > deadline) {
+      await handOver(scope, seq);
+      return null;
+    }
+  }
+  if (books.busyUntil) await update(scope, { busyUntil: null });
+  return waiting.size;
 }
 
-/** Gives how many records wait for an exchange rate. It may ask ČNB, so never inside a transaction. */
-export async function catchUp(scope: Scope): Promise<number> {
-  if (!(await findBooks(scope))) return 0;
-  let waiting = 0;
-  for (const source of sourcesOf((await getCompany(scope)).vatHistory))
-    for (const part of inChunks(await findChanged(scope, source)))
-      waiting += await postChanged(scope, source, part);
+const alone = <T>({ platform, companyId }: Scope, work: () => Promise<T>) =>
+  platform.db.exclusively(`ledger-catch-up:${companyId}`, work);
+
+export const catchUpInTurns = defineJob<{ companyId: string; after: number }>({
+  name: 'ledger-catch-up',
+  slow: true,
+  run: (platform, { companyId, after }): Promise<void> =>
+    forEachCompany(platform, [companyId], scope =>
+      alone(scope, () => postQueue(scope, TURN_MS, after)),
+    ),
+});
+
+/**
+ * Gives how many records wait for an exchange rate, and refuses while the books are half posted.
+ * It may ask ČNB, so never inside a transaction.
+ */
+export async function catchUp(scope: Scope, forMs = READER_MS): Promise<number> {
+  const waiting = await alone(scope, async () => {
+    const books = await findBooks(scope);
+    if (!books) return 0;
+    const isBusy = books.busyUntil && books.busyUntil > scope.platform.clock.now();
+    return isBusy ? null : postQueue(scope, forMs);
+  });
+  if (waiting === null) throw new AppError('ledger_catching_up');
   return waiting;
 }
 

@@ -2,7 +2,7 @@ import { day } from '@haler/contract';
 import type { JournalFilter } from '@haler/contract/ledger';
 import { and, between, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { readCursor, toPage, type Scope } from '../../platform';
+import { pageOfMatches, readCursor, toPage, type Scope } from '../../platform';
 import { ledgerEntries as entries } from './tables';
 
 const COLUMNS = {
@@ -21,22 +21,27 @@ export async function listEntries(
   const before = readCursor(cursor, z.tuple([day, z.int32()]));
   const touches = (side: string) =>
     sql`${entries.lines} @> jsonb_build_array(jsonb_build_object(${side}::text, ${account}::text))`;
-  const rows = await scope.transact(tx =>
-    tx
+  const order = [desc(entries.date), desc(entries.number)];
+  const rows = await scope.transact(async tx => {
+    const page = await pageOfMatches(scope, {
+      table: entries,
+      where: and(
+        between(entries.date, from, to),
+        before &&
+          sql`(${entries.date}, ${entries.number}) < (${before[0]}::date, ${before[1]}::int)`,
+      ),
+      matches: account ? or(touches('debit'), touches('credit')) : undefined,
+      indexed: sql`account_keys(company_id, lines) @> array[${`${scope.companyId} ${account}`}]`,
+      order,
+      limit: limit + 1,
+    });
+    return tx
       .select(COLUMNS)
       .from(entries)
-      .where(
-        and(
-          eq(entries.companyId, scope.companyId),
-          between(entries.date, from, to),
-          account ? or(touches('debit'), touches('credit')) : undefined,
-          before &&
-            sql`(${entries.date}, ${entries.number}) < (${before[0]}::date, ${before[1]}::int)`,
-        ),
-      )
-      .orderBy(desc(entries.date), desc(entries.number))
-      .limit(limit + 1),
-  );
+      .where(page)
+      .orderBy(...order)
+      .limit(limit + 1);
+  });
   const own = rows.map(row => ({
     ...row,
     lines: row.lines.filter(line => !account || line.debit === account || line.credit === account),

@@ -1,4 +1,5 @@
-// What the books are made from. Each source's `stamp` changes whenever its postings could.
+// What the books are made from. Each source's `stamp` changes whenever its postings could,
+// and migrations/guards/ledger.sql gives its table the triggers that queue it.
 import { vatStatusOn, type VatChange } from '@haler/core/companies';
 import {
   postExpense,
@@ -77,11 +78,14 @@ const sales: Source = {
   },
 };
 
+export const vatStamp = (vatHistory: readonly VatChange[]) =>
+  sha256(JSON.stringify(vatHistory)).slice(0, 12);
+
 const purchases = (vatHistory: readonly VatChange[]): Source => ({
   kind: 'expense',
   table: expenses,
   order: expenses.date,
-  stamp: sql`concat_ws('/', ${expenses.version}, ${expenses.voidedAt} is null, ${sha256(JSON.stringify(vatHistory)).slice(0, 12)}::text)`,
+  stamp: sql`concat_ws('/', ${expenses.version}, ${expenses.voidedAt} is null, ${vatStamp(vatHistory)}::text)`,
   load: async (tx, ids) =>
     (await tx.select().from(expenses).where(inArray(expenses.id, ids)).orderBy(expenses.date)).map(
       expense => ({

@@ -1,6 +1,7 @@
 import type { EntryKind, EntryLine, Posting } from '@haler/core/ledger';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   index,
   integer,
   jsonb,
@@ -19,6 +20,10 @@ export const ledgerBooks = pgTable(
     companyId: companyId().primaryKey(),
     closedThrough: day(),
     lastNumber: integer().notNull().default(0),
+    /** The VAT history under which all older records were queued. */
+    queuedFor: text(),
+    /** Until then a job is posting a long queue, and readers are refused. */
+    busyUntil: instant(),
   },
   () => [companyRows()],
 );
@@ -55,6 +60,9 @@ export const ledgerEntries = pgTable(
   table => [
     uniqueIndex().on(table.companyId, table.number),
     index().on(table.companyId, table.date, table.number),
+    index('ledger_entries_accounts_index')
+      .using('gin', sql`account_keys(company_id, lines)`)
+      .with({ fastupdate: false }),
     uniqueIndex()
       .on(table.companyId, table.reverses)
       .where(sql`reverses is not null`),
@@ -82,4 +90,16 @@ export const ledgerSources = pgTable(
     posted: jsonb().$type<Posted[]>().notNull(),
   },
   table => [primaryKey({ columns: [table.companyId, table.kind, table.sourceId] }), companyRows()],
+);
+
+/** Records that may need posting. Rows are only added and removed, so no writer waits for the books. */
+export const ledgerChanges = pgTable(
+  'ledger_changes',
+  {
+    companyId: companyId(),
+    seq: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
+    kind: text().notNull(),
+    sourceId: uuid().notNull(),
+  },
+  table => [primaryKey({ columns: [table.companyId, table.seq] }), companyRows()],
 );

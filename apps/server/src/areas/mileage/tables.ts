@@ -56,7 +56,7 @@ export const trips = pgTable(
   },
   table => [
     index().on(table.companyId, table.date),
-    index().on(table.companyId, table.route),
+    index().on(table.companyId, table.route, table.createdAt),
     companyRows(),
   ],
 );

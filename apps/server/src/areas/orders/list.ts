@@ -69,6 +69,7 @@ export async function listOrders(
   return { items: items.map(row => toOrder(scope, row)), nextCursor };
 }
 
+const NAMED = 3;
 const TITLE: Translated = {
   en: 'Orders wait for an invoice',
   cs: 'Objednávky čekají na fakturu',
@@ -78,11 +79,17 @@ const TITLE: Translated = {
 
 export async function orderTodos(scope: Scope): Promise<Todo[]> {
   if (!planHas(scope.plan, 'orders')) return [];
-  const waiting = await select(
-    scope,
-    and(isNull(documents.number), sql`${orders.data}->>'status' = 'ready'`),
-    3,
-  );
+  const isReady = sql`${orders.data}->>'status' = 'ready'`;
+  const isDraft = and(eq(documents.companyId, scope.companyId), eq(documents.standing, 'draft'));
+  // Asked apart, each kind has an index.
+  const waiting = [
+    ...(await select(scope, and(isReady, isNull(orders.documentId)), NAMED)),
+    ...(await select(scope, and(isReady, isDraft), NAMED)),
+  ]
+    .sort(
+      (a, b) => b.order.date.localeCompare(a.order.date) || b.order.key.localeCompare(a.order.key),
+    )
+    .slice(0, NAMED);
   if (waiting.length === 0) return [];
   const reason = waiting.map(({ order }) => order.data.number).join(', ');
   return [

@@ -37,6 +37,9 @@ export const shopOrders = pgTable(
   table => [
     uniqueIndex().on(table.companyId, table.key),
     index().on(table.companyId, table.date, table.key),
+    index('shop_orders_waiting_index')
+      .on(table.companyId, table.date, table.key)
+      .where(sql`document_id is null and data->>'status' = 'ready'`),
     index()
       .on(table.documentId)
       .where(sql`document_id is not null`),

@@ -9,15 +9,13 @@ import {
   startOfMonth,
   sumBy,
 } from '@haler/core';
-import { vatStatusOn } from '@haler/core/companies';
-import { expenseFigures } from '@haler/core/expenses';
 import { sql } from 'drizzle-orm';
 import { found, type Scope, type Tx } from '../../platform';
 import { getCompany } from '../companies';
 import { customers } from '../customers/tables';
 import { byCurrency, owedTotals, readDailySums, salesByMonth } from '../documents';
 import { documentSums, documents } from '../documents/tables';
-import { readExpenses } from '../expenses';
+import { costsByMonth } from '../expenses';
 import { expenses } from '../expenses/tables';
 import { getMeters } from './meters';
 
@@ -28,18 +26,12 @@ async function getChart(scope: Scope, { vatHistory }: Company): Promise<Overview
   const from = addMonths(startOfMonth(today), 1 - CHART_MONTHS);
   const period = { from, to: endOfMonth(today) };
   const sales = await salesByMonth(scope, period);
-  const spent = (await readExpenses(scope, period)).map(expense => ({
-    month: monthOf(expense.date),
-    cost: expenseFigures(expense, vatStatusOn(vatHistory, expense.date)).cost,
-  }));
+  const costs = await costsByMonth(scope, period, vatHistory);
   return Array.from({ length: CHART_MONTHS }, (_, step) => monthOf(addMonths(from, step))).map(
     month => ({
       month,
       income: sales.find(one => one.month === month)?.amount ?? 0,
-      expenses: sumBy(
-        spent.filter(one => one.month === month),
-        one => one.cost,
-      ),
+      expenses: costs.get(month) ?? 0,
     }),
   );
 }

@@ -23,6 +23,9 @@ export const stockItems = pgTable(
   },
   table => [
     index().on(table.companyId, table.searchText, table.id),
+    index('stock_items_low_index')
+      .on(table.companyId, table.searchText)
+      .where(sql`qty::numeric < coalesce(minimum, '0')::numeric`),
     uniqueIndex()
       .on(table.companyId, table.code)
       .where(sql`code <> ''`),

@@ -10,29 +10,24 @@ import { readReceipts, sumOfSources } from './books/income';
 import { readCalendar, type CalendarEntry } from './dates';
 import { readOutdated } from './filings';
 import { flatStatus } from './flat-status';
-import { COMPANY_LINK, profileLink } from './forms/draft';
+import { COMPANY_LINK, profileLink, type FormContext, type YearBooks } from './forms/draft';
 import { blocks, draftForm } from './forms/prepare';
 import { paymentOf } from './payments';
 import { getProfile } from './profile';
-import { wordsIn, type Words } from './texts';
+import { wordsIn } from './texts';
+
+type Shared = Pick<FormContext, 'scope' | 'company' | 'words' | 'yearsRead'>;
 
 /** An amount that may still move is provisional, and gets no QR code. */
-async function amountOf(
-  scope: Scope,
-  company: Company,
-  words: Words,
-  entry: CalendarEntry,
-  form: TaxForm | null,
-) {
+async function amountOf(shared: Shared, entry: CalendarEntry, form: TaxForm | null) {
+  const { scope } = shared;
   const { period, profile, profileSaved } = entry;
   if (!form) return { amount: entry.amount, isSure: profileSaved };
   const { from, to } = periodDays(period);
   if (from > scope.today() || form === 'controlStatement' || form === 'ecList')
     return { amount: null, isSure: false };
   const draft = await draftForm({
-    scope,
-    company,
-    words,
+    ...shared,
     form,
     period,
     profile,
@@ -43,14 +38,10 @@ async function amountOf(
   return { amount: draft.figures.balance, isSure: to < scope.today() && !draft.isBalanceDoubtful };
 }
 
-async function toEvent(
-  scope: Scope,
-  company: Company,
-  words: Words,
-  entry: CalendarEntry,
-): Promise<TaxEvent> {
+async function toEvent(shared: Shared, entry: CalendarEntry): Promise<TaxEvent> {
+  const { company, words } = shared;
   const form = TAX_FORMS.find(one => one === entry.kind) ?? null;
-  const { amount, isSure } = await amountOf(scope, company, words, entry, form);
+  const { amount, isSure } = await amountOf(shared, entry, form);
   return {
     ...entry,
     form,
@@ -84,11 +75,11 @@ export async function getTaxYear(scope: Scope, year: number): Promise<TaxYear> {
   const { profile, version } = await getProfile(scope, year, company);
   const law = taxParameters(year);
 
+  const shared = { scope, company, words, yearsRead: new Map<number, YearBooks>() };
   const events: TaxEvent[] = [];
   for (const entry of await readCalendar(scope, company, [year - 1, year])) {
     const isStillOwed = entry.state === 'overdue' && year === yearOf(scope.today());
-    if (yearOf(entry.dueDate) === year || isStillOwed)
-      events.push(await toEvent(scope, company, words, entry));
+    if (yearOf(entry.dueDate) === year || isStillOwed) events.push(await toEvent(shared, entry));
   }
 
   const status =

@@ -1,7 +1,7 @@
 import { yearOf, yearPeriod, type Period } from '@haler/core';
 import { EXPENSE_CATEGORY_NAMES } from '@haler/core/expenses';
 import type { Errand } from '@haler/reading/chat';
-import { byCurrency, readPayments, summarizeDocuments } from '../../documents';
+import { moneyReceived, summarizeDocuments } from '../../documents';
 import { summarizeExpenses } from '../../expenses';
 import type { Chat } from '../chat';
 import { customerIds, namesStranger, periodText, sumsText } from './wording';
@@ -42,26 +42,9 @@ export function tellInvoiced(chat: Chat, errand: Income) {
 export function tellReceived(chat: Chat, errand: Income) {
   const period = orThisYear(chat, errand.period);
   return forEachAsked(chat, errand, async customerId => {
-    const money = [];
-    for await (const batch of readPayments(chat.scope, period)) {
-      for (const { payment, document } of batch) {
-        const counts =
-          ['payment', 'refund'].includes(payment.kind) &&
-          (!customerId || document.customerId === customerId);
-        if (counts)
-          money.push({
-            currency: payment.receivedCurrency,
-            amount: payment.receivedAmount,
-            count: 1,
-          });
-      }
-    }
     return chat.text('receivedSum', {
       period: periodText(chat, period),
-      amount: sumsText(
-        chat,
-        byCurrency(money, one => one.amount),
-      ),
+      amount: sumsText(chat, await moneyReceived(chat.scope, period, customerId)),
     });
   });
 }

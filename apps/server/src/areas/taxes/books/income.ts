@@ -3,19 +3,16 @@ import { scale, sumBy, yearPeriod, type Day, type Minor } from '@haler/core';
 import { czkSums, movesMoney } from '@haler/core/documents';
 import type { Scope } from '../../../platform';
 import { getCompany } from '../../companies';
-import {
-  readIssued,
-  readPayments,
-  readVatShifts,
-  vatInPayment,
-  type IssuedDocument,
-} from '../../documents';
+import { readVatShifts, vatInPayment, vatShare } from '../../documents';
 import { getRate } from '../../rates';
+import { readPaid, readTaxable } from './read-parts';
 
 export const sumOfSources = (sources: readonly FigureSource[]) =>
   sumBy(sources, source => source.amount);
 
-const sourceOf = (document: IssuedDocument, date: Day, amount: Minor): FigureSource => ({
+type Named = { id: string; number: string | null; customerName?: string | null };
+
+const sourceOf = (document: Named, date: Day, amount: Minor): FigureSource => ({
   link: `/documents/${document.id}`,
   title: `${document.number} ${document.customerName ?? ''}`.trim(),
   date,
@@ -39,17 +36,18 @@ export async function readReceipts(scope: Scope, year: number) {
       rates.set(key, (await getRate(scope.platform, currency, day))?.rate ?? null);
     return rates.get(key) ?? null;
   }
-  for await (const batch of readPayments(scope, yearPeriod(year))) {
-    for (const { payment, document } of batch) {
-      const { kind, date, receivedAmount, receivedCurrency } = payment;
+  for await (const batch of readPaid(scope, yearPeriod(year))) {
+    for (const payment of batch) {
+      const { kind, date, receivedAmount, receivedCurrency, advance } = payment;
       if (!movesMoney(kind)) continue;
-      const { exchangeRate } = document.frozen;
       const rate = receivedCurrency === 'CZK' ? '1' : await rateOf(receivedCurrency, date);
       const received = rate
         ? scale(receivedAmount, rate)
-        : scale(payment.amount, exchangeRate?.rate ?? (document.currency === 'CZK' ? 1 : 0));
-      const vat = vatInPayment(document, received, date, vatHistory);
-      const source = sourceOf(document, date, received - vat);
+        : scale(payment.amount, payment.documentRate ?? (payment.currency === 'CZK' ? 1 : 0));
+      const vat = advance
+        ? vatInPayment(advance, received, date, vatHistory)
+        : vatShare(received, payment.totalVat, payment.totalGross);
+      const source = sourceOf({ ...payment, id: payment.documentId }, date, received - vat);
       sources.push(source);
       if (!rate) unconverted.push(source);
     }
@@ -62,10 +60,12 @@ export async function readReceipts(scope: Scope, year: number) {
 /** A company's revenue: what it sold, paid or not. */
 export async function readSales(scope: Scope, year: number): Promise<FigureSource[]> {
   const sources: FigureSource[] = [];
-  for await (const batch of readIssued(scope, { ...yearPeriod(year), by: 'taxableDate' })) {
-    for (const document of batch.filter(one => one.isSale)) {
-      const { net, rounding } = czkSums(document.frozen.totals);
-      sources.push(sourceOf(document, document.taxableDate ?? document.issueDate, net + rounding));
+  for await (const batch of readTaxable(scope, yearPeriod(year))) {
+    for (const { frozen, date } of batch.filter(one => one.isSale)) {
+      const { net, rounding } = czkSums(frozen.totals);
+      sources.push(
+        sourceOf({ ...frozen, customerName: frozen.customer?.name }, date, net + rounding),
+      );
     }
   }
   return sources;

@@ -11,15 +11,15 @@ import {
 import { and, between, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Scope } from '../../../platform';
 import { getCompany } from '../../companies';
-import { readIssued } from '../../documents';
 import { documents } from '../../documents/tables';
 import { readExpenses } from '../../expenses';
 import { expenses } from '../../expenses/tables';
+import { readTaxable } from './read-parts';
 
 export async function readVatEntries(scope: Scope, period: Period): Promise<VatEntry[]> {
   const { vatHistory } = await getCompany(scope);
   const entries: (VatEntry | null)[] = [];
-  for await (const batch of readIssued(scope, { ...period, by: 'taxableDate' }))
+  for await (const batch of readTaxable(scope, period))
     entries.push(...batch.map(({ frozen }) => saleEntry(frozen)));
   for (const expense of await readExpenses(scope, period))
     entries.push(purchaseEntry(expense, vatStatusOn(vatHistory, expense.date)));
@@ -46,27 +46,24 @@ export const unissuedPaymentTax = (scope: Scope, { from, to }: Period) =>
       .limit(5),
   );
 
-/** Light enough for the Overview: the documents are found by an index of their own. */
+/** Light enough for the Overview: each month's first such document is found by an index of its own. */
 export function readCrossBorder(
   scope: Scope,
   { from, to }: Period,
   vatHistory: readonly VatChange[],
 ): Promise<CrossBorder> {
-  const treatment = sql<string>`${documents.frozen}->>'treatment'`;
   return scope.transact(async tx => {
-    const sales = await tx
-      .selectDistinct({
-        month: sql<Month>`to_char(${documents.taxableDate}, 'YYYY-MM')`,
-        treatment,
-      })
-      .from(documents)
-      .where(
-        and(
-          eq(documents.companyId, scope.companyId),
-          between(documents.taxableDate, from, to),
-          sql`${treatment} in ('euService', 'euGoods')`,
-        ),
-      );
+    async function sold(treatment: 'euService' | 'euGoods') {
+      const { rows } = await tx.execute<{ month: Month }>(sql`
+        select to_char(first, 'YYYY-MM') as month
+        from generate_series(date_trunc('month', ${from}::timestamp), ${to}::timestamp, '1 month') as first, lateral (
+          select from ${documents}
+          where company_id = ${scope.companyId} and frozen->>'treatment' = ${treatment}
+            and taxable_date >= greatest(first::date, ${from}::date) and taxable_date <= ${to}::date
+            and taxable_date < (first + interval '1 month')::date
+          order by taxable_date limit 1) as sale`);
+      return new Set(rows.map(row => row.month));
+    }
     const purchases = await tx
       .selectDistinct({ date: expenses.date, treatment: expenses.vatTreatment })
       .from(expenses)
@@ -79,14 +76,12 @@ export function readCrossBorder(
           ne(expenses.vatTreatment, 'domesticReverse'),
         ),
       );
-    const sold = (wanted: string) =>
-      new Set(sales.filter(one => one.treatment === wanted).map(one => one.month));
     const taxed = purchases.filter(
       one => one.treatment !== 'euGoods' || vatStatusOn(vatHistory, one.date) !== 'nonPayer',
     );
     return {
-      services: sold('euService'),
-      goods: sold('euGoods'),
+      services: await sold('euService'),
+      goods: await sold('euGoods'),
       purchases: new Set(taxed.map(one => monthOf(one.date))),
     };
   });

@@ -20,6 +20,7 @@ import {
   type DraftLine,
   type FormContext,
   type FormDraft,
+  type YearBooks,
 } from './draft';
 
 interface Year {
@@ -180,16 +181,23 @@ const PARTS = { incomeTax: incomeTaxPart, social: socialPart, health: healthPart
 export const excludedLines = ({ words }: FormContext, excluded: FigureSource[]) =>
   ifAny(plainLine(words, 'excluded', sumOfSources(excluded), words.say('howExcluded'), excluded));
 
+async function readYear(context: FormContext): Promise<YearBooks> {
+  const receipts = await readReceipts(context.scope, context.year);
+  const spending = context.profile.realExpenses
+    ? await readSpending(context, 'paidDate')
+    : { deductible: [], excluded: [], notes: [] };
+  return { ...receipts, ...spending };
+}
+
 export async function draftAnnualForm(
   context: FormContext,
   form: keyof typeof PARTS,
   law: TaxParameters,
 ): Promise<FormDraft> {
   const { scope, words, company, profile, year } = context;
-  const { sources, unconverted } = await readReceipts(scope, year);
-  const { deductible, excluded, notes } = profile.realExpenses
-    ? await readSpending(context, 'paidDate')
-    : { deductible: [], excluded: [], notes: [] };
+  const books = context.yearsRead?.get(year) ?? (await readYear(context));
+  context.yearsRead?.set(year, books);
+  const { sources, unconverted, deductible, excluded, notes } = books;
   const vatPayer = statusesIn(company.vatHistory, yearPeriod(year)).has('payer');
   const figures = annualFigures(law, profile, {
     income: sumOfSources(sources),

@@ -9,6 +9,12 @@ import { sha256, type Scope } from '../../../platform';
 import type { FiledFigures } from '../tables';
 import type { TextKey, Words } from '../texts';
 
+/** What all three annual forms are worked out from. */
+export type YearBooks = Record<
+  'sources' | 'unconverted' | 'deductible' | 'excluded',
+  FigureSource[]
+> & { notes: TaxNote[] };
+
 export interface FormContext extends FormKey {
   scope: Scope;
   company: Company;
@@ -16,6 +22,8 @@ export interface FormContext extends FormKey {
   profile: TaxProfile;
   profileSaved: boolean;
   words: Words;
+  /** Shared by the forms of one request, so that each year is read once. */
+  yearsRead?: Map<number, YearBooks>;
 }
 
 export type DraftLine = Omit<FormLine, 'traced'> & { sources?: () => FigureSource[] };
