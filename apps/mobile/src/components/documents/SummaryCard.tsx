@@ -25,14 +25,26 @@ export function SummaryCard({ summary }: { summary: DocumentSummary }) {
     <Card style={styles.card} testID="documents-summary">
       <Outer gap="xs" align={stacked ? 'stretch' : 'flex-start'}>
         {FIGURES.map(({ key, tone }, at) => (
-          <Inner key={key} gap="none" grow={!stacked} align="flex-start" justify="space-between">
+          <Inner
+            key={key}
+            gap="none"
+            grow={!stacked}
+            align="flex-start"
+            justify="space-between"
+            wrap={stacked}
+            style={styles.figure}
+          >
             <Row gap="xs">
               <Dot tone={tone} />
               <Text variant="caption" color="muted">
                 {t(`summary.${key}`)}
               </Text>
             </Row>
-            <Text variant="label" align={stacked ? 'right' : 'left'}>
+            <Text
+              variant="label"
+              align={stacked ? 'right' : 'left'}
+              style={stacked && styles.right}
+            >
               {texts[at]?.join('\n')}
             </Text>
           </Inner>
@@ -42,4 +54,8 @@ export function SummaryCard({ summary }: { summary: DocumentSummary }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.md },
+  figure: { columnGap: space.sm },
+  right: { marginLeft: 'auto' },
+});

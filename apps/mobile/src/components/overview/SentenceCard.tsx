@@ -6,7 +6,7 @@ import { MAX_SENTENCE, sentenceRoutes } from '@haler/contract/sentences';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { go, newId, useDictation, useOfflineSave } from '../../hooks';
+import { go, newId, useDictation, useIsMagnified, useOfflineSave } from '../../hooks';
 import { colors, radius, space, typography } from '../../theme';
 import { Button, HeroCard, IconButton, Text } from '../common';
 
@@ -21,6 +21,7 @@ export function SentenceCard() {
     setAskedEmpty(false);
     setSentence({ id: newId(), text: words });
   };
+  const magnified = useIsMagnified();
   const dictation = useDictation(text, write);
   const draft = useOfflineSave({ kind: 'draft', create: sentenceRoutes.draft });
 
@@ -55,8 +56,8 @@ export function SentenceCard() {
           {caption}
         </Text>
       </View>
-      <View style={[styles.box, focused && styles.focused]}>
-        <View style={styles.words}>
+      <View style={[styles.box, magnified && styles.stacked, focused && styles.focused]}>
+        <View style={[styles.words, magnified && styles.wholeWidth]}>
           {/* An unseen copy of the words gives the box its height, on phones and in browsers alike. */}
           <Text aria-hidden variant={text ? 'input' : 'body'} numberOfLines={8} style={styles.copy}>
             {text || t('sentence.example')}
@@ -126,7 +127,9 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
     backgroundColor: colors.glass,
   },
-  words: { flex: 1, minHeight: 44 },
+  words: { flexGrow: 1, flexBasis: 0, minHeight: 44 },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wholeWidth: { flexBasis: '100%' },
   copy: { opacity: 0 },
   focused: { borderColor: colors.onBrand },
   input: {
