@@ -141,6 +141,15 @@ test('figures survive a translation, or the translation is refused', () => {
   expect(restore('Pay 701 by 702 to 703.')).toBeNull();
   expect(restore('Pay 701 701 by 702 to 703, ref. 704.')).toBeNull();
   expect(restore('Pay 701 by 702 to 703, ref. 704, in 50 days.')).toBeNull();
+  expect(restore('Pay 701 by 702 to 703, ref. 704, in fifty days.')).toBeNull();
+  expect(restore('Pay 701 by 702 to 703, ref. 704.')).toBeNull();
+  expect(restore('Pay 701 by 702 to 703, ref. 704, in fifteen days.')).toContain('fifteen');
+  const long = protectFigures('Lhůta činí dvacet pět dnů.');
+  expect(['Twenty-five days.', '25 days.', 'Five days.'].map(long.restore)).toEqual([
+    'Twenty-five days.',
+    '25 days.',
+    null,
+  ]);
 });
 
 test('a title is found in text without empty lines, as a PDF gives it', () => {

@@ -18,9 +18,16 @@ const answer = z.object({
     .max(20),
 });
 
+/** Each number in digits, as an amount. "2 500" may be one number or two. */
+const numbersIn = (text: string) =>
+  [/\d+(?:[.,'’]\d+)*/g, /\d{1,3}(?:\s\d{3})+(?:[.,]\d+)?/g].flatMap(pattern =>
+    (text.match(pattern) ?? []).flatMap(number => parseAmount(number) ?? []),
+  );
+
 /**
  * Asks the operator's model, if there is one, for the customer or lines that the grammar missed.
- * Only words that are in the sentence are believed, and all that it adds is marked doubtful.
+ * Small models make up a price where none is said, so only words and numbers that are in the
+ * sentence are believed, and all that it adds is marked doubtful.
  */
 export async function fillGaps(
   platform: Platform,
@@ -30,7 +37,8 @@ export async function fillGaps(
 ): Promise<SentenceReading> {
   const { id, ico, name, candidates } = reading.customer;
   const lacksCustomer = !(id ?? ico ?? name) && candidates.length === 0;
-  const lacksLines = reading.lines.length === 0;
+  const numbers = numbersIn(text);
+  const lacksLines = reading.lines.length === 0 && numbers.length > 0;
   if (!hasModel(platform) || !(lacksCustomer || lacksLines)) return reading;
   const proposal = await askModel(platform, { instructions: INSTRUCTIONS, text, answer });
   if (!proposal?.isRequest) return reading;
@@ -45,7 +53,8 @@ export async function fillGaps(
   const lines = proposal.lines.flatMap(line => {
     const unitPrice = parseAmount(line.price);
     const qty = parseDecimal(line.qty || '1');
-    return unitPrice && qty && isSaid(line.text)
+    const isCounted = qty === '1' || numbers.some(number => number === parseAmount(line.qty));
+    return unitPrice && numbers.includes(unitPrice) && qty && isCounted && isSaid(line.text)
       ? [{ text: line.text, qty, unitPrice, unit: null, vatRate: null }]
       : [];
   });

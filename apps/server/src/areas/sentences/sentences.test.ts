@@ -96,10 +96,11 @@ test('a credit note is tied to the invoice that it names', async () => {
   });
 });
 
-test('the model is asked only for gaps, and only words of the sentence are believed', async () => {
+test('the model is asked only for gaps, and only what the sentence says is believed', async () => {
   const { say } = await business();
   const asked = model.questions.length;
   await say('Invoice Vltava Print 500 for ink');
+  await say('Invoice Vltava Print for ink');
   expect(model.questions).toHaveLength(asked);
   const line = { qty: '1', price: '2000' };
   model.reply = () => ({
@@ -108,9 +109,11 @@ test('the model is asked only for gaps, and only words of the sentence are belie
     lines: [
       { ...line, text: 'ink' },
       { ...line, text: 'gold' },
+      { ...line, text: 'ink', price: '1500' },
+      { ...line, text: 'ink', qty: '3' },
     ],
   });
-  expect(await say('Invoice Vltava Print zweitausend for ink')).toMatchObject({
+  expect(await say('Invoice Vltava Print for ink, Preis2000')).toMatchObject({
     totalGross: 200000,
     origin: { doubtful: ['lines'] },
   });

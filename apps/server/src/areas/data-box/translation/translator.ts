@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { isAbsolute, join, resolve } from 'node:path';
+import { fold } from '@haler/core';
 import { protectFigures } from '@haler/reading/letter';
 import * as z from 'zod';
-import { askModel, hasModel } from '../../../outside/model';
+import { askModel, DATA_ONLY, hasModel } from '../../../outside/model';
 import { downloadModel } from '../../../outside/model-hub';
 import { WorkerClient, defineSettings, type Platform } from '../../../platform';
 import type { translationTasks } from './engine';
@@ -35,6 +36,14 @@ const INSTRUCTIONS: Record<Direction, string> = {
   'en-cs': 'Translate the text from English into formal Czech. Copy every number and add nothing.',
 };
 
+const wordsOf = (text: string) => fold(text).match(/[a-z]+/g) ?? [];
+
+/** A small model may answer with a piece of its instructions: four words in a row give that away. */
+function repeats(instructions: string, answer: string): boolean {
+  const [told, words] = [wordsOf(instructions).join(' '), wordsOf(answer)];
+  return words.slice(3).some((_, i) => told.includes(words.slice(i, i + 4).join(' ')));
+}
+
 async function askEndpoint(platform: Platform, direction: Direction, text: string) {
   const question = {
     instructions: INSTRUCTIONS[direction],
@@ -43,7 +52,8 @@ async function askEndpoint(platform: Platform, direction: Direction, text: strin
     maxTokens: 800,
     timeoutMs: 60_000,
   };
-  return (await askModel(platform, question))?.translation ?? null;
+  const answer = (await askModel(platform, question))?.translation;
+  return answer && !repeats(`${question.instructions} ${DATA_ONLY}`, answer) ? answer : null;
 }
 
 function modelOf(platform: Platform, direction: Direction) {
@@ -89,6 +99,8 @@ export function findTranslator(platform: Platform, direction: Direction) {
       name === 'endpoint'
         ? await askEndpoint(platform, direction, masked)
         : await worker.call('translate', { folder, sentence: masked });
+    // English handed back as it is would pass its own back-translation, and be sent as Czech.
+    if (direction === 'en-cs' && answer?.trim() === masked) return null;
     return answer && restore(answer.replace(/\p{Cc}+/gu, ' '));
   };
 }
