@@ -1,113 +1,25 @@
 // Every expected figure here was worked out from the law, not taken from the program.
 import { randomUUID } from 'node:crypto';
-import { dataBoxRoutes } from '@haler/contract/data-box';
-import { documentRoutes } from '@haler/contract/documents';
-import { expenseRoutes } from '@haler/contract/expenses';
 import { mileageRoutes } from '@haler/contract/mileage';
 import { payrollRoutes } from '@haler/contract/payroll';
-import { salesRecordRoutes } from '@haler/contract/sales-records';
 import { taxRoutes } from '@haler/contract/taxes';
-import { todoRoutes } from '@haler/contract/todos';
-import { descendants, readXml } from '@haler/formats/xml';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { cnb } from '../../outside/cnb';
-import { eet } from '../../outside/eet';
-import { isds } from '../../outside/isds';
-import { madeUpCertificate } from '../../outside/certificates/made-up';
-import { startTestServer } from '../../testing';
 import { openBooks } from '../../testing/books';
 import { downloadForm } from './download';
+import {
+  EU_SERVICE,
+  GERMAN,
+  PAYER,
+  PERSON,
+  dated,
+  kc,
+  startTaxTests,
+  taxedAt,
+  work,
+} from './testing';
 
-const server = await startTestServer();
-afterAll(() => server.close());
-beforeEach(() => server.travel('2027-01-06'));
-
-const PERSON = {
-  firstName: 'Jan',
-  lastName: 'Vzorový',
-  birthNumber: '800101/0006',
-  birthDate: '1980-01-01',
-  activityCode: '621000',
-  socialOffice: '122',
-  socialSymbol: '12345678',
-  healthInsurer: '211',
-};
-const GERMAN = {
-  name: 'Kunde GmbH',
-  dic: 'DE123456788',
-  address: { street: 'Weg 1', city: 'Berlin', postalCode: '10115', country: 'DE' },
-};
-const kc = crowns => Math.round(crowns * 100);
-const work = (crowns, vatRate = 21) => [{ text: 'Work', unitPrice: kc(crowns), vatRate }];
-const dated = day => ({ issueDate: day, taxableDate: day });
-
-async function business(company, year, profile, customer = {}) {
-  const owner = await server.owner({ plan: 'pro', taxOffice: '451', ...company });
-  const saveProfile = (year, fields = {}) =>
-    owner.call(taxRoutes.saveProfile, {
-      body: {
-        year,
-        version: null,
-        profile: { ...PERSON, regime: 'standard', ...profile, ...fields },
-      },
-    });
-  await saveProfile(year);
-  const form = (form, period) => owner.call(taxRoutes.form, { query: { form, period } });
-  return {
-    owner,
-    form,
-    saveProfile,
-    books: await openBooks(owner, customer),
-    year: year => owner.call(taxRoutes.year, { query: { year } }),
-    spend: (date, crowns, fields) =>
-      owner.call(expenseRoutes.create, {
-        body: {
-          supplierName: 'Dodavatel',
-          category: 'services',
-          date,
-          paidDate: date,
-          totalGross: kc(crowns),
-          ...fields,
-        },
-      }),
-    async figures(name, period) {
-      const { lines, balance } = await form(name, period);
-      const entries = lines.map(({ key, amount, vat }) => [
-        key,
-        vat === null ? amount / 100 : [amount / 100, vat / 100],
-      ]);
-      return {
-        ...Object.fromEntries(entries),
-        ...(balance !== null && { balance: balance / 100 }),
-      };
-    },
-    async xml(form, period) {
-      const root = readXml(
-        (await downloadForm(await owner.scope(), { form, period }, 'xml')).bytes,
-      );
-      return name =>
-        descendants(root, name).map(one => ({
-          ...one.attributes,
-          ...(one.text && { text: one.text }),
-        }));
-    },
-    todos: async () => (await owner.call(todoRoutes.list)).items.filter(one => one.icon === 'tax'),
-  };
-}
-
-const PAYER = { vatPayer: true, dic: 'CZ8001010006', taxRegime: 'standard' };
-const taxedAt = (base, fields = {}) => ({
-  supplierDic: 'CZ00000019',
-  number: `FV-${base}`,
-  vatRows: [{ rate: 21, base: kc(base), vat: kc(base * 0.21) }],
-  ...fields,
-});
-const EU_SERVICE = {
-  vatTreatment: 'euService',
-  supplierCountry: 'IE',
-  supplierDic: 'IE1234567T',
-  number: 'INV-1',
-};
+const { server, business } = await startTaxTests();
 
 test('a flat-rate trader’s 2026', async () => {
   const { owner, books, year, figures, saveProfile, todos } = await business(
@@ -401,112 +313,6 @@ test('payroll is a cost once: a company’s in its month, a sole trader’s when
     body: { year: 2026, version, profile: { ...PERSON, regime: 'standard', realExpenses: true } },
   });
   expect(await figures('incomeTax', '2026')).toMatchObject({ expenses: 53_520 + 31_930 });
-});
-
-test('a reviewed return is sent once, and a later change leads to a correction', async () => {
-  const { owner, books, form, xml, spend, todos } = await business(PAYER, 2026, {});
-  const key = { form: 'vatReturn', period: '2026-12' };
-  const reviewed = async () => ({
-    body: { ...key, fingerprint: (await form(key.form, key.period)).fingerprint },
-  });
-  const stale = await reviewed();
-  await books.issued({ ...dated('2026-12-10'), priceMode: 'net', lines: work(10_000) });
-  expect(await owner.refusal(taxRoutes.file, stale)).toMatchObject({ code: 'tax_form_changed' });
-  expect((await owner.refusal(taxRoutes.file, await reviewed())).code).toMatch(/^data_box/);
-  expect((await form(key.form, key.period)).filings).toEqual([]);
-
-  const { connection } = await owner.call(dataBoxRoutes.connect, {
-    files: [{ name: 'box.p12', bytes: madeUpCertificate('') }],
-    body: { understandsDelivery: 'true' },
-  });
-  const { system } = await server.standIn(isds);
-  const first = await reviewed();
-  const answers = await Promise.all([
-    owner.call(taxRoutes.file, first),
-    owner.call(taxRoutes.file, first),
-  ]);
-  expect(answers[1]).toMatchObject({
-    canFile: false,
-    filings: [{ kind: 'regular', dispatch: { state: 'sent' } }],
-  });
-  expect(system.sentFrom(connection.boxId).map(one => one.recipientBox)).toEqual(['7nyn2d9']);
-
-  await spend('2026-12-11', 1_210, taxedAt(1_000));
-  await server.platform.jobs.drain();
-  expect((await todos()).map(one => one.id)).toContain('tax:changed:vatReturn:2026-12');
-  expect((await xml(key.form, key.period))('Veta6')).toMatchObject([{ dano_da: '1890' }]);
-  expect(await form(key.form, key.period)).toMatchObject({ changed: true, kind: 'corrective' });
-
-  await server.travel('2027-01-26');
-  const late = await xml(key.form, key.period);
-  expect(late('VetaD')).toMatchObject([{ dapdph_forma: 'D', d_zjist: '26.01.2027' }]);
-  expect([late('Veta1'), late('Veta6')]).toEqual([
-    [],
-    [{ dan_zocelk: '0', odp_zocelk: '210', dano: '-210' }],
-  ]);
-  expect((await owner.call(taxRoutes.file, await reviewed())).filings).toHaveLength(2);
-  await server.platform.jobs.drain();
-  expect((await todos()).map(one => one.id)).not.toContain('tax:changed:vatReturn:2026-12');
-
-  const basic = await server.owner({ ...PAYER, plan: 'basic' });
-  expect(await basic.refusal(taxRoutes.file, first)).toMatchObject({ status: 402 });
-});
-
-test('payments made in person are signed, sent, retried and reversed', async () => {
-  const { owner, books, todos } = await business({}, 2027, {});
-  const { system } = await server.standIn(eet);
-  const records = async () => (
-    await server.platform.jobs.drain(),
-    (await owner.call(salesRecordRoutes.list)).items
-  );
-  const upload = passphrase => ({
-    files: [{ name: 'till.p12', bytes: madeUpCertificate('heslo') }],
-    body: { passphrase, taxpayerId: 'CZ8001010006', unitId: '11' },
-  });
-  expect(await owner.call(salesRecordRoutes.status)).toEqual({ till: null, duty: 'missing' });
-  expect(await owner.refusal(salesRecordRoutes.connect, upload('wrong'))).toMatchObject({
-    code: 'sales_certificate_unreadable',
-  });
-  expect((await owner.call(salesRecordRoutes.connect, upload('heslo'))).duty).toBe('met');
-
-  await books.pay(await books.issued());
-  await books.issued({ type: 'cashReceipt', paymentMethod: 'cash', lines: work(500) });
-  expect(await records()).toMatchObject([
-    { amount: kc(500), state: 'confirmed', code: expect.stringMatching(/-ff$/) },
-  ]);
-
-  system.control.errorCode = -1;
-  const invoice = await books.issued();
-  await books.pay(invoice, { method: 'card', inPerson: true });
-  expect((await records())[0].state).toBe('waiting');
-  await server.travel('2027-01-07');
-  expect((await todos()).map(one => one.id)).toContain('sales-records:unsent');
-  system.control.errorCode = null;
-  await server.platform.jobs.runScheduled();
-  const [payment] = (await books.get(invoice)).payments;
-  await owner.call(documentRoutes.undoPayment, {
-    params: { documentId: invoice.id, paymentId: payment.id },
-  });
-  expect((await records()).map(one => one.state)).toEqual(['confirmed', 'confirmed', 'confirmed']);
-  expect(
-    system.received.map(({ fields }) => [
-      fields.porad_cis,
-      fields.celk_trzba,
-      fields.prvni_zaslani,
-      fields.dat_trzby.slice(0, 10),
-    ]),
-  ).toEqual([
-    ['1', '500.00', 'true', '2027-01-06'],
-    ['2', '12400.00', 'false', '2027-01-06'],
-    ['3', '-12400.00', 'true', '2027-01-07'],
-  ]);
-  const forged = await system.respond(
-    new Request('http://localhost/', {
-      method: 'POST',
-      body: system.received[0].xml.replace('500.00', '100.00'),
-    }),
-  );
-  expect(await forged.text()).toContain('kod="4"');
 });
 
 test('fuel that is in both trips and receipts counts once', async () => {
