@@ -9,7 +9,7 @@ const directory = new Directory([
 ]);
 const idle = { today: '2027-03-10', directory, language: 'en' };
 const lines = [
-  { text: 'Editing', qty: '6', unitPrice: 90000 },
+  { text: 'Editing', qty: '6', unit: 'h', unitPrice: 90000 },
   { text: 'Printing', qty: '1', unitPrice: 45000 },
 ];
 const drafting = { ...idle, open: { kind: 'document', lines } };
@@ -52,6 +52,20 @@ test.each([
   ['printing is free', { edits: [{ op: 'remove', index: 1 }] }],
   ['raise the printing by 10%', { edits: [{ index: 1, values: { unitPrice: 49500 } }] }],
   ['take off an hour', { edits: [{ index: 0, values: { qty: '5' } }] }],
+  ['add 45 minutes', { edits: [{ index: 0, values: { qty: '6.75' } }] }],
+  ['take 600 off the editing', { edits: [{ index: 0, values: { unitPrice: 80000 } }] }],
+  [
+    'rename the printing to 200 leaflets',
+    { edits: [{ index: 1, values: { text: '200 leaflets' } }] },
+  ],
+  ['take 300 off', { edits: [{ op: 'add', line: { unitPrice: -30000 } }] }],
+  ['ne, po 950', { edits: [{ values: { unitPrice: 95000 } }] }],
+  ['deduct the 700 deposit', { type: null, edits: [{ op: 'add', line: { unitPrice: -70000 } }] }],
+  [
+    '20% off the printing only',
+    { discountPercent: null, edits: [{ index: 1, values: { discountPercent: '20' } }] },
+  ],
+  ['VS 8812', { variableSymbol: '8812', edits: [] }],
   ['30 days', { dueDate: '2027-04-09', edits: [] }],
   ['in euros, and remove the thingy', { currency: 'EUR', partial: true }],
 ])('correction: %s', (text, correction) =>
@@ -143,11 +157,28 @@ test('a yes beside any number is never a plain answer, and nothing throws', () =
 test.each([
   ['it was 380, I went 12 km', { total: 38000 }],
   ['add a 50 tip', { difference: 5000 }],
+  ['description: trip to Hall 4', { description: 'trip to Hall 4' }],
+  ['the supplier is Depo 33', { supplier: 'Depo 33' }],
 ])('a change to an expense: %s', (text, change) =>
   expect(intent(text, { ...idle, open: { kind: 'expense' } })).toMatchObject({ change }),
 );
 
-test.each(['their order number is 1234', 'just checking the printing'])(
-  'a remark changes nothing: %s',
-  text => expect(intent(text).kind).toBe('unknown'),
+test.each([
+  'the VAT is 63',
+  '15% tip',
+  '36.50 per litre',
+  'I used the card ending 1881',
+  'that is for May 2026',
+])('a number that is no total leaves an expense as it is: %s', text =>
+  expect(intent(text, { ...idle, open: { kind: 'expense' } }).change?.total).toBeUndefined(),
 );
+
+test.each([
+  'their order number is 1234',
+  'just checking the printing',
+  'the invoice number must be 2027044',
+  'add PO 7700',
+  'use exchange rate 24.8',
+  'give me 10 minutes',
+  'send it at 8',
+])('a remark changes nothing: %s', text => expect(intent(text).kind).toBe('unknown'));

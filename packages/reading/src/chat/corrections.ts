@@ -6,6 +6,7 @@ import { findType } from '../sentence/document-type';
 import { mayBeSaved } from '../sentence/is-request';
 import { takePercentOff } from '../sentence/lines';
 import { amountAt } from '../sentence/money';
+import { numeralAt } from '../sentence/numbers';
 import type { Span } from '../sentence/phrases';
 import type { Scan } from '../sentence/scan';
 import { takeTerms } from '../sentence/terms';
@@ -29,6 +30,8 @@ export interface Correction {
   reverseCharge: true | null;
   language: DocumentLanguage | null;
   recurring: Interval | null;
+  variableSymbol: string | null;
+  /** Zero removes it. */
   discountPercent: Decimal | null;
   edits: LineEdit[];
   /** A part of the message is about the lines, and was not understood. */
@@ -124,6 +127,21 @@ function takeOldTerm(scan: Scan, today: Day) {
     scan.take(lengthAt(scan, amount.start, today) ?? amount);
 }
 
+/** "Actually 15%" and "no discount", when the draft has one. */
+function takeOtherDiscount(scan: Scan, { lines }: ShownDraft): Decimal | null {
+  if (!lines.some(line => line.discountPercent)) return null;
+  const rest = scan.fork();
+  const [numeral] = rest.each(i => numeralAt(rest, i)).map(one => rest.take(one));
+  const [sign] = rest.takeAll(WORDS.percent);
+  const [word] = rest.takeAll(WORDS.discount);
+  const [removal] = rest.takeAll<unknown>(CHAT.remove, WORDS.not);
+  rest.takeAll<unknown>(CHAT.change, CHAT.into, CHAT.glue, WORDS.filler, WORDS.article);
+  const percent = numeral ? sign && numeral.value < 100 && numeral.exact : word && removal && '0';
+  if (!percent || rest.rest().length > 0) return null;
+  scan.take({ start: 0, end: scan.tokens.length });
+  return percent;
+}
+
 function takeNewCustomer(
   scan: Scan,
   { directory }: SentenceContext,
@@ -160,6 +178,13 @@ export function readCorrection(
 ): Correction | null {
   const scan = whole.fork();
   const { today } = context;
+  // An order's number or an exchange rate is entered in the app, and must not become a price.
+  const other = scan.first(CHAT.otherNumber);
+  if (
+    other &&
+    !scan.all(CHAT.field).some(word => word.value === 'text' && word.start < other.start)
+  )
+    return null;
   scan.take({ start: 0, end: scan.skip(0, CHAT.aside) });
   const [refused] = takeRefusedWords(scan);
   const replaced = refused
@@ -190,7 +215,8 @@ export function readCorrection(
   }
 
   const describes = scan.all(CHAT.field).some(word => word.value === 'text');
-  const type = describes || scan.first(CHAT.add) ? null : findType(scan);
+  const type =
+    describes || (scan.first(CHAT.add) ?? scan.first(WORDS.minus)) ? null : findType(scan);
   const customer = takeNewCustomer(scan, context, type?.mentions ?? []);
   // "Put 2,500 on the invoice" names the document without changing its type.
   const retypes =
@@ -200,13 +226,22 @@ export function readCorrection(
   const dueDate =
     postponed ?? terms.dueDate ?? (describes ? null : takeLooseDueDate(scan, today, draft));
   if (dueDate) takeOldTerm(scan, today);
-  const discount = takePercentOff(scan);
+  const discountPercent = takePercentOff(scan)?.percent ?? takeOtherDiscount(scan, draft);
   const currency = terms.currency ?? newCurrency(scan);
   const named =
     !describes && scan.each(i => amountAt(scan, i)).length === 0
       ? scan.takeAll(WORDS.language).at(-1)
       : null;
-  const edits = readLineEdits(scan, { lines: draft.lines, today, replaced });
+  const texts = draft.lines.map(line => line.text);
+  // "10% off the logo".
+  const discounted =
+    discountPercent && texts.length > 1 && scan.each(i => amountAt(scan, i)).length === 0
+      ? readLabel(scan, texts)
+      : null;
+  const edits: LineEdit[] =
+    discounted === null
+      ? readLineEdits(scan, { lines: draft.lines, today, replaced })
+      : [{ op: 'set', index: discounted, values: { discountPercent } }];
   const fields = {
     type: retypes ? type.value : null,
     customer,
@@ -219,7 +254,8 @@ export function readCorrection(
     reverseCharge: terms.reverseCharge || null,
     language: terms.language ?? named?.value ?? null,
     recurring: terms.recurring,
-    discountPercent: discount?.percent ?? null,
+    variableSymbol: terms.variableSymbol,
+    discountPercent: discounted === null ? discountPercent : null,
   };
   if (edits.length === 0 && Object.values(fields).every(value => value === null)) return null;
   const aboutLines =

@@ -1,9 +1,10 @@
 import { scale, type Day, type Minor } from '@haler/core';
 import type { ExpenseCategory, ExpensePaymentMethod } from '@haler/core/expenses';
 import { takeIco } from '../sentence/customers';
-import { dayAt } from '../sentence/dates';
+import { dayAt, yearAt } from '../sentence/dates';
 import { readLines } from '../sentence/lines';
 import { describe } from '../sentence/lines/description';
+import { perAt } from '../sentence/lines/neighbours';
 import { amountAt, type Amount } from '../sentence/money';
 import type { Phrases } from '../sentence/phrases';
 import type { Scan } from '../sentence/scan';
@@ -47,7 +48,8 @@ function takeSupplier(scan: Scan): string | undefined {
     );
     let end = from;
     while (
-      scan.free(end)?.kind === 'word' &&
+      (scan.free(end)?.kind === 'word' || (lead === field && scan.free(end)?.kind === 'number')) &&
+      (lead === field || !scan.at(WORDS.month, end)) &&
       (scan.tokens[end]?.capital || lead === field) &&
       !scan.at(WORDS.currency, end)
     )
@@ -143,13 +145,17 @@ export function readExpenses(whole: Scan, today: Day): ExpenseReading[] {
 }
 
 /** The new total among the numbers of "it was 380, I went 12 km with 2 bags". */
-function newTotal(scan: Scan): Amount | undefined {
+function newTotal(scan: Scan, today: Day): Amount | undefined {
   const counts = ({ end, numeral }: Amount) =>
     (scan.at(WORDS.unit, end) ?? scan.at(WORDS.times, end)) !== null ||
     (numeral.value < 20 && !scan.isBreak(end));
+  // "Ride to Terminal 2", "December 2026".
+  const isInText = ({ start }: Amount) =>
+    scan.all(CHAT.field).findLast(word => word.start < start)?.value === 'text' ||
+    (yearAt(scan, start, today) !== null && scan.before(WORDS.month, start) !== null);
   const amounts = scan
     .each(i => amountAt(scan, i))
-    .filter(amount => amount.isMoney || !(isPronoun(amount) || counts(amount)));
+    .filter(amount => amount.isMoney || !(isPronoun(amount) || counts(amount) || isInText(amount)));
   const isLed = ({ start }: Amount) =>
     scan.before(CHAT.change, start) ??
     scan.before(CHAT.aside, start) ??
@@ -172,7 +178,13 @@ export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | nul
   takeOldAmount(scan);
   const circumstances = takeCircumstances(scan, today);
   const fields = scan.all(CHAT.field).map(word => word.value);
-  const amount = newTotal(scan);
+  const amount = newTotal(scan, today);
+  // The amount of VAT is entered in the app, and a card's or an order's number is no total.
+  const isVat = scan
+    .all(WORDS.vat)
+    .some(word => !circumstances.vatRate && word.start < (amount?.start ?? 0) + 3);
+  const isShare = amount && (scan.at(WORDS.percent, amount.end) ?? perAt(scan, amount.end));
+  if (amount && (isVat || isShare || scan.first(CHAT.otherNumber))) return null;
   const sign = amount ? signOf(scan, amount) : 0;
   scan.take(amount ?? null);
   const currency = amount?.currency ?? scan.takeAll(WORDS.currency)[0]?.value;
@@ -181,6 +193,13 @@ export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | nul
     fields.includes('text') ||
     (!fields.includes('category') &&
       (category ?? scan.first(WORDS.for) ?? scan.first(WORDS.about)));
+  const field = scan.all(CHAT.field).find(word => word.value === 'text');
+  const dictated =
+    field &&
+    describe(scan, {
+      start: scan.skip(field.end, CHAT.change, CHAT.into),
+      end: scan.tokens.length,
+    });
   scan.takeAll<unknown>(
     CHAT.change,
     CHAT.field,
@@ -190,7 +209,8 @@ export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | nul
     CHAT.expenseFiller,
     CHAT.spend,
   );
-  const description = describes && !amount ? describe(scan, everything(scan)) : undefined;
+  const description =
+    describes && !amount ? dictated || describe(scan, everything(scan)) : undefined;
   // "Without VAT" of a receipt means that it shows none.
   const vat = circumstances.net && !amount ? { net: undefined, vatRate: 0 } : {};
   const change = defined({
@@ -200,6 +220,10 @@ export function readExpenseChange(whole: Scan, today: Day): ExpenseReading | nul
     currency,
     category,
     description,
+    // "Table 25": the words before the number may say that it is something else.
+    doubtful:
+      (amount && !sign && !category && describe(scan, { start: 0, end: amount.start }) !== '') ||
+      undefined,
   });
   return Object.keys(change).length > 0 ? change : null;
 }

@@ -1,3 +1,4 @@
+export { isFarFrom } from './line-values';
 export type { Answer } from './answers';
 export type { Correction } from './corrections';
 export type { Errand, Reference } from './errands';

@@ -1,17 +1,21 @@
-import { negate, percentOf, type Day, type Minor } from '@haler/core';
+import { negate, percentOf, scale, type Day, type Minor } from '@haler/core';
 import type { SentenceLine } from '../sentence';
+import { yearAt } from '../sentence/dates';
 import { readLines } from '../sentence/lines';
 import { describe } from '../sentence/lines/description';
 import { findFigures, type Figure } from '../sentence/lines/figures';
+import { amountAt } from '../sentence/money';
 import type { Span } from '../sentence/phrases';
 import type { Scan } from '../sentence/scan';
 import { WORDS } from '../sentence/words';
 import { readLabel } from './answers';
 import {
   increased,
+  isFarFrom,
   takeFactor,
   valuesOf,
   withoutReasons,
+  withTotal,
   type LineValues,
   type ShownLine,
 } from './line-values';
@@ -19,10 +23,13 @@ import { isPronoun, takeOldAmount } from './old-values';
 import { CHAT } from './words';
 
 /** A null `index` could be any of several lines, and the user is asked. */
-export type LineEdit =
+export type LineEdit = {
+  /** It could mean something else, so the user is warned. */ guessed?: boolean;
+} & (
   | { op: 'add'; line: SentenceLine }
   | { op: 'remove'; index: number | null }
-  | { op: 'set'; index: number | null; values: LineValues };
+  | { op: 'set'; index: number | null; values: LineValues }
+);
 
 const all = (scan: Scan): Span => ({ start: 0, end: scan.tokens.length });
 const NOISE = [
@@ -35,8 +42,11 @@ const NOISE = [
   CHAT.lower,
   CHAT.everyLine,
   CHAT.forgot,
+  CHAT.suggestion,
   CHAT.removeFiller,
 ];
+
+const namesText = (scan: Scan) => scan.all(CHAT.field).some(word => word.value === 'text');
 
 function wordsLeft(scan: Scan, figures: Figure[]): string {
   const copy = scan.fork();
@@ -64,8 +74,8 @@ function takeLineNumber(scan: Scan, count: number): number | null {
 function additions(scan: Scan, today: Day): LineEdit[] {
   const copy = scan.fork();
   copy.takeAll<unknown>(CHAT.line, CHAT.change, CHAT.more, CHAT.forgot);
-  const reduces = copy.first(WORDS.discount) !== null;
-  const { lines, unpriced } = readLines(copy, today);
+  const reduces = (copy.first(WORDS.discount) ?? copy.first(WORDS.minus)) !== null;
+  const { lines, unpriced, doubtful } = readLines(copy, today);
   const unfinished: SentenceLine = {
     text: unpriced,
     qty: '1',
@@ -75,6 +85,7 @@ function additions(scan: Scan, today: Day): LineEdit[] {
   };
   return (lines.length > 0 ? lines : unpriced ? [unfinished] : []).map(line => ({
     op: 'add',
+    guessed: doubtful && !reduces,
     line:
       reduces && lines.length === 1
         ? { ...line, unitPrice: negate(Math.abs(line.unitPrice)) }
@@ -87,6 +98,62 @@ const isRemark = (scan: Scan, { amount }: Figure) =>
   (scan.first(WORDS.remark) ??
     scan.before(WORDS.label, scan.skipBack(amount.start, WORDS.link))) !== null;
 
+/** The numbers of "call it Sprint 14" and "it's for the 2026 campaign" belong to the words. */
+function isInText(scan: Scan, { amount }: Figure, today: Day): boolean {
+  const field = scan.all(CHAT.field).findLast(word => word.start < amount.start);
+  const isYear =
+    yearAt(scan, amount.start, today) !== null &&
+    scan.before(WORDS.article, amount.start) !== null &&
+    !scan.isBreak(amount.end);
+  return isYear || (field?.value === 'text' && !amount.isMoney);
+}
+
+/** "500 off" and "1,000 less" are about the line's sum, unless they speak of its rate or are small beside it. */
+function shifted(
+  scan: Scan,
+  line: ShownLine,
+  figure: Figure,
+  values: LineValues,
+  sign: number,
+  isOff = false,
+): LineValues {
+  const { minor } = figure.amount;
+  const isOfRate = figure.isRate || scan.all(CHAT.field).some(word => word.value === 'price');
+  const isOfSum = !isOfRate && (isOff || figure.isTotal || minor * 4 > line.unitPrice);
+  return values.unitPrice !== undefined && line.qty !== '1' && isOfSum
+    ? withTotal(line, scale(line.unitPrice, line.qty) + sign * minor)
+    : increased(line, values, minor, sign);
+}
+
+/**
+ * A number among words that we do not know may be about something else: "their budget is 8,000".
+ * And a count that comes to a lump sum may only describe it: "that's for 3 logos".
+ */
+function doubtAbout(
+  scan: Scan,
+  line: ShownLine,
+  figure: Figure,
+  values: LineValues,
+  hasOtherWords: boolean,
+) {
+  const { start } = figure.amount;
+  const multiplies = line.qty === '1' && values.unitPrice === undefined && !scan.first(WORDS.times);
+  if (
+    multiplies &&
+    (scan.before(WORDS.for, start) ?? scan.before(WORDS.about, start)) &&
+    !scan.before(CHAT.into, start)
+  )
+    return 'refuse';
+  // The word after a count is only what it counts: "10 classes".
+  const isCounted =
+    values.unitPrice === undefined && !wordsLeft(scan.fork({ start: 0, end: start }), []);
+  const { qty = line.qty, unitPrice = line.unitPrice } = values;
+  const isDrastic =
+    multiplies || isFarFrom(line.unitPrice * Number(line.qty), unitPrice * Number(qty));
+  if (hasOtherWords && !isCounted) return isDrastic ? 'refuse' : 'warn';
+  return isDrastic ? 'warn' : null;
+}
+
 type Verb = 'add' | 'remove' | 'set';
 
 interface Setting {
@@ -97,13 +164,14 @@ interface Setting {
 }
 
 function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting): LineEdit[] {
-  const old = takeOldAmount(scan);
+  const old = namesText(scan) ? null : takeOldAmount(scan);
   const numbered = takeLineNumber(scan, lines.length);
   const less = scan.takeAll(CHAT.less).length > 0;
-  const said = findFigures(scan, today).filter(({ fits, unit, amount }) => {
+  const said = findFigures(scan, today).filter(figure => {
+    const { fits, unit, amount } = figure;
     const counts =
       unit ?? (less || (scan.before(CHAT.change, amount.start) ?? scan.at(CHAT.more, amount.end)));
-    return (fits.text ?? 0) < 4 && (!isPronoun(amount) || counts);
+    return (fits.text ?? 0) < 4 && (!isPronoun(amount) || counts) && !isInText(scan, figure, today);
   });
   const figures = verb === 'set' ? withoutReasons(scan, said) : said;
   // The words around a reason describe no line.
@@ -129,6 +197,7 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
   const [figure] = figures;
   const values = valuesOf(scan, figures, line ?? lines[0], today);
   const aboutLine = figures.length === 1 && (!words || named !== null);
+  if (figure?.unit && figures.length === 1 && !words && Object.keys(values).length === 0) return [];
   const lessens = less && said.length === 1;
 
   // "Add an hour", "o hodinu míň": a unit alone is one of it.
@@ -138,12 +207,28 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
     return [{ op: 'set', index, values: increased(line, { qty: '1' }, 0, lowers ? -1 : 1) }];
   if (verb === 'remove') {
     if (line && figure && aboutLine && valued(figure.amount) !== index)
-      return [{ op: 'set', index, values: increased(line, values, figure.amount.minor, -1) }];
+      return [{ op: 'set', index, values: shifted(scan, line, figure, values, -1, true) }];
+    // "Take 500 off" several lines and "minus 500 deposit" remove no line.
+    const isSum = figure && values.unitPrice !== undefined && valued(figure.amount) < 0;
+    if (isSum && named === null && numbered === null) {
+      const unitPrice = negate(figure.amount.minor);
+      return [{ op: 'add', line: { text: words, qty: '1', unit: null, unitPrice, vatRate: null } }];
+    }
     return words && named === null && numbered === null ? [] : [{ op: 'remove', index }];
   }
-  if (scan.first(WORDS.discount) && figure && named === null) return additions(scan, today);
+  if ((scan.first(WORDS.discount) ?? scan.first(WORDS.minus)) && figure && named === null)
+    return additions(scan, today);
+  // "Uber 500" takes 500 away, and "lower it, 4,500" does not.
+  const lowersBy =
+    line &&
+    figure &&
+    scan.first(CHAT.lower) &&
+    !scan.first(CHAT.into) &&
+    figure.amount.minor * 2 < line.unitPrice &&
+    values.unitPrice;
   const relative =
     lessens ||
+    lowersBy ||
     (said.length === 1 && scan.first(CHAT.more)) ||
     (figure && scan.before(CHAT.by, figure.amount.start));
   if (
@@ -156,12 +241,7 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
       {
         op: 'set',
         index,
-        values: increased(
-          line,
-          values,
-          figure.amount.minor,
-          lessens || scan.first(CHAT.lower) ? -1 : 1,
-        ),
+        values: shifted(scan, line, figure, values, lessens || scan.first(CHAT.lower) ? -1 : 1),
       },
     ];
   }
@@ -175,6 +255,9 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
     const isOtherWork =
       words !== '' && named === null && numbered === null && values.unitPrice !== undefined;
     if (isOtherWork && isRemark(scan, figure) && !marked) return [];
+    // A discount stays one when its size changes.
+    if (line && line.unitPrice < 0 && values.unitPrice)
+      values.unitPrice = negate(Math.abs(values.unitPrice));
     if (scan.first(CHAT.everyLine)) return lines.map((_, index) => ({ op: 'set', index, values }));
     if (isOtherWork && replaced !== null)
       return [{ op: 'set', index: replaced, values: { ...values, text: words } }];
@@ -195,9 +278,10 @@ function readClause(scan: Scan, verb: Verb, { lines, today, replaced }: Setting)
       isOtherWork &&
       lines.length === 1 &&
       (scan.at(WORDS.for, figure.asPrice.end) ?? scan.at(WORDS.about, figure.asPrice.end));
-    return Object.keys(values).length > 0
-      ? [{ op: 'set', index, values: renames ? { ...values, text: words } : values }]
-      : [];
+    if (Object.keys(values).length === 0) return [];
+    if (renames) return [{ op: 'set', index, values: { ...values, text: words } }];
+    const doubt = line && doubtAbout(scan, line, figure, values, words !== '' && named === null);
+    return doubt === 'refuse' ? [] : [{ op: 'set', index, values, guessed: doubt === 'warn' }];
   }
   // "No hosting", "only the logo".
   const bare = scan.fork();
@@ -249,6 +333,12 @@ export function readLineEdits(scan: Scan, setting: Setting): LineEdit[] {
   }
   const hasFigure = (start: number, end: number) =>
     findFigures(scan.fork({ start, end }), today).length > 0;
+  // In "600 off the editing" the verb stands between its amount and its line.
+  const offs = scan
+    .each(i => amountAt(scan, i))
+    .flatMap(
+      ({ end }) => (scan.at(WORDS.discount, end) && scan.take(scan.at(CHAT.remove, end))) ?? [],
+    );
   const verbs = scan.each(i => {
     const add = scan.at(CHAT.add, i);
     const verb = add ?? scan.at(CHAT.remove, i);
@@ -277,6 +367,14 @@ export function readLineEdits(scan: Scan, setting: Setting): LineEdit[] {
       prices(scan.fork({ start: 0, end: i })).length > 0 &&
       prices(next).length > 0 &&
       wordsLeft(next, prices(next)) !== '';
+    // A new description runs on until another field is named.
+    if (namesText(scan.fork({ start: 0, end: i })) && !scan.at(CHAT.change, joint.end))
+      return (
+        scan.at(CHAT.field, scan.skip(joint.end, WORDS.article)) && {
+          ...joint,
+          verb: 'set' as Verb,
+        }
+      );
     return parts || addsWork || (scan.at(CHAT.change, joint.end) && !scan.at(CHAT.old, joint.end))
       ? { ...joint, verb: 'set' as Verb }
       : null;
@@ -292,9 +390,14 @@ export function readLineEdits(scan: Scan, setting: Setting): LineEdit[] {
     wordsLeft(scan.fork(spanOf(i)), []) === '' &&
     !scan.fork(spanOf(i)).first(CHAT.line) &&
     !scan.fork(spanOf(i)).first(CHAT.oneUnit);
+  const hasOff = ({ start, end }: Span) => offs.some(off => off.start >= start && off.start < end);
   return clauses.flatMap(({ verb }, i) =>
     isTrailing(i + 1)
       ? []
-      : readClause(scan.fork(spanOf(isTrailing(i) ? i - 1 : i)), verb, setting),
+      : readClause(
+          scan.fork(spanOf(isTrailing(i) ? i - 1 : i)),
+          hasOff(spanOf(i)) ? 'remove' : verb,
+          setting,
+        ),
   );
 }

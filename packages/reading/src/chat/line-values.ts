@@ -2,6 +2,7 @@ import { fromFraction, scale, toFraction, type Day, type Decimal, type Minor } f
 import type { Unit } from '../sentence';
 import { readLines } from '../sentence/lines';
 import type { Figure } from '../sentence/lines/figures';
+import { timeOf } from '../sentence/lines/quantities';
 import { numeralAt } from '../sentence/numbers';
 import type { Scan } from '../sentence/scan';
 import { WORDS } from '../sentence/words';
@@ -11,14 +12,22 @@ export interface ShownLine {
   text: string;
   qty: Decimal;
   unitPrice: Minor;
+  unit?: string | null;
+  discountPercent?: Decimal | null;
 }
 
-export interface LineValues extends Partial<ShownLine> {
+export interface LineValues extends Partial<
+  Pick<ShownLine, 'text' | 'qty' | 'unitPrice' | 'discountPercent'>
+> {
   unit?: Unit;
 }
 
+/** Three times as much, or a third: too far to go on a guess. */
+export const isFarFrom = (before: Minor, after: Minor) =>
+  before !== 0 && Math.abs(Math.log(Math.abs(after / before))) >= Math.log(3);
+
 /** The total spread over the quantity where it divides exactly; otherwise one lump. */
-function withTotal(line: ShownLine | undefined, total: Minor): LineValues {
+export function withTotal(line: ShownLine | undefined, total: Minor): LineValues {
   const unitPrice = line && Number(line.qty) !== 0 ? scale(total, 1, line.qty) : total;
   return line && scale(unitPrice, line.qty) === total
     ? { unitPrice }
@@ -109,6 +118,9 @@ export function valuesOf(
   const { amount, unit, isRate, isTotal } = figure;
   const fields = scan.all(CHAT.field).map(word => word.value);
   if (isTotal || fields.includes('total')) return withTotal(line, amount.minor);
+  const time = timeOf(figure);
+  if (time && line?.unit !== 'min' && (unit?.value === 'minute' || !time.hours))
+    return time.hours && line?.unit === 'h' ? { qty: time.hours, unit: 'hour' } : {};
   if (
     unit ||
     fields.includes('quantity') ||

@@ -6,7 +6,7 @@ import {
   type SentenceReading,
 } from '../sentence';
 import { takeCustomer } from '../sentence/customers';
-import { mayBeSaved } from '../sentence/is-request';
+import { isBilledToMe, mayBeSaved } from '../sentence/is-request';
 import { describe } from '../sentence/lines/description';
 import { amountAt } from '../sentence/money';
 import { Scan } from '../sentence/scan';
@@ -84,7 +84,9 @@ function isPurchase(scan: Scan, reading: SentenceReading, context: TurnContext):
   const verb = scan.first(CHAT.spend);
   const type = scan.first(WORDS.type);
   if (isQuestion(scan) && !scan.at(WORDS.filler, 0)) return false;
-  if (verb && scan.before(CHAT.notDone, verb.start)) return false;
+  if (verb ? scan.before(CHAT.notDone, verb.start) : scan.first(CHAT.moneyIn)) return false;
+  if (!verb && context.open && scan.first(CHAT.otherNumber)) return false;
+  if (isBilledToMe(scan) && hasAmount(scan)) return true;
   if (
     goesOn(scan, context) &&
     !type &&
@@ -160,20 +162,42 @@ const namesOnlyCustomer = (scan: Scan, { customer, lines, unpriced }: SentenceRe
   !isQuestion(scan) &&
   !scan.first(CHAT.answer);
 
+/** "The rate is 1,300" and "12 hours" describe no work, though a description was asked for. */
+function givesFigure(whole: Scan): boolean {
+  const scan = whole.fork();
+  for (const amount of scan.each(i => amountAt(scan, i))) scan.take(amount);
+  scan.takeAll<unknown>(
+    CHAT.field,
+    WORDS.unit,
+    WORDS.per,
+    WORDS.rate,
+    WORDS.link,
+    WORDS.article,
+    WORDS.filler,
+  );
+  return hasAmount(whole) && scan.rest().length === 0;
+}
+
 /** The answer to the bot's own question. */
 function readReply(scan: Scan, reading: SentenceReading, context: TurnContext): Intent | null {
   const { asked, directory } = context;
   const email = scan.tokens.find(token => token.kind === 'email');
   if (email && scan.rest().length <= 6 && !hasAmount(scan))
     return { kind: 'email', text: email.text };
-  if (asked === 'price' && reading.lines.length > 0 && !scan.first(CHAT.add))
-    return { kind: 'priced', reading };
+  if (asked === 'price' && reading.lines.length > 0 && !scan.first(CHAT.add)) {
+    // "Not sure yet, maybe tomorrow at 10".
+    const hesitates = scan.all(CHAT.answer).some(word => word.value === 'wait');
+    return hesitates && reading.doubtful.includes('lines')
+      ? { kind: 'unknown', mayCorrect: true }
+      : { kind: 'priced', reading };
+  }
   if (
     (asked === 'text' ||
       (asked === 'price' &&
         context.open?.kind === 'document' &&
         context.open.lines.length === 0)) &&
     !isCorrecting(scan) &&
+    !givesFigure(scan) &&
     reading.dueDate === null &&
     scan.rest().some(token => token.kind === 'word') &&
     !scan.first(WORDS.currency)

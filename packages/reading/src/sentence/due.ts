@@ -96,14 +96,37 @@ function unmarkedDueAt(scan: Scan, start: number, today: Day, from: Day): Match<
   return scan.at(WORDS.rate, end) ? null : { ...term, start, end };
 }
 
+/** In days. A later date is rather the end of a service. */
+const LONGEST_TERM = 120;
+
+function goesOn(scan: Scan, end: number, from: Day): boolean {
+  const next = scan.skip(end, WORDS.within, WORDS.to, WORDS.article);
+  if (scan.at(WORDS.andHalf, end) ?? scan.at(WORDS.endOf, next) ?? scan.at(WORDS.monthEnd, next))
+    return true;
+  const retracted = scan.at(WORDS.retraction, scan.isSign(end, ',-') ? end + 1 : end);
+  return (
+    retracted !== null &&
+    scan.each(i => (i >= retracted.end ? lengthAt(scan, i, from) : null)).length > 0
+  );
+}
+
 /** Takes the due date. Lengths of time count from `from`, the day of issue. */
 export function takeDueDate(scan: Scan, today: Day, from: Day = today) {
   const [due] = scan.each(i => dueAt(scan, i, today, from));
   const found = due ?? scan.each(i => unmarkedDueAt(scan, i, today, from)).at(-1);
   // A length of time gives another date when it counts from another day.
   const later = found && (due ? dueAt : unmarkedDueAt)(scan, found.start, today, addDays(from, 7));
+  const endsAmount =
+    found &&
+    (scan.tokens[found.start - 1]?.kind === 'number' || scan.before(WORDS.currency, found.start));
+  // "Storage until 31 March" may only describe, and "30 days after the end of the month" goes on.
+  const dueUnsure =
+    found !== undefined &&
+    ((!due && !scan.isBreak(found.start - 1) && !endsAmount) ||
+      found.value > addDays(from, LONGEST_TERM) ||
+      goesOn(scan, found.end, from));
   scan.take(found ?? null);
-  return { dueDate: found?.value ?? null, dueIsTerm: later?.value !== found?.value };
+  return { dueDate: found?.value ?? null, dueIsTerm: later?.value !== found?.value, dueUnsure };
 }
 
 /** Takes a past day that follows one of the markers: "dated yesterday", "DUZP 31. 12.". */

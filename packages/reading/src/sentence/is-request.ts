@@ -1,6 +1,7 @@
 import type { CustomerReading } from './customers';
 import type { TypeReading } from './document-type';
 import type { LinesReading } from './lines';
+import type { Match } from './phrases';
 import type { Scan } from './scan';
 import { WORDS } from './words';
 
@@ -83,6 +84,38 @@ function saysEnough(
   );
 }
 
+/** What "from" leads to when it names no issuer: "from January", "from me". */
+const NO_ISSUER = [
+  WORDS.month,
+  WORDS.nearDay,
+  WORDS.weekday,
+  WORDS.which,
+  WORDS.ordinal,
+  WORDS.filler,
+  WORDS.article,
+];
+
+/** "An invoice from Alza", "they charged me": the speaker is the customer, unless an order follows. */
+export function isBilledToMe(whole: Scan): boolean {
+  const types = whole.all(WORDS.type);
+  const [first] = types;
+  const from = first?.value === 'invoice' ? whole.at(WORDS.from, first.end) : null;
+  const namesIssuer =
+    from !== null &&
+    whole.free(from.end)?.kind === 'word' &&
+    !NO_ISSUER.some(list => whole.at<unknown>(list, from.end)) &&
+    !whole.at(WORDS.create, whole.skip(0, WORDS.filler));
+  const said = namesIssuer ? first : whole.first(WORDS.billedToMe);
+  const isOrder = ({ value, start }: Match<string>) =>
+    value !== 'invoice' ||
+    whole.isSign(
+      whole.skipBack(start, WORDS.article, WORDS.create, WORDS.filler, WORDS.and) - 1,
+      ',;-',
+    );
+  if (!said) return false;
+  return !types.some(type => type.start < said.start || (type.start > said.start && isOrder(type)));
+}
+
 /** Whether the text asks for a new document. `whole` is the scan before any rule, `rest` after. */
 export function isRequest(whole: Scan, rest: Scan, findings: Findings): boolean {
   const { type, lines } = findings;
@@ -93,7 +126,7 @@ export function isRequest(whole: Scan, rest: Scan, findings: Findings): boolean 
     hasVerb(whole, type) &&
     areParted(whole, 0, type.start) &&
     whole.tokens.at(-1)?.key !== '?';
-  if (opensWithQuestion(whole) && !endsInOrder) return false;
+  if ((opensWithQuestion(whole) && !endsInOrder) || isBilledToMe(whole)) return false;
   const others = whole.all(WORDS.otherBusiness).filter(word => rest.free(word.start));
   return (
     saysEnough(whole, rest, findings) &&

@@ -112,7 +112,8 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
   const currency = [...allCurrencies][0] ?? stray?.value ?? null;
   const looseCurrency =
     scan.all(WORDS.currency).some(word => word.value !== (currency ?? 'CZK')) ||
-    scan.first(WORDS.otherCurrency) !== null;
+    scan.first(WORDS.otherCurrency) !== null ||
+    (currency === 'USD' && /(?<!US)(?<=\p{L})\$/iu.test(scan.text));
   const modes = new Set(terms.vat.flatMap(phrase => phrase.mode ?? []));
   const rates = new Set(terms.vat.flatMap(phrase => phrase.rate ?? []));
   // "Design 5,000 and books 1,000 at 12% VAT".
@@ -129,7 +130,7 @@ export function readDocument(scan: Scan, { today, directory }: SentenceContext):
     dueDate:
       terms.dueDate === null
         ? scan.first(WORDS.dueWord) !== null
-        : terms.dueDate < (terms.issueDate ?? today),
+        : terms.dueUnsure || terms.dueDate < (terms.issueDate ?? today),
     vat: modes.size > 1 || rateMayBeOneLines || hasLooseVat(scan),
     language: terms.otherLanguage,
     recurring: terms.recurring === null && (impliedInterval ?? otherInterval) !== null,

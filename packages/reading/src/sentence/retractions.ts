@@ -8,8 +8,14 @@ export function retractionBefore(scan: Scan, end: number): Span | null {
   const place = scan.isSign(end - 1, ',:-') ? end - 1 : end;
   const start = scan.skipBack(place, WORDS.retraction);
   if (start === place) return null;
-  const isSetOff = scan.isSign(start - 1, ',-') || scan.tokens[start - 1]?.kind === 'number';
-  return isSetOff || !scan.at(WORDS.label, start) ? { start, end } : null;
+  const last = scan.skipBack(start, WORDS.filler, WORDS.unit, WORDS.currency);
+  // Dictation writes no commas: "six thousand no seven thousand".
+  const isSetOff =
+    scan.isSign(start - 1, ',-') ||
+    scan.tokens[start - 1]?.kind === 'number' ||
+    (scan.before(WORDS.number, last) ?? scan.before(WORDS.scale, last)) !== null ||
+    (last < start && scan.tokens[last - 1]?.kind === 'number');
+  return isSetOff || place - start > 1 || !scan.at(WORDS.label, start) ? { start, end } : null;
 }
 
 /** Takes the numbers that the speaker took back: "5,000, sorry, 6,000", "6,000 instead of 8,000". */

@@ -31,6 +31,12 @@ describe('sums', () => {
     ['twleve thousand for design', 12000],
     ['dvakrát úklid po 800', 1600],
     ['полчаса по 1800', 900],
+    ['four thousand no wait five thousand for design', 5000],
+    ['six hours no eight hours at nine hundred', 7200],
+    ['4000 for design, reduced to 3500', 3500],
+    ['40 minutes at 1000 an hour', 666.67],
+    ['2h 20m at 900', 2100],
+    ['30 min at 1400', 700],
   ])('%s', (text, sum) => expect(sumOf(`Invoice Nightline ${text}`)).toBe(sum));
 });
 
@@ -44,6 +50,23 @@ describe('what could be read otherwise is marked', () => {
     ['Nightline five hundered for design', 'lines'],
     ['Nightline 4500 for printing, 1000 copies', 'lines'],
     ['Nightline 4500 for design, 500 already paid', 'lines'],
+    ['Nightline 5 300 word texts at 900 each', 'lines'],
+    ['Nightline 2.30 h at 800', 'lines'],
+    ['Nightline 30 min at 1400', 'lines'],
+    ['Nightline 5 hours at 700 and another hour on the phone', 'lines'],
+    ['Nightline 2 hours at 300 per child', 'lines'],
+    ['Nightline 900 for May and June each', 'lines'],
+    ['Nightline 4000 plus materials', 'lines'],
+    ['Nightline 9000 for the roof in two instalments', 'lines'],
+    ['Nightline 9000 za střechu, polovinu už zaplatili', 'lines'],
+    ['Nightline tři tisíce dva za tisk', 'lines'],
+    ['Nightline S$400 for design', 'currency'],
+    ['Nightline 500 for parking until 30 April', 'dueDate'],
+    ['Nightline 500 for ink, due 60 days after the end of the month', 'dueDate'],
+    ['Nightline 500 for ink due in 10 days, sorry, 20 days', 'dueDate'],
+    ['Nightline 500 for ink and Vltavan 700 for paper', 'customer'],
+    ['Pavel Price 500 for ink', 'customer'],
+    ["Olga's brother 500 for ink", 'customer'],
     ['Nightline 500 dirhams for design', 'currency'],
     ['Nightline 500 for design, sort the VAT out somehow', 'vat'],
     ["Nightline 500 for design, don't add VAT", 'vat'],
@@ -55,6 +78,7 @@ test.each([
   ['with VAT on top', 'net'],
   ["the price doesn't include VAT", 'net'],
   ['VAT is already included', 'gross'],
+  ['before taxes', 'net'],
   ['DPH není v ceně', 'net'],
   ['ПДВ додатково', 'net'],
   ['НДС не входит', 'net'],
@@ -187,7 +211,18 @@ test.each([
   'send Nightline a reminder',
   'Kolik dluží Nightline',
   'I spent 350 on a taxi',
+  'invoice from Nightline, 800 for hosting',
+  'Nightline billed us 800 for hosting',
+  'faktura od Nightline 800 za hosting',
 ])('no document: "%s"', text => expect(read(text).understood).toBe(false));
+
+test.each([
+  'Invoice Nightline 800 for the tickets that the airline charged me',
+  'The printer charged me, so bill Nightline 800 for flyers',
+  'Invoice from January for Nightline, 800 for hosting',
+])('a cost that is passed on is still an invoice: %s', text =>
+  expect(read(text)).toMatchObject({ understood: true, customer: { id: 'night' } }),
+);
 
 test('an amount in any local spelling is read exactly', () => {
   fc.assert(

@@ -14,6 +14,7 @@ export interface Terms {
   taxableDate: Day | null;
   dueDate: Day | null;
   dueIsTerm: boolean;
+  dueUnsure: boolean;
   vat: VatPhrase[];
   reverseCharge: boolean;
   variableSymbol: string | null;

@@ -111,5 +111,6 @@ export async function press(chat: Chat, button: string): Promise<string> {
   }
   if (!action) await choose(chat, Number(key));
   else await answer(chat, action === 'change' ? 'no' : action === 'yes' ? 'go' : action);
+  chat.keepButtons();
   return label;
 }

@@ -92,6 +92,25 @@ test.each([
   ['a second yes', [LOGO, 'yes', 'yes'], [2000]],
   ['a doubled yes to an expense in between', [LOGO, 'I spent 90 on coffee', 'yes', 'yes'], []],
   ['a question in between', [LOGO, 'what is overdue?', 'yes'], [2000]],
+  ['a new description with a year in it', [LOGO, 'change the text to Logo 2027', 'yes'], [2000]],
+  ['a remark that ends in a number', [LOGO, 'their office is in Hall 4', 'yes'], []],
+  [
+    'more hours under a discount',
+    ['Depo 33 4 hours of dev at 500, 10% off', '6 hours', 'yes'],
+    [2700],
+  ],
+  ['a count that only describes', [LOGO, 'that is for 4 drafts', 'yes'], []],
+  ['hours that only describe', [LOGO, 'it took 9 hours', 'yes'], []],
+  ['a suggested price', [LOGO, 'how about 2200?', 'yes'], [2200]],
+  ['a sum taken off in Czech', [LOGO, 'uber z toho 300', 'yes'], [1700]],
+  ['another discount', [`${LOGO}, 10% off`, 'actually 25%', 'yes'], [1500]],
+  ['a discount taken back', [`${LOGO}, 10% off`, 'no discount', 'yes'], [2000]],
+  ['a larger deduction', [`${LOGO} minus 100 discount`, 'make the discount 300', 'yes'], [1700]],
+  [
+    'a rate in place of a description',
+    ['Bill Depo 33 4h at 500', 'the rate is 600', 'dev', 'yes'],
+    [2400],
+  ],
 ])('what is issued after %s', async (_, turns, expected) => {
   const { say, issued } = await open();
   await say(...turns);
@@ -124,6 +143,25 @@ test('a button works only under the summary that is waiting', async () => {
   expect(fresh).not.toBe(old);
   expect((await post({ button: again.replies[1].buttons[0].id })).said.text).toBe('Issue');
   expect(await issued()).toEqual([2500]);
+});
+
+test.each(['a bit cheaper', 'wait', 'no'])(
+  'the draft keeps working buttons after "%s"',
+  async text => {
+    const { say, post, issued } = await open();
+    await say(LOGO);
+    const { buttons } = (await post({ text })).replies.at(-1);
+    expect(buttons.map(button => button.label)).toContain('Discard');
+    await post({ button: buttons[0].id });
+    expect(await issued()).toEqual([2000]);
+  },
+);
+
+test('a number among unknown words is marked, or changes nothing if it is far off', async () => {
+  const { say } = await open();
+  expect(await say(LOGO, 'well, their budget is only 1800')).toMatch(/1,800.*not sure/s);
+  expect(await say('cancel', 'taxi 350', 'the meter showed 380')).toMatch(/380.*⚠/s);
+  expect(await say('odometer 91200')).toMatch(/unchanged.*380/s);
 });
 
 test('repeated and simultaneous messages double nothing', async () => {

@@ -73,7 +73,21 @@ export class Chat {
   ask(reply: BotReply, { asks, consent = 'any', choices = [], actions = [] }: Question) {
     const id = this.newId(`prompt ${this.replies.length}`).slice(0, 13);
     this.state.prompt = { id, day: this.scope.today(), asks, consent, choices, actions };
-    const buttons: BotButton[] = [
+    const buttons = this.buttonsOf(this.state.prompt);
+    const listed = this.numbered && asks === 'confirm' ? buttons : choices;
+    const text = [reply.text, ...listed.map(({ label }, i) => `${i + 1}. ${label}`)].join('\n');
+    this.replies.push({ ...reply, text, buttons });
+  }
+
+  /** The app offers only the newest answer's buttons, so a question that stays open brings its own along. */
+  keepButtons() {
+    const [{ prompt }, last] = [this.state, this.replies.at(-1)];
+    if (prompt && last && !this.numbered && !this.replies.some(reply => reply.buttons))
+      last.buttons = this.buttonsOf(prompt);
+  }
+
+  private buttonsOf({ id, choices, actions }: Prompt): BotButton[] {
+    return [
       ...choices.map(({ label }, i) => ({ id: `${id}:${i}`, label, style: 'secondary' as const })),
       ...actions.map(action => ({
         id: `${id}:${action}`,
@@ -81,9 +95,6 @@ export class Chat {
         style: STYLES[action],
       })),
     ];
-    const listed = this.numbered && asks === 'confirm' ? buttons : choices;
-    const text = [reply.text, ...listed.map(({ label }, i) => `${i + 1}. ${label}`)].join('\n');
-    this.replies.push({ ...reply, text, buttons });
   }
 }
 

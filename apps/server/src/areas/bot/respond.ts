@@ -1,4 +1,4 @@
-import { readTurn, type Intent, type TurnContext } from '@haler/reading/chat';
+import { isFarFrom, readTurn, type Intent, type TurnContext } from '@haler/reading/chat';
 import { MAX_SENTENCE_LENGTH } from '@haler/reading/sentence';
 import { countsDays } from '../sentences';
 import { answer, choose, press } from './answer';
@@ -42,8 +42,7 @@ async function notUnderstood(chat: Chat, mayCorrect: boolean) {
   if (!task) return chat.say('notUnderstood');
   chat.say(task.kind === 'expense' ? 'expenseUnchanged' : 'draftUnchanged');
   // A change that was missed must not be followed by a yes to the old figures.
-  if (mayCorrect && state.prompt?.asks === 'confirm') state.prompt.consent = 'none';
-  else await resume(chat);
+  await (mayCorrect && state.prompt?.asks === 'confirm' ? present(chat, 'none') : resume(chat));
 }
 
 async function act(chat: Chat, intent: Intent, text: string): Promise<void> {
@@ -67,6 +66,8 @@ async function act(chat: Chat, intent: Intent, text: string): Promise<void> {
   if (intent.kind === 'expenses') return startExpenses(chat, intent.expenses, intent.joins);
   if (intent.kind === 'unknown') return notUnderstood(chat, intent.mayCorrect);
   if (task?.kind === 'expense' && intent.kind === 'expenseChange') {
+    const { doubtful, total = 0 } = intent.change;
+    if (doubtful && isFarFrom(task.fields.totalGross ?? 0, total)) return notUnderstood(chat, true);
     changeExpense(task, intent.change);
     return present(chat);
   }
@@ -84,6 +85,8 @@ export async function respond(
 ): Promise<string | void> {
   const { prompt } = chat.state;
   if (files.length > 0) return readFiles(chat, files, text);
+  // A button belongs to one summary, so pressing it agrees to nothing unseen.
+  if (button?.startsWith(`${prompt?.id}:`) && prompt?.consent === 'none') prompt.consent = 'verb';
   if (button) return press(chat, button);
   const typed =
     chat.numbered &&
@@ -92,10 +95,11 @@ export async function respond(
     prompt.actions[parseInt(text) - 1];
   if (typed) return press(chat, `${prompt.id}:${typed}`);
   if (text.length > MAX_SENTENCE_LENGTH) {
-    if (prompt) prompt.consent = 'none';
-    return chat.say('tooLong', { max: MAX_SENTENCE_LENGTH });
+    chat.say('tooLong', { max: MAX_SENTENCE_LENGTH });
+    return present(chat, 'none');
   }
   const { intent, language } = readTurn(text, turnContext(chat));
   chat.speak(language);
   await act(chat, intent, text);
+  chat.keepButtons();
 }

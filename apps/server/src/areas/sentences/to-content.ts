@@ -72,8 +72,15 @@ export function dueFields(dueDate: Day | null, from: Day, isTerm: boolean) {
     : { dueDate, dueDays: null };
 }
 
+/** A discount in percent goes on each line, so that it follows a later change of price or quantity. */
+export const withoutPercentOff = (lines: readonly SentenceLine[]) => ({
+  lines: lines.filter(line => !line.percentOff),
+  discountPercent: lines.find(line => line.percentOff)?.percentOff ?? null,
+});
+
 export function toContent(reading: SentenceReading, today: Day): DraftContent {
-  const { lines, unpriced, writtenIn } = reading;
+  const { unpriced, writtenIn } = reading;
+  const { lines, discountPercent } = withoutPercentOff(reading.lines);
   const said =
     lines.length > 0 || !unpriced
       ? lines
@@ -81,9 +88,10 @@ export function toContent(reading: SentenceReading, today: Day): DraftContent {
   return validate(draftContent, {
     type: reading.type,
     customerId: reading.customer.id,
-    lines: said.map(line =>
-      withAgreeingUnit(toLine(line, writtenIn, reading.vatRate ?? STANDARD_VAT_RATE)),
-    ),
+    lines: said.map(line => ({
+      ...withAgreeingUnit(toLine(line, writtenIn, reading.vatRate ?? STANDARD_VAT_RATE)),
+      ...(discountPercent && { discountPercent }),
+    })),
     currency: reading.currency,
     // An amount in a sentence is what the customer pays, unless it says "plus VAT".
     priceMode: reading.priceMode ?? 'gross',

@@ -105,6 +105,8 @@ export const cs: ChatWords = {
   spend: `utratil*|koupil*|nakoupil*|výdaj|výdaje|výdajů|náklad|nákladů|nákup|natankoval*|tankoval*, zaplatil*|platil*|dal|dala jsem|jsme, jsem|jsme zaplatil*|platil*|dal|dala, stál* mě|mne|nás, mě|nás stál*`,
   spendLoosely: 'zaplatil*|platil*|zaplaceno|účtenka|účtenku|stál|stálo|stála',
   expenseFiller: 'přidej|zapiš|ulož|zaeviduj|nový|jsem|jsme|si|do|jako|bylo',
+  otherNumber: `adresa|adresu|psč|poznámk*|splátk*, číslo faktury|objednávky|účtu|telefonu, směnný kurz, kurzem, rozděl to`,
+  moneyIn: `vrátil|vrátili|prodal*|vydělal*, už|již zaplatili`,
   paperNumber: 'číslo dokladu|účtenky|faktury',
   taxNumber: 'dič',
   seller: '!v|ve|u|od|z',

@@ -15,7 +15,7 @@ export const en = {
       never mind, nevermind|nvm|stop, start over|again, throw it away|out, dont|not issue|save|bother it|that|this?, do not issue|save it|that|this?, i? changed my mind, i? dont need|want it|that anymore?, no need, leave it,
       call it off, dont do it|that, kill it`,
     no: `!no, nope|nah|wrong|incorrect, thats|its|that|this is? not|isnt right|correct|it|ok, thats|its|is wrong, not really|quite, dont, none of them|these|those?, neither`,
-    wait: `wait|later|hmm|hm|hmmm|maybe|perhaps|probably, hold|hang on, one|a sec|second|moment|minute, not yet|now|sure, let me check|think|see, i guess|think|suppose so?, im not sure, ill check|think about it|decide|confirm later|tomorrow?,
+    wait: `wait|later|hmm|hm|hmmm|maybe|perhaps|probably, hold|hang on, one|a|1 sec|second|moment|minute, not yet|now|sure, let me check|think|see, i guess|think|suppose so?, im not sure, ill check|think about it|decide|confirm later|tomorrow?,
       hold off on? it|that?, not today,
       can|may|could i`,
     thanks: `thanks|thx|ty|cheers|bye|goodbye, thank you very|so? much?, thanks a lot, many thanks, thats all for? now|today?, see you, nice|cool,
@@ -116,6 +116,10 @@ export const en = {
   /** A purchase, unless a saved customer is the one who paid. */
   spendLoosely: 'paid|cost|receipt from?',
   expenseFiller: 'add|log|record|save|note|new|put|down|ive|have|just|was|on|as',
+  /** Beside these, a number is no quantity, price or total. */
+  otherNumber: `postcode|iban|oclock|instalments|installments, address is|:, add|put the|a? po, invoice|po|order|account|phone|reference|card number|no|ending, exchange rate, a note, note :, ending in?, split it|that|this, give me, back in, send|issue|do it at|in|by|after`,
+  /** Somebody else paid, so it is no purchase. */
+  moneyIn: `they|he|she|client|customer have|has? already? paid, refunded|reimbursed|earned|sold`,
   paperNumber: 'document|receipt|invoice number|no',
   taxNumber: 'dic, vat|tax number|id',
   seller: '!at|from',

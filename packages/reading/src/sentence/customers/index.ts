@@ -1,4 +1,5 @@
 import { hasValidIcoCheckDigit, normalizeIco } from '@haler/core';
+import { numeralAt } from '../numbers';
 import type { Span } from '../phrases';
 import { retractionBefore } from '../retractions';
 import type { Scan } from '../scan';
@@ -233,6 +234,24 @@ export function takeCustomer(
       other.id !== best.id &&
       (other.said > 1 || other.rank > best.rank - 1),
   );
+  // "…and Oakwood 3,000 for flyers" may be a second invoice.
+  const hasSecond = mentions.some(
+    ({ id, fit, start, end }) =>
+      id !== best.id &&
+      fit >= FIT.declined &&
+      scan.free(start)?.capital &&
+      (scan.isSign(start - 1, ',;\n') || scan.before(WORDS.and, start)) &&
+      numeralAt(scan, end) &&
+      !isCommon(scan, { start, end }),
+  );
+  // A first name is not enough before what may be another surname: "Eva Price", "Eva's husband".
+  const next = scan.free(best.end);
+  const mayBeNamesake =
+    !best.whole &&
+    !best.hasLastWord &&
+    !best.isBrand &&
+    (/['’]s$/.test(scan.slice(best)) ||
+      (next?.kind === 'word' && /^\p{Lu}\p{Ll}/u.test(next.text)));
   // In "5,000 for roofing" the word may as well describe the work.
   const mayDescribe = !scan.tokens[best.start]?.capital && place <= PLACE.open;
   // Miller may be Müller or somebody else; in another alphabet, spelling is by ear anyway.
@@ -245,6 +264,8 @@ export function takeCustomer(
     id: best.id,
     doubtful:
       another ||
+      hasSecond ||
+      mayBeNamesake ||
       runsOn ||
       isOneSlip ||
       Boolean(weak) ||

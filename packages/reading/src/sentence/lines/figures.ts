@@ -175,7 +175,11 @@ export function findFigures(scan: Scan, today: Day): Figure[] {
       !leads.some(list => scan.before(list, start));
     // "Twelve fifty" may be 12.50 or 1,250.
     const runsOn = amount.numeral.form === 'words' && scan.before(WORDS.number, start) !== null;
-    const unsure = vague || runsOn || (parts && scan.before(WORDS.label, start) !== null);
+    // "Dva tisíce pět" is 2,500 in speech.
+    const { form, value } = amount.numeral;
+    const isClipped = form === 'words' && value > 1000 && value % 1000 > 0 && value % 1000 < 10;
+    const unsure =
+      vague || runsOn || isClipped || (parts && scan.before(WORDS.label, start) !== null);
     const figure = isPartOfWord(scan, amount) ? null : figureOf(scan, amount, today, unsure);
     return { start, end: amount.end, figure };
   });

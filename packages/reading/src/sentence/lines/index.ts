@@ -1,7 +1,6 @@
 import {
   MAX_AMOUNT,
   negate,
-  normalizeDecimal,
   percentOf,
   scale,
   sumBy,
@@ -19,6 +18,7 @@ import { describe } from './description';
 import { findFigures, type Unit } from './figures';
 import { findLayouts, type Group, type Layout } from './layouts';
 import { hasLooseEnds } from './loose-ends';
+import { timeOf } from './quantities';
 
 export interface SentenceLine {
   text: string;
@@ -27,6 +27,8 @@ export interface SentenceLine {
   unitPrice: Minor;
   /** Only where the sentence gives lines different rates. */
   vatRate: number | null;
+  /** It is a discount of this many percent on the other lines. */
+  percentOff?: Decimal;
 }
 
 export interface LinesReading {
@@ -52,6 +54,7 @@ const HIGHEST_RATE: Partial<Record<Unit, number>> = {
   m2: 1500,
   page: 800,
   word: 10,
+  minute: 100,
 };
 
 const totalOf = (lines: readonly SentenceLine[]) =>
@@ -85,7 +88,16 @@ function multiplies(scan: Scan, { price, quantity }: Group): { yes: boolean; sur
 function lineOf(scan: Scan, group: Group) {
   const { price, quantity } = group;
   const { yes, sure } = multiplies(scan, group);
-  const counted = yes ? quantity : null;
+  const inMinutes = yes && quantity?.unit?.value === 'minute';
+  // Nobody charges 1,200 a minute.
+  const isHourly =
+    price.per === 'hour' ||
+    (price.per === null && (!inMinutes || price.amount.numeral.value > (HIGHEST_RATE.minute ?? 0)));
+  const time = yes && quantity && isHourly ? timeOf(quantity) : null;
+  // Twenty minutes are no exact number of hours, so they become one sum.
+  const counted = yes && time?.hours !== null ? quantity : null;
+  const size =
+    time && !time.hours ? scale(price.amount.minor, time.minutes, 60) : price.amount.minor;
   const text = describe(scan, group, [price.asPrice, ...(counted ? [counted.asQuantity] : [])]);
   const within = (span: { start: number }) => span.start >= group.start && span.start < group.end;
   const dashed =
@@ -97,23 +109,16 @@ function lineOf(scan: Scan, group: Group) {
   const unitWord = counted?.unit ? scan.slice(counted.unit) : '';
   const line: SentenceLine = {
     text: text || (unitWord.length > 3 ? unitWord : ''),
-    qty: counted?.amount.numeral.exact ?? '1',
-    unit: counted ? (counted.unit?.value ?? price.per) : null,
-    unitPrice:
-      reduces && (group.start > 0 || group.end < scan.tokens.length)
-        ? negate(price.amount.minor)
-        : price.amount.minor,
+    qty: time?.hours ?? counted?.amount.numeral.exact ?? '1',
+    unit: time?.hours ? 'hour' : counted ? (counted.unit?.value ?? price.per) : null,
+    unitPrice: reduces && (group.start > 0 || group.end < scan.tokens.length) ? negate(size) : size,
     vatRate: null,
   };
-  if (counted?.unit?.value === 'minute' && price.per === 'hour') {
-    Object.assign(line, {
-      qty: normalizeDecimal((Number(line.qty) / 60).toFixed(3)),
-      unit: 'hour',
-    });
-  }
-  const otherUnit = counted?.unit && price.per && counted.unit.value !== price.per;
+  const otherUnit = time
+    ? inMinutes && price.per === null
+    : counted?.unit && price.per && counted.unit.value !== price.per;
   const rounded = /\.\d{3}/.test(price.amount.numeral.exact);
-  return { line, sure: sure && !otherUnit && !rounded && !dashed };
+  return { line, sure: sure && !otherUnit && !rounded && !dashed && !reduces };
 }
 
 /**
@@ -199,7 +204,14 @@ export function readLines(scan: Scan, today: Day, vat: readonly VatPhrase[] = []
 
   if (discount && lines.length > 0) {
     const unitPrice = negate(percentOf(total, discount.percent));
-    lines.push({ text: scan.slice(discount), qty: '1', unit: null, unitPrice, vatRate: null });
+    lines.push({
+      text: scan.slice(discount),
+      qty: '1',
+      unit: null,
+      unitPrice,
+      vatRate: null,
+      percentOff: discount.percent,
+    });
   }
   const [only] = groups;
   return {

@@ -93,6 +93,34 @@ function mayBeRemark(scan: Scan, group: Group, first: Group): boolean {
   );
 }
 
+/** "3 500 word articles at 2,000", "1,250 hours", and the "1.30 h" that may be an hour and a half. */
+const isUnlikelyCount = (scan: Scan, { price, quantity }: Group) =>
+  quantity !== null &&
+  ((quantity.amount.numeral.value >= 1000 && price.amount.numeral.value >= 50) ||
+    (quantity.unit?.value === 'hour' && /^\d[.,](15|30|45)$/.test(scan.slice(quantity.amount))));
+
+/** A second thing to count: "for May and June each", "at 500 per person", "and one more hour". */
+function countsMore(scan: Scan, group: Group): boolean {
+  const { price, quantity } = group;
+  const after = price.amount.end;
+  const words = scan.fork(group);
+  words.take(price.asPrice);
+  if (!quantity)
+    return words.all(WORDS.each).some(({ start, end }) => start > after && scan.isBreak(end));
+  if (quantity.unit?.value !== 'hour') return false;
+  words.take(quantity.asQuantity);
+  const isPerOther = price.per === null && scan.at(WORDS.per, after)?.end === price.asPrice.end - 1;
+  const hasMoreHours = words.all(WORDS.unit).some(unit => unit.value === 'hour');
+  return isPerOther || (hasMoreHours && words.first(WORDS.and) !== null);
+}
+
+/** "5,000 plus travel", "minus the deposit": something with no price of its own. */
+const endsOpen = (scan: Scan, last: Group | undefined) =>
+  last !== undefined &&
+  [...scan.all(WORDS.plus), ...scan.all(WORDS.minus)].some(
+    ({ start, end }) => start >= last.price.amount.end && !scan.isBreak(end),
+  );
+
 export function hasLooseEnds(scan: Scan, figures: readonly Figure[], groups: readonly Group[]) {
   const [first, ...later] = groups;
   const used = groups.flatMap(group => [group.price, group.quantity]);
@@ -103,12 +131,16 @@ export function hasLooseEnds(scan: Scan, figures: readonly Figure[], groups: rea
     groups.some(
       (group, i) =>
         lacksQuantity(scan, group) ||
+        isUnlikelyCount(scan, group) ||
+        countsMore(scan, group) ||
         isReckonedWith(scan, group.price, i === 0) ||
         isUnlikelyPrice(scan, group, i === 0),
     ) ||
     later.some(group => first && mayBeRemark(scan, group, first)) ||
     groups.some(({ price }) => scan.at(WORDS.cents, price.amount.end)) ||
     hasGarbledNumber(scan, figures) ||
+    endsOpen(scan, groups.at(-1)) ||
+    scan.first(WORDS.partOnly) !== null ||
     (scan.first(WORDS.percent) ?? scan.first(WORDS.otherCurrency)) !== null
   );
 }

@@ -53,7 +53,9 @@ const withRemainder: CountRule = (scan, start) => {
   if (half) return { end: half.end, unit, value: value + 0.5 };
   const count = unit.value === 'hour' ? numeralAt(scan, scan.skip(unit.end, WORDS.and)) : null;
   const minutes = count && scan.at(WORDS.unit, count.end);
-  return count && minutes?.value === 'minute'
+  const isShort =
+    minutes && scan.tokens[minutes.start]?.key === 'm' && scan.tokens[minutes.start]?.glued;
+  return count && minutes && (minutes.value === 'minute' || isShort)
     ? { end: minutes.end, unit, value: value + count.value / 60 }
     : null;
 };
@@ -74,6 +76,17 @@ const timesOver: CountRule = (scan, start) => {
 
 const RULES = [fraction, clock, withRemainder, halfUnit, timesOver];
 
+/** A time in hours. `hours` is null where no decimal gives it exactly, as with 20 minutes. */
+export function timeOf({ amount, unit }: Figure) {
+  if (unit?.value !== 'hour' && unit?.value !== 'minute') return null;
+  const minutes = Number((amount.numeral.value * (unit.value === 'hour' ? 60 : 1)).toFixed(3));
+  const hours = normalizeDecimal((minutes / 60).toFixed(3));
+  return {
+    minutes: normalizeDecimal(minutes.toFixed(3)),
+    hours: Math.abs(Number(hours) * 60 - minutes) < 1e-6 ? hours : null,
+  };
+}
+
 export function spelledQuantityAt(scan: Scan, start: number): Figure | null {
   const count = RULES.reduce<Count | null>((found, rule) => found ?? rule(scan, start), null);
   if (!count) return null;
@@ -89,7 +102,7 @@ export function spelledQuantityAt(scan: Scan, start: number): Figure | null {
     isRate: false,
     per: null,
     isTotal: false,
-    unsure: Number(exact) !== value,
+    unsure: false,
     fits: { quantity: 3, text: 0 },
   };
 }

@@ -180,11 +180,13 @@ export const cs: Words = {
   discount: 'sleva|slevu|slevou|slevy',
   minus: 'mínus, odečti|odečíst|odečtěte|odečet, po odečtení',
   retraction:
-    'ne? vlastně|pardon|promiň|oprava|počkej, teda|tedy vlastně|ne?, nebo? spíš|radši, ne',
+    'ne? vlastně|pardon|promiň|oprava|počkej, teda|tedy vlastně|ne?, nebo? spíš|radši, ne, zlevněn*|snížen* na',
   insteadOf: 'místo|namísto|nikoli|nikoliv, a ne',
   reckoning:
     'polovin*|půlk*|třetin*|čtvrtin*|dvojnásob*|mezi|nebo|rozděl*|původně|normálně|bylo|zaplatil*|zaplacen*|uhradil*|uhrazen*|včetně|vč|kromě|bez, z toho|čehož|celkových',
   remark: 'už|již|zbytek|později|příště|minule|neúčtuj|nefakturuj|nepočítej|adresa|číslo|penále',
+  plus: ``,
+  partOnly: `splátk*|splátek, půlk*|polovin* už|již|teď|předem|zaplat*, už|již zaplatil*|uhradil*, první|druh* půlk*|polovin*`,
   percent: 'procent|procenta|procento|procenty|procentní|proc',
   vat: 'dph|daň|daně|daní|dépéhá',
   vatRate: 'sazba|sazbou|sazbě|sazbu, v|ve sazbě|výši, sazby',
@@ -300,6 +302,8 @@ export const cs: Words = {
   original: 'k|ke|na|za faktuře|fakturu|fa|dokladu č|číslo?',
   question: `kolik|kdo|kdy|kde|proč|jak|jaký|jaká|jaké|jakou|který|která|které|komu|co, mám|máme|můžu|umíš|lze|dá|jde, už, řekni`,
   moneyTalk: 'zaplatil*|zaplacen*|uhradil*|uhrazen*|dluží|dluh*|přišlo|přišla|poslal*',
+  billedToMe: `mi|nám vyfakturoval*|naúčtoval*, vyfakturoval*|naúčtoval* mi|nám, dlužím|dlužíme|zaplať|uhraď`,
+  from: `!od`,
   otherBusiness: `dluží|dluh*|zaplatil*|zaplacen*|nezaplat*|nezaplacen*|uhradil*|uhrazen*|neuhra*|upomín*|upomeň|připomeň*|zruš*|smaž*|smazat|stornuj|ukaž*|zobraz*|najdi|vyhledej|otevři|označ*|stáhni|zkontroluj|
     utratil*|koupil*|výdaj*|přišla|přišlo|dostal*|poslal*|zavol*|volal*|schůzk*|špatně|nevystavuj|neposílej|nechci|nefakturuj|později, po splatnosti, díky|děkuji|děkuju za`,
   spelling: 'faktura fakturu vyfakturuj splatnost dobropis zalohova nabidka',

@@ -194,15 +194,19 @@ export const en = {
   minus: 'minus|less, deduct|deducting|subtract, take off',
   /** What follows replaces what was just said: "5,000, sorry, 6,000". */
   retraction:
-    'no? wait|sorry|oops|correction no?, i mean|meant, no? actually, or? rather, no? make it|that, scratch that, !no',
+    'no? wait|sorry|oops|correction no?, i mean|meant, no? actually, or? rather, no? make it|that, scratch that, !no, discounted|reduced|lowered to',
   /** Before a number that does not apply. */
   insteadOf: 'not, instead of, rather than, down|reduced from',
   /** Before a number, these make it a part of another or something to reckon with. */
-  reckoning: `half|third|thirds|quarter|double|triple|twice|between|or|split|divided|shared|was|originally|normally|usually|paid|prepaid|received|owed|budget|max|maximum|approx|approximately,
+  reckoning: `half|third|thirds|quarter|double|triple|twice|between|or|split|divided|shared|has|was|originally|normally|usually|paid|prepaid|received|owed|budget|max|maximum|approx|approximately,
     of which|that|this, out of, including|includes|incl|except|excluding|without, up to, apart from`,
   /** Words around a number that tell about it, and describe no work. */
   remark:
     'will|ill|later|rest|remaining|already|dont|isnt|address|number|penalty, on me|us, last time, next time|month|year',
+  /** After the last price, it adds something that has none. */
+  plus: `plus|+`,
+  /** Left over, these say that only a part of the price may be asked for. */
+  partOnly: `instalment*|installment*, paid half|part|some, already paid, half|part now|upfront|paid, first|second|other half`,
   percent: '%|percent|pct, per cent',
   vat: 'vat, !tax, vta, v a t',
   vatRate: 'rate of|is?, !at|of|is',
@@ -229,8 +233,9 @@ export const en = {
   modeAlone: { net: 'net|netto', gross: 'gross|brutto' },
   /** These say it wherever they stand. */
   modeOfPrice: {
-    net: 'net price|amount|sum|total, price|prices|amount|amounts|thats is|are? net, tax base',
-    gross: 'gross price|amount|sum|total, price|prices|amount|amounts|thats is|are? gross',
+    net: 'net price|amount|sum|total, price|prices|amount|amounts|thats is|are? net, tax base, plus|+|before|excl|excluding taxes, zzgl mwst|ust',
+    gross:
+      'gross price|amount|sum|total, price|prices|amount|amounts|thats is|are? gross, incl|including all? taxes, inkl mwst|ust, w / vat',
   },
   reverseCharge: 'under|with|as? reverse -? charge|charged',
   due: `payment? is? due date? is?, payable, to? be? paid, to? pay, payment term|terms?, terms, deadline, maturity, valid, validity, expires|expiring, give|giving them|him|her`,
@@ -321,6 +326,10 @@ export const en = {
   original: 'to|for|against|on|of the? invoice|inv no|number|nr|#?',
   question: `how|what|whats|when|who|whos|whom|why|where|wheres|which, !is|are|was|were|did|does|has|have|am|should|any, do i|you|we|they, can|could you tell|show|check|explain|find|list, tell me`,
   moneyTalk: 'paid|pays|owe|owes|owed|owing|unpaid|overdue|outstanding|received|spent',
+  /** The speaker is the one who pays. */
+  billedToMe: `invoiced|billed|charged me|us, i|we owe`,
+  /** After a word for an invoice, it names who issued it. */
+  from: `!from`,
   /** Talk about documents and money that asks for no new document. */
   otherBusiness: `owe|owes|owed|owing|paid|pays|unpaid|overdue|outstanding|remind|reminder|chase|cancel|delete|remove|void|show|list|find|search|open|mark|resend|download|export|check|
     spent|bought|expense|received|got|sent|forgot|call|called|meeting|meet|lunch|said|says|wrong|already|yet|status|lost|hate|love|later, look up, thanks for, thank you for, dont|not|never`,

@@ -51,7 +51,7 @@ export function corrected(
   const lines = editLines(content.lines, edits, language).map(line => ({
     ...withAgreeingUnit(line),
     vatRate: rate ?? line.vatRate,
-    ...(discountPercent && { discountPercent }),
+    ...(discountPercent && { discountPercent: discountPercent === '0' ? null : discountPercent }),
   }));
   const type = change.type ?? content.type;
   const currency = change.currency ?? content.currency;
@@ -65,7 +65,7 @@ export function corrected(
   const awaitsPrice =
     lines.some(line => line.unitPrice === 0) &&
     (origin.doubtful.includes('lines') || edits.some(edit => edit.op === 'add'));
-  if (awaitsPrice) doubtful.push('lines');
+  if (awaitsPrice || edits.some(edit => edit.guessed)) doubtful.push('lines');
   return {
     content: {
       ...content,
@@ -74,6 +74,7 @@ export function corrected(
       issueDate,
       lines,
       priceMode: change.priceMode ?? content.priceMode,
+      variableSymbol: change.variableSymbol ?? content.variableSymbol,
       language: change.language ?? content.language,
       taxableDate: change.taxableDate ?? content.taxableDate,
       ...(change.dueDate && dueFields(change.dueDate, issueDate ?? today, false)),

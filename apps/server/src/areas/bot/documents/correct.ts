@@ -5,7 +5,7 @@ import { AppError, validate } from '../../../platform';
 import { createCustomer } from '../../customers';
 import { updateDraft } from '../../documents';
 import { saveCustomerFromRegister } from '../../register';
-import { reverseChargeFor, withRegistered } from '../../sentences';
+import { reverseChargeFor, withoutPercentOff, withRegistered } from '../../sentences';
 import type { Chat } from '../chat';
 import type { Choice, DocumentTask } from '../state';
 import { corrected } from './apply';
@@ -80,7 +80,10 @@ export async function correctDraft(
     JSON.stringify(task.content) === before &&
     task.content.customerId
   ) {
-    return chat.ask({ text: chat.text('askDraftChange') }, { asks: 'confirm', consent: 'none' });
+    return chat.ask(
+      { text: chat.text('askDraftChange') },
+      { asks: 'confirm', consent: 'none', actions: ['cancel'] },
+    );
   }
   if (correction.partial) chat.say('partlyUnderstood');
   if (!saved || !unclear)
@@ -135,11 +138,12 @@ export async function fillDraft(chat: Chat, task: DocumentTask, reply: Reply): P
   const { currency, dueDate, priceMode, vatRate, language, recurring } = reply.reading;
   const index = lines.findIndex(line => line.unitPrice === 0);
   const waiting = lines[index];
-  const edits = reply.reading.lines.map((line, i): LineEdit => {
+  const { lines: said, discountPercent } = withoutPercentOff(reply.reading.lines);
+  const edits = said.map((line, i): LineEdit => {
     if (i > 0 || !waiting) return { op: 'add', line };
     // "10 hours at 900" leaves the description as it was.
     const describes =
-      line.text !== '' && (!waiting.text || (line.unit === null && reply.reading.lines.length > 1));
+      line.text !== '' && (!waiting.text || (line.unit === null && said.length > 1));
     const count = line.qty === '1' ? {} : { qty: line.qty, unit: line.unit ?? undefined };
     return {
       op: 'set',
@@ -148,7 +152,8 @@ export async function fillDraft(chat: Chat, task: DocumentTask, reply: Reply): P
     };
   });
   await correctDraft(chat, task, {
-    edits,
+    edits: edits.map(edit => ({ ...edit, guessed: reply.reading.doubtful.includes('lines') })),
+    discountPercent,
     currency,
     dueDate,
     priceMode,

@@ -40,4 +40,5 @@ export function changeExpense(task: ExpenseTask, said: ExpenseReading): void {
   if (said.paid === false) fields.paidDate = null;
   else if (said.method ?? (said.date && wasPaidAtOnce)) fields.paidDate = fields.date;
   task.doubtful = task.doubtful.filter(field => !settled.includes(field));
+  if (said.doubtful && total !== undefined) task.doubtful.push('totalGross');
 }
