@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { ROOT } from '../../apps/server/src/platform/paths';
 import { paperPhoto, tillReceipt } from '../../apps/server/src/testing/made-up-papers';
 import { OCR_FILES } from '../../packages/formats/src/ocr/models';
-import { openNetwork } from '../../packages/formats/src/ocr/network';
+import { openNetwork } from '../../packages/formats/src/networks';
 import { decodePicture, editPicture, toGrey } from '../../packages/formats/src/pictures';
 import { LATIN_SIGNS } from './latin-signs';
 

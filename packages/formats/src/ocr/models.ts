@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { openNetwork, type Network } from './network';
-import { OCR_THREADS, openOnThreads } from './threads';
+import { NETWORK_THREADS, openNetwork, openOnThreads, type Network } from '../networks';
 
 /** PP-OCRv4, as `tools/ocr-networks` writes it into a folder. */
 export const OCR_FILES = {
@@ -22,7 +21,7 @@ export interface OcrModels {
 export async function loadOcrModels(folder: string, threadProgram: string): Promise<OcrModels> {
   return {
     recognize: openOnThreads(join(folder, OCR_FILES.recogniser), threadProgram),
-    detect: await openNetwork(join(folder, OCR_FILES.detector), OCR_THREADS),
+    detect: await openNetwork(join(folder, OCR_FILES.detector), NETWORK_THREADS),
     alphabet: JSON.parse(readFileSync(join(folder, OCR_FILES.alphabet), 'utf8')) as string[],
   };
 }

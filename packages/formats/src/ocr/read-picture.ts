@@ -1,12 +1,12 @@
 import type { PrintedPage } from '@haler/core/printed';
 import pLimit from 'p-limit';
+import { NETWORK_THREADS } from '../networks';
 import type { GreyPicture } from '../pictures';
 import { findText } from './find-text';
 import { intoLines } from './into-lines';
 import type { OcrModels } from './models';
 import { readBox, SURE } from './read-box';
 import type { TextBox } from './text-boxes';
-import { OCR_THREADS } from './threads';
 
 const MAX_BOXES = 400;
 const STRETCHES = [0.85, 1.2, 0.65];
@@ -30,7 +30,7 @@ export async function readPicture(models: OcrModels, given: GreyPicture): Promis
     .filter((_, i) => i < MAX_BOXES / 2 || i >= boxes.length - MAX_BOXES / 2)
     .filter(box => Math.abs(box.angle) <= Math.PI / 4);
   // Each thread's next strip is cut out while it reads.
-  const read = await pLimit(2 * OCR_THREADS).map(level, async box => ({
+  const read = await pLimit(2 * NETWORK_THREADS).map(level, async box => ({
     ...box,
     ...(await readCarefully(models, picture, box)),
   }));

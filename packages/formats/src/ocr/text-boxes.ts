@@ -1,5 +1,5 @@
 import { editPicture, toGrey, type GreyPicture } from '../pictures';
-import type { Network } from './network';
+import type { Network } from '../networks';
 
 /** A strip of text: its centre, its size, and its slope in radians, clockwise. */
 export interface TextBox {

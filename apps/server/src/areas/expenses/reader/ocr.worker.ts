@@ -1,4 +1,4 @@
 // A thread of papers.worker.ts, not a process of its own.
-import { serveNetwork } from '@haler/formats/ocr';
+import { serveNetwork } from '@haler/formats/networks';
 
 await serveNetwork();

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import { openNetwork, type Network } from './network';
 
 /** Each holds a copy of the network. Of four cores, one is left for the API. */
-export const OCR_THREADS = Math.min(3, availableParallelism());
+export const NETWORK_THREADS = Math.min(3, availableParallelism());
 
 /** The whole of a thread's program. An error ends the thread, and fails the job that it had. */
 export async function serveNetwork(): Promise<void> {
@@ -19,9 +19,9 @@ export async function serveNetwork(): Promise<void> {
 /** `program` calls `serveNetwork`. Idle threads keep no process alive. */
 export function openOnThreads(path: string, program: string): Network {
   const spawn = () => new Worker(program, { execArgv: [], workerData: path });
-  const idle = Array.from({ length: OCR_THREADS }, spawn);
+  const idle = Array.from({ length: NETWORK_THREADS }, spawn);
   for (const thread of idle) thread.unref();
-  const queue = pLimit(OCR_THREADS);
+  const queue = pLimit(NETWORK_THREADS);
   return (...job) =>
     queue(async () => {
       const thread = idle.pop() ?? spawn();
