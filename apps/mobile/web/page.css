@@ -45,3 +45,14 @@ textarea:focus-visible {
 [data-landing]:focus-visible {
   outline: none;
 }
+
+/* As on a phone: icons keep their size, and a long text grows its field. */
+svg {
+  flex-shrink: 0;
+}
+textarea {
+  field-sizing: content;
+}
+input {
+  text-overflow: ellipsis;
+}

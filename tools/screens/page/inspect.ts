@@ -20,8 +20,9 @@ const shown = (selector: string, within: ParentNode = document) =>
       element.getBoundingClientRect().right > 0,
   );
 
-/** The open sheet, or else the screen. */
-const front = () => shown('[role=dialog]').at(-1) ?? shown('[role=main]').at(-1);
+/** The open sheet, or else the screen, or the drawer that hides it. */
+const front = () =>
+  shown('[role=dialog]').at(-1) ?? shown('[role=main]').at(-1) ?? shown('nav').at(-1);
 
 /** The matches of a pattern that begin on one line and end on another. */
 function split(text: HTMLElement, pattern: RegExp) {

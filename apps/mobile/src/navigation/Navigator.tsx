@@ -110,7 +110,7 @@ export function Navigator() {
         screenOptions={{
           headerShown: false,
           drawerType: pinned ? 'permanent' : 'front',
-          drawerStyle: { width: sizes.drawer, borderRightColor: colors.hairline },
+          drawerStyle: { width: sizes.drawer, maxWidth: '90%', borderRightColor: colors.hairline },
           overlayColor: colors.scrim,
           // The screen's edge belongs to the Back gesture.
           swipeEnabled: false,

@@ -18,8 +18,8 @@ export const EXPENSE_WARNING_TEXTS = {
   needsFullTaxDocument: {
     en: 'Above 10,000 CZK you can deduct VAT only with a full tax document: your own details, its number and the supplier’s tax number (DIČ).',
     cs: 'Nad 10 000 Kč lze DPH odečíst jen z úplného daňového dokladu: s vašimi údaji, číslem dokladu a DIČ dodavatele.',
-    uk: 'Понад 10 000 CZK ПДВ можна відрахувати лише з повним податковим документом: з вашими даними, номером і DIČ постачальника.',
-    ru: 'Свыше 10 000 CZK НДС можно вычесть только по полному налоговому документу: с вашими данными, номером и DIČ поставщика.',
+    uk: 'Із покупки понад 10 000 CZK ПДВ можна відрахувати лише з повним податковим документом: з вашими даними, номером і DIČ постачальника.',
+    ru: 'С покупки свыше 10 000 CZK НДС можно вычесть только по полному налоговому документу: с вашими данными, номером и DIČ поставщика.',
   },
   becomesIdentified: {
     en: 'Buying a service from abroad makes you an identified person for VAT: register within 15 days and pay Czech VAT on it.',

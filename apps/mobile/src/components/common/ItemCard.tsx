@@ -37,6 +37,7 @@ export function ItemCard({
   const { t } = useTranslation();
   const magnified = useIsMagnified();
   const cramped = useIsCramped();
+  const badgeBelow = magnified || (cramped && !!left);
   const hasMenu = !!actions?.some(Boolean);
   return (
     <View testID={testID}>
@@ -49,13 +50,13 @@ export function ItemCard({
                 variant="heading"
                 numberOfLines={cramped ? undefined : 2}
                 grow
-                style={hasMenu && !subtitle && !amount && styles.besideMenu}
+                style={[styles.title, hasMenu && !subtitle && !amount && styles.besideMenu]}
               >
                 {title}
               </Text>
-              {badge && !magnified ? <View style={styles.badge}>{badge}</View> : null}
+              {badge && !badgeBelow ? <View style={styles.badge}>{badge}</View> : null}
             </Row>
-            {magnified && badge}
+            {badgeBelow && badge}
             {subtitle ? (
               <Text variant="small" color="muted" style={hasMenu && styles.besideMenu}>
                 {subtitle}
@@ -79,6 +80,7 @@ export function ItemCard({
 }
 
 const styles = StyleSheet.create({
+  title: { minWidth: 0 },
   badge: { maxWidth: '50%' },
   besideMenu: { marginRight: sizes.target - space.md },
   menu: { position: 'absolute', right: space.xs, bottom: space.xs },

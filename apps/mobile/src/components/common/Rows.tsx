@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { copyText } from '../../hooks/device/useFiles';
 import { useIsCramped, useIsMagnified } from '../../hooks/common/useLayout';
-import { colors, space, type Tone } from '../../theme';
+import { colors, radius, space, type Tone } from '../../theme';
 import type { Icon } from '../../types/icon';
 import { IconTile } from './Badges';
 import { Card } from './Card';
@@ -54,9 +54,13 @@ export function ListRow({
   const magnified = useIsMagnified();
   const lines = brief && !magnified ? 2 : undefined;
   return (
-    <Box {...(onPress && { onPress })} testID={testID} style={styles.row}>
+    <Box
+      {...(onPress && { onPress })}
+      testID={testID}
+      style={[styles.row, magnified && styles.wrapping]}
+    >
       {!magnified && (left ?? (icon && <IconTile icon={icon} tone={destructive ? 'bad' : tone} />))}
-      <Column gap="none" grow>
+      <Column gap="none" grow={!magnified} style={magnified && styles.mostOfRow}>
         <Text variant="strong" numberOfLines={lines} color={destructive ? 'bad' : 'text'}>
           {title}
         </Text>
@@ -71,16 +75,13 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
-        {magnified && right ? <View style={[styles.below, styles.start]}>{right}</View> : null}
       </Column>
       {value && !valueBelow ? (
         <Text color="muted" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {right === undefined
-        ? onPress && <ChevronRight size={18} color={colors.muted} />
-        : !magnified && right}
+      {right === undefined ? onPress && <ChevronRight size={18} color={colors.muted} /> : right}
     </Box>
   );
 }
@@ -117,10 +118,13 @@ interface ValueRowProps {
   total?: boolean;
 }
 
-/** A label at the left and its value at the right. */
+const LONGEST_BESIDE = 36;
+
+/** A label at the left and its value at the right, or under it if the value is a sentence. */
 export function ValueRow({ label, value, term, color, total }: ValueRowProps) {
+  const isProse = value.split('\n').some(line => line.length > LONGEST_BESIDE);
   return (
-    <View style={styles.pair}>
+    <View style={isProse ? styles.prose : styles.pair}>
       <TermLabel term={term}>
         <Text variant={total ? 'heading' : 'body'} color={total ? 'text' : 'muted'}>
           {label}
@@ -129,7 +133,7 @@ export function ValueRow({ label, value, term, color, total }: ValueRowProps) {
       <Text
         variant={total ? 'title' : 'strong'}
         color={color ?? (total ? 'brand' : 'text')}
-        align="right"
+        align={isProse ? 'left' : 'right'}
         selectable
         style={styles.pairValue}
       >
@@ -181,9 +185,12 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: 56,
     paddingVertical: space.md,
+    borderRadius: radius.md,
   },
   below: { marginTop: space.xs },
-  start: { alignItems: 'flex-start' },
+  // What does not fit beside three quarters of the row goes under it.
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+  mostOfRow: { flexGrow: 1, flexBasis: '75%' },
   value: { maxWidth: '45%' },
   label: {
     marginTop: space.sm,
@@ -193,5 +200,6 @@ const styles = StyleSheet.create({
   },
   group: { gap: 0, paddingVertical: space.xs },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  pairValue: { flexGrow: 1 },
+  prose: { alignItems: 'flex-start' },
+  pairValue: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { DrawerActions, useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCramped, useIsMagnified, useIsWide } from '../../hooks/common/useLayout';
@@ -60,11 +60,20 @@ export function ScreenHeader({
     if (focused) moveFocusTo(header.current);
   }, [focused]);
 
+  // A short title stays in the screen's middle, although its two sides differ in width.
+  const [leftWidth, setLeftWidth] = useState(0);
+  const [rightWidth, setRightWidth] = useState(0);
+  const lean = cramped || title.length > 16 || subtitle ? 0 : rightWidth - leftWidth;
+  const centring = { paddingLeft: Math.max(lean, 0), paddingRight: Math.max(-lean, 0) };
+
   const isTab = kind === 'tab';
   const align = isTab || magnified ? 'left' : 'center';
   const large = subtitle && !cramped && title.length < 18 ? 'greeting' : 'title';
   const words = (
-    <Column gap="none" style={magnified ? styles.ownRow : isTab ? styles.tabWords : styles.words}>
+    <Column
+      gap="none"
+      style={magnified ? styles.ownRow : isTab ? styles.tabWords : [styles.words, centring]}
+    >
       {title ? (
         <Text
           variant={isTab && !magnified ? large : 'heading'}
@@ -75,7 +84,7 @@ export function ScreenHeader({
           {title}
         </Text>
       ) : null}
-      {subtitle && !(isTab && magnified) ? (
+      {subtitle ? (
         <Text variant="small" color="muted" align={align}>
           {subtitle}
         </Text>
@@ -83,7 +92,10 @@ export function ScreenHeader({
     </Column>
   );
   const right = (
-    <View style={[styles.right, !isTab && styles.side]}>
+    <View
+      style={[styles.right, !isTab && styles.side]}
+      onLayout={event => setRightWidth(event.nativeEvent.layout.width)}
+    >
       {headerRight}
       {action && <Button small {...action} />}
     </View>
@@ -100,7 +112,12 @@ export function ScreenHeader({
         {isTab ? (
           <MenuAvatar />
         ) : (
-          <View style={styles.side}>{headerLeft === undefined ? back : headerLeft}</View>
+          <View
+            style={styles.side}
+            onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}
+          >
+            {headerLeft === undefined ? back : headerLeft}
+          </View>
         )}
         {!magnified && words}
         {right}

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useIsMagnified } from '../../hooks/common/useLayout';
 import { colors, radius, sizes, space, typography } from '../../theme';
 import { IconButton } from './IconButton';
 
@@ -17,6 +18,7 @@ interface Props {
 export function SearchField({ value, onChange, placeholder, autoFocus }: Props) {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
+  const magnified = useIsMagnified();
   const label = placeholder ?? t('search');
   return (
     <View style={[styles.box, focused && styles.focused]}>
@@ -24,7 +26,7 @@ export function SearchField({ value, onChange, placeholder, autoFocus }: Props) 
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={magnified ? t('search') : label}
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
@@ -35,6 +37,7 @@ export function SearchField({ value, onChange, placeholder, autoFocus }: Props) 
         autoCapitalize="none"
         returnKeyType="search"
         maxLength={100}
+        maxFontSizeMultiplier={2}
         style={[styles.input, !value && styles.hint]}
       />
       {value ? (

@@ -6,7 +6,7 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useWaiting } from '../../hooks';
+import { useIsMagnified, useWaiting } from '../../hooks';
 import { useCustomer, useCustomerCard } from '../../hooks/customers/useCustomers';
 import { useCountries } from '../../hooks/register/useCountries';
 import { colors, tones } from '../../theme';
@@ -72,6 +72,7 @@ export function CustomerPicker({
 }: Props) {
   const { t } = useTranslation(['customers', 'register', 'common']);
   const [sheet, setSheet] = useState<'search' | 'byHand' | null>(null);
+  const magnified = useIsMagnified();
   const waiting = useWaiting('customer').find(item => item.id === value);
   const customer = useCustomer(waiting ? null : value).data;
   const { nameOf } = useCountries();
@@ -95,7 +96,7 @@ export function CustomerPicker({
         onPress={() => setSheet('search')}
       >
         <Row style={styles.target}>
-          {name ? <Avatar name={name} /> : <IconTile icon={UserSearch} size={42} />}
+          {!magnified && (name ? <Avatar name={name} /> : <IconTile icon={UserSearch} size={42} />)}
           <Column gap="xs" grow>
             <Column gap="none">
               <Text variant="heading">{name ?? prompt}</Text>

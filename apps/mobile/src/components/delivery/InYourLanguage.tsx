@@ -25,7 +25,7 @@ export function InYourLanguage({
         {t('inYourLanguage')}
       </Text>
       <Text variant="small" color="muted">
-        {data.text.replace(/\n+/g, ' ')}
+        {data.text.replace(/\n+/g, '\n')}
       </Text>
     </Card>
   );

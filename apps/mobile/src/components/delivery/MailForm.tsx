@@ -18,10 +18,10 @@ import {
   useDiscardGuard,
   useLanguage,
 } from '../../hooks';
+import { useMailLanguages } from '../../hooks/documents/useMailLanguages';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
 import { Button, Card, ListRow, RowGroup, Screen, Select, SwitchField, TextField } from '../common';
 import { InYourLanguage } from './InYourLanguage';
-import { MAIL_LANGUAGES } from './mail-languages';
 
 const addressesIn = (typed: string) => typed.split(/[\s,;]+/).filter(Boolean);
 
@@ -46,6 +46,7 @@ interface Props {
 
 export function MailForm({ document, kind, proposal }: Props) {
   const { t } = useTranslation(['delivery', 'common']);
+  const languages = useMailLanguages();
   const words = useDocumentWords();
   const language = useLanguage();
   const [id] = useState(() => newId());
@@ -122,7 +123,7 @@ export function MailForm({ document, kind, proposal }: Props) {
         {lacksAddress && <SwitchField control={control} name="remember" label={t('remember')} />}
         <Select
           label={t('language')}
-          options={MAIL_LANGUAGES}
+          options={languages}
           value={form.watch('locale')}
           onChange={translate.mutate}
         />

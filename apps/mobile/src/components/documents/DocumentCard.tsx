@@ -10,7 +10,13 @@ import { PaymentSheet } from './PaymentSheet';
 import { StatePill } from './StatePill';
 
 /** Any type of document in a list, with its commonest actions. */
-export function DocumentCard({ row }: { row: DocumentRow }) {
+export function DocumentCard({
+  row,
+  ofOneCustomer,
+}: {
+  row: DocumentRow;
+  ofOneCustomer?: boolean;
+}) {
   const { t } = useTranslation('documents');
   const format = useFormat();
   const words = useDocumentWords();
@@ -44,7 +50,7 @@ export function DocumentCard({ row }: { row: DocumentRow }) {
     <>
       <ItemCard
         testID="document-card"
-        title={row.customerName || row.subject || t('noCustomer')}
+        title={(ofOneCustomer && row.subject) || row.customerName || row.subject || t('noCustomer')}
         subtitle={details.filter(Boolean).join(' · ')}
         amount={format.money(row.totalGross, row.currency)}
         amountColor={row.state === 'cancelled' ? 'muted' : 'text'}

@@ -1,7 +1,7 @@
 import type { DocumentSummary } from '@haler/contract/documents';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormat, useIsCramped } from '../../hooks';
+import { useFormat, useIsCramped, useIsWide } from '../../hooks';
 import { space } from '../../theme';
 import { Card, Column, Dot, Row, Text } from '../common';
 
@@ -15,15 +15,16 @@ const FIGURES = [
 export function SummaryCard({ summary }: { summary: DocumentSummary }) {
   const { t } = useTranslation('documents');
   const format = useFormat();
+  const wide = useIsWide();
   const texts = FIGURES.map(({ key }) => {
     const sums = summary[key].length > 0 ? summary[key] : [{ amount: 0, currency: 'CZK' }];
     return sums.map(one => format.money(one.amount, one.currency, { short: true }));
   });
-  const stacked = useIsCramped() || texts.flat().some(text => text.length > 14);
+  const stacked = useIsCramped() || (!wide && texts.flat().some(text => text.length > 14));
   const [Outer, Inner] = stacked ? [Column, Row] : [Row, Column];
   return (
     <Card style={styles.card} testID="documents-summary">
-      <Outer gap="xs" align={stacked ? 'stretch' : 'flex-start'}>
+      <Outer gap={stacked ? 'sm' : 'xs'} align={stacked ? 'stretch' : 'flex-start'}>
         {FIGURES.map(({ key, tone }, at) => (
           <Inner
             key={key}

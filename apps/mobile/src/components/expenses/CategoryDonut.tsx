@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsCramped } from '../../hooks';
+import { inertIf } from '../../services/device/page';
 import { chartColors, colors, radius, sizes, space } from '../../theme';
 import { Button, Card, Column, Dot, Row, Tap, Text } from '../common';
 
@@ -22,6 +23,7 @@ interface Props {
 export function CategoryDonut({ summary, chosen, onChoose }: Props) {
   const { t } = useTranslation('expenses');
   const format = useFormat();
+  const cramped = useIsCramped();
   const [all, setAll] = useState(false);
   const crowns = (amount: number) => format.money(roundToWhole(amount), 'CZK', { short: true });
   // The chosen one stays even when a search leaves nothing in it, or it could not be turned off.
@@ -39,9 +41,9 @@ export function CategoryDonut({ summary, chosen, onChoose }: Props) {
 
   return (
     <Card gap="sm">
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         {slices.length > 0 && (
-          <View aria-hidden>
+          <View aria-hidden {...inertIf(true)}>
             <PieChart
               donut
               data={slices}
@@ -51,11 +53,11 @@ export function CategoryDonut({ summary, chosen, onChoose }: Props) {
             />
           </View>
         )}
-        <Column grow gap="none">
+        <Column gap="none" style={styles.sums}>
           <Text variant="small" color="muted">
             {t('count', { count: summary.count })}
           </Text>
-          <Text variant="figure" figures>
+          <Text variant={cramped ? 'amount' : 'figure'} figures>
             {crowns(summary.totalCzk)}
           </Text>
           {summary.unpaidCzk > 0 && (
@@ -74,9 +76,11 @@ export function CategoryDonut({ summary, chosen, onChoose }: Props) {
             onPress={() => onChoose(category === chosen ? undefined : category)}
             style={[styles.line, category === chosen && styles.chosen]}
           >
-            <Dot color={color} />
-            <Text grow>{EXPENSE_CATEGORY_NAMES[category][format.language]}</Text>
-            <Text variant="label" figures>
+            <Row gap="sm" style={styles.name}>
+              <Dot color={color} />
+              <Text>{EXPENSE_CATEGORY_NAMES[category][format.language]}</Text>
+            </Row>
+            <Text variant="label" figures style={styles.amount}>
               {crowns(totalCzk)}
             </Text>
           </Tap>
@@ -93,10 +97,16 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.sm,
+    marginHorizontal: -space.sm,
     minHeight: sizes.target,
     paddingHorizontal: space.sm,
     borderRadius: radius.md,
   },
+  sums: { flexShrink: 1 },
+  name: { flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
   chosen: { backgroundColor: colors.brandTint },
 });

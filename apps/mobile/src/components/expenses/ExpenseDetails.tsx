@@ -1,7 +1,7 @@
 import type { Expense } from '@haler/contract/expenses';
 import { EXPENSE_CATEGORY_NAMES, expenseWarnings } from '@haler/core/expenses';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsMagnified } from '../../hooks';
 import { useVatStatusOn } from '../../hooks/expenses/useExpenseFacts';
 import { Banner, Card, Column, IconTile, Row, Text, ValueRow } from '../common';
 import { CATEGORY_ICONS } from './category-icons';
@@ -17,6 +17,7 @@ export function ExpenseDetails({ expense }: { expense: Expense }) {
   const money = (amount: number) => format.money(amount, expense.currency);
   const percent = (value: number) => t('percent', { value: format.decimal(String(value)) });
   const category = EXPENSE_CATEGORY_NAMES[expense.category][format.language];
+  const magnified = useIsMagnified();
   const facts: [string, string | null | false][] = [
     [t('date'), format.day(expense.date)],
     [t('description'), expense.description],
@@ -48,7 +49,7 @@ export function ExpenseDetails({ expense }: { expense: Expense }) {
       )}
       <Card>
         <Row>
-          <IconTile icon={CATEGORY_ICONS[expense.category]} size={48} />
+          {!magnified && <IconTile icon={CATEGORY_ICONS[expense.category]} size={48} />}
           <Column grow gap="none">
             <Text variant="heading">{expense.supplierName || expense.description || category}</Text>
             <Text variant="small" color="muted">

@@ -42,6 +42,7 @@ export function SupplierFields({ form, doubts }: Omit<FieldProps, 'values'>) {
         control={control}
         name="supplierIco"
         label={t('terms:ico.title')}
+        term="ico"
         kind="digits"
         doubtful={doubts('supplierIco')}
         suffix={
@@ -62,6 +63,7 @@ export function SupplierFields({ form, doubts }: Omit<FieldProps, 'values'>) {
         control={control}
         name="supplierDic"
         label={t('terms:dic.title')}
+        term="dic"
         kind="code"
         doubtful={doubts('supplierDic')}
       />

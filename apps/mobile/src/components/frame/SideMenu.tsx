@@ -5,6 +5,7 @@ import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsMagnified } from '../../hooks/common/useLayout';
 import { enterCompany, useMe, useOptionalCompany } from '../../hooks/common/useSession';
 import { translate, type TextKey } from '../../i18n';
 import { useEntries } from '../../navigation/entries';
@@ -35,6 +36,7 @@ export function SideMenu({ tabs, onClose }: { tabs: readonly TabItem[]; onClose:
   const canAdd = useAddEntries().length > 0;
   const [open, setOpen] = useState<'companies' | 'add' | null>(null);
   const here = useSyncExternalStore(watchNavigation, currentLink);
+  const magnified = useIsMagnified();
   const pinned = tabs.length > 0;
   const hidden = useDrawerStatus() === 'closed' && !pinned;
   const menu = useRef<ScrollView>(null);
@@ -59,7 +61,7 @@ export function SideMenu({ tabs, onClose }: { tabs: readonly TabItem[]; onClose:
           go.link(link);
         }}
       >
-        <Glyph size={20} color={active ? colors.brand : colors.muted} />
+        {!magnified && <Glyph size={20} color={active ? colors.brand : colors.muted} />}
         <Text variant="strong" color={active ? 'brand' : 'text'}>
           {translate(label)}
         </Text>

@@ -52,7 +52,7 @@ export function FigureTiles({ figures }: { figures: Overview }) {
           <Text variant="caption" color="muted" style={stacked ? styles.besideIcon : styles.label}>
             {t(`figures.${figure}`, { month: format.shortMonth(figures.today) })}
           </Text>
-          <View>
+          <View style={stacked && styles.atRight}>
             {sums.map(({ currency, text }) => (
               <View key={currency} style={[styles.sum, stacked && styles.right]}>
                 <Text variant="amount" style={styles.amount}>
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   besideIcon: { flexGrow: 1 },
   label: { marginTop: space.sm },
   sum: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  atRight: { marginLeft: 'auto' },
   right: { justifyContent: 'flex-end' },
   amount: { fontSize: 15, lineHeight: 21 },
   currency: { fontSize: 10 },

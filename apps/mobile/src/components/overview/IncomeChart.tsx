@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsMagnified } from '../../hooks';
 import { useOverview } from '../../hooks/overview/useOverview';
 import { colors, radius, space, tones } from '../../theme';
 import { Card, Column, Dot, IconButton, Row, Text } from '../common';
@@ -20,6 +20,7 @@ const SERIES = [
 export default function IncomeChart() {
   const { t } = useTranslation('overview');
   const format = useFormat();
+  const magnified = useIsMagnified();
   const months = useOverview().data?.chart ?? [];
   const [width, setWidth] = useState(0);
   const [chosen, setChosen] = useState<string>();
@@ -66,7 +67,7 @@ export default function IncomeChart() {
           style={styles.last}
         />
       </Row>
-      <Row wrap gap="xl" style={styles.legend} aria-live="polite">
+      <Row wrap gap="none" style={styles.legend} aria-live="polite">
         {SERIES.map(({ name, tone }) => (
           <View key={name}>
             <Row gap="sm">
@@ -87,7 +88,7 @@ export default function IncomeChart() {
       </Row>
       <View
         aria-hidden
-        style={styles.chart}
+        style={[styles.chart, magnified && styles.taller]}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderRelease={event => touch(event.nativeEvent.locationX)}
@@ -124,14 +125,8 @@ export default function IncomeChart() {
         </View>
         {months.map(({ month }, index) => (
           <View key={month} style={[styles.month, month === chosen && styles.chosen]}>
-            {index % (step < 18 ? 3 : 2) === 1 && (
-              <Text
-                variant="caption"
-                color="muted"
-                align="center"
-                allowFontScaling={false}
-                style={styles.name}
-              >
+            {(index + 1) % (magnified ? 4 : 2) === 0 && (
+              <Text variant="caption" color="muted" align="center" style={styles.name}>
                 {format.shortMonth(month)}
               </Text>
             )}
@@ -143,8 +138,9 @@ export default function IncomeChart() {
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: 4 },
+  legend: { rowGap: space.xs, columnGap: space.xl },
   chart: { flexDirection: 'row', height: HEIGHT + 32 },
+  taller: { height: HEIGHT + 48 },
   drawing: {
     position: 'absolute',
     top: 0,
@@ -158,5 +154,5 @@ const styles = StyleSheet.create({
   last: { marginRight: -space.md },
   month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'none' },
   chosen: { borderRadius: radius.sm, backgroundColor: colors.highlight },
-  name: { width: 36, fontSize: 11 },
+  name: { minWidth: 64, fontSize: 11 },
 });

@@ -13,7 +13,7 @@ import User from 'lucide-react-native/icons/user';
 import type { Todo } from '@haler/contract/todos';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { go, useIsCramped } from '../../hooks';
+import { go, useIsCramped, useIsWide } from '../../hooks';
 import { useOverview, useTodos } from '../../hooks/overview/useOverview';
 import { colors, radius, tones } from '../../theme';
 import type { Icon } from '../../types/icon';
@@ -41,11 +41,14 @@ const ICONS: Record<Todo['icon'], Icon> = {
   plan: Sparkles,
 };
 const TONES = { high: 'bad', normal: 'warning', low: 'brand' } as const;
+/** With more letters than this, the words take the row's width and the deadline goes under them. */
+const MOST_BESIDE_DEADLINE = 100;
 const SHOWN_ON_OVERVIEW = 4;
 
-export function TodoRows({ todos, brief }: { todos: readonly Todo[]; brief?: boolean }) {
+export function TodoRows({ todos }: { todos: readonly Todo[] }) {
   const { t } = useTranslation('overview');
   const cramped = useIsCramped();
+  const wide = useIsWide();
   return (
     <RowGroup>
       {todos.map(({ id, icon, urgency, title, reason, dueDate, link }) => {
@@ -53,12 +56,13 @@ export function TodoRows({ todos, brief }: { todos: readonly Todo[]; brief?: boo
         return (
           <ListRow
             key={id}
-            brief={brief}
             icon={ICONS[icon]}
             tone={TONES[urgency]}
             title={title}
             subtitle={reason}
-            {...(cramped ? { below: deadline } : { right: deadline })}
+            {...(cramped || (!wide && title.length + reason.length > MOST_BESIDE_DEADLINE)
+              ? { below: deadline }
+              : { right: deadline })}
             onPress={() => go.link(link)}
           />
         );
@@ -98,7 +102,7 @@ export function TodoSection() {
       }
     >
       <QueryView query={todos} skeleton={<Skeleton cards={1} />}>
-        {({ items }) => <TodoRows brief todos={items.slice(0, SHOWN_ON_OVERVIEW)} />}
+        {({ items }) => <TodoRows todos={items.slice(0, SHOWN_ON_OVERVIEW)} />}
       </QueryView>
     </Section>
   );

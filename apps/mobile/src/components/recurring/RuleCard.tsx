@@ -1,9 +1,10 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
+import { companyRoutes } from '@haler/contract/companies';
 import { recurringRoutes, type RecurringRule } from '@haler/contract/recurring';
 import { useTranslation } from 'react-i18next';
-import { confirm, go, useApiAction, useFormat, useMay } from '../../hooks';
+import { confirm, go, useApiAction, useApiQuery, useFormat, useMay } from '../../hooks';
 import { ItemCard, Pill } from '../common';
 
 export function RuleCard({ rule }: { rule: RecurringRule }) {
@@ -13,6 +14,11 @@ export function RuleCard({ rule }: { rule: RecurringRule }) {
   const update = useApiAction(recurringRoutes.update);
   const remove = useApiAction(recurringRoutes.remove);
   const { id, active, version } = rule;
+  const company = useApiQuery(companyRoutes.get).data;
+  const { priceMode } = rule.content;
+  const addsVat =
+    company?.vatPayer && (priceMode ? priceMode === 'net' : !company.pricesIncludeVat);
+  const amount = format.money(rule.amount, rule.currency);
   const params = { ruleId: id };
 
   async function askToDelete() {
@@ -35,7 +41,7 @@ export function RuleCard({ rule }: { rule: RecurringRule }) {
       testID="rule-card"
       title={rule.customerName ?? rule.content.lines[0]?.text ?? ''}
       subtitle={details.filter(Boolean).join(' · ')}
-      amount={format.money(rule.amount, rule.currency)}
+      amount={addsVat ? t('beforeVat', { amount }) : amount}
       badge={
         <Pill
           filled={active}

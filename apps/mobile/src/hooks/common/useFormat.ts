@@ -36,6 +36,9 @@ export function useLanguage(): UiLanguage {
   return currentLanguage();
 }
 
+/** Czech June and July begin alike. */
+const SHORT_MONTHS: Record<string, string> = { červen: 'čvn', červenec: 'čvc' };
+
 /** Money, numbers and dates as the user's language writes them. */
 export function useFormat() {
   const language = useLanguage();
@@ -51,11 +54,10 @@ export function useFormat() {
       shortDay: (day: Day) =>
         formatDay(day, language, { withYear: yearOf(day) !== yearOf(todayInPrague()) }),
       month: (month: Month) => formatMonth(month, language),
-      /** Czech and Ukrainian months do not shorten to three letters, so they are numbers. */
-      shortMonth: (month: Month) =>
-        language === 'en'
-          ? monthName(Number(month.slice(5, 7)), language).slice(0, 3)
-          : `${Number(month.slice(5, 7))}/${month.slice(2, 4)}`,
+      shortMonth(month: Month) {
+        const name = monthName(Number(month.slice(5, 7)), language);
+        return SHORT_MONTHS[name] ?? name.slice(0, 3);
+      },
       monthName: (month: Month) => monthName(Number(month.slice(5, 7)), language),
       /** An instant, by Prague's clock. */
       dateTime: (instant: string) =>

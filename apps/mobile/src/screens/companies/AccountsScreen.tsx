@@ -72,6 +72,7 @@ function Accounts({ title, company }: CompanyPageProps) {
             .map(account => (
               <ListRow
                 key={account.id}
+                icon={Landmark}
                 title={accountNumber(account.iban)}
                 subtitle={describe(account)}
                 right={

@@ -71,7 +71,7 @@ function Page({ customer }: { customer: Customer }) {
           <Section title={t('page.documents')}>{null}</Section>
         </>
       }
-      renderItem={row => <DocumentCard row={row} />}
+      renderItem={row => <DocumentCard row={row} ofOneCustomer />}
       empty={<Text color="muted">{t('page.noDocuments')}</Text>}
     />
   );

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Screen, Text } from '../../components/common';
+import { Banner, Button, Card, Screen, Text } from '../../components/common';
 import { CustomerCards } from '../../components/customers/CustomerCards';
 import { SavedMatches, isAmong } from '../../components/customers/SavedMatches';
 import { PrefillSearch } from '../../components/register/PrefillSearch';
-import { go, useDiscardGuard, useParams } from '../../hooks';
+import { go, isUnanswered, useDiscardGuard, useParams } from '../../hooks';
 import { startFromText } from '../../hooks/customers/start-from-text';
 import { useCustomerForm } from '../../hooks/customers/useCustomerForm';
 import { useSavedCustomers } from '../../hooks/customers/useCustomers';
@@ -19,8 +19,8 @@ export default function NewCustomerScreen() {
     leave(() => (customer ? go.replace('Customer', { id }) : go.backTo('Customers'))),
   );
   const leave = useDiscardGuard(form.formState.isDirty);
-  const matching = useSavedCustomers(text).items;
-  const saved = text.trim() ? matching.slice(0, MOST_SAVED) : [];
+  const matching = useSavedCustomers(text);
+  const saved = text.trim() ? matching.items.slice(0, MOST_SAVED) : [];
   const showsFields = byHand || prefill.card !== null;
 
   function enterByHand() {
@@ -34,6 +34,13 @@ export default function NewCustomerScreen() {
       title={t('new')}
       footer={showsFields && <Button grow label={t('common:save')} busy={busy} onPress={save} />}
     >
+      {matching.error && !matching.data && !isUnanswered(matching.error) && (
+        <Banner
+          tone="warning"
+          message={t('form.savedUnknown')}
+          action={{ label: t('common:retry'), onPress: matching.refetch }}
+        />
+      )}
       <Card>
         {!showsFields && <Text color="muted">{t('form.findHint')}</Text>}
         <PrefillSearch

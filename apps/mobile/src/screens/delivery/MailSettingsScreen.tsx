@@ -5,6 +5,9 @@ import {
   type MailKind,
 } from '@haler/contract/delivery';
 import type { Locale } from '@haler/core';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Heart from 'lucide-react-native/icons/heart';
+import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -20,7 +23,6 @@ import {
   SwitchRow,
   UpgradeBanner,
 } from '../../components/common';
-import { MAIL_LANGUAGES } from '../../components/delivery/mail-languages';
 import { MailTextSheet } from '../../components/delivery/MailTextSheet';
 import {
   call,
@@ -31,9 +33,13 @@ import {
   usePlanHas,
   useServerInfo,
 } from '../../hooks';
+import { useMailLanguages } from '../../hooks/documents/useMailLanguages';
+
+const ICONS = { document: Send, reminder: BellRing, thanks: Heart };
 
 export default function MailSettingsScreen() {
   const { t } = useTranslation(['delivery', 'common']);
+  const languages = useMailLanguages();
   const settings = useApiQuery(deliveryRoutes.getSettings);
   const update = useApiAction(deliveryRoutes.updateSettings, { success: t('common:saved') });
   const hasReminders = usePlanHas('automaticReminders');
@@ -74,7 +80,7 @@ export default function MailSettingsScreen() {
           <Select
             label={t('language')}
             hint={t('settings.languageHint')}
-            options={MAIL_LANGUAGES}
+            options={languages}
             value={locale}
             onChange={setLocale}
           />
@@ -83,6 +89,7 @@ export default function MailSettingsScreen() {
           {MAIL_KINDS.map(kind => (
             <ListRow
               key={kind}
+              icon={ICONS[kind]}
               title={t(`settings.kinds.${kind}`)}
               onPress={() => text.mutate(kind)}
             />

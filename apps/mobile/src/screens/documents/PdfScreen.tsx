@@ -1,10 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
 import { documentRoutes, type DocumentRow } from '@haler/contract/documents';
 import { useTranslation } from 'react-i18next';
-import { IconButton, PdfView, QueryView, Screen } from '../../components/common';
+import { View } from 'react-native';
+import { IconButton, PdfView, QueryView, Screen, Skeleton } from '../../components/common';
 import { useApiQuery, useParams } from '../../hooks';
 import { useDocumentCommands } from '../../hooks/documents/useDocumentCommands';
 import { useDocumentWords } from '../../hooks/documents/useDocumentWords';
+import { space } from '../../theme';
 
 function ShareButton({ document }: { document: DocumentRow }) {
   const { t } = useTranslation('documents');
@@ -26,7 +28,14 @@ export default function PdfScreen() {
       scroll={false}
       headerRight={document && <ShareButton document={document} />}
     >
-      <QueryView query={{ data, error: pdf.error, refetch: pdf.refetch }}>
+      <QueryView
+        query={{ data, error: pdf.error, refetch: pdf.refetch }}
+        skeleton={
+          <View style={{ padding: space.lg }}>
+            <Skeleton />
+          </View>
+        }
+      >
         {file => <PdfView file={file} />}
       </QueryView>
     </Screen>

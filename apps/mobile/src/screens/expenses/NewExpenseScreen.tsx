@@ -12,6 +12,7 @@ import {
   describeError,
   go,
   hasCode,
+  isUnanswered,
   newId,
   useApiQuery,
   useLanguage,
@@ -46,6 +47,13 @@ export default function NewExpenseScreen() {
   if (!reading && !byHand) {
     return (
       <Screen title={t('new')}>
+        {quota.error && !isUnanswered(quota.error) && (
+          <Banner
+            tone="warning"
+            message={t('quotaUnknown')}
+            action={{ label: t('common:retry'), onPress: quota.refetch }}
+          />
+        )}
         {quota.isLoading || left === 0 ? (
           <Skeleton cards={1} />
         ) : (

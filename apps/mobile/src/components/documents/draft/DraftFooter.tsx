@@ -4,7 +4,7 @@ import type { DocumentType } from '@haler/core/documents';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
-import { useIsCramped, useIsWide, useLanguage } from '../../../hooks';
+import { useIsCramped, useIsMagnified, useIsWide, useLanguage } from '../../../hooks';
 import { Button, Column, IconButton, Row } from '../../common';
 
 export type Issuing = 'issue' | 'issueAndSend';
@@ -30,6 +30,7 @@ export function DraftFooter({
 }: Props) {
   const { t } = useTranslation(['documents', 'common']);
   const cramped = useIsCramped();
+  const magnified = useIsMagnified();
   const wide = useIsWide();
   const fitsOneRow = useLanguage() === 'en' || wide;
   const stacked = canSend && (cramped || !fitsOneRow);
@@ -53,7 +54,7 @@ export function DraftFooter({
           style={styles.link}
         />
       )}
-      <Row gap="sm">
+      <Row gap="sm" wrap={magnified}>
         {canSend && !stacked ? (
           <IconButton
             icon={Trash}
@@ -64,7 +65,7 @@ export function DraftFooter({
           />
         ) : (
           <Button
-            grow={stacked}
+            grow={stacked || magnified}
             variant="secondary"
             label={t('common:discard')}
             disabled={!!busy}
