@@ -135,6 +135,7 @@ export async function startTestServer(overrides: Environment = {}, { embedded = 
     user,
     owner,
     url,
+    processes: pair ? 2 : 1,
     clock: platform.clock,
     guest: new ApiClient(url),
     standIn: platform.outside.standIn.bind(platform.outside),

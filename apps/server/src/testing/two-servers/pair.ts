@@ -10,11 +10,13 @@ import type { OutsideSystem, Platform, StandIn } from '../../platform';
 import { startBalancer } from './balancer';
 import { openChannel } from './channel';
 import type { SecondServer } from './second-server';
-import { readSteering } from './steering';
+import { addedByTest, eventName, readSteering, testListeners } from './steering';
 
 const at = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 /** Enough for either process to get the first job in turn. */
 const HEAD_START_MS = 20;
+/** An even SEED swaps every turn. */
+const OPENER = Number(process.env.SEED ?? 1) % 2;
 
 async function findSystem(name: string): Promise<OutsideSystem> {
   const folder = at('../../outside');
@@ -37,6 +39,10 @@ const asText = (holder?: { privateKey: KeyObject }) =>
   holder && { ...holder, privateKey: holder.privateKey.export({ type: 'pkcs8', format: 'pem' }) };
 
 const offeredBy = (platform: Platform) => ({
+  async heard({ name, payloads }: { name: string; payloads: never[] }) {
+    for (const listener of testListeners(platform))
+      if (eventName(listener) === name) await listener.listen(undefined as never, payloads);
+  },
   /** Its address, and the made-up store keys that the server reads from it. */
   async standIn(name: string) {
     const { url, system } = await platform.outside.standIn(await findSystem(name));
@@ -59,7 +65,7 @@ export async function preparePair(tallyFile: string) {
   const { S3_URL, S3_ACCESS_KEY, S3_SECRET_KEY } = process.env;
 
   async function begin(platform: Platform): Promise<void> {
-    const { env, jobs, areas, urls } = platform;
+    const { env, jobs, urls } = platform;
     const ask = openChannel<SecondServer>(child, offeredBy(platform));
     const steerSecond = async () => ask('steer', await readSteering(platform));
     const second = await ask('start', {
@@ -69,17 +75,16 @@ export async function preparePair(tallyFile: string) {
     });
     closeSecond = () => ask('close', undefined);
     pick = async () => {
-      const turn = tally.first > tally.second ? 'second' : 'first';
+      const turn = (OPENER + tally.first + tally.second) % 2 ? 'first' : 'second';
       tally[turn]++;
       if (turn === 'first') return urls.local;
       await steerSecond();
       return second;
     };
 
-    let rounds = 0;
+    let rounds = OPENER;
     async function onBoth(here: () => Promise<void>, there: () => Promise<void>) {
-      // A job that a test has made up exists only in its own process.
-      if (platform.areas !== areas) return here();
+      if (addedByTest(platform).some(area => area.jobs)) return here();
       await steerSecond();
       const [leader, follower] = rounds++ % 2 ? [here, there] : [there, here];
       await Promise.all([leader(), sleep(HEAD_START_MS).then(follower)]);

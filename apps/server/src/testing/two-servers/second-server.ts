@@ -1,10 +1,10 @@
 // The second process: the whole server, with the first one's stand-ins.
 import { createPrivateKey } from 'node:crypto';
-import type { Environment, Platform, Stop } from '../../platform';
+import type { Environment, Listener, Platform, Stop } from '../../platform';
 import { ALL_AREAS, openHaler, serve } from '../../server';
 import { openChannel } from './channel';
 import type { FirstServer } from './pair';
-import { steer, type Steering } from './steering';
+import { eventName, steer, type Steering } from './steering';
 
 let platform: Platform;
 let stop: Stop;
@@ -17,6 +17,13 @@ for (const job of ALL_AREAS.flatMap(area => area.jobs ?? [])) {
 
 const asKey = (holder?: { privateKey: string | Buffer }) =>
   holder && { ...holder, privateKey: createPrivateKey(holder.privateKey) };
+
+/** Tells the test's listeners of an event that happened here. */
+const passOn = (name: string): Listener => ({
+  event: ALL_AREAS.flatMap(area => area.listeners ?? []).find(one => eventName(one) === name)!
+    .event,
+  listen: (_scope, payloads) => ask('heard', { name, payloads }).then(() => []),
+});
 
 const offered = {
   async start(env: Environment) {
@@ -32,7 +39,10 @@ const offered = {
     stop = await serve(platform);
     return platform.urls.local;
   },
-  steer: (steering: Steering) => steer(platform, steering),
+  steer(steering: Steering) {
+    steer(platform, steering);
+    platform.areas = [...ALL_AREAS, { listeners: steering.watchedEvents.map(passOn) }];
+  },
   drain: () => platform.jobs.drain(),
   runScheduled: () => platform.jobs.runScheduled(),
   async close() {

@@ -15,6 +15,7 @@ test('two processes on one PostgreSQL and one S3 store pass the API tests', asyn
     PATH: process.env.PATH,
     NO_COLOR: '1',
     LOG_LEVEL: process.env.LOG_LEVEL,
+    SEED: process.env.SEED,
     TEST_TWO_SERVERS: tallyFile,
     TEST_DATABASE_URL: (await startPostgres()).env.DATABASE_URL,
     ...(await startS3()).env,
