@@ -6,21 +6,18 @@ import {
   symbolKey,
   type DocumentType,
 } from '@haler/core/documents';
-import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { builtOnce, type Tx } from '../../platform';
 import { documents } from './tables';
 
+// Two look-ups, since on a table with no statistics yet an `or` reads all of the company's documents.
 const selectRivals = builtOnce(['companyId', 'number', 'key'], (tx, { companyId, number, key }) => {
-  const ours = eq(documents.companyId, companyId);
-  return tx
-    .select({ type: documents.type, number: documents.number })
-    .from(documents)
-    .where(
-      and(
-        isNotNull(documents.number),
-        or(and(ours, eq(documents.number, number)), and(ours, eq(documents.symbolKey, key))),
-      ),
-    );
+  const having = (same: SQL) =>
+    tx
+      .select({ type: documents.type, number: documents.number })
+      .from(documents)
+      .where(and(eq(documents.companyId, companyId), same));
+  return having(eq(documents.number, number)).unionAll(having(eq(documents.symbolKey, key)));
 });
 
 /** Imports and changed formats can put a document where a series is heading. */
@@ -32,7 +29,7 @@ export async function findTaken(tx: Tx, companyId: string, type: DocumentType, n
   });
   return {
     number: rivals.some(rival => rival.number === number && sharesNumbers(rival.type, type)),
-    symbol: rivals.length > 0,
+    symbol: rivals.some(rival => rival.number !== null),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { DraftContent } from '@haler/contract/documents';
 import type { Day, Minor } from '@haler/core';
 import type { FrozenDocument } from '@haler/core/documents';
+import { LRUCache } from 'lru-cache';
 import { pragueInstant, randomToken, type Scope, type Tx } from '../../platform';
 import { addHistory, type Happening } from './history';
 import { insertPayments, toPayment } from './payment-book';
@@ -17,6 +18,13 @@ export interface PastDocument {
   pdfFileId?: string | null;
 }
 
+// Working out a time zone is slow, and each batch of an import meets the same days.
+const noons = new LRUCache<Day, Date>({
+  max: 5000,
+  memoMethod: day => pragueInstant(day, '12:00'),
+});
+const noonOf = (day: Day) => noons.memo(day);
+
 /** Stores documents that were issued in the past, many at a time. The caller holds the lock and moves the counters. */
 export async function storeIssued(
   scope: Scope,
@@ -24,9 +32,6 @@ export async function storeIssued(
   past: readonly PastDocument[],
   { imported }: { imported: boolean },
 ): Promise<IssuedDocument[]> {
-  const noons = new Map<Day, Date>();
-  const noonOf = (day: Day) =>
-    noons.get(day) ?? noons.set(day, pragueInstant(day, '12:00')).get(day);
   const rows = past.map(({ frozen, content, payment, cancelled = false, sent, pdfFileId }) => {
     const issuedAt = noonOf(frozen.issueDate);
     // With no credit note to offset it, a cancelled one must stay out of sales and VAT periods.

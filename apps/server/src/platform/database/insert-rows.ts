@@ -5,7 +5,9 @@ import { inChunks, type Rows, type Tx } from './database';
 
 /** PostgreSQL refuses half of a surrogate pair in JSON; in a plain value it becomes U+FFFD too. */
 const wellFormed = (json: string) =>
-  json.replace(/\\(?:\\|(ud[89a-f]..))/g, (escape, half) => (half ? '\ufffd' : escape));
+  json.includes('\\ud')
+    ? json.replace(/\\(?:\\|(ud[89a-f]..))/g, (escape, half) => (half ? '\ufffd' : escape))
+    : json;
 
 /**
  * Inserts rows in their order, sent as one JSON value: several times quicker than a value for each
