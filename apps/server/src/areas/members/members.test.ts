@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { accountRoutes } from '@haler/contract/account';
 import { accountantRoutes } from '@haler/contract/accountant';
 import { closingRoutes } from '@haler/contract/closing';
@@ -203,15 +201,21 @@ test(
       await sweep.run(platform);
       await platform.jobs.drain();
     };
-    const folder = join(server.env.DATA_DIR, 'files', payer.companyId);
-    const storedFiles = () => (existsSync(folder) ? readdirSync(folder) : []);
+    const keys = await platform.db.query(
+      "select company_id || '/' || hash as key from files where company_id = $1",
+      [payer.companyId],
+    );
+    const storedFiles = async () =>
+      (await Promise.allSettled(keys.map(({ key }) => platform.blobs.get(key)))).filter(
+        read => read.status === 'fulfilled',
+      ).length;
 
     await sweepOn(addDays(deleteOn, -1));
     await leaving.in(payer.companyId).call(documentRoutes.list);
-    expect(storedFiles()).not.toEqual([]);
+    expect(await storedFiles()).toBeGreaterThan(0);
     await sweepOn(deleteOn);
     expect((await leaving.refusal(accountRoutes.getMe)).status).toBe(401);
-    expect(storedFiles()).toEqual([]);
+    expect(await storedFiles()).toBe(0);
     await staying.in(designer.companyId).call(companyRoutes.get);
 
     const traces = [];
