@@ -230,3 +230,8 @@ test('an item under its invoice is reported, and not taken for a footer', async 
     'import_no_date',
   );
 });
+
+test('an invoice with an unreadable row is refused whole', async () => {
+  const rows = ['No,Date,Item,Total', '1,2026-02-02,Logo,50', '1,2026-02-02,Cards,#REF!'];
+  expect(await read(rows.join('\n'))).toEqual(['table_bad_number', 'table_bad_number']);
+});

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '@haler/core';
+import { foldedWords, groupBy, sumBy } from '@haler/core';
 import { filledRates, linesOfRates, payableOf, totalOf, withSignOfType } from '../exchange';
 import type { Entry, ExchangeDocument } from '../exchange';
 import type { Table } from '../table';
@@ -42,7 +42,13 @@ export function joinRows(entries: Entry[], { keys }: Table): Entry[] {
   );
   const groups = [
     ...groupBy(numbered, ({ document: { type, number, issueDate, party, currency } }) =>
-      [type === 'credit' ? 'invoice' : type, number, issueDate, party?.name, currency].join('|'),
+      [
+        type === 'credit' ? 'invoice' : type,
+        number,
+        issueDate,
+        foldedWords(party?.name ?? ''),
+        currency,
+      ].join('|'),
     ).values(),
   ].filter((rows): rows is Rows => rows.length > 1);
   const items = groups.filter(rows => differ(rows, one => one.subject));

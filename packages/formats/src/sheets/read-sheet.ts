@@ -98,5 +98,18 @@ export function readSheet(
       ? []
       : entryAt(row.line, () => readRow(cells, mapping.kind, relatedOf(cells), usualType));
   });
-  return { outline, entries: joinRows(entries, table) };
+  // With one of its rows unread, an invoice would come in short.
+  const numbers = new Map(table.rows.map(row => [row.line, cellsOf(row).text('number')]));
+  const numberOf = ({ line }: Entry) =>
+    (mapping.kind === 'documents' && numbers.get(line ?? 0)) || null;
+  const unread = new Map(
+    entries.flatMap(one =>
+      'problem' in one && numberOf(one) ? [[numberOf(one), one.problem]] : [],
+    ),
+  );
+  const whole = entries.map(entry => {
+    const problem = 'problem' in entry ? undefined : unread.get(numberOf(entry));
+    return problem ? { line: entry.line, problem } : entry;
+  });
+  return { outline, entries: joinRows(whole, table) };
 }

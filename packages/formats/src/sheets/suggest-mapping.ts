@@ -8,17 +8,17 @@ import {
 import { columnKey, currencyIn, findColumn, findColumns, type Table } from '../table';
 import { COLUMN_NAMES, CUSTOMER, PAID_NAMES, SUPPLIER } from './column-names';
 
-/** "Total (CZK)" and "Částka v Kč" are "total" and "castka". The sign in "DPH %" is kept as a word. */
+/**
+ * "Total (CZK)" and "Částka v Kč" are "total" and "castka". The sign in "DPH %" is kept as a word.
+ * Spaces go too, since some programs write "InvoiceNumber".
+ */
 function nameKey(name: string): string {
   const words = columnKey(name.replace(/%/g, ' procent ')).split(' ');
   const hasUnit = words.length > 1 && currencyIn(words.at(-1) ?? '') !== null;
-  return (hasUnit ? words.slice(0, -1) : words).join(' ').replace(/ (v|in|utc)$/, '');
-}
-
-/** Some programs run the words together: "InvoiceNumber". */
-function knownKey(name: string): string {
-  const key = nameKey(name);
-  return KNOWN.has(key) ? key : nameKey(name.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' '));
+  return (hasUnit ? words.slice(0, -1) : words)
+    .join(' ')
+    .replace(/ (v|in|utc)$/, '')
+    .replaceAll(' ', '');
 }
 
 const keysOf = (names: readonly string[]) => names.map(nameKey);
@@ -61,7 +61,7 @@ function meaningOfPaid(cells: string[]): SheetField {
 }
 
 export function suggestMapping({ header, above, rows }: Table, fileName: string): SheetMapping {
-  const keys = header.cells.map(knownKey);
+  const keys = header.cells.map(nameKey);
   const kind = kindOf(
     keys,
     [fileName.split('/').at(-1), ...above.slice(0, 3).flatMap(row => row.cells)].join(' '),

@@ -1,6 +1,6 @@
 // CSV and Excel of any bank, read by the names of the columns.
 import { negate, type Minor } from '@haler/core';
-import { plainSymbol, symbolInReference, symbolInText, type BankEntry } from '@haler/core/matching';
+import { plainSymbol, symbolInText, type BankEntry } from '@haler/core/matching';
 import { columnKey, currencyIn, dateReader, amountReader, findTable } from '../table';
 import type { Row, Table } from '../table';
 import { BOOKED, MONEY_IN, MONEY_OUT, NOT_BOOKED, type ColumnName } from './column-names';
@@ -88,7 +88,7 @@ function readTable(table: Table): Statement {
     if (columns.symbol.length > 0) return symbolInCell(cell(row, 'symbol'));
     const references = cells(row, 'reference');
     const texts = [...cells(row, 'message'), ...cells(row, 'note')];
-    const symbols = references.map(typedReference ? symbolInReference : symbolInText);
+    const symbols = references.map(typedReference ? symbolInCell : symbolInText);
     return [...symbols, ...texts.map(symbolInText)].find(Boolean) ?? null;
   }
 

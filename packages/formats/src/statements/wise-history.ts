@@ -13,7 +13,9 @@ const NAMES = [
 
 /** The rows as an ordinary statement has them. Any other table is left as it is. */
 export function withOneAmount(rows: Row[]): Row[] {
-  const at = rows.slice(0, 100).findIndex(row => row.cells.includes('Source amount (after fees)'));
+  const at = rows
+    .slice(0, 100)
+    .findIndex(row => row.cells.some(cell => columnKey(cell) === 'source amount after fees'));
   const header = rows[at];
   if (!header) return rows;
   const keys = header.cells.map(columnKey);
@@ -35,7 +37,7 @@ export function withOneAmount(rows: Row[]): Row[] {
     // A conversion between the user's own balances is both.
     return (
       { IN: [incoming], OUT: [out], NEUTRAL: [out, incoming] }[cell('direction').toUpperCase()] ?? [
-        { line, cells },
+        side('', '', ''),
       ]
     );
   });

@@ -13,7 +13,8 @@ import { takeTerms } from '../sentence/terms';
 import type { PriceMode } from '../sentence/vat';
 import { WORDS } from '../sentence/words';
 import { readLabel } from './answers';
-import { readLineEdits, type LineEdit } from './line-edits';
+import type { LineEdit } from './line-clause';
+import { readLineEdits } from './line-edits';
 import type { ShownLine } from './line-values';
 import { CHAT } from './words';
 

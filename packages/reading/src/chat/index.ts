@@ -3,5 +3,5 @@ export type { Answer } from './answers';
 export type { Correction } from './corrections';
 export type { Errand, Reference } from './errands';
 export type { ExpenseReading } from './expenses';
-export type { LineEdit } from './line-edits';
+export type { LineEdit } from './line-clause';
 export * from './read-turn';
