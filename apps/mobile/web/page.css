@@ -56,3 +56,10 @@ textarea {
 input {
   text-overflow: ellipsis;
 }
+
+/* The drawer's library slides it by a transition of its own. */
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition: none !important;
+  }
+}

@@ -1,3 +1,5 @@
+export const SOLE_TRADER_NOTE = 'Fyzická osoba zapsaná v živnostenském rejstříku.';
+
 const COURTS: Record<string, string> = {
   MSPH: 'Městským soudem v Praze',
   KSBR: 'Krajským soudem v Brně',
@@ -35,7 +37,5 @@ export function registerNote({ fileNumber, naturalPerson, hasTradeLicence }: Ent
   }
   if (fileNumber) return `Zapsáno ve veřejném rejstříku pod spisovou značkou ${fileNumber}.`;
   if (!hasTradeLicence) return null;
-  return naturalPerson
-    ? 'Fyzická osoba zapsaná v živnostenském rejstříku.'
-    : 'Zapsáno v živnostenském rejstříku.';
+  return naturalPerson ? SOLE_TRADER_NOTE : 'Zapsáno v živnostenském rejstříku.';
 }

@@ -7,6 +7,7 @@ import {
   type Ref,
 } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '../../theme';
 
 const Reveal = createContext<((part: View) => void) | null>(null);
@@ -19,13 +20,14 @@ export function Scroller({
   ...scrolling
 }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const scroll = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const content = useRef<View>(null);
   useImperativeHandle(ref, () => scroll.current as ScrollView);
 
   function reveal(part: View) {
     if (!content.current) return;
     part.measureLayout(content.current, (_left, top) =>
-      scroll.current?.scrollTo({ y: Math.max(0, top - space.xxl) }),
+      scroll.current?.scrollTo({ y: Math.max(0, top - space.xxl), animated }),
     );
   }
 

@@ -1,10 +1,11 @@
 import { warningText } from '@haler/contract/register';
 import { hasValidIcoCheckDigit, normalizeIco } from '@haler/core';
-import { useWatch, type Control } from 'react-hook-form';
+import { SOLE_TRADER_NOTE } from '@haler/core/register';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks';
 import type { Identity } from '../../hooks/companies/identity';
-import { TextField } from '../common';
+import { Button, TextField } from '../common';
 import { AddressFields } from '../register/AddressFields';
 
 export function IdentityFields<Values extends Identity>(props: { control: Control<Values> }) {
@@ -13,6 +14,7 @@ export function IdentityFields<Values extends Identity>(props: { control: Contro
   // A control is invariant in its form's values, though only these fields are touched here.
   const control = props.control as unknown as Control<Identity>;
   const [typedIco, ownDic] = useWatch({ control, name: ['ico', 'ownDic'] });
+  const note = useController({ control, name: 'registerNote' }).field;
   const ico = typedIco.length >= 8 ? normalizeIco(typedIco) : null;
   const mistyped = ico !== null && !hasValidIcoCheckDigit(ico);
   return (
@@ -52,6 +54,14 @@ export function IdentityFields<Values extends Identity>(props: { control: Contro
         hint={t('companies:details.noteHint')}
         multiline
       />
+      {note.value === '' && (
+        <Button
+          small
+          variant="tinted"
+          label={t('companies:details.usualNote')}
+          onPress={() => note.onChange(SOLE_TRADER_NOTE)}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { colors, radius, shadows, sizes, space, type Tone } from '../../theme';
+import { colors, durations, radius, shadows, sizes, space, type Tone } from '../../theme';
 import { IconTile } from '../common/Badges';
 import { TONE_ICONS } from '../common/Banner';
 import { Text } from '../common/Text';
@@ -25,6 +26,9 @@ const config: ToastConfig = {
   error: inTone('bad'),
 };
 
+const SLIDING = { type: 'timing', duration: durations.quick } as const;
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 /** Above the tab bar's (+) or a footer, so that no control is hidden. Touches pass through. */
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
@@ -35,6 +39,7 @@ export function Toasts() {
         position="bottom"
         bottomOffset={bottom + sizes.tabBar + space.xxl}
         swipeable={false}
+        animationConfig={useReducedMotion() ? AT_ONCE : SLIDING}
       />
     </View>
   );

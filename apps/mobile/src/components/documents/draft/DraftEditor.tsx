@@ -3,6 +3,7 @@ import type { DocumentDetail, DraftProblem } from '@haler/contract/documents';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { go, useFormat, useServerInfo } from '../../../hooks';
 import { useDocumentWords } from '../../../hooks/documents/useDocumentWords';
 import { useDraft, type Draft } from '../../../hooks/documents/useDraft';
@@ -43,8 +44,9 @@ export function DraftEditor({ id, start, saved: fetched, onIssued }: Props) {
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const [tried, setTried] = useState(false);
   const scroll = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const problemsTop = useRef(0);
-  const scrollTo = (y: number) => scroll.current?.scrollTo({ y: Math.max(0, y - 80) });
+  const scrollTo = (y: number) => scroll.current?.scrollTo({ y: Math.max(0, y - 80), animated });
   const commands = useDraftCommands({
     id,
     draft,
