@@ -1,9 +1,11 @@
 import { assistantRoutes } from '@haler/contract/assistant';
 import { botRoutes } from '@haler/contract/bot';
 import { channelRoutes } from '@haler/contract/channels';
+import { dataBoxRoutes } from '@haler/contract/data-box';
 import { expenseRoutes } from '@haler/contract/expenses';
 import { fileRoutes } from '@haler/contract/files';
 import { memberRoutes } from '@haler/contract/members';
+import { orderRoutes } from '@haler/contract/orders';
 import { recurringRoutes } from '@haler/contract/recurring';
 import { salesRecordRoutes } from '@haler/contract/sales-records';
 import { stockRoutes } from '@haler/contract/stock';
@@ -12,6 +14,7 @@ import { madeUpCertificate } from '../../apps/server/src/outside/certificates/ma
 import {
   DEMO_ACCOUNTANT,
   DEMO_ACCOUNTS,
+  found,
   seedDemo,
   type DemoKind,
 } from '../../apps/server/src/platform';
@@ -77,7 +80,7 @@ export async function fillBooks(server: TestServer) {
   const item = await payer.call(stockRoutes.save, { body: { name: LONG_TEXT, unit: 'ks' } });
   await payer.call(stockRoutes.move, {
     params: { itemId: item.id },
-    body: { kind: 'receipt', qty: '1200', cost: 148_800_000, note: LONG_NAME },
+    body: { kind: 'opening', qty: '1200', cost: 148_800_000, note: LONG_NAME },
   });
 
   await payer.call(salesRecordRoutes.connect, {
@@ -102,6 +105,13 @@ export async function fillBooks(server: TestServer) {
     MATRIX_PASSWORD: 'made-up',
   });
 
+  await payer.call(orderRoutes.connect);
+  const answered = found((await payer.call(dataBoxRoutes.list)).items.at(-1));
+  await payer.call(dataBoxRoutes.draftReply, {
+    params: { letterId: answered.id },
+    body: { notesEn: 'I need 14 more days. The post box is fixed.' },
+  });
+
   const imported = await (await previewImport(payer, [invoicesCsv('F', today)])).run();
   const preview = await previewImport(payer, [invoicesCsv('G', today)]);
   return {
@@ -113,6 +123,7 @@ export async function fillBooks(server: TestServer) {
     expense,
     file,
     item,
+    answered,
     imported,
     preview,
     customer: books.customer,

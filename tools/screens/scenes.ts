@@ -19,9 +19,10 @@ export interface Scene {
  * screen, such as a sheet over it, and is taken full only.
  */
 export async function scenesOf(books: Books): Promise<Record<string, Scene>> {
-  const { payer } = books.users;
+  const { payer, trader } = books.users;
   const of = (record: { id: string } | undefined) => ({ params: { id: found(record).id } });
   const transactions = (await payer.call(bankRoutes.transactions)).items;
+  const unmatched = of(transactions.find(one => one.unmatched > 0));
   const letter = of((await payer.call(dataBoxRoutes.list)).items[0]);
   const payroll = await payer.call(payrollRoutes.overview);
   const todos = (await payer.call(todoRoutes.list)).items;
@@ -31,12 +32,23 @@ export async function scenesOf(books: Books): Promise<Record<string, Scene>> {
 
   return {
     Clients: { as: 'accountant' },
-    BankTransaction: of(transactions[0]),
+    'Clients.documents': { as: 'accountant', press: ['accountant:views.documents'] },
+    'Clients.letters': { as: 'accountant', press: ['accountant:views.letters'] },
+    BankTransaction: unmatched,
+    'BankTransaction.match': { ...unmatched, press: [/^Českomoravská/] },
+    'BankTransaction.matched': of(transactions.find(({ matches }) => matches.length > 0)),
     BankAccount: of((await payer.call(bankRoutes.accounts)).items[0]),
+    'BankAccount.connect': {
+      as: 'trader',
+      ...of((await trader.call(bankRoutes.accounts)).items[0]),
+    },
+    'LinkedChats.code': { press: ['channels:matrix.getCode'] },
     Customer: of(books.customer),
     EditCustomer: of(books.customer),
     Letter: letter,
+    'Letter.deadline': { ...letter, press: ['dataBox:deadline.correct'] },
     LetterReply: letter,
+    'LetterReply.draft': of(books.answered),
     SendDocument: of(books.invoice),
     Document: of(books.invoice),
     'Document.draft': of(books.draft),
@@ -76,6 +88,16 @@ export async function scenesOf(books: Books): Promise<Record<string, Scene>> {
     LedgerStatement: { params: { report: 'trialBalance' } },
     'LedgerStatement.profit': { params: { report: 'profitAndLoss' } },
     'LedgerStatement.balance': { params: { report: 'balanceSheet' } },
+    'Ledger.close': { press: ['ledger:close'] },
+    'LedgerChart.add': { press: ['common:add'] },
+    'LedgerEntry.opening': { params: { opening: 'yes' } },
+    'LedgerJournal.account': { params: { account: '311' } },
+    'People.invite': { press: ['members:invite.action'] },
+    'People.menu': { press: [/: bohuslava/] },
+    'Payroll.run': { press: ['payroll:run'] },
+    'PayrollRun.paid': { ...of(payroll.runs[0]), press: ['payroll:markPaid'] },
+    'Stock.add': { press: ['common:add'] },
+    'StockItem.move': { ...of(books.item), press: ['stock:record'] },
     Invitations: { as: 'invited' },
     LeaveCompany: { as: 'accountant' },
     OccasionalIncome: { as: 'trader' },
@@ -92,6 +114,9 @@ export async function scenesOf(books: Books): Promise<Record<string, Scene>> {
     TaxProfile: { as: 'identified' },
     TaxForm: { params: vat },
     'TaxForm.income': { as: 'identified', params: { form: 'incomeTax', period: lastYear } },
+    'TaxForm.control': { params: { ...vat, form: 'controlStatement' } },
+    'TaxForm.health': { as: 'identified', params: { form: 'health', period: lastYear } },
+    'Taxes.date': { as: 'trader', press: [/(Flat-rate|Паушальн).*CZK/] },
     TaxSources: { params: { ...vat, line: '1' } },
   };
 }

@@ -24,7 +24,6 @@ export function ClientCard({ client: { id, name, open, todos, todoCount } }: { c
       {todos.map(todo => (
         <ListRow
           key={todo.id}
-          brief
           title={todo.title}
           below={todo.dueDate && <DeadlinePill day={todo.dueDate} />}
           onPress={() => openIn(id, todo.link)}

@@ -6,8 +6,9 @@ import { ListRow } from '../common';
 
 const TONES = { working: 'good', failing: 'warning', needsOwner: 'bad' } as const;
 
-export const accountName = ({ iban, currency }: BankAccountStatus) =>
-  `${ibanToCzechAccount(iban) ?? formatIban(iban)} · ${currency}`;
+const numberOf = ({ iban }: BankAccountStatus) => ibanToCzechAccount(iban) ?? formatIban(iban);
+export const accountName = (account: BankAccountStatus) =>
+  `${numberOf(account)} · ${account.currency}`;
 
 export function AccountRow({
   account,
@@ -24,8 +25,10 @@ export function AccountRow({
     <ListRow
       icon={Landmark}
       tone={state && TONES[state]}
-      title={accountName(account)}
-      subtitle={[account.label, t(`account.${state ?? offer}`)].filter(Boolean).join(' · ')}
+      title={numberOf(account)}
+      subtitle={[account.currency, account.label, t(`account.${state ?? offer}`)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={onPress}
     />
   );

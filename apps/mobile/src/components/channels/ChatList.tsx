@@ -33,7 +33,7 @@ export function ChatList({ chats }: { chats: LinkedChat[] }) {
           icon={chat.channel === 'mail' ? Mail : MessageCircle}
           title={nameOf(chat)}
           subtitle={t('list.since', { when: dateTime(chat.linkedAt) })}
-          right={
+          below={
             <Button
               small
               variant="dangerTinted"

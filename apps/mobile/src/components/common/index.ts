@@ -13,6 +13,7 @@ export * from './fields/Field';
 export * from './fields/NumberFields';
 export * from './fields/PickerBox';
 export * from './fields/TextField';
+export * from './Gone';
 export * from './IconButton';
 export * from './ItemCard';
 export * from './Layout';

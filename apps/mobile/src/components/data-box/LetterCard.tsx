@@ -34,27 +34,26 @@ export function LetterCard({
           {recipient}
         </Text>
       )}
-      <Row align="flex-start">
-        <Text grow variant="strong" numberOfLines={2}>
-          {letter.sender || letter.subject}
-        </Text>
-        <StatePill state={letter.state} />
-      </Row>
+      <Text variant="strong">{letter.sender || letter.subject}</Text>
       <Text>{isReading ? t('content.reading') : letter.summary}</Text>
-      <Text
-        variant="small"
-        color="muted"
-        numberOfLines={2}
-      >{`${letter.subject} · ${format.dateTime(letter.receivedAt).split(',')[0]}`}</Text>
-      {isOpen && (
-        <Row gap="sm" wrap>
-          {letter.deadline && <DeadlinePill day={letter.deadline} />}
-          {letter.deadlineUnsure && (
-            <Pill tone="warning" icon={CircleAlert} label={t('deadline.check')} />
-          )}
-          {!letter.deadline && !letter.deadlineUnsure && <Pill label={t('deadline.none')} />}
-        </Row>
-      )}
+      <Text variant="small" color="muted" numberOfLines={2}>
+        {letter.subject}
+      </Text>
+      <Text variant="small" color="muted">
+        {format.dateTime(letter.receivedAt).split(',')[0]}
+      </Text>
+      <Row gap="sm" wrap>
+        <StatePill state={letter.state} />
+        {isOpen && (
+          <>
+            {letter.deadline && <DeadlinePill day={letter.deadline} />}
+            {letter.deadlineUnsure && (
+              <Pill tone="warning" icon={CircleAlert} label={t('deadline.check')} />
+            )}
+            {!letter.deadline && !letter.deadlineUnsure && <Pill label={t('deadline.none')} />}
+          </>
+        )}
+      </Row>
     </Card>
   );
 }

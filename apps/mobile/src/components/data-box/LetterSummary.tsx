@@ -1,7 +1,7 @@
 import type { LetterDetail } from '@haler/contract/data-box';
 import { useTranslation } from 'react-i18next';
 import { canOpen, go, useFormat } from '../../hooks';
-import { Button, Card, Column, CopyRow, Divider, Row, Text, ValueRow } from '../common';
+import { Button, Card, Column, CopyRow, Divider, Text, ValueRow } from '../common';
 import { StatePill } from './LetterCard';
 
 const TAXES = '/taxes';
@@ -10,15 +10,14 @@ export function LetterSummary({ letter }: { letter: LetterDetail }) {
   const { t } = useTranslation('dataBox');
   return (
     <Card>
-      <Row align="flex-start">
-        <Column grow gap="xs">
-          <Text variant="heading">{letter.sender || t('unknownSender')}</Text>
-          <Text variant="small" color="muted">
-            {letter.subject}
-          </Text>
-        </Column>
-        <StatePill state={letter.state} />
-      </Row>
+      <Column gap="xs">
+        <Text variant="heading">{letter.sender || t('unknownSender')}</Text>
+        <Text variant="small" color="muted">
+          {letter.subject}
+        </Text>
+      </Column>
+      <StatePill state={letter.state} />
+
       <Text>{letter.summary}</Text>
       {letter.amount !== null && letter.amountUnsure && (
         <Text variant="small" color="warning">

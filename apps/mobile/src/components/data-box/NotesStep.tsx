@@ -53,6 +53,9 @@ export function NotesStep({
           multiline
           numberOfLines={5}
         />
+        <Text variant="label" color="label">
+          {t('reply.usual')}
+        </Text>
         <Row gap="sm" wrap>
           {(Object.keys(USUAL_ANSWERS) as (keyof typeof USUAL_ANSWERS)[]).map(answer => (
             <Button

@@ -68,8 +68,8 @@ export function ImportQuestions({
             key={key}
             brief
             icon={Table}
-            title={t('columns')}
-            subtitle={`${file} · ${t(`kinds.${kind}`)}`}
+            title={`${t('columns')}: ${t(`kinds.${kind}`)}`}
+            subtitle={file}
             onPress={() => go.to('ImportColumns', { id, sheet: key })}
           />
         ))}

@@ -15,7 +15,7 @@ export function Turnover({ title, totals, onPress }: Props) {
   const balance = (signed: number) =>
     signed === 0
       ? amount(0)
-      : `${amount(Math.abs(signed))} · ${say(signed > 0 ? 'debit' : 'credit')}`;
+      : `${say(signed > 0 ? 'debit' : 'credit')} ${amount(Math.abs(signed))}`;
   return (
     <Card title={title} gap="xs" onPress={onPress}>
       <ValueRow label={say('openingBalance')} value={balance(totals.opening)} />

@@ -20,8 +20,9 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
       <Text color="muted">
         {t('received.from', { email: invitedBy, role: t(`common:roles.${role}`) })}
       </Text>
-      <Row>
+      <Row wrap>
         <Button
+          grow
           variant="secondary"
           label={t('received.decline')}
           busy={decline.isPending}

@@ -1,8 +1,7 @@
 import { memberRoutes, type SentInvitation } from '@haler/contract/members';
-import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useApiAction, useFormat } from '../../hooks';
-import { ListRow, MenuButton } from '../common';
+import { ListRow, MenuButton, Pill } from '../common';
 
 export function SentInvitationRow({ invitation }: { invitation: SentInvitation }) {
   const { t } = useTranslation(['members', 'common']);
@@ -20,10 +19,11 @@ export function SentInvitationRow({ invitation }: { invitation: SentInvitation }
   ];
   return (
     <ListRow
-      icon={Mail}
-      tone={expired ? 'warning' : 'brand'}
       title={email}
-      subtitle={`${t(`common:roles.${role}`)} · ${expired ? t('expired') : t('validUntil', { when })}`}
+      below={expired && <Pill tone="warning" label={t('expired')} />}
+      subtitle={[t(`common:roles.${role}`), !expired && t('validUntil', { when })]
+        .filter(Boolean)
+        .join(' · ')}
       right={
         <MenuButton title={email} label={t('common:moreFor', { name: email })} actions={actions} />
       }

@@ -32,18 +32,12 @@ export function OrderCard({ order, mayWrite }: { order: Order; mayWrite: boolean
   }
   return (
     <Card gap="sm">
-      <Row>
-        <Text variant="strong" grow>
-          {customerName}
-        </Text>
+      <Row wrap gap="sm" justify="space-between">
+        <Text variant="strong">{customerName}</Text>
         <Text variant="strong">{total}</Text>
       </Row>
-      <Row>
-        <Text
-          variant="small"
-          color="muted"
-          grow
-        >{`${number} · ${format.shortDay(order.date)}`}</Text>
+      <Row wrap gap="sm" justify="space-between">
+        <Text variant="small" color="muted">{`${number} · ${format.shortDay(order.date)}`}</Text>
         <Pill tone={TONES[state]} label={t(`states.${state}`)} />
       </Row>
       {!documentId &&

@@ -1,4 +1,5 @@
 import { taxRoutes, type TaxFormView } from '@haler/contract/taxes';
+import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, useApiAction, useMay, usePlanHas, useShareDownload } from '../../hooks';
@@ -36,6 +37,7 @@ export function FilingActions({ view }: { view: TaxFormView }) {
             key={one}
             grow
             variant="tinted"
+            icon={Download}
             label={t(`form.${one}`)}
             onPress={() => download.mutate({ query: { form, period, format: one } })}
           />

@@ -33,7 +33,7 @@ export default function ClientsScreen() {
   );
 
   const options = VIEWS.map(value => ({ value, label: t(`views.${value}`) }));
-  const hint = view === 'clients' ? t('askForInvitation', { email }) : undefined;
+  const hint = view === 'clients' ? t('askForInvitation', { email }) : t('emptyHint');
   const frame = {
     header: (
       <>

@@ -1,12 +1,11 @@
 import { bankRoutes, type BankAccountStatus } from '@haler/contract/bank';
-import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 import { AccountRow } from '../../components/bank/AccountRow';
 import { ConnectForm } from '../../components/bank/ConnectForm';
 import {
   Banner,
   Button,
-  EmptyState,
+  Gone,
   QueryView,
   RowGroup,
   Screen,
@@ -15,6 +14,7 @@ import {
 } from '../../components/common';
 import {
   confirm,
+  go,
   useApiAction,
   useApiQuery,
   useFormat,
@@ -50,7 +50,13 @@ function Connection({ account }: { account: BankAccountStatus }) {
       disconnect.mutate(call);
   }
 
-  if (!directBank) return <Banner message={t('account.noDirect')} />;
+  if (!directBank)
+    return (
+      <Banner
+        message={t('account.noDirect')}
+        action={mayWrite && { label: t('notices.title'), onPress: () => go.to('BankNotices') }}
+      />
+    );
   return (
     <>
       {connection && (
@@ -87,14 +93,14 @@ function Connection({ account }: { account: BankAccountStatus }) {
 }
 
 export default function AccountScreen() {
-  const { t } = useTranslation(['bank', 'common']);
+  const { t } = useTranslation('bank');
   const { id } = useParams<'BankAccount'>();
   return (
     <Screen title={t('account.title')}>
       <QueryView query={useApiQuery(bankRoutes.accounts)}>
         {({ items }) => {
           const account = items.find(one => one.id === id);
-          if (!account) return <EmptyState icon={Landmark} title={t('common:errors.gone')} />;
+          if (!account) return <Gone />;
           return (
             <>
               <RowGroup>

@@ -18,11 +18,12 @@ import {
 import { go, useApiQuery, useMay, usePagedQuery } from '../../hooks';
 
 export default function BankScreen() {
-  const { t } = useTranslation(['bank', 'common']);
+  const { t } = useTranslation('bank');
   const mayWrite = useMay('write');
   const mayManage = useMay('manage');
   const [filter, setFilter] = useState<TransactionFilter>('all');
-  const accounts = useApiQuery(bankRoutes.accounts).data?.items ?? [];
+  const known = useApiQuery(bankRoutes.accounts).data?.items;
+  const accounts = known ?? [];
   const transactions = usePagedQuery(bankRoutes.transactions, { query: { filter } });
   const filters = TRANSACTION_FILTERS.map(value => ({ value, label: t(`filter.${value}`) }));
 
@@ -36,7 +37,7 @@ export default function BankScreen() {
             onPress={() => go.to('BankAccount', { id: account.id })}
           />
         ))}
-        {mayManage && <ConnectRow accounts={accounts} />}
+        {mayManage && known && <ConnectRow accounts={known} />}
         {mayWrite && (
           <ListRow
             icon={Mail}
@@ -54,7 +55,11 @@ export default function BankScreen() {
     filter === 'all' ? (
       <EmptyState icon={Landmark} title={t('empty')} hint={mayWrite ? t('emptyHint') : undefined} />
     ) : (
-      <EmptyState icon={Landmark} title={t('common:nothingFound')} />
+      <EmptyState
+        icon={Landmark}
+        title={t(`none.${filter}`)}
+        action={{ label: t('showAll'), onPress: () => setFilter('all') }}
+      />
     );
   return (
     <Screen title={t('title')} scroll={false}>

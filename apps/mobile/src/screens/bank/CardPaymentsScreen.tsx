@@ -2,7 +2,7 @@ import { cardRoutes, gatewayKeys } from '@haler/contract/cards';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { KeyFileField } from '../../components/bank/KeyFileField';
-import { Banner, Button, Card, Screen, Text, TextField } from '../../components/common';
+import { Banner, Button, Card, Pending, Screen, Text, TextField } from '../../components/common';
 import {
   confirm,
   rules,
@@ -20,7 +20,8 @@ const schema = object({
 
 export default function CardPaymentsScreen() {
   const { t } = useTranslation(['bank', 'common']);
-  const merchantId = useApiQuery(cardRoutes.get).data?.merchantId;
+  const gateway = useApiQuery(cardRoutes.get);
+  const merchantId = gateway.data?.merchantId;
   const form = useAppForm(schema, { merchantId: '', privateKey: '', gatewayKey: '' });
   useDiscardGuard(form.formState.isDirty);
   const save = useApiAction(cardRoutes.save, { form, success: t('common:saved') });
@@ -42,6 +43,12 @@ export default function CardPaymentsScreen() {
       remove.mutate({});
   }
 
+  if (!gateway.data)
+    return (
+      <Screen title={t('cards.title')}>
+        <Pending query={gateway} />
+      </Screen>
+    );
   return (
     <Screen
       title={t('cards.title')}

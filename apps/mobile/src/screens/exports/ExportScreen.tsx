@@ -3,6 +3,7 @@ import { isDay, yearOf } from '@haler/core';
 import Archive from 'lucide-react-native/icons/archive';
 import FileCode from 'lucide-react-native/icons/file-code';
 import Table from 'lucide-react-native/icons/table';
+import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -15,7 +16,16 @@ import {
   SideBySide,
   UpgradeBanner,
 } from '../../components/common';
-import { toast, useMay, useParams, usePlanHas, useShareDownload, useToday } from '../../hooks';
+import {
+  toast,
+  useIsMagnified,
+  useMay,
+  useParams,
+  usePlanHas,
+  useShareDownload,
+  useToday,
+} from '../../hooks';
+import { colors } from '../../theme';
 
 export default function ExportScreen() {
   const { t } = useTranslation(['exports', 'common']);
@@ -29,12 +39,17 @@ export default function ExportScreen() {
   const accounting = useShareDownload(exportRoutes.accounting);
   const everything = useShareDownload(exportRoutes.everything);
   const isOwner = useMay('manage');
+  const magnified = useIsMagnified();
   const isPro = usePlanHas('accountingExports');
 
   const inPeriod = (download: () => void) => () =>
     isDay(from) && isDay(to) && from <= to ? download() : toast.error(t('badPeriod'));
-  const spinner = (busy: boolean) =>
-    busy ? <ActivityIndicator aria-label={t('common:loading')} /> : undefined;
+  const marker = (busy: boolean) =>
+    busy ? (
+      <ActivityIndicator aria-label={t('common:loading')} />
+    ) : (
+      !magnified && <Download size={18} color={colors.muted} />
+    );
 
   return (
     <Screen title={t('title')}>
@@ -50,7 +65,7 @@ export default function ExportScreen() {
             key={of}
             icon={Table}
             title={t(`csv.${of}`)}
-            right={spinner(csv.isPending && csv.variables.query.of === of)}
+            right={marker(csv.isPending && csv.variables.query.of === of)}
             onPress={inPeriod(() => csv.mutate({ query: { of, from, to } }))}
           />
         ))}
@@ -63,7 +78,7 @@ export default function ExportScreen() {
             icon={format === 'bundle' ? Archive : FileCode}
             title={t(`accounting.${format}`)}
             subtitle={t(`accounting.${format}Hint`)}
-            right={spinner(accounting.isPending && accounting.variables.query.format === format)}
+            right={marker(accounting.isPending && accounting.variables.query.format === format)}
             onPress={inPeriod(() => accounting.mutate({ query: { format, from, to } }))}
           />
         ))}
@@ -74,7 +89,7 @@ export default function ExportScreen() {
             icon={Archive}
             title={t('everything')}
             subtitle={t('everythingHint')}
-            right={spinner(everything.isPending)}
+            right={marker(everything.isPending)}
             onPress={() => everything.mutate({})}
           />
         </RowGroup>

@@ -2,7 +2,16 @@ import { importRoutes, type DataImport, type ImportSheet } from '@haler/contract
 import { FIELDS_OF_SHEET, SHEET_KINDS, type SheetField } from '@haler/core/sheets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, QueryView, Screen, Segmented, Select } from '../../components/common';
+import {
+  Button,
+  Card,
+  Gone,
+  QueryView,
+  Screen,
+  Segmented,
+  Select,
+  Text,
+} from '../../components/common';
 import { go, useApiAction, useApiQuery, useDiscardGuard, useParams } from '../../hooks';
 
 function ColumnsForm({ data, sheet }: { data: DataImport; sheet: ImportSheet }) {
@@ -36,10 +45,10 @@ function ColumnsForm({ data, sheet }: { data: DataImport; sheet: ImportSheet }) 
   return (
     <Screen
       title={t('columns')}
-      subtitle={sheet.file}
       footer={<Button grow label={t('common:save')} busy={choose.isPending} onPress={save} />}
     >
-      <Card>
+      <Card title={sheet.file}>
+        <Text color="muted">{t('columnsHint')}</Text>
         <Segmented
           label={t('holds')}
           value={kind}
@@ -72,7 +81,7 @@ export default function ImportColumnsScreen() {
   if (query.data && sheet) return <ColumnsForm data={query.data} sheet={sheet} />;
   return (
     <Screen title={t('columns')}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query}>{() => <Gone />}</QueryView>
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import {
 } from '../../components/common';
 import { ImportQuestions } from '../../components/imports/ImportQuestions';
 import { ImportSummary } from '../../components/imports/ImportSummary';
+import { NextNumber } from '../../components/imports/NextNumber';
 import { RecordRow } from '../../components/imports/RecordRow';
 import { confirm, go, useApiAction, useApiQuery, usePagedQuery, useParams } from '../../hooks';
 
@@ -33,6 +34,7 @@ function Records({ data }: { data: DataImport }) {
   const header = (
     <Column gap="md">
       <ImportSummary data={data} />
+      {data.nextNumber && <NextNumber number={data.nextNumber} />}
       {data.state === 'preview' && <ImportQuestions data={data} />}
       <FilterPills
         label={t('records')}

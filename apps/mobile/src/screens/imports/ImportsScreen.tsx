@@ -2,7 +2,16 @@ import { MAX_IMPORT_FILES, MAX_IMPORT_MEGABYTES, importRoutes } from '@haler/con
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow, RowGroup, Screen, Text } from '../../components/common';
+import {
+  Button,
+  Card,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components/common';
 import { go, pickFiles, useApiAction, useApiQuery } from '../../hooks';
 
 export default function ImportsScreen() {
@@ -25,18 +34,22 @@ export default function ImportsScreen() {
         </Text>
         <Button icon={Download} label={t('choose')} busy={upload.isPending} onPress={choose} />
       </Card>
-      <RowGroup label={t('recent')}>
-        {recent.data?.items.map(({ id, state, fileNames }) => (
-          <ListRow
-            key={id}
-            brief
-            icon={FileText}
-            title={fileNames.slice(0, 3).join(', ')}
-            subtitle={t(`states.${state}`)}
-            onPress={() => go.to('Import', { id })}
-          />
-        ))}
-      </RowGroup>
+      <QueryView query={recent} skeleton={<Skeleton cards={1} />}>
+        {({ items }) => (
+          <RowGroup label={t('recent')}>
+            {items.map(({ id, state, fileNames }) => (
+              <ListRow
+                key={id}
+                brief
+                icon={FileText}
+                title={fileNames.slice(0, 3).join(', ')}
+                subtitle={t(`states.${state}`)}
+                onPress={() => go.to('Import', { id })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
     </Screen>
   );
 }

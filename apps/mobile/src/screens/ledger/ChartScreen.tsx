@@ -1,13 +1,17 @@
 import { ledgerAccount, ledgerRoutes, type LedgerAccount } from '@haler/contract/ledger';
+import { fold } from '@haler/core';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import {
+  EmptyState,
   FormSheet,
   ListRow,
   QueryView,
   RowGroup,
   Screen,
+  SearchField,
   TextField,
 } from '../../components/common';
 import { rules, useApiAction, useAppForm } from '../../hooks';
@@ -19,6 +23,10 @@ const schema = object({
   czechName: rules.text(shape.czechName),
   name: rules.optionalText(shape.name),
 });
+
+/** An account's first digit is its class in the Czech chart. */
+const CLASSES = ['0', '1', '2', '3', '4', '5', '6', '7', 'other'] as const;
+const classOf = ({ code }: LedgerAccount) => CLASSES.find(one => one === code[0]) ?? 'other';
 
 function AccountSheet({ account, onClose }: { account: LedgerAccount; onClose: () => void }) {
   const { t } = useTranslation(['ledger', 'common']);
@@ -52,7 +60,7 @@ function AccountSheet({ account, onClose }: { account: LedgerAccount; onClose: (
         />
       )}
       <TextField control={control} name="czechName" label={t('czechName')} />
-      <TextField control={control} name="name" label={t('name')} />
+      <TextField control={control} name="name" label={t('name')} hint={t('nameHint')} />
     </FormSheet>
   );
 }
@@ -60,6 +68,7 @@ function AccountSheet({ account, onClose }: { account: LedgerAccount; onClose: (
 export default function ChartScreen() {
   const { t } = useTranslation(['ledger', 'common']);
   const { books, mayWrite } = useLedger();
+  const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<LedgerAccount | null>(null);
   return (
     <Screen
@@ -71,19 +80,35 @@ export default function ChartScreen() {
         }
       }
     >
+      <SearchField value={search} onChange={setSearch} />
       <QueryView query={books}>
-        {({ accounts }) => (
-          <RowGroup>
-            {accounts.map(one => (
-              <ListRow
-                key={one.code}
-                title={`${one.code} ${one.name}`}
-                subtitle={one.name === one.czechName ? null : one.czechName}
-                onPress={mayWrite ? () => setEditing(one) : undefined}
+        {({ accounts }) => {
+          const matching = accounts.filter(({ code, name, czechName }) =>
+            fold(`${code} ${name} ${czechName}`).includes(fold(search.trim())),
+          );
+          if (matching.length === 0)
+            return (
+              <EmptyState
+                icon={SearchX}
+                title={t('common:nothingFound')}
+                hint={t('common:nothingFoundHint')}
               />
-            ))}
-          </RowGroup>
-        )}
+            );
+          return CLASSES.map(group => (
+            <RowGroup key={group} label={t(`classes.${group}`)}>
+              {matching
+                .filter(one => classOf(one) === group)
+                .map(one => (
+                  <ListRow
+                    key={one.code}
+                    title={`${one.code} ${one.name}`}
+                    subtitle={one.name === one.czechName ? null : one.czechName}
+                    onPress={mayWrite ? () => setEditing(one) : undefined}
+                  />
+                ))}
+            </RowGroup>
+          ));
+        }}
       </QueryView>
       {editing && <AccountSheet account={editing} onClose={() => setEditing(null)} />}
     </Screen>

@@ -11,10 +11,12 @@ import {
   Card,
   DateField,
   MoneyField,
+  QueryView,
   Screen,
   SelectField,
   TextField,
 } from '../../components/common';
+import { BooksOff } from '../../components/ledger/BooksOff';
 import {
   go,
   newId,
@@ -37,7 +39,7 @@ const schema = object({
 
 export default function EntryScreen() {
   const { t } = useTranslation(['ledger', 'common']);
-  const { say, accounts, nameOf } = useLedger();
+  const { books, say, accounts, nameOf } = useLedger();
   const opening = useParams<'LedgerEntry'>().opening === 'yes';
   const today = useToday();
   const [id] = useState(() => newId());
@@ -64,9 +66,16 @@ export default function EntryScreen() {
     label: nameOf(code),
     hint: name === czechName ? undefined : czechName,
   }));
+  const title = opening ? say('opening') : t('newEntry');
+  if (!books.data?.started)
+    return (
+      <Screen title={title}>
+        <QueryView query={books}>{() => <BooksOff />}</QueryView>
+      </Screen>
+    );
   return (
     <Screen
-      title={opening ? say('opening') : t('newEntry')}
+      title={title}
       footer={<Button grow label={t('post')} busy={post.isPending} onPress={submit} />}
     >
       {opening && <Banner message={t('openingHint')} />}
@@ -104,7 +113,7 @@ export default function EntryScreen() {
           )}
         </Card>
       ))}
-      <Button variant="tinted" label={t('addLine')} onPress={() => lines.append(blank)} />
+      <Button variant="secondary" label={t('addLine')} onPress={() => lines.append(blank)} />
     </Screen>
   );
 }

@@ -4,13 +4,14 @@ import {
   Button,
   Card,
   Column,
+  Divider,
   PagedList,
-  Row,
   Screen,
   Text,
   isPeriodName,
   usePeriod,
 } from '../../components/common';
+import { NoEntries } from '../../components/ledger/NoEntries';
 import { ReportBar } from '../../components/ledger/ReportBar';
 import { Turnover } from '../../components/ledger/Turnover';
 import {
@@ -53,13 +54,23 @@ function EntryCard({
         </Text>
       </Column>
       {lines.map(({ debit, credit, amount }, at) => (
-        <Row key={at}>
-          <Text
-            variant="small"
-            grow
-          >{`${say('debit')} ${nameOf(debit)}\n${say('credit')} ${nameOf(credit)}`}</Text>
-          <Text variant="strong">{format.amount(amount)}</Text>
-        </Row>
+        <Column key={at} gap="xs">
+          <Divider />
+          <Text variant="strong">{format.money(amount, 'CZK')}</Text>
+          {(
+            [
+              ['debit', debit],
+              ['credit', credit],
+            ] as const
+          ).map(([side, code]) => (
+            <Text key={side} variant="small">
+              <Text variant="small" color="muted">
+                {say(side)}:
+              </Text>{' '}
+              {nameOf(code)}
+            </Text>
+          ))}
+        </Column>
       ))}
       {reversible && mayWrite && (
         <Button
@@ -102,11 +113,7 @@ export default function JournalScreen() {
           </Column>
         }
         renderItem={entry => <EntryCard entry={entry} />}
-        empty={
-          <Text color="muted" align="center">
-            {t('noEntries')}
-          </Text>
-        }
+        empty={<NoEntries period={period} />}
       />
     </Screen>
   );

@@ -13,10 +13,14 @@ import {
   ValueRow,
   usePeriod,
 } from '../../components/common';
+import { NoEntries } from '../../components/ledger/NoEntries';
 import { ReportBar } from '../../components/ledger/ReportBar';
 import { Turnover } from '../../components/ledger/Turnover';
 import { go, useApiQuery, useFormat, useParams } from '../../hooks';
 import { useLedger } from '../../hooks/ledger/useLedger';
+
+/** A stock receipt is credited here until the supplier's bill is saved as an expense for goods. */
+const GOODS_SOLD = '504';
 
 export default function StatementScreen() {
   const { t } = useTranslation('ledger');
@@ -49,12 +53,7 @@ export default function StatementScreen() {
   );
 
   function statement(accounts: AccountTotals[]) {
-    if (accounts.length === 0)
-      return (
-        <Text color="muted" align="center">
-          {t('noEntries')}
-        </Text>
-      );
+    if (accounts.length === 0) return <NoEntries period={period} />;
     if (report === 'profitAndLoss') {
       const { revenue, costs, profit } = profitAndLoss(accounts);
       return (
@@ -64,6 +63,9 @@ export default function StatementScreen() {
             {figure('costs', costs.total, false)}
             {figure('result', profit)}
           </Card>
+          {costs.items.some(({ code, amount }) => code.startsWith(GOODS_SOLD) && amount < 0) && (
+            <Banner tone="warning" message={t('goodsWithoutBill')} />
+          )}
           {section('revenue', revenue)}
           {section('costs', costs)}
         </>
@@ -91,7 +93,7 @@ export default function StatementScreen() {
     return (
       <>
         <Turnover
-          title={say('total')}
+          title={`${say('total')} (CZK)`}
           totals={{
             opening: total('opening'),
             debit: total('debit'),

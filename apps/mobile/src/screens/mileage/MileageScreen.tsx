@@ -1,13 +1,11 @@
 import { mileageRoutes } from '@haler/contract/mileage';
 import { addMonths, monthOf, startOfMonth } from '@haler/core';
-import Car from 'lucide-react-native/icons/car';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  EmptyState,
   IconButton,
   ItemCard,
   MenuButton,
@@ -17,6 +15,7 @@ import {
   Text,
   UpgradeBanner,
 } from '../../components/common';
+import { NoVehicle } from '../../components/mileage/NoVehicle';
 import { MonthTotals } from '../../components/mileage/MonthTotals';
 import { RecorderCard } from '../../components/mileage/RecorderCard';
 import {
@@ -54,17 +53,7 @@ export default function MileageScreen() {
       action={{ label: t('vehicles.title'), onPress: () => go.to('Vehicles') }}
     >
       {!hasPlan && <UpgradeBanner feature="mileage" />}
-      {mayWrite &&
-        (vehicles?.length === 0 ? (
-          <EmptyState
-            icon={Car}
-            title={t('vehicles.empty')}
-            hint={t('vehicles.emptyHint')}
-            action={{ label: t('vehicles.add'), onPress: () => go.to('VehicleForm') }}
-          />
-        ) : (
-          <RecorderCard />
-        ))}
+      {mayWrite && (vehicles?.length === 0 ? <NoVehicle /> : <RecorderCard />)}
       <Row gap="xs">
         <IconButton icon={ChevronLeft} label={t('previous')} onPress={() => step(-1)} />
         <Text variant="heading" align="center" grow>

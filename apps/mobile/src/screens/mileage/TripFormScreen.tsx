@@ -18,6 +18,7 @@ import {
   Text,
   TextField,
 } from '../../components/common';
+import { NoVehicle } from '../../components/mileage/NoVehicle';
 import { PlaceField } from '../../components/mileage/PlaceField';
 import {
   confirm,
@@ -173,6 +174,12 @@ export default function TripFormScreen() {
     { params: { tripId: id ?? '' } },
     { enabled: Boolean(id), offline: false },
   );
+  if (!id && vehicles.data?.items.length === 0)
+    return (
+      <Screen title={t('trip.title')}>
+        <NoVehicle />
+      </Screen>
+    );
   if (vehicles.data && ready && (!id || trip.data)) {
     const fromGps = recorded && recording && { recording, onSaved: clear };
     return (

@@ -16,8 +16,9 @@ import {
   Button,
   Card,
   DecimalField,
+  Gone,
   MoneyField,
-  Pending,
+  QueryView,
   RadioField,
   Screen,
   SegmentedField,
@@ -154,16 +155,12 @@ export default function VehicleFormScreen() {
   const { id } = useParams<'VehicleForm'>();
   const company = useApiQuery(companyRoutes.get);
   const vehicles = useApiQuery(mileageRoutes.vehicles);
-  if (company.data && vehicles.data)
-    return (
-      <VehicleForm
-        vehicle={vehicles.data.items.find(one => one.id === id)}
-        claimants={claimantsFor(company.data.taxRegime)}
-      />
-    );
+  const vehicle = vehicles.data?.items.find(one => one.id === id);
+  if (company.data && vehicles.data && (!id || vehicle))
+    return <VehicleForm vehicle={vehicle} claimants={claimantsFor(company.data.taxRegime)} />;
   return (
     <Screen title={t('vehicles.one')}>
-      <Pending query={company.data ? vehicles : company} />
+      <QueryView<unknown> query={company.data ? vehicles : company}>{() => <Gone />}</QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { mileageRoutes } from '@haler/contract/mileage';
 import Car from 'lucide-react-native/icons/car';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, QueryView, RowGroup, Screen } from '../../components/common';
+import { ListRow, QueryView, RowGroup, Screen } from '../../components/common';
+import { NoVehicle } from '../../components/mileage/NoVehicle';
 import { go, useApiQuery, useMay, usePlanHas } from '../../hooks';
 
 export default function VehiclesScreen() {
@@ -14,7 +15,7 @@ export default function VehiclesScreen() {
       <QueryView query={useApiQuery(mileageRoutes.vehicles)}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState icon={Car} title={t('vehicles.empty')} action={add} />
+            <NoVehicle />
           ) : (
             <RowGroup>
               {items.map(({ id, name, plate, fuel, claimant }) => (

@@ -35,12 +35,9 @@ export default function OrdersScreen() {
     const files = await pickFiles();
     if (files.length > 0) upload.mutate({ files });
   }
+  const setUp = useMay('manage') && { label: t('shop'), onPress: () => go.to('Shop') };
   return (
-    <Screen
-      title={t('title')}
-      scroll={false}
-      action={useMay('manage') && { label: t('shop'), onPress: () => go.to('Shop') }}
-    >
+    <Screen title={t('title')} scroll={false} action={setUp}>
       <PagedList
         query={orders}
         header={
@@ -59,7 +56,14 @@ export default function OrdersScreen() {
           </Column>
         }
         renderItem={order => <OrderCard order={order} mayWrite={mayWrite} />}
-        empty={<EmptyState icon={ShoppingCart} title={t('empty')} hint={t('emptyHint')} />}
+        empty={
+          <EmptyState
+            icon={ShoppingCart}
+            title={t('empty')}
+            hint={t('emptyHint')}
+            action={setUp && { ...setUp, label: t('connectShop') }}
+          />
+        }
       />
     </Screen>
   );

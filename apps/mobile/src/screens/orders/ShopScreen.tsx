@@ -1,4 +1,5 @@
 import { orderRoutes } from '@haler/contract/orders';
+import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -10,7 +11,7 @@ import {
   SwitchRow,
   Text,
 } from '../../components/common';
-import { confirm, useApiAction, useApiQuery } from '../../hooks';
+import { confirm, copyText, useApiAction, useApiQuery } from '../../hooks';
 
 export default function ShopScreen() {
   const { t } = useTranslation('orders');
@@ -26,20 +27,12 @@ export default function ShopScreen() {
       destructive: true,
     })) && disconnect.mutate({}, { onSuccess: connect.reset });
   return (
-    <Screen title={t('shop')}>
+    <Screen title={t('shopTitle')}>
       <QueryView query={settings}>
         {({ automatic, connected, webhookUrl }) => (
           <>
-            <Card>
-              <SwitchRow
-                label={t('automatic')}
-                hint={t('automaticHint')}
-                value={automatic}
-                onChange={value => rule.mutate({ body: { automatic: value } })}
-              />
-            </Card>
             <Card title="WooCommerce">
-              <Text color="muted">{t('wooHint')}</Text>
+              <Text color="muted">{t(connected ? 'wooHint' : 'wooIntro')}</Text>
               {connected && <CopyRow label={t('deliveryUrl')} value={webhookUrl} />}
               {connect.data && <CopyRow label={t('secret')} value={connect.data.secret} />}
               {connected ? (
@@ -54,7 +47,24 @@ export default function ShopScreen() {
             </Card>
             <Card title="Shoptet">
               <Text color="muted">{t('shoptetHint')}</Text>
-              <CopyRow label={t('columns')} value={SHOPTET_COLUMNS} />
+              <Text variant="label">{t('columns')}</Text>
+              <Text variant="small" color="label" selectable>
+                {SHOPTET_COLUMNS}
+              </Text>
+              <Button
+                variant="tinted"
+                icon={Copy}
+                label={t('copyColumns')}
+                onPress={() => copyText(SHOPTET_COLUMNS)}
+              />
+            </Card>
+            <Card>
+              <SwitchRow
+                label={t('automatic')}
+                hint={t('automaticHint')}
+                value={automatic}
+                onChange={value => rule.mutate({ body: { automatic: value } })}
+              />
             </Card>
           </>
         )}

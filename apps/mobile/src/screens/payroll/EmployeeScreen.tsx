@@ -8,8 +8,9 @@ import {
   Button,
   Card,
   DateField,
+  Gone,
   MoneyField,
-  Pending,
+  QueryView,
   Screen,
   SelectField,
   SwitchField,
@@ -108,7 +109,13 @@ function EmployeeForm({ employee }: { employee?: Employee }) {
         />
         <TextField control={control} name="account" kind="code" label={t('account')} />
         <DateField control={control} name="startDate" label={t('startDate')} />
-        <DateField control={control} name="endDate" label={t('endDate')} optional />
+        <DateField
+          control={control}
+          name="endDate"
+          label={t('endDate')}
+          hint={t('endDateHint')}
+          optional
+        />
       </Card>
       <Card>
         <SelectField
@@ -159,11 +166,12 @@ export default function EmployeeScreen() {
   const { t } = useTranslation('payroll');
   const { id } = useParams<'Employee'>();
   const payroll = useApiQuery(payrollRoutes.overview);
-  if (!payroll.data)
+  const employee = payroll.data?.employees.find(one => one.id === id);
+  if (!payroll.data || (id && !employee))
     return (
       <Screen title={t('employee')}>
-        <Pending query={payroll} />
+        <QueryView query={payroll}>{() => <Gone />}</QueryView>
       </Screen>
     );
-  return <EmployeeForm employee={payroll.data.employees.find(one => one.id === id)} />;
+  return <EmployeeForm employee={employee} />;
 }

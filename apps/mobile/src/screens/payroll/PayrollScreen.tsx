@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   ListRow,
+  Pill,
   QueryView,
   RowGroup,
   Screen,
@@ -38,7 +39,14 @@ export default function PayrollScreen() {
       <QueryView query={payroll}>
         {({ employees, runs }) => (
           <>
-            {employees.length === 0 && <EmptyState icon={Wallet} title={t('empty')} action={add} />}
+            {employees.length === 0 && (
+              <EmptyState
+                icon={Wallet}
+                title={t('empty')}
+                hint={add ? t('emptyHint') : undefined}
+                action={add}
+              />
+            )}
             <RowGroup label={t('employees')}>
               {employees.map(({ id, name, salary, endDate }) => (
                 <ListRow
@@ -55,8 +63,16 @@ export default function PayrollScreen() {
                 <ListRow
                   key={id}
                   title={format.month(month)}
-                  subtitle={t(wagesPaidOn && leviesPaidOn ? 'allPaid' : 'toPay')}
-                  value={format.money(totals.gross, 'CZK', { short: true })}
+                  subtitle={t('gross', {
+                    amount: format.money(totals.gross, 'CZK', { short: true }),
+                  })}
+                  below={
+                    wagesPaidOn && leviesPaidOn ? (
+                      <Pill tone="good" label={t('allPaid')} />
+                    ) : (
+                      <Pill tone="warning" label={t('toPay')} />
+                    )
+                  }
                   onPress={() => go.to('PayrollRun', { id })}
                 />
               ))}

@@ -35,7 +35,7 @@ export default function StockItemScreen() {
   const mayWrite = useMay('write') && hasPlan && !!item;
   return (
     <Screen
-      title={item?.name ?? t('title')}
+      title={t('item')}
       scroll={false}
       action={mayWrite && { label: t('common:edit'), onPress: () => setSheet('item') }}
       footer={mayWrite && <Button grow label={t('record')} onPress={() => setSheet('move')} />}
@@ -45,7 +45,7 @@ export default function StockItemScreen() {
         header={
           item && (
             <Column>
-              <Card>
+              <Card title={item.name}>
                 <ValueRow
                   total
                   label={t('inStock')}
@@ -67,7 +67,7 @@ export default function StockItemScreen() {
             subtitle={[format.shortDay(date), note, format.money(value, 'CZK')]
               .filter(Boolean)
               .join(' · ')}
-            amount={`${Number(qty) > 0 ? '+' : ''}${format.decimal(qty)}`}
+            amount={`${Number(qty) > 0 ? '+' : ''}${format.decimal(qty)} ${item?.unit ?? ''}`}
             onPress={documentId ? () => go.link(`/documents/${documentId}`) : undefined}
           />
         )}

@@ -38,7 +38,9 @@ export default function StockScreen() {
         renderItem={item => (
           <ItemCard
             title={item.name}
-            subtitle={[item.code, format.money(item.value, 'CZK')].filter(Boolean).join(' · ')}
+            subtitle={[item.code, `${t('value')} ${format.money(item.value, 'CZK')}`]
+              .filter(Boolean)
+              .join(' · ')}
             amount={`${format.decimal(item.qty)} ${item.unit}`}
             badge={isLow(item) && <Pill tone="warning" label={t('low')} />}
             onPress={() => go.to('StockItem', { id: item.id })}
@@ -48,7 +50,7 @@ export default function StockScreen() {
           <EmptyState
             icon={Package}
             title={t(search ? 'common:nothingFound' : 'empty')}
-            hint={t('about')}
+            hint={t(search ? 'common:nothingFoundHint' : 'about')}
             action={add && { ...add, label: t('addItem') }}
           />
         }

@@ -1,9 +1,9 @@
 import { taxRoutes } from '@haler/contract/taxes';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ItemCard, PagedList, Screen } from '../../components/common';
+import { Card, EmptyState, ItemCard, PagedList, Screen, ValueRow } from '../../components/common';
 import { NotAdviser } from '../../components/taxes/NotAdviser';
-import { go, useFormat, usePagedQuery, useParams } from '../../hooks';
+import { go, useApiQuery, useFormat, usePagedQuery, useParams } from '../../hooks';
 import { useCrowns } from '../../hooks/taxes/useCrowns';
 
 export default function SourcesScreen() {
@@ -12,11 +12,23 @@ export default function SourcesScreen() {
   const format = useFormat();
   const crowns = useCrowns();
   const sources = usePagedQuery(taxRoutes.sources, { query: { form, period, line } });
+  const view = useApiQuery(taxRoutes.form, { query: { form, period } }).data;
+  const figure = view?.lines.find(({ key }) => key === line);
+  const header = (
+    <>
+      {figure && (
+        <Card title={view?.title} gap="sm">
+          <ValueRow total label={figure.label} value={crowns(figure.amount)} />
+        </Card>
+      )}
+      <NotAdviser />
+    </>
+  );
   return (
     <Screen title={t('form.sources')} scroll={false}>
       <PagedList
         query={sources}
-        header={<NotAdviser />}
+        header={header}
         renderItem={({ title, date, amount, vat, link }) => (
           <ItemCard
             title={title}
@@ -27,7 +39,13 @@ export default function SourcesScreen() {
               .join(' · ')}
           />
         )}
-        empty={<EmptyState icon={FileText} title={t('common:nothingFound')} />}
+        empty={
+          <EmptyState
+            icon={FileText}
+            title={t('form.noSources')}
+            action={{ label: t('common:goBack'), onPress: go.back }}
+          />
+        }
       />
     </Screen>
   );

@@ -45,7 +45,13 @@ export default function TaxesScreen() {
                     icon={FileText}
                     tone={changed ? 'warning' : undefined}
                     title={title}
-                    subtitle={changed ? t('changed') : null}
+                    subtitle={
+                      changed
+                        ? t('changed')
+                        : flat && form === 'incomeTax'
+                          ? t('flat.noReturn')
+                          : null
+                    }
                     onPress={() => go.to('TaxForm', { form, period })}
                   />
                 ))}

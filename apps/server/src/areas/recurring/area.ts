@@ -1,5 +1,6 @@
 import { recurringRoutes as routes } from '@haler/contract/recurring';
 import { handle, type Area } from '../../platform';
+import { seedRules } from './demo';
 import { issueAndSend } from './issue-and-send';
 import { getRule, listRules } from './list';
 import { createRule, deleteRule, updateRule } from './rules';
@@ -17,4 +18,5 @@ export const recurringArea: Area = {
   jobs: [runAllRules, runCompanyRules, issueAndSend],
   listeners: [forgetRun],
   todos: recurringTodos,
+  demo: { order: 50, seed: seedRules },
 };
