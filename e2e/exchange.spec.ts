@@ -31,6 +31,9 @@ test('a sheet is mapped, imported and exported again, and an assistant gets a to
   expect([...(await accessFaults(page)), ...(await cutOffTexts(page))]).toEqual([]);
   await button(page, 'Import 1').click();
   await expect(page.getByText('no automatic mail')).toBeVisible();
+  await expect(page.getByText(/Your next invoice gets the number \d/)).toBeVisible();
+  await page.goto(`${page.url()}/columns?sheet=none`);
+  await expect(button(page, 'Go back')).toBeVisible();
 
   await page.goto(`${server.url}/expenses`);
   await button(page, 'Export').click();

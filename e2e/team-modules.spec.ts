@@ -106,7 +106,7 @@ test('one month of a small company ends in statements that balance', async ({ pa
   await box(page, 'Amount').fill('100000');
   await look(page);
   await button(page, 'Post').click();
-  await button(page, 'Balance sheet').click();
+  await button(page, /^Balance sheet/).click();
   // Bank 100,000 + 599 − 31,930, eight mugs at 90, and VAT of 189 − 103.92 to get back.
   await expect(beside(page, 'Assets')).toContainText('69,474.08');
   await expect(beside(page, 'Equity and liabilities')).toContainText('69,474.08');
@@ -116,6 +116,13 @@ test('one month of a small company ends in statements that balance', async ({ pa
   await button(page, /Goods in stock/).click();
   await expect(beside(page, 'Closing')).toContainText('720.00');
   await look(page);
+
+  await page.goto('/ledger/chart');
+  await page.getByRole('searchbox').fill('zbozi na sklade');
+  await expect(button(page, /^\d{3}/)).toHaveText([/^132 Goods in stock/]);
+  // A link to someone who was removed must not open as a new employee's form.
+  await page.goto(`/payroll/employee?id=${owner.companyId}`);
+  await expect(button(page, 'Go back')).toBeVisible();
 });
 
 test('an invoice line names a stock item, and going below zero is confirmed', async ({

@@ -10,7 +10,7 @@ const LANGUAGES = ['en', 'uk'] as const;
 const WIDTHS = [320, 390, 1280];
 const HEIGHT = 680;
 /** A list that loads as it scrolls has no end. */
-const TALLEST = 3900;
+const TALLEST = 9750;
 /** The app asks for these on every screen. */
 const BACKGROUND = /^\/api\/companies\/[^/]+(\/todos)?$/;
 

@@ -1,7 +1,15 @@
 import { memberRoutes } from '@haler/contract/members';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView, RowGroup, Screen, Text, UpgradeBanner } from '../../components/common';
+import {
+  EmptyState,
+  QueryView,
+  RowGroup,
+  Screen,
+  Text,
+  UpgradeBanner,
+} from '../../components/common';
 import { InviteSheet } from '../../components/members/InviteSheet';
 import { PersonRow } from '../../components/members/PersonRow';
 import { SentInvitationRow } from '../../components/members/SentInvitationRow';
@@ -27,6 +35,14 @@ export default function PeopleScreen() {
                 <PersonRow key={person.userId} person={person} />
               ))}
             </RowGroup>
+            {mayInvite && people.length === 1 && invitations.length === 0 && (
+              <EmptyState
+                icon={UsersRound}
+                title={t('alone')}
+                hint={t('aloneHint')}
+                action={{ label: t('invite.title'), onPress: () => setInviting(true) }}
+              />
+            )}
             <RowGroup label={t('invitations')}>
               {invitations.map(invitation => (
                 <SentInvitationRow key={invitation.id} invitation={invitation} />
