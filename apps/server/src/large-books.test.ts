@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { accountantRoutes } from '@haler/contract/accountant';
 import { companyRoutes } from '@haler/contract/companies';
 import { customerRoutes } from '@haler/contract/customers';
+import { deliveryRoutes } from '@haler/contract/delivery';
 import { expenseFields, expenseRoutes } from '@haler/contract/expenses';
 import { ledgerRoutes } from '@haler/contract/ledger';
 import { overviewRoutes } from '@haler/contract/overview';
@@ -12,8 +13,9 @@ import { EXPENSE_CATEGORIES, PURCHASE_TREATMENTS, expenseFigures } from '@haler/
 import { line } from '@haler/core/ledger';
 import { saleEntry } from '@haler/core/taxes';
 import fc from 'fast-check';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { createCustomer } from './areas/customers';
+import { deliverMail } from './areas/delivery/deliver';
 import {
   byCurrency,
   importDocuments,
@@ -111,7 +113,7 @@ describe('expenses', () => {
       else await voidExpense(scope, saved[at - 120].id);
     }
     await owner.call(companyRoutes.update, { body: { version: 1, vatHistory } });
-    const standing = await readExpenses(scope, YEAR);
+    const standing = await everyPage(owner, expenseRoutes.list, { limit: 100 });
 
     const filters = fc.record({
       from: anyEnd,
@@ -216,7 +218,7 @@ describe('more documents than are read at once', () => {
   beforeAll(async () => {
     owner = await server.owner({ vatPayer: true });
     scope = await owner.scope();
-    czech = await openBooks(owner);
+    czech = await openBooks(owner, { email: 'nord@example.com' });
     const address = {
       street: 'Musterstraße 8',
       postalCode: '01067',
@@ -308,7 +310,7 @@ describe('more documents than are read at once', () => {
     );
     const abroad = issued.filter(one => one.frozen.treatment === 'euService');
     expect(abroad).toHaveLength(6);
-    expect(await readCrossBorder(scope, YEAR, vatHistory)).toMatchObject({
+    expect(await readCrossBorder(scope, 2026, vatHistory)).toMatchObject({
       services: new Set(abroad.map(one => monthOf(one.taxableDate))),
       goods: new Set(),
     });
@@ -362,6 +364,21 @@ describe('more documents than are read at once', () => {
       ).toHaveLength(3);
     },
   );
+
+  test('reminding all reaches each overdue invoice once, partly through jobs', async () => {
+    const overdue = issued.filter(one => one.standing === 'open' && one.dueDate < '2026-12-20');
+    const reachable = overdue.filter(one => one.customerId === czech.customer.id).length;
+    const withoutEmail = overdue.length - reachable;
+    expect(Math.min(reachable - 100, withoutEmail)).toBeGreaterThan(0);
+    const remindAll = () => owner.call(deliveryRoutes.remindAll);
+    expect(await remindAll()).toEqual({ queued: reachable, withoutEmail, remindedToday: 0 });
+    await remindAll();
+    // The mails themselves are not the point, and would take long to send.
+    vi.spyOn(deliverMail, 'run').mockResolvedValue(undefined);
+    await server.platform.jobs.drain();
+    expect(await remindAll()).toEqual({ queued: 0, withoutEmail, remindedToday: reachable });
+    expect(await server.platform.db.query('select id from outgoing_mails')).toHaveLength(reachable);
+  });
 });
 
 test('a trial balance of more entries than are summed at once', { timeout: 120_000 }, async () => {

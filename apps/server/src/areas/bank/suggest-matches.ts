@@ -47,6 +47,7 @@ export async function suggestMatches(
     return from && to ? scale(left, from, to) : null;
   }
 
+  const wanted = fold(search);
   const candidates = open
     .map(one => ({
       ...one,
@@ -57,9 +58,8 @@ export async function suggestMatches(
     .filter(
       one =>
         one.remaining > 0 &&
-        fold(`${one.number} ${one.variableSymbol ?? ''} ${one.customerName}`).includes(
-          fold(search),
-        ),
+        (!wanted ||
+          fold(`${one.number} ${one.variableSymbol ?? ''} ${one.customerName}`).includes(wanted)),
     );
   return rankDocuments({ ...transaction, amount: left }, candidates)
     .slice(0, MOST_SUGGESTIONS)

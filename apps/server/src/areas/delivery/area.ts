@@ -6,7 +6,7 @@ import { deliverMail } from './deliver';
 import { proposeMail } from './propose';
 import { publicPages } from './public-page/pages';
 import { mailsOf, toOutgoingMail } from './queue';
-import { remindAll, sendAutomaticReminders } from './reminders';
+import { remindAll, remindTheRest, sendAutomaticReminders } from './reminders';
 import { remindCustomer, sendDocument } from './send';
 import { thankForPayment, thankTheRest } from './thank-you';
 import { failedMailTodos } from './todos';
@@ -31,7 +31,7 @@ export const deliveryArea: Area = {
     handle(routes.saveText, ({ scope, body }) => saveMailText(scope, body)),
   ],
   pages: publicPages,
-  jobs: [deliverMail, sendAutomaticReminders, thankTheRest],
+  jobs: [deliverMail, remindTheRest, sendAutomaticReminders, thankTheRest],
   listeners: [thankForPayment],
   todos: failedMailTodos,
 };

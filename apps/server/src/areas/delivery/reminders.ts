@@ -1,23 +1,30 @@
 import { REMINDER_DAYS } from '@haler/contract/delivery';
 import { addDays, daysBetween, planHas, type Day } from '@haler/core';
-import { and, between, eq, lt, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import {
   defineJob,
   forEachCompany,
+  inChunks,
   pragueDay,
+  pragueInstant,
   requirePermission,
   type Scope,
 } from '../../platform';
 import { findCustomer } from '../customers';
+import { customers } from '../customers/tables';
 import { getIssuedDocument, type IssuedDocument } from '../documents';
 import { documents } from '../documents/tables';
 import { getChoices } from './choices';
 import { proposeFor } from './propose';
 import { mailsOf, queueMail } from './queue';
 import { requireMailServer } from './send';
+import { outgoingMails } from './tables';
 
 // A week after the last step the rule lets go, so that an upgrade does not chase old debts unasked.
 const LAST_AUTOMATIC_DAY = 21;
+
+/** Jobs queue the reminders beyond these, since thousands would outlast the app's time-out. */
+const QUEUED_AT_ONCE = 50;
 
 const isOpen = eq(documents.standing, 'open');
 
@@ -40,29 +47,55 @@ async function forEachOpen(
 /** Queues a reminder unless one has been since that day. */
 async function remindOnce(scope: Scope, document: IssuedDocument, since: Day) {
   const reminders = (await mailsOf(scope, document.id)).filter(mail => mail.kind === 'reminder');
-  if (reminders.some(mail => pragueDay(mail.createdAt) >= since)) return 'remindedToday';
+  if (reminders.some(mail => pragueDay(mail.createdAt) >= since)) return;
   const mail = await proposeFor(scope, document, 'reminder');
-  if (mail.to.length === 0) return 'withoutEmail';
+  if (mail.to.length === 0) return;
   await queueMail(scope, {
     ...mail,
     documentId: document.id,
     kind: 'reminder',
     occasion: `reminder ${since}`,
   });
-  return 'queued';
 }
+
+const remindThese = (scope: Scope, ids: string[], day: Day) =>
+  forEachOpen(scope, inArray(documents.id, ids), document => remindOnce(scope, document, day));
+
+export const remindTheRest = defineJob<{ companyId: string; ids: string[]; day: Day }>({
+  name: 'remind-the-rest',
+  slow: true,
+  run: (platform, { companyId, ids, day }) =>
+    forEachCompany(platform, [companyId], scope => remindThese(scope, ids, day)),
+});
 
 export async function remindAll(scope: Scope) {
   requirePermission(scope, 'write');
   requireMailServer(scope);
-  const counts = { queued: 0, withoutEmail: 0, remindedToday: 0 };
-  const today = scope.today();
-  await forEachOpen(
-    scope,
-    lt(documents.dueDate, today),
-    async document => counts[await remindOnce(scope, document, today)]++,
+  const { companyId, platform } = scope;
+  const day = scope.today();
+  const isReminded = sql<boolean>`exists (
+    select from ${outgoingMails} where ${and(
+      eq(outgoingMails.documentId, documents.id),
+      eq(outgoingMails.kind, 'reminder'),
+      gte(outgoingMails.createdAt, pragueInstant(day)),
+    )})`;
+  const overdue = await scope.transact(tx =>
+    tx
+      .select({ id: documents.id, email: customers.email, isReminded })
+      .from(documents)
+      .leftJoin(customers, eq(customers.id, documents.customerId))
+      .where(and(eq(documents.companyId, companyId), isOpen, lt(documents.dueDate, day))),
   );
-  return counts;
+  const due = overdue.filter(one => !one.isReminded);
+  const reachable = due.filter(one => one.email).map(one => one.id);
+  const [first = [], ...rest] = inChunks(reachable, QUEUED_AT_ONCE);
+  await remindThese(scope, first, day);
+  for (const ids of rest) await platform.jobs.enqueue(remindTheRest, { companyId, ids, day });
+  return {
+    queued: reachable.length,
+    withoutEmail: due.length - reachable.length,
+    remindedToday: overdue.length - due.length,
+  };
 }
 
 const isChased = (today: Day) =>

@@ -1,47 +1,100 @@
-import type { Expense } from '@haler/contract/expenses';
 import type { Period } from '@haler/core';
-import { and, between, eq, sql } from 'drizzle-orm';
-import type { Scope } from '../../platform';
-import { standing, toExpense } from './rows';
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Scope, Tx } from '../../platform';
+import { standing } from './rows';
 import { expenses, type ExpenseRow } from './tables';
 
 const BATCH = 500;
 
-interface Options {
-  /** The taxable date for VAT, `paidDate` for cash books. */
-  by?: 'date' | 'paidDate';
-  withVoided?: boolean;
-}
+/** The taxable date for VAT, `paidDate` for cash books. */
+type By = 'date' | 'paidDate';
 
-/** A period's expenses, oldest first, in batches, between which others get their turn. */
-export async function* expenseRowsIn(
+/** Oldest first, in batches, between which others get their turn. */
+async function* inBatches<Row extends Pick<ExpenseRow, By | 'createdAt' | 'id'>>(
   scope: Scope,
   { from, to }: Period,
-  { by = 'date', withVoided }: Options = {},
-): AsyncGenerator<ExpenseRow[]> {
+  by: By,
+  select: (tx: Tx, next: SQL | undefined, order: PgColumn[]) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
   const { [by]: date, createdAt, id } = expenses;
-  const ours = withVoided ? eq(expenses.companyId, scope.companyId) : standing(scope);
-  for (let last: ExpenseRow | undefined; ;) {
+  for (let last: Row | undefined; ;) {
     const after =
       last &&
       sql`(${date}, ${createdAt}, ${id}) > (${last[by]}::date, ${last.createdAt.toISOString()}::timestamptz, ${last.id}::uuid)`;
-    const rows = await scope.transact(tx =>
-      tx
-        .select()
-        .from(expenses)
-        .where(and(ours, between(date, last?.[by] ?? from, to), after))
-        .orderBy(date, createdAt, id)
-        .limit(BATCH),
-    );
+    const next = and(between(date, last?.[by] ?? from, to), after);
+    const rows = await scope.transact(tx => select(tx, next, [date, createdAt, id]));
     yield rows;
     if (rows.length < BATCH) return;
     last = rows.at(-1);
   }
 }
 
-/** All that stand in a period, oldest first. */
-export async function readExpenses(scope: Scope, period: Period, by?: Options['by']) {
-  const all: Expense[] = [];
-  for await (const rows of expenseRowsIn(scope, period, { by })) all.push(...rows.map(toExpense));
+export function expenseRowsIn(scope: Scope, period: Period, { withVoided = false } = {}) {
+  const ours = withVoided ? eq(expenses.companyId, scope.companyId) : standing(scope);
+  return inBatches(scope, period, 'date', (tx, next, order) =>
+    tx
+      .select()
+      .from(expenses)
+      .where(and(ours, next))
+      .orderBy(...order)
+      .limit(BATCH),
+  );
+}
+
+/** All that stand in a period, with only what tax figures need: a year may hold tens of thousands. */
+export async function readExpenses(scope: Scope, period: Period, by: By = 'date') {
+  const {
+    id,
+    createdAt,
+    date,
+    paidDate,
+    number,
+    supplierName,
+    supplierDic,
+    description,
+    category,
+  } = expenses;
+  const {
+    currency,
+    totalGross,
+    fxRate,
+    vatRows,
+    vatTreatment,
+    reverseChargeRate,
+    claimVat,
+    privatePercent,
+  } = expenses;
+  const named = {
+    id,
+    createdAt,
+    date,
+    paidDate,
+    number,
+    supplierName,
+    supplierDic,
+    description,
+    category,
+  };
+  const amounts = {
+    currency,
+    totalGross,
+    fxRate,
+    vatRows,
+    vatTreatment,
+    reverseChargeRate,
+    claimVat,
+    privatePercent,
+  };
+  const batches = inBatches(scope, period, by, (tx, next, order) =>
+    tx
+      .select({ ...named, ...amounts })
+      .from(expenses)
+      .where(and(standing(scope), next))
+      .orderBy(...order)
+      .limit(BATCH),
+  );
+  const all = [];
+  for await (const rows of batches) all.push(...rows);
   return all;
 }

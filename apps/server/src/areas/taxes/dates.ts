@@ -1,5 +1,5 @@
 import type { Company } from '@haler/contract/companies';
-import { yearPeriod, type Day } from '@haler/core';
+import { type Day } from '@haler/core';
 import { taxDates, type TaxDate, type TaxProfile } from '@haler/core/taxes';
 import { and, eq, gte } from 'drizzle-orm';
 import { found, pragueDay, type Scope } from '../../platform';
@@ -18,7 +18,7 @@ export async function readTaxDates(
     year,
     profile,
     vatHistory,
-    crossBorder: await readCrossBorder(scope, yearPeriod(year), vatHistory),
+    crossBorder: await readCrossBorder(scope, year, vatHistory),
   });
 }
 

@@ -1,7 +1,8 @@
-import { monthOf, type Month, type Period } from '@haler/core';
+import { monthOf, monthPeriod, yearPeriod, type Month, type Period } from '@haler/core';
 import { vatStatusOn, type VatChange } from '@haler/core/companies';
 import { REVERSE_CHARGES } from '@haler/core/expenses';
 import {
+  monthKey,
   purchaseEntry,
   saleEntry,
   vatReturn,
@@ -49,18 +50,20 @@ export const unissuedPaymentTax = (scope: Scope, { from, to }: Period) =>
 /** Light enough for the Overview: each month's first such document is found by an index of its own. */
 export function readCrossBorder(
   scope: Scope,
-  { from, to }: Period,
+  year: number,
   vatHistory: readonly VatChange[],
 ): Promise<CrossBorder> {
+  const { from, to } = yearPeriod(year);
   return scope.transact(async tx => {
+    // Under row-level security an index takes only plain values, so the months come ready made.
+    const months = Array.from({ length: 12 }, (_, at) => monthPeriod(monthKey(year, at + 1)));
     async function sold(treatment: 'euService' | 'euGoods') {
       const { rows } = await tx.execute<{ month: Month }>(sql`
-        select to_char(first, 'YYYY-MM') as month
-        from generate_series(date_trunc('month', ${from}::timestamp), ${to}::timestamp, '1 month') as first, lateral (
+        select to_char("from", 'YYYY-MM') as month
+        from json_to_recordset(${JSON.stringify(months)}::text::json) as months("from" date, "to" date), lateral (
           select from ${documents}
           where company_id = ${scope.companyId} and frozen->>'treatment' = ${treatment}
-            and taxable_date >= greatest(first::date, ${from}::date) and taxable_date <= ${to}::date
-            and taxable_date < (first + interval '1 month')::date
+            and taxable_date between "from" and "to"
           order by taxable_date limit 1) as sale`);
       return new Set(rows.map(row => row.month));
     }

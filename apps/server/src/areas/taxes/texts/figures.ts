@@ -22,10 +22,10 @@ export const FIGURES = {
   inputVat: { en: '63. VAT deducted', cs: '63. Odpočet daně', uk: '63. ПДВ до відрахування', ru: '63. НДС к вычету' },
   A1: { en: 'Sales under the domestic reverse charge', cs: 'Uskutečněná plnění v přenesené povinnosti', uk: 'Продажі зі зворотним нарахуванням', ru: 'Продажи с обратным начислением' },
   A2: { en: 'Purchases from abroad', cs: 'Přijatá plnění ze zahraničí', uk: 'Покупки з-за кордону', ru: 'Покупки из-за рубежа' },
-  A4: { en: 'Sales over CZK 10,000 to businesses', cs: 'Uskutečněná plnění nad 10 000 Kč', uk: 'Продажі бізнесу понад 10 000 CZK', ru: 'Продажи бизнесу свыше 10 000 CZK' },
+  A4: { en: 'Sales over CZK 10,000 to businesses', cs: 'Uskutečněná plnění nad 10 000 Kč', uk: 'Продажі бізнесу понад 10 000 CZK', ru: 'Продажи бизнесу свыше 10 000 CZK' },
   A5: { en: 'Other sales', cs: 'Ostatní uskutečněná plnění', uk: 'Інші продажі', ru: 'Прочие продажи' },
   B1: { en: 'Purchases under the domestic reverse charge', cs: 'Přijatá plnění v přenesené povinnosti', uk: 'Покупки зі зворотним нарахуванням', ru: 'Покупки с обратным начислением' },
-  B2: { en: 'Purchases over CZK 10,000', cs: 'Přijatá plnění nad 10 000 Kč', uk: 'Покупки понад 10 000 CZK', ru: 'Покупки свыше 10 000 CZK' },
+  B2: { en: 'Purchases over CZK 10,000', cs: 'Přijatá plnění nad 10 000 Kč', uk: 'Покупки понад 10 000 CZK', ru: 'Покупки свыше 10 000 CZK' },
   B3: { en: 'Other purchases', cs: 'Ostatní přijatá plnění', uk: 'Інші покупки', ru: 'Прочие покупки' },
   documentCount: { en: 'Documents: {count}', cs: 'Počet dokladů: {count}', uk: 'Документів: {count}', ru: 'Документов: {count}' },
   listCut: {
@@ -50,9 +50,9 @@ export const FIGURES = {
   expenses: { en: 'Expenses', cs: 'Výdaje', uk: 'Витрати', ru: 'Расходы' },
   howLumpSum: {
     en: '{percent}% of income up to CZK 2,000,000.',
-    cs: '{percent} % z příjmů do 2 000 000 Kč.',
-    uk: '{percent} % доходів до 2 000 000 CZK.',
-    ru: '{percent} % доходов до 2 000 000 CZK.',
+    cs: '{percent} % z příjmů do 2 000 000 Kč.',
+    uk: '{percent} % доходів до 2 000 000 CZK.',
+    ru: '{percent} % доходов до 2 000 000 CZK.',
   },
   howRealExpenses: {
     en: 'Expenses paid in the year, paid payroll, trip allowances, and {amount} from your tax profile. Enter depreciation there.',
@@ -70,9 +70,9 @@ export const FIGURES = {
   fuelInReceipts: { en: 'Trips’ fuel that receipts cover', cs: 'Palivo z jízd kryté účtenkami', uk: 'Пальне поїздок, покрите чеками', ru: 'Топливо поездок, покрытое чеками' },
   howExcluded: {
     en: 'Food and drink are not deductible. Equipment over CZK 80,000 is depreciated: enter the year’s part in your tax profile.',
-    cs: 'Občerstvení není daňový výdaj. Vybavení nad 80 000 Kč se odpisuje: odpis zadejte v daňovém profilu.',
-    uk: 'Їжа й напої не відраховуються. Обладнання понад 80 000 CZK амортизується: внесіть річну частину в профіль.',
-    ru: 'Еда и напитки не вычитаются. Оборудование дороже 80 000 CZK амортизируется: внесите годовую часть в профиль.',
+    cs: 'Občerstvení není daňový výdaj. Vybavení nad 80 000 Kč se odpisuje: odpis zadejte v daňovém profilu.',
+    uk: 'Їжа й напої не відраховуються. Обладнання понад 80 000 CZK амортизується: внесіть річну частину в профіль.',
+    ru: 'Еда и напитки не вычитаются. Оборудование дороже 80 000 CZK амортизируется: внесите годовую часть в профиль.',
   },
   profit: { en: 'Profit', cs: 'Zisk', uk: 'Прибуток', ru: 'Прибыль' },
   howProfit: { en: 'Income less expenses.', cs: 'Příjmy minus výdaje.', uk: 'Доходи мінус витрати.', ru: 'Доходы минус расходы.' },

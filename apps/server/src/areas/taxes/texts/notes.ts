@@ -83,15 +83,15 @@ export const NOTES = {
   },
   otherRate: {
     en: '{name}: its VAT rate is neither 21% nor 12%. Correct it, or file this period on the tax portal.',
-    cs: '{name}: sazba DPH není 21 % ani 12 %. Opravte ji, nebo období podejte na daňovém portálu.',
-    uk: '{name}: ставка ПДВ не 21 % і не 12 %. Виправте її або подайте період на податковому порталі.',
-    ru: '{name}: ставка НДС не 21 % и не 12 %. Исправьте её или подайте период на налоговом портале.',
+    cs: '{name}: sazba DPH není 21 % ani 12 %. Opravte ji, nebo období podejte na daňovém portálu.',
+    uk: '{name}: ставка ПДВ не 21 % і не 12 %. Виправте її або подайте період на податковому порталі.',
+    ru: '{name}: ставка НДС не 21 % и не 12 %. Исправьте её или подайте период на налоговом портале.',
   },
   zeroRate: {
     en: '{name}: its lines at 0% are in no line of the return.',
-    cs: '{name}: položky s 0 % nejsou v žádném řádku přiznání.',
-    uk: '{name}: позиції з 0 % не входять до декларації.',
-    ru: '{name}: позиции с 0 % не входят в декларацию.',
+    cs: '{name}: položky s 0 % nejsou v žádném řádku přiznání.',
+    uk: '{name}: позиції з 0 % не входять до декларації.',
+    ru: '{name}: позиции с 0 % не входят в декларацию.',
   },
   missesVat: {
     en: '{name} was issued as if you were not registered for VAT, but on its date you were. Credit it and issue a corrected copy.',
@@ -251,9 +251,9 @@ export const NOTES = {
   },
   flatBarred: {
     en: 'The flat rate is not open to a VAT payer, an employee, or someone with over CZK 2,000,000 last year or over CZK 50,000 of other income.',
-    cs: 'Paušální daň není pro plátce DPH, zaměstnance ani při loňských příjmech nad 2 000 000 Kč či ostatních příjmech nad 50 000 Kč.',
-    uk: 'Паушальний податок недоступний платникам ПДВ, найманим працівникам, а також за доходу понад 2 000 000 CZK торік чи інших доходів понад 50 000 CZK.',
-    ru: 'Паушальный налог недоступен плательщикам НДС, наёмным работникам, а также при доходе свыше 2 000 000 CZK в прошлом году или прочих доходах свыше 50 000 CZK.',
+    cs: 'Paušální daň není pro plátce DPH, zaměstnance ani při loňských příjmech nad 2 000 000 Kč či ostatních příjmech nad 50 000 Kč.',
+    uk: 'Паушальний податок недоступний платникам ПДВ, найманим працівникам, а також за доходу понад 2 000 000 CZK торік чи інших доходів понад 50 000 CZK.',
+    ru: 'Паушальный налог недоступен плательщикам НДС, наёмным работникам, а также при доходе свыше 2 000 000 CZK в прошлом году или прочих доходах свыше 50 000 CZK.',
   },
   bandTooLow: {
     en: 'Last year’s income needs band {band} or higher.',
@@ -263,9 +263,9 @@ export const NOTES = {
   },
   eetOffBarred: {
     en: 'Staying out of sales records needs band 1 and at most CZK 1,000,000 last year.',
-    cs: 'EET OFF vyžaduje 1. pásmo a loňské příjmy do 1 000 000 Kč.',
-    uk: 'Відмова від EET потребує діапазону 1 і доходу до 1 000 000 CZK торік.',
-    ru: 'Отказ от EET требует диапазона 1 и дохода до 1 000 000 CZK в прошлом году.',
+    cs: 'EET OFF vyžaduje 1. pásmo a loňské příjmy do 1 000 000 Kč.',
+    uk: 'Відмова від EET потребує діапазону 1 і доходу до 1 000 000 CZK торік.',
+    ru: 'Отказ от EET требует диапазона 1 и дохода до 1 000 000 CZK в прошлом году.',
   },
   provisionalBand: {
     en: 'The monthly amount is provisional: we worked it out from the law. Paying {amount} is safe.',
