@@ -61,7 +61,7 @@ async function askCustomer(chat: Chat, { id, origin }: DocumentDetail) {
           { name: name ?? '' },
         );
   const reply: Parameters<Chat['ask']>[0] = isNew
-    ? { text: `${chat.text('customerAbroad')}\n\n${text}`, open: { kind: 'draft', id } }
+    ? { text: `${text} ${chat.text('customerAbroad')}`, open: { kind: 'draft', id } }
     : { text };
   chat.ask(reply, { asks: 'customer', choices, actions: ['cancel'] });
 }

@@ -161,10 +161,10 @@ export const documents = {
     ru: '«{name}» нет среди ваших клиентов, поэтому я поискал в реестре. Кто это?',
   },
   customerUnknown: {
-    en: 'I couldn’t find “{name}”. Give me another name or the company ID (IČO), or choose:',
-    cs: '„{name}“ jsem nenašel. Napište jiné jméno nebo IČO, případně vyberte:',
-    uk: 'Я не знайшов «{name}». Напишіть іншу назву чи IČO або виберіть:',
-    ru: 'Я не нашёл «{name}». Напишите другое название или IČO либо выберите:',
+    en: 'I couldn’t find “{name}”. Give me another name or the company ID (IČO), or add them.',
+    cs: '„{name}“ jsem nenašel. Napište jiné jméno nebo IČO, případně odběratele přidejte.',
+    uk: 'Я не знайшов «{name}». Напишіть іншу назву чи IČO або додайте клієнта.',
+    ru: 'Я не нашёл «{name}». Напишите другое название или IČO либо добавьте клиента.',
   },
   addCustomer: {
     en: 'Add “{name}”, based in Czechia',
@@ -173,7 +173,7 @@ export const documents = {
     ru: 'Добавить «{name}» как клиента из Чехии',
   },
   customerAbroad: {
-    en: 'If they are abroad, add them on the draft in the app, since their country decides the VAT.',
+    en: 'A customer abroad is added on the draft in the app, since their country decides the VAT.',
     cs: 'Odběratele ze zahraničí přidejte u konceptu v aplikaci, protože jeho země rozhoduje o DPH.',
     uk: 'Клієнта з-за кордону додайте в чернетці в застосунку, бо від його країни залежить ПДВ.',
     ru: 'Клиента из-за границы добавьте в черновике в приложении, так как от его страны зависит НДС.',
