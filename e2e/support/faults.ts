@@ -5,11 +5,12 @@ import type { Result } from 'axe-core';
 
 const axeSource = readFileSync(createRequire(import.meta.url).resolve('axe-core'), 'utf8');
 
-/** What axe finds serious or critical on the screen as it stands. */
-export async function accessFaults(page: Page): Promise<string[]> {
+/** What axe finds serious or critical on the screen as it stands, by all its rules or by one. */
+export async function accessFaults(page: Page, runOnly?: string): Promise<string[]> {
   if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axeSource);
+  const options = { runOnly, resultTypes: ['violations'], selectors: false, preload: false };
   const violations = await page.evaluate<Result[]>(
-    `axe.run({ resultTypes: ['violations'], selectors: false, preload: false }).then(all => all.violations)`,
+    `axe.run(${JSON.stringify(options)}).then(all => all.violations)`,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -106,7 +106,14 @@ export async function fillBooks(server: TestServer) {
   });
 
   await payer.call(orderRoutes.connect);
-  const answered = found((await payer.call(dataBoxRoutes.list)).items.at(-1));
+  const letters = (await payer.call(dataBoxRoutes.list)).items;
+  const { id: letterId, version } = found(letters[0]);
+  // Or the tabs that open it would race to do so.
+  await payer.call(dataBoxRoutes.update, {
+    params: { letterId },
+    body: { version, state: 'read' },
+  });
+  const answered = found(letters.at(-1));
   await payer.call(dataBoxRoutes.draftReply, {
     params: { letterId: answered.id },
     body: { notesEn: 'I need 14 more days. The post box is fixed.' },

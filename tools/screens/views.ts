@@ -47,12 +47,14 @@ async function look(tab: Tab, state: View['state'], language: Language): Promise
       TALLEST,
       HEIGHT + (await page.evaluate<number>('inspector.hiddenHeight()')),
     );
+    const whileScrolling =
+      height > HEIGHT ? await accessFaults(page, 'scrollable-region-focusable') : [];
     if (height > HEIGHT) await tab.resize(width, height);
     if (height > HEIGHT && state !== 'loading') await tab.settle();
 
     const findings = await page.evaluate<Findings>(`inspector.inspect(${largeText})`);
     const { faults, doubts, text, isLoading } = findings;
-    faults.push(...tab.errors.splice(0), ...(await accessFaults(page)));
+    faults.push(...whileScrolling, ...tab.errors.splice(0), ...(await accessFaults(page)));
     doubts.push(...(await cutOffTexts(page)).map(words => ({ fault: 'cut off', words })));
     if (isLoading && state !== 'loading') faults.push('never ends loading');
     if (state === 'full') faults.push(...tab.refused.splice(0));

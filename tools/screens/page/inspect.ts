@@ -59,7 +59,7 @@ export function inspect(largeText: boolean): Findings {
     faults.push(...split(text, AMOUNT).map(amount => `amount wraps: ${amount}`));
     if (!largeText || text.offsetWidth < FAIR_COLUMN)
       doubts.push(...split(text, WORD).map(word => ({ fault: 'word broken', words: word })));
-    if (spills(text)) doubts.push({ fault: 'spills out of its box', words });
+    if (spills(text)) faults.push(`spills out of its box: ${words}`);
     if (text.scrollHeight > text.clientHeight + 4 && getComputedStyle(text).overflowY !== 'visible')
       doubts.push({ fault: 'clamped', words });
   }

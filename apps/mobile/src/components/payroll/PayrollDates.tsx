@@ -20,7 +20,7 @@ export function PayrollDates() {
               key={id}
               title={title}
               subtitle={`${reason} · ${format.day(dueDate)}`}
-              badge={<DeadlinePill day={dueDate} />}
+              badge={<DeadlinePill besideDate day={dueDate} />}
               onPress={() => go.link(link)}
             />
           ),

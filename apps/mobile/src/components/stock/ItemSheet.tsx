@@ -51,7 +51,13 @@ export function ItemSheet({ item, onClose, onAdded }: Props) {
     >
       <TextField control={control} name="name" label={t('name')} />
       <TextField control={control} name="code" kind="code" label={t('code')} hint={t('codeHint')} />
-      <TextField control={control} name="unit" label={t('unit')} autoCapitalize="none" />
+      <TextField
+        control={control}
+        name="unit"
+        label={t('unit')}
+        hint={t('unitHint')}
+        autoCapitalize="none"
+      />
       <DecimalField control={control} name="minimum" label={t('minimum')} />
     </FormSheet>
   );

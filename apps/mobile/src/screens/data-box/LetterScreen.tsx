@@ -1,6 +1,8 @@
 import { dataBoxRoutes, type LetterDetail, type LetterState } from '@haler/contract/data-box';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../api';
+import { refreshAll } from '../../api/query-client';
 import { Banner, Button, QueryView, Screen } from '../../components/common';
 import { DeadlineCard } from '../../components/data-box/DeadlineCard';
 import { FileRows } from '../../components/data-box/FileRows';
@@ -12,7 +14,13 @@ import { go, useApiAction, useApiQuery, useMay, useParams } from '../../hooks';
 function Footer({ letter }: { letter: LetterDetail }) {
   const { t } = useTranslation('dataBox');
   const update = useApiAction(dataBoxRoutes.update);
-  const { mutate: markRead } = useApiAction(dataBoxRoutes.update, { onError: () => true });
+  const { mutate: markRead } = useApiAction(dataBoxRoutes.update, {
+    // Another device may have been first, and its version is needed for the next change.
+    onError(error) {
+      if (error instanceof ApiError && error.status === 409) void refreshAll();
+      return true;
+    },
+  });
   const { id, version, state, content } = letter;
   useEffect(() => {
     if (state === 'new' && content !== 'reading')

@@ -35,6 +35,11 @@ export default function ShopScreen() {
               <Text color="muted">{t(connected ? 'wooHint' : 'wooIntro')}</Text>
               {connected && <CopyRow label={t('deliveryUrl')} value={webhookUrl} />}
               {connect.data && <CopyRow label={t('secret')} value={connect.data.secret} />}
+              {connected && !connect.data && (
+                <Text variant="small" color="muted">
+                  {t('secretLost')}
+                </Text>
+              )}
               {connected ? (
                 <Button variant="dangerTinted" label={t('disconnect')} onPress={askToDisconnect} />
               ) : (
