@@ -50,7 +50,7 @@ export function ItemCard({
                 variant="heading"
                 numberOfLines={cramped ? undefined : 2}
                 grow
-                style={[styles.title, hasMenu && !subtitle && !amount && styles.besideMenu]}
+                style={hasMenu && !subtitle && !amount && styles.besideMenu}
               >
                 {title}
               </Text>
@@ -80,7 +80,6 @@ export function ItemCard({
 }
 
 const styles = StyleSheet.create({
-  title: { minWidth: 0 },
   badge: { maxWidth: '50%' },
   besideMenu: { marginRight: sizes.target - space.md },
   menu: { position: 'absolute', right: space.xs, bottom: space.xs },

@@ -37,6 +37,7 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       style={{ marginHorizontal: -beside }}
       contentContainerStyle={{ paddingHorizontal: beside }}
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       data={query.items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}

@@ -36,7 +36,7 @@ function Plain({ variant = 'body', color = 'text', align, figures, grow, style, 
       style={[
         typography[variant],
         { color: INKS[color], textAlign: align },
-        grow ? { flex: 1 } : { flexShrink: 1 },
+        grow ? { flex: 1, minWidth: 0 } : { flexShrink: 1 },
         figures && TABULAR,
         style,
       ]}

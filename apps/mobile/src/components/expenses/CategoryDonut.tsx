@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { useFormat, useIsCramped } from '../../hooks';
+import { useFormat, useIsCramped, useIsMagnified } from '../../hooks';
 import { inertIf } from '../../services/device/page';
 import { chartColors, colors, radius, sizes, space } from '../../theme';
 import { Button, Card, Column, Dot, Row, Tap, Text } from '../common';
@@ -23,6 +23,7 @@ interface Props {
 export function CategoryDonut({ summary, chosen, onChoose }: Props) {
   const { t } = useTranslation('expenses');
   const format = useFormat();
+  const magnified = useIsMagnified();
   const cramped = useIsCramped();
   const [all, setAll] = useState(false);
   const crowns = (amount: number) => format.money(roundToWhole(amount), 'CZK', { short: true });
@@ -53,7 +54,7 @@ export function CategoryDonut({ summary, chosen, onChoose }: Props) {
             />
           </View>
         )}
-        <Column gap="none" style={styles.sums}>
+        <Column gap="none" style={!magnified && styles.sums}>
           <Text variant="small" color="muted">
             {t('count', { count: summary.count })}
           </Text>
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radius.md,
   },
-  sums: { flexShrink: 1 },
+  sums: { flexGrow: 1, flexBasis: 140 },
   name: { flexShrink: 1 },
   amount: { marginLeft: 'auto' },
   chosen: { backgroundColor: colors.brandTint },

@@ -44,6 +44,14 @@ test('a sentence becomes one draft with no number, however often it is sent', as
   expect((await say('Invoice Vltava Print 1000 plus VAT for ink')).totalGross).toBe(121000);
 });
 
+test('a bare amount gets VAT added for a company that chose so', async () => {
+  const { say } = await business({ vatPayer: true, pricesIncludeVat: false });
+  const totalOf = async text => (await say(text)).totalGross;
+  expect(await totalOf('Invoice Vltava Print 12,100 for ink')).toBe(1464100);
+  expect(await totalOf('Invoice Vltava Print 12,100 including VAT for ink')).toBe(1210000);
+  expect(await totalOf('Cash receipt for Vltava Print 500 for ink')).toBe(50000);
+});
+
 test('a unit agrees with its quantity', async () => {
   const { say } = await business();
   const { content } = await say(

@@ -93,8 +93,9 @@ export function toContent(reading: SentenceReading, today: Day): DraftContent {
       ...(discountPercent && { discountPercent }),
     })),
     currency: reading.currency,
-    // An amount in a sentence is what the customer pays, unless it says "plus VAT".
-    priceMode: reading.priceMode ?? 'gross',
+    // A bare amount follows the company's choice, unless it is money taken or given back.
+    priceMode:
+      reading.priceMode ?? (['cashReceipt', 'credit'].includes(reading.type) ? 'gross' : null),
     language: reading.language,
     variableSymbol: reading.variableSymbol,
     issueDate: reading.issueDate,
