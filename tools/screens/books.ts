@@ -107,7 +107,8 @@ export async function fillBooks(server: TestServer) {
 
   await payer.call(orderRoutes.connect);
   const letters = (await payer.call(dataBoxRoutes.list)).items;
-  const { id: letterId, version } = found(letters[0]);
+  const letterId = found(letters[0]).id;
+  const { version } = await payer.call(dataBoxRoutes.get, { params: { letterId } });
   // Or the tabs that open it would race to do so.
   await payer.call(dataBoxRoutes.update, {
     params: { letterId },

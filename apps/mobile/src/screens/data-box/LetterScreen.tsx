@@ -1,8 +1,6 @@
 import { dataBoxRoutes, type LetterDetail, type LetterState } from '@haler/contract/data-box';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../../api';
-import { refreshAll } from '../../api/query-client';
 import { Banner, Button, QueryView, Screen } from '../../components/common';
 import { DeadlineCard } from '../../components/data-box/DeadlineCard';
 import { FileRows } from '../../components/data-box/FileRows';
@@ -11,13 +9,13 @@ import { SentReplies } from '../../components/data-box/SentReplies';
 import { TranslationCard } from '../../components/data-box/TranslationCard';
 import { go, useApiAction, useApiQuery, useMay, useParams } from '../../hooks';
 
-function Footer({ letter }: { letter: LetterDetail }) {
+function Footer({ letter, onStale }: { letter: LetterDetail; onStale: () => unknown }) {
   const { t } = useTranslation('dataBox');
   const update = useApiAction(dataBoxRoutes.update);
   const { mutate: markRead } = useApiAction(dataBoxRoutes.update, {
     // Another device may have been first, and its version is needed for the next change.
-    onError(error) {
-      if (error instanceof ApiError && error.status === 409) void refreshAll();
+    onError() {
+      onStale();
       return true;
     },
   });
@@ -63,7 +61,10 @@ export default function LetterScreen() {
   useEffect(() => setReading(query.data?.content === 'reading'), [query.data]);
 
   return (
-    <Screen title={t('letter')} footer={mayWrite && query.data && <Footer letter={query.data} />}>
+    <Screen
+      title={t('letter')}
+      footer={mayWrite && query.data && <Footer letter={query.data} onStale={query.refetch} />}
+    >
       <QueryView query={query}>
         {letter => (
           <>
