@@ -2,7 +2,7 @@
 import { monthOf, quarterOf, yearOf, type Day } from '@haler/core';
 import { isVatForm } from '@haler/core/taxes';
 import { and, eq, inArray } from 'drizzle-orm';
-import { defineJob, forEachCompany, on, type Scope } from '../../platform';
+import { defineJob, forEachCompany, on, onAll, type Scope } from '../../platform';
 import { sendNotice } from '../bot';
 import {
   documentIssued,
@@ -87,7 +87,11 @@ function touched(scope: Scope, days: (Day | null)[]) {
   return recheckSoon(scope, [...new Set(periods)]);
 }
 
-const paymentTouched = (scope: Scope, { payment }: PaymentChange) => touched(scope, [payment.date]);
+const paymentsTouched = (scope: Scope, changes: readonly PaymentChange[]) =>
+  touched(
+    scope,
+    changes.map(one => one.payment.date),
+  );
 
 export const bookListeners = [
   on(documentIssued, (scope, { document }) => touched(scope, [document.taxableDate])),
@@ -97,8 +101,8 @@ export const bookListeners = [
       documents.flatMap(one => [one.taxableDate, one.dueDate]),
     ),
   ),
-  on(paymentRecorded, paymentTouched),
-  on(paymentUndone, paymentTouched),
+  onAll(paymentRecorded, paymentsTouched),
+  onAll(paymentUndone, paymentsTouched),
   on(expenseSaved, (scope, { date, paidDate }) => touched(scope, [date, paidDate])),
   on(expenseVoided, (scope, { date, paidDate }) => touched(scope, [date, paidDate])),
   on(expenseCorrected, (scope, { before, after }) =>
