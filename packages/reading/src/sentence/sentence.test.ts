@@ -97,6 +97,20 @@ test('a surname is found across alphabets, and not in the form of the other sex'
   expect(customer('Faktura paní Tiché 900 za tisk').doubtful).toBe(true);
 });
 
+test('a name typed in full is found among hundreds that share each of its words', () => {
+  const others = ['Horák doprava', 'Veselý stavby', 'Horák stavby'].flatMap(start =>
+    Array.from({ length: 100 }, (_, at) => ({
+      id: `${start}${at}`,
+      name: `${start} ${at} s.r.o.`,
+    })),
+  );
+  const directory = new Directory([...others, { id: 'it', name: 'Horák stavby s.r.o.' }]);
+  expect(
+    readSentence('Invoice Horák stavby s.r.o. 900 for ink', { today: '2027-03-10', directory })
+      .customer,
+  ).toMatchObject({ id: 'it' });
+});
+
 describe('customers', () => {
   test.each([
     ['Invoice vltava print 500 for ink', 'vltava'],

@@ -1,6 +1,7 @@
 // The queue of records whose postings may be out of date. Triggers fill it: migrations/guards/ledger.sql.
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { inChunks, type Scope } from '../../platform';
+import { endOfMonth, type Day } from '@haler/core';
+import { and, between, eq, gt, inArray, sql } from 'drizzle-orm';
+import { type Scope } from '../../platform';
 import { findChanged } from './post-changed';
 import type { Source } from './sources';
 import { ledgerChanges } from './tables';
@@ -8,13 +9,35 @@ import { ledgerChanges } from './tables';
 /** Few enough that posting them keeps the embedded database from others only for a moment. */
 const AT_ONCE = 200;
 
+/** The source in parts, oldest first, so that no one statement reads all of it. */
+async function* partsOf(scope: Scope, source: Source): AsyncGenerator<Source> {
+  const { table, day, only } = source;
+  if (!day) return yield source;
+  for (let done: Day | undefined; ;) {
+    const left = and(eq(table.companyId, scope.companyId), done ? gt(day, done) : undefined);
+    const [next] = await scope.transact(tx =>
+      tx
+        .select({ from: sql<Day>`${day}::text` })
+        .from(table)
+        .where(left)
+        .orderBy(day)
+        .limit(1),
+    );
+    if (!next) return;
+    done = endOfMonth(next.from);
+    yield { ...source, only: and(only, between(day, next.from, done)) };
+  }
+}
+
 /** For what no trigger saw: records older than the books, and expenses under another VAT history. */
 export async function queueAllChanged(scope: Scope, source: Source): Promise<void> {
-  for (const part of inChunks(await findChanged(scope, source), 2000)) {
+  for await (const part of partsOf(scope, source)) {
+    const ids = (await findChanged(scope, part)).map(one => one.id);
+    if (ids.length === 0) continue;
     await scope.transact(tx =>
       tx.execute(sql`
         insert into ${ledgerChanges} (company_id, kind, source_id)
-        select ${scope.companyId}, ${source.kind}, unnest(string_to_array(${part.map(one => one.id).join()}, ',')::uuid[])`),
+        select ${scope.companyId}, ${source.kind}, unnest(string_to_array(${ids.join()}, ',')::uuid[])`),
     );
   }
 }

@@ -26,7 +26,8 @@ export async function listEntries(
     const page = await pageOfMatches(scope, {
       table: entries,
       where: and(
-        between(entries.date, from, to),
+        // An index is entered by one bound, so that must be the nearer one.
+        between(entries.date, from, before && before[0] < to ? before[0] : to),
         before &&
           sql`(${entries.date}, ${entries.number}) < (${before[0]}::date, ${before[1]}::int)`,
       ),

@@ -22,6 +22,8 @@ export interface Source {
   table: PgTable & { id: PgColumn; companyId: PgColumn };
   /** Entries are numbered in this order. */
   order: PgColumn;
+  /** An indexed date, by which a long table is looked through a month at a time. */
+  day?: PgColumn;
   only?: SQL;
   stamp: SQL<string>;
   load(tx: Tx, ids: string[]): Promise<{ id: string; post: (rateOn: RateOn) => Posting[] }[]>;
@@ -31,6 +33,7 @@ const sales: Source = {
   kind: 'document',
   table: documents,
   order: documents.seq,
+  day: documents.issueDate,
   only: and(isNotNull(documents.number), ne(documents.type, 'quote')),
   stamp: sql`concat_ws('/', documents.credited, documents.deducted_by_id,
     (select count(*) + count(undone_at) from payments where payments.document_id = documents.id))`,
@@ -85,6 +88,7 @@ const purchases = (vatHistory: readonly VatChange[]): Source => ({
   kind: 'expense',
   table: expenses,
   order: expenses.date,
+  day: expenses.date,
   stamp: sql`concat_ws('/', ${expenses.version}, ${expenses.voidedAt} is null, ${vatStamp(vatHistory)}::text)`,
   load: async (tx, ids) =>
     (await tx.select().from(expenses).where(inArray(expenses.id, ids)).orderBy(expenses.date)).map(

@@ -94,15 +94,26 @@ function follow(
 }
 
 /** Hundreds may be called "Studio …", so the words that follow pick among them. */
-function entriesWith(directory: Directory, word: string, following: () => string[]): Entry[] {
+function entriesWith(
+  directory: Directory,
+  word: string,
+  following: () => string[],
+  typedNext: () => string[],
+): Entry[] {
   const entries = directory.withWord(word);
   if (entries.length <= MOST_NAMESAKES) return entries;
   const rarer = following().filter(next => directory.withWord(next).length < entries.length);
   const narrowed = rarer.flatMap(next =>
     directory.withWord(next).filter(entry => entry.words.includes(word)),
   );
+  // However common each of its words is, a name that was typed in full is among them.
+  const next = typedNext();
+  const inFull = next
+    .flatMap((_, at) => directory.withWholeName(word + next.slice(0, at + 1).join('')))
+    .filter(entry => entry.words.includes(word));
   return [
     ...directory.withWholeName(word),
+    ...inFull,
     ...narrowed.slice(0, MOST_NAMESAKES),
     ...entries.slice(0, 3),
   ];
@@ -124,7 +135,16 @@ export function findMentions(scan: Scan, directory: Directory, places: Places): 
     const words = plain ? [...fitsAt(start).keys()] : [token.key];
     const entries = new Set(
       words.flatMap(word =>
-        entriesWith(directory, word, () => [1, 2].flatMap(n => [...fitsAt(start + n).keys()])),
+        entriesWith(
+          directory,
+          word,
+          () => [1, 2].flatMap(n => [...fitsAt(start + n).keys()]),
+          () =>
+            scan.tokens
+              .slice(start + 1, start + 6)
+              .map(one => one.key)
+              .filter(key => !isJoiner(key)),
+        ),
       ),
     );
     for (const entry of entries) {
