@@ -235,3 +235,85 @@ test('an invoice with an unreadable row is refused whole', async () => {
   const rows = ['No,Date,Item,Total', '1,2026-02-02,Logo,50', '1,2026-02-02,Cards,#REF!'];
   expect(await read(rows.join('\n'))).toEqual(['table_bad_number', 'table_bad_number']);
 });
+
+test.each([
+  ['Č. fa;Komu;Kdy vystaveno;Fakturovaná částka', '7;Ada;2.2.2026;1 210 Kč'],
+  [
+    'Číslo faktúry;Klient;Dátum vystavenia;Dátum splatnosti;Suma s DPH',
+    '7;Ada;2.2.2026;9.2.2026;1210',
+  ],
+  ['Doklad;Dat. vyst.;Odběratel - název;Částka;DPH;K zaplacení', '7;2.2.26;Ada;1000;210;1210'],
+  ['Č.;Označení dokladu;Den;Pro koho;Honorář', '1;7;2.2.2026;Ada;1210'],
+  ['Invoice ref;Who;Sent on;Qty;Price;Line total', '7;Ada;Feb 2nd, 2026;10;121;1210'],
+  ['#;Invoice ref;Who;Date sent;Amount billed', '1;7;Ada;2.2.2026;1210'],
+  ['Invoice;Date;Client;Price;Amount;To pay', '7;2.2.2026;Ada;5000;1210;0'],
+  ['Číslo;Datum;Klient;Částka;Číslo původní faktury', '7;2.2.2026;Ada;1210;6'],
+  ['Evid. číslo;Datum;Klient;Hodiny;Sazba;Celkem', '7;2.2.2026;Ada;2;605;1210'],
+  ['№ рахунку;Дата рахунку;Клієнт;Сума, крон', '7;02.02.2026;Ada;1210'],
+])('columns are known by the words in %s', async (header, row) =>
+  expect(await read(`${header}\n${row}`)).toMatchObject([
+    { number: '7', issueDate: '2026-02-02', total: 121_000, party: { name: 'Ada' } },
+  ]),
+);
+
+test.each([
+  ['a price of one piece', 'Faktura;Datum;Počet;Cena\n7;2.2.2026;10;121'],
+  ['two equally likely totals', 'Faktura;Datum;Částka A;Částka B\n7;2.2.2026;10;121'],
+  ['invoices without a known total', 'Faktura;Klient;Kolik\n7;Ada;121'],
+])('the user chooses the columns for %s', async (_, text) =>
+  expect(await read(text)).toEqual(['import_columns']),
+);
+
+test('customers with a date and a turnover stay customers', async () =>
+  expect(
+    await read('Číslo;Název;Datum vytvoření;Fakturováno celkem\n1;Ada;2.2.2026;500'),
+  ).toMatchObject([{ name: 'Ada' }]));
+
+test('the type, state and currency are found under longer names', async () =>
+  expect(
+    await read(
+      'No,Date,Total,Invoice type,Invoice status,Billing currency\n1,2026-02-02,5,Proforma,Void,eur',
+    ),
+  ).toMatchObject([{ type: 'advance', cancelled: true, currency: 'EUR' }]));
+
+test('a foreign invoice that is listed in crowns comes in its own currency', async () => {
+  const rows = [
+    'Číslo;Datum;Kč základní;DPH základní;Celkem;K likvidaci;Cizí měna;CM celkem',
+    '1;2.2.2026;2425;509,25;2934,25;509,25;EUR;121',
+    '2;2.2.2026;100;21;121;0;;0',
+    '3;2.2.2026;100;21;121;0;EUR;',
+  ];
+  expect(await read(rows.join('\n'))).toMatchObject([
+    {
+      currency: 'EUR',
+      fxRate: '24.25',
+      rates: [{ rate: 21, base: 10_000, vat: 2100 }],
+      paid: { amount: 10_000 },
+    },
+    { currency: 'CZK', total: 12_100 },
+    'import_no_total',
+  ]);
+});
+
+test('one total beside a foreign currency is not guessed', async () =>
+  expect(await read('Číslo;Datum;Celkem;Cizí měna\n1;2.2.2026;2425;EUR')).toEqual([
+    'import_bad_value',
+  ]));
+
+test('a day of payment may lack its year, or be a word', async () => {
+  const rows = ['22.12.', '18.12.', '5.1.', 'ne', '✓', '0000-00-00'].map(
+    (paid, i) => `${i};20.12.2025;5;${paid}`,
+  );
+  const found = await read(['Číslo;Datum;Celkem;Zaplaceno', ...rows].join('\n'));
+  expect(found.map(one => one.paid)).toEqual([
+    ...['2025-12-22', '2025-12-18', '2026-01-05'].map(date => ({ date, amount: 500 })),
+    null,
+    { date: null, amount: 500 },
+    null,
+  ]);
+});
+
+test('equal line totals are added up when the sheet has no other total', async () =>
+  expect(
+    await read('No,Date,Item name,Line total\n1,2026-02-02,a,50\n1,2026-02-02,b,50'),
+  ).toMatchObject([{ total: 10_000, rows: 'joined' }]));

@@ -1,4 +1,4 @@
-import { convert } from 'html-to-text';
+import { convert, type FormatCallback } from 'html-to-text';
 import { decodeText } from '../text';
 
 export const MAX_MAIL_BYTES = 35 * 1024 * 1024;
@@ -38,14 +38,16 @@ export class MailError extends Error {
 const line = { format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } };
 
 /** Each paragraph and table cell on a line of its own, and quotations behind ">". */
-export const htmlToLines = (html: string) =>
+export const htmlToLines = (html: string, table?: FormatCallback) =>
   convert(html.slice(0, MAX_HTML_CHARACTERS).split('<', MAX_HTML_TAGS).join('<'), {
     wordwrap: false,
     limits: { maxDepth: 100 },
+    formatters: table ? { ownTable: table } : {},
     selectors: [
       { selector: 'a', options: { ignoreHref: true } },
       { selector: 'img', format: 'skip' },
-      ...['table', 'tr', 'td', 'th', 'dt', 'dd'].map(selector => ({ selector, ...line })),
+      ...['tr', 'td', 'th', 'dt', 'dd'].map(selector => ({ selector, ...line })),
+      { selector: 'table', ...line, ...(table && { format: 'ownTable' }) },
     ],
   });
 

@@ -1,9 +1,9 @@
-import type { Day } from '@haler/core';
 import type { BankEntry } from '@haler/core/matching';
 import { formatInTimeZone } from 'date-fns-tz';
 import { attachmentText, htmlToLines, parseMail, type ParsedMail } from '../mail';
 import { readFields, type Field } from './labels';
-import { dayIn, moneyInSentence, readPayment, tellsDirection } from './payment';
+import { dayIn, moneyInSentence, readPayment, tellsDirection, type Context } from './payment';
+import { labelledTable } from './tables';
 
 export { isBankAddress } from './senders';
 
@@ -29,15 +29,27 @@ function splitPayments(fields: Field[]): Field[][] {
   return blocks;
 }
 
-/** The header that a mail program puts above a forwarded text is not the bank's. */
-const withoutForwardHeader = (text: string) =>
-  text.replace(
-    /^[> ]*(?:From|Od): .*\r?\n(?:[> ]*(?:Date|Datum|Sent|Odesláno|Subject|Předmět|To|Komu|Cc|Kopie): .*\r?\n)+/gm,
-    header => `${/(?:Subject|Předmět): (.*)/.exec(header)?.[1] ?? ''}\n`,
-  );
+/** What a mail program puts above a forwarded text: only its subject and day are the bank's. */
+const FORWARD_HEADER =
+  /^[> *]*(?:From|Od):.*\r?\n(?:[> *]*(?:Date|Datum|Sent|Odesláno|Subject|Předmět|To|Komu|Cc|Kopie|Reply-To):.*\r?\n)+/gm;
 
-function readText(text: string, subject: string, sentOn: Day): NoticeEntry[] {
-  const fields = readFields(withoutForwardHeader(text.slice(0, 200_000)));
+function readText(whole: string, mail: Omit<Context, 'heading'>): NoticeEntry[] {
+  let { sentOn } = mail;
+  const text = whole.slice(0, 200_000).replace(FORWARD_HEADER, header => {
+    sentOn = dayIn(/(?:Date|Datum|Sent|Odesláno):(.{0,80})/.exec(header)?.[1]) ?? sentOn;
+    return `${/(?:Subject|Předmět):(.*)/.exec(header)?.[1] ?? ''}\n`;
+  });
+  const fields = readFields(text);
+  const heading = fields
+    .slice(
+      0,
+      Math.max(
+        0,
+        fields.findIndex(one => one.kind),
+      ),
+    )
+    .map(one => one.value)
+    .join('\n');
   const oneLiners = fields.filter(
     one => !one.kind && tellsDirection(one.value) && moneyInSentence(one.value),
   );
@@ -59,7 +71,7 @@ function readText(text: string, subject: string, sentOn: Day): NoticeEntry[] {
       ? oneLiners.map(one => [one])
       : splitPayments(fields);
   return blocks.flatMap(block => {
-    const entry = readPayment(block, subject, (summary && titled) || sentOn);
+    const entry = readPayment(block, { ...mail, heading, sentOn: (summary && titled) || sentOn });
     const all = block.map(one => `${one.label} ${one.value}`).join('\n');
     const balance = [...all.matchAll(BALANCE)].at(-1)?.[1];
     return entry ? [{ ...entry, balance: balance?.replace(/\D/g, '') ?? null }] : [];
@@ -75,9 +87,13 @@ function readOwnParts(mail: ParsedMail, arrived: Date): NoticeEntry[] {
   const attached = mail.attachments
     .filter(one => /^text\/(html|plain)$/.test(one.contentType) && one.content.length < 1_000_000)
     .slice(0, MAX_ATTACHMENTS);
+  const hasNoSymbols = /[@.](wise|revolut)\.com$/.test(mail.from ?? '');
+  const html = htmlToLines(mail.html ?? '', labelledTable);
+  // Plain text loses a table's columns.
+  const bodies = html === htmlToLines(mail.html ?? '') ? [mail.text, html] : [html];
   // The parts of one mail repeat each other, so the first that tells of a payment is taken.
-  for (const text of [mail.text, htmlToLines(mail.html ?? ''), ...attached.map(attachmentText)]) {
-    const entries = readText(text, mail.subject, sentOn);
+  for (const text of [...bodies, ...attached.map(attachmentText)]) {
+    const entries = readText(text, { subject: mail.subject, sentOn, hasNoSymbols });
     if (entries.length > 0) return entries;
   }
   return [];

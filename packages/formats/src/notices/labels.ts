@@ -12,18 +12,24 @@ const LABELS = {
     'vyse (?:platby|uhrady|transakce)',
     'castka',
     'objem',
-    'amount',
+    'suma',
+    'realizovano',
+    'amount(?: received| sent| paid| credited| debited)?',
+    '(?:prijata|pripsana|odeslana|odepsana) castka',
+    '(?:payment|transaction) amount',
     'castka v mene (?:transakce|platby)',
   ],
   currency: ['mena uctu', 'mena', 'currency'],
-  symbol: ['variabilni symbol', 'var\\.? ?symbol', 'variable symbol', 'vs'],
+  symbol: ['variabilni symbol', 'var\\.? ?symb(?:ol|\\.)', 'variable (?:symbol|code)', 'vs'],
   date: [
     'datum (?:za)?uctovani',
     'zauctovano(?: dne)?',
     '(?:booking|posting) date',
+    '(?:booked|posted)(?: on)?',
     'datum (?:a cas|transakce|platby|provedeni|pohybu|pripsani|uhrady|zpracovani)',
-    'datum splatnosti',
+    'datum (?:splatnosti|valuty)',
     'datum',
+    'dne(?= ?:)',
     'date and time',
     '(?:transaction |value |payment |due )?date',
   ],
@@ -68,6 +74,7 @@ const LABELS = {
     'description',
     'details?',
   ],
+  reference: ['(?:payment )?reference'],
   balance: ['(?:\\w+ )?zustatek[a-z ]{0,40}(?=:|$)', '(?:\\w+ )?balance'],
   other: [
     '(?:konstantni|specificky|constant|specific) symbol',
@@ -95,17 +102,27 @@ const PATTERNS = Object.entries(LABELS).flatMap(([kind, labels]) =>
   labels.map((label, rank) => ({
     kind: kind as LabelKind,
     rank,
-    pattern: RegExp(`^(${label})(?: ?: ?|$| (?=[-+]? ?\\d))`),
+    pattern: RegExp(`^(${label})( \\([a-z]{2,3}\\))?(?: ?(?::|\\.{3,}) ?|$| (?=[-+]? ?\\d))`),
   })),
 );
 
 function toField(line: string): Field {
   const folded = [...line].map(letter => fold(letter)[0] ?? ' ').join('');
   for (const { kind, rank, pattern } of PATTERNS) {
-    const [whole, label] = pattern.exec(folded) ?? [];
-    if (whole && label) return { kind, rank, label, value: line.slice(whole.length).trim() };
+    const [whole, label, unit = ''] = pattern.exec(folded) ?? [];
+    if (!whole || !label) continue;
+    const value = line.slice(whole.length).trim();
+    const field = { kind, rank, label, value: value && value + unit.replace(/[()]/g, '') };
+    // A sentence may start like a label: "Na účet 19/0100 jsme Vám připsali…".
+    const isSentence = !/[:.] ?$/.test(whole) && value.split(/ \p{Ll}{2}/u).length > 3;
+    if (!isSentence || isPayers(field)) return field;
   }
   return { kind: null, rank: 0, label: '', value: line };
+}
+
+export function isLabel(text: string): boolean {
+  const { kind, value } = toField(text.slice(0, 100));
+  return kind !== null && !value;
 }
 
 /** The payer writes these, so nothing in them may count as the bank's own label. */
@@ -115,7 +132,7 @@ const isPayers = (field: Field) => field.kind === 'message' || field.kind === 'c
 function splitLine(line: string): Field[] {
   const [first = '', ...rest] = line.split(/ - (?=[\p{L} ]{2,40}:)/u);
   const field = toField(first);
-  if (field.kind === null || isPayers(field)) return [toField(line)];
+  if (field.kind === null || field.kind === 'reference' || isPayers(field)) return [toField(line)];
   return rest.length > 0 ? [field, ...splitLine(rest.join(' - '))] : [field];
 }
 

@@ -36,6 +36,8 @@ it.each([
   'Platba nebyla provedena.\nČástka: 500 Kč\nVS: 12',
   'Půjčka ve výši 500 000 Kč na cokoli!',
   'Zůstatek: 500 Kč',
+  'Uhraďte prosím splátku.\nČástka: 500 Kč\nVariabilní symbol: 12',
+  'Nová karta dorazila 12. ledna.',
 ])('finds no payment in %j', async body => expect(await read(body)).toEqual([]));
 
 it('reads several payments of one mail', async () => {
@@ -81,6 +83,40 @@ it.each([
     8000,
     '12',
   ],
+  ['Na účet 19/0100 jsme Vám 2. 1. 2027 připsali 80 Kč s variabilním symbolem 12.', 8000, '12'],
+  ['Z účtu 19/0100 bylo dne 2.1.2027 odepsáno 80,00 Kč.', -8000, null],
+  ['Provedli jsme inkaso.\nČástka: 80 Kč\nDatum: 2.1.2027', -8000, null],
+  ['Částka (Kč) ..... +80,00\nVar. symb.: 12\nDatum valuty: 2.1.2027', 8000, '12'],
+  ['Amount sent: CZK 80.00\nPosted on: 2 January 2027\nVariable code: 12', -8000, '12'],
+  [
+    'From: a@bank.test\nDate: Sat, Jan 2, 2027 at 9:15 AM\nSubject: Odešla platba\n\n> Částka: 80 Kč',
+    -8000,
+    null,
+  ],
+  ['Od: a@bank.test\nOdesláno: sobota 2. ledna 2027 9:15\n\nČástka: +80 Kč', 8000, null],
 ])('takes the day, direction and symbol from %j', async (body, amount, symbol) =>
   expect(await read(body)).toEqual([['2027-01-02', amount, 'CZK', symbol]]),
 );
+
+it('reads a table with a row for each payment, in the direction of its heading', async () => {
+  const rows = [
+    ['Protiúčet', 'Datum', 'VS', 'Částka'],
+    ['19/0100', '2.1.2027', '', '5,00 Kč'],
+    ['19/0100', '3.1.2027', '12', '7,00 Kč'],
+    ['Celkem', '', '', '12,00 Kč'],
+  ].map(cells => `<tr><td>${cells.join('</td><td>')}</td></tr>`);
+  expect(await read(`<p>Odchozí platby</p><table>${rows.join('')}</table>`, 'text/html')).toEqual([
+    ['2027-01-02', -500, 'CZK', null],
+    ['2027-01-03', -700, 'CZK', '12'],
+  ]);
+});
+
+it.each([
+  ['noreply@wise.com', '12'],
+  ['a@bank.test', null],
+])('takes a bare reference from %s as the symbol %s', async (from, variableSymbol) => {
+  const mail = await parseMail(Buffer.from(raw('You received 1,200 EUR.\nReference:\n12')));
+  expect(await readNotice({ ...mail, from }, new Date())).toMatchObject([
+    { amount: 120_000, variableSymbol },
+  ]);
+});

@@ -22,6 +22,7 @@ export const CUSTOMER: Names = [
   'Customer name',
   'Client',
   'Název odběratele',
+  'Odberateľ',
   'Zákazník',
   'Klient',
   'Bill to',
@@ -49,7 +50,7 @@ const ofParty = (cs: string, en: string, ...others: string[]): Names => [
 /** The surest name comes first. Those of Fakturoid and iDoklad are among them. */
 // prettier-ignore
 export const COLUMN_NAMES: Record<SheetField, Names> = {
-  number: ['Číslo dokladu', 'Document number', 'Číslo faktury', 'Invoice number', 'Original number', 'Invoice no', 'Invoice nr', 'Invoice num', 'Inv no', 'Č. faktury', 'Č. dokladu', 'Faktura č.', 'Faktura číslo', 'Evidenční číslo', 'Document no', 'Number', 'Číslo', 'Invoice', 'Faktura', 'Doklad', 'Invoice ID', 'Номер рахунку', 'Номер счёта', 'Номер', 'Inv', 'Č.', 'No', 'Nr', 'Reference'],
+  number: ['Číslo dokladu', 'Document number', 'Číslo faktury', 'Invoice number', 'Original number', 'Invoice no', 'Invoice nr', 'Invoice num', 'Inv no', 'Č. faktury', 'Č. dokladu', 'Faktura č.', 'Faktura číslo', 'Evidenční číslo', 'Document no', 'Number', 'Číslo', 'Invoice', 'Faktura', 'Doklad', 'Invoice ID', 'Номер рахунку', 'Номер счёта', 'Номер', 'Inv', 'Č.', 'No', 'Nr', 'Num', 'Reference'],
   type: ['Typ dokladu', 'Document type', 'Druh dokladu', 'Typ', 'Type', 'Druh', 'Тип'],
   issueDate: ['Datum vystavení', 'Issue date', 'Vystaveno', 'Issued on', 'Invoice date', 'Date of issue', 'Date issued', 'Issued', 'Vystavena', 'Vystaveno dne', 'Vystavení', 'Datum vyst.', 'Dat. vystavení', 'Datum faktury', 'Datum dokladu', 'Datum', 'Date', 'Dne', 'Дата'],
   taxableDate: ['DUZP', 'Taxable date', 'Taxable fulfillment due', 'Datum zdanitelného plnění', 'Datum uskutečnění zdanitelného plnění', 'Zdanitelné plnění', 'Datum plnění', 'Tax date', 'Tax point', 'Date of supply'],
@@ -71,17 +72,17 @@ export const COLUMN_NAMES: Record<SheetField, Names> = {
   vat: ['DPH', 'VAT', 'DPH celkem', 'Celkem DPH', 'Částka DPH', 'VAT amount', 'Total VAT', 'Tax total', 'Tax amount', 'Tax', 'Daň', 'ПДВ', 'НДС'],
   vatRate: ['Sazba DPH', 'VAT rate', 'Sazba', 'Tax rate', 'DPH procent', 'VAT procent', 'procent DPH', 'Sazba DPH procent', 'VAT rate procent'],
   currency: ['Měna', 'Currency', 'Kód měny', 'Currency code', 'Валюта'],
-  fxRate: ['Kurz', 'Exchange rate', 'Kurs'],
+  fxRate: ['Kurz', 'Exchange rate', 'Kurs', 'CM kurz'],
   state: ['Stav úhrady', 'Payment status', 'Stav', 'Status', 'State', 'Статус'],
   paidDate: ['Datum platby', 'Paid on', 'Datum úhrady', 'Datum zaplacení', 'Uhrazeno dne', 'Zaplaceno dne', 'Payment date', 'Date paid', 'Paid date'],
-  paidAmount: ['Uhrazená částka', 'Amount paid', 'Paid amount', 'Invoice amount paid', 'Zaplacená částka'],
+  paidAmount: ['Uhrazená částka', 'Amount paid', 'Uhrazeno celkem', 'Total paid', 'Paid amount', 'Invoice amount paid', 'Zaplacená částka'],
   owed: ['Zbývá uhradit', 'Amount due', 'Invoice amount due', 'Remaining amount', 'Balance due', 'Balance', 'Outstanding', 'Zbývá', 'K likvidaci'],
   paymentMethod: ['Způsob úhrady', 'Payment method', 'Forma úhrady', 'Způsob platby'],
   treatment: ['Režim DPH', 'VAT treatment'],
-  baseHigh: ['Základ – základní sazba', 'Base at the standard rate', 'Základ 21 procent', 'Základ DPH 21 procent', 'Base 21 procent'],
-  vatHigh: ['DPH – základní sazba', 'VAT at the standard rate', 'DPH 21 procent', 'VAT 21 procent'],
-  baseLow: ['Základ – snížená sazba', 'Base at the reduced rate', 'Základ 12 procent', 'Základ 15 procent', 'Základ DPH 12 procent', 'Base 12 procent'],
-  vatLow: ['DPH – snížená sazba', 'VAT at the reduced rate', 'DPH 12 procent', 'DPH 15 procent', 'VAT 12 procent'],
+  baseHigh: ['Základ – základní sazba', 'Base at the standard rate', 'Kč základní', 'Základ 21 procent', 'Základ DPH 21 procent', 'Base 21 procent'],
+  vatHigh: ['DPH – základní sazba', 'VAT at the standard rate', 'DPH základní', 'DPH 21 procent', 'VAT 21 procent'],
+  baseLow: ['Základ – snížená sazba', 'Base at the reduced rate', 'Kč snížená', 'Základ 12 procent', 'Základ 15 procent', 'Základ DPH 12 procent', 'Base 12 procent'],
+  vatLow: ['DPH – snížená sazba', 'VAT at the reduced rate', 'DPH snížená', 'DPH 12 procent', 'DPH 15 procent', 'VAT 12 procent'],
   baseThird: ['Základ – druhá snížená sazba', 'Base at the second reduced rate', 'Základ 10 procent'],
   vatThird: ['DPH – druhá snížená sazba', 'VAT at the second reduced rate', 'DPH 10 procent'],
   rounding: ['Zaokrouhlení', 'Rounding', 'Rounding adjustment'],
@@ -105,7 +106,18 @@ export const PAID_NAMES = [
   'Paid',
   'Uhrazena',
   'Zaplacena',
+  'Uhradené',
+  'Zaplacené',
+  'Placeno',
   'Úhrada',
   'Оплачено',
   'Сплачено',
 ];
+
+/** Accounting programs keep a foreign invoice in crowns, and only its total in its own currency. */
+export const FOREIGN_TOTAL =
+  /^((cm|valuty) (celkem|castka)|(celkem|castka) (cm|mena|valuty|ve valutach|v (cizi )?mene)|(total|amount) in foreign currency|foreign (total|amount))$/;
+export const FOREIGN_CURRENCY = /^(cizi mena|foreign currency|cm)$/;
+
+/** A total beside such a column is the whole invoice's, given again on each of its rows. */
+export const LINE_TOTAL = /^(line|item) ?(amount|total|price)|^(cena|castka|celkem za) polozk/;

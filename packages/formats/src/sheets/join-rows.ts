@@ -2,12 +2,10 @@ import { foldedWords, groupBy, sumBy } from '@haler/core';
 import { filledRates, linesOfRates, payableOf, totalOf, withSignOfType } from '../exchange';
 import type { Entry, ExchangeDocument } from '../exchange';
 import type { Table } from '../table';
+import { LINE_TOTAL } from './column-names';
 
 type DocumentEntry = Extract<Entry, { document: ExchangeDocument }>;
 type Rows = [DocumentEntry, ...DocumentEntry[]];
-
-/** A sheet with such a column gives the whole invoice's total again on each of its rows. */
-const LINE_TOTAL = /^(line|item) ?(amount|total|price)|^(cena|castka|celkem za) polozk/;
 
 const differ = (rows: Rows, by: (document: ExchangeDocument) => unknown) =>
   rows.some(one => by(one.document) !== by(rows[0].document));
@@ -36,7 +34,7 @@ function added(rows: Rows): DocumentEntry {
 }
 
 /** Makes one document of the rows that list its items: the same number, day and party. */
-export function joinRows(entries: Entry[], { keys }: Table): Entry[] {
+export function joinRows(entries: Entry[], { keys }: Table, totalColumn = -1): Entry[] {
   const numbered = entries.filter(
     (one): one is DocumentEntry => 'document' in one && one.document.number !== null,
   );
@@ -53,7 +51,8 @@ export function joinRows(entries: Entry[], { keys }: Table): Entry[] {
   ].filter((rows): rows is Rows => rows.length > 1);
   const items = groups.filter(rows => differ(rows, one => one.subject));
   const hasLineTotals = keys.some(key => LINE_TOTAL.test(key));
-  const adds = items.some(rows => differ(rows, totalOf));
+  const adds =
+    LINE_TOTAL.test(keys[totalColumn] ?? '') || items.some(rows => differ(rows, totalOf));
 
   const replaced = new Map<Entry, Entry[]>();
   for (const rows of items) {

@@ -27,14 +27,14 @@ import { rowSums } from './row-sums';
 
 // prettier-ignore
 export const STATE_WORDS = {
-  paid: ['Uhrazeno', 'Paid', 'Uhrazená', 'Uhrazena', 'Uhrazen', 'Zaplaceno', 'Zaplacená', 'Zaplacen', 'Přeplaceno', 'Přeplatek', 'Overpaid', 'Settled', 'OK', 'Оплачено', 'Сплачено', ...YES],
-  partPaid: ['Částečně uhrazeno', 'Part paid', 'Částečně uhrazená', 'Částečně uhrazeno a po splatnosti', 'Částečně zaplaceno', 'Partially paid', 'Partly paid', 'Partial'],
-  unpaid: ['Neuhrazeno', 'Unpaid', 'Neuhrazená', 'Neuhrazeno a po splatnosti', 'Nezaplaceno', 'Nezaplacená', 'Po splatnosti', 'Vystaveno', 'Vystavená', 'Odesláno', 'Odeslaná', 'Čeká na platbu', 'Čeká', 'Nedobytná', 'Not paid', 'Open', 'Issued', 'Sent', 'Overdue', 'Due', 'Late', 'Pending', 'Outstanding', 'Awaiting payment', 'Uncollectible', 'Не оплачено', 'Не сплачено', ...NO],
+  paid: ['Uhrazeno', 'Paid', 'Uhrazená', 'Uhrazena', 'Uhrazen', 'Zaplaceno', 'Zaplacená', 'Zaplacen', 'Přeplaceno', 'Přeplatek', 'Overpaid', 'Settled', 'Closed', 'Uhrazené', 'Zaplacené', 'Uhradená', 'Uhradené', 'Paid in full', 'OK', 'Оплачено', 'Сплачено', ...YES],
+  partPaid: ['Částečně uhrazeno', 'Part paid', 'Částečně uhrazená', 'Částečně uhrazeno a po splatnosti', 'Částečně zaplaceno', 'Částečně', 'Čiastočne uhradená', 'Partially paid', 'Partly paid', 'Partial'],
+  unpaid: ['Neuhrazeno', 'Unpaid', 'Neuhrazená', 'Neuhrazeno a po splatnosti', 'Nezaplaceno', 'Nezaplacená', 'Po splatnosti', 'Vystaveno', 'Vystavená', 'Odesláno', 'Odeslaná', 'Čeká na platbu', 'Čeká', 'Nedobytná', 'Neuhradená', 'Neuhradené', 'Neuhrazené', 'Čaká na úhradu', 'Čeká na úhradu', 'K úhradě', 'Ve splatnosti', 'Před splatností', 'Zatím ne', 'Not yet', 'Waiting', 'Viewed', 'Past due', 'Not paid', 'Open', 'Issued', 'Sent', 'Overdue', 'Due', 'Late', 'Pending', 'Outstanding', 'Awaiting payment', 'Uncollectible', 'Не оплачено', 'Не сплачено', ...NO],
   credited: ['Dobropisováno', 'Credited'],
   cancelled: ['Stornováno', 'Cancelled', 'Storno', 'Stornovaná', 'Stornována', 'Zrušeno', 'Zrušená', 'Canceled', 'Void', 'Voided'],
 } satisfies Record<string, Names>;
 
-const readState = wordReader(STATE_WORDS);
+export const readState = wordReader(STATE_WORDS);
 const readCategory = wordReader(
   Object.fromEntries(
     EXPENSE_CATEGORIES.map(one => [one, [one, ...Object.values(EXPENSE_CATEGORY_NAMES[one])]]),
@@ -55,7 +55,10 @@ const partyOf = ({ text, identifier }: Cells) =>
 
 /** The state is trusted over what is left to pay, which Fakturoid does not clear. */
 function paidOf(cells: Cells, payable: Minor): ExchangeDocument['paid'] {
-  const [state, date] = [cells.word('state', readState), cells.day('paidDate')];
+  // A column of days may say "no" where no money came.
+  const instead = readState(cells.text('paidDate'));
+  const state = cells.word('state', readState) ?? instead;
+  const date = instead ? null : cells.day('paidDate');
   const [given, left] = [cells.amount('paidAmount'), cells.amount('owed')];
   if (given) return { date, amount: payable < 0 ? -Math.abs(given) : given };
   if (state === 'paid') return { date, amount: payable };
@@ -109,7 +112,7 @@ export function readRow(
     type: typeOf(cells, usualType),
     number: cells.identifier('number'),
     dueDate: cells.day('dueDate'),
-    fxRate: currency === 'CZK' ? null : cells.rate('fxRate'),
+    fxRate: currency === 'CZK' ? null : cells.fxRate(),
     subject: cells.text('subject') ?? '',
     lines: [],
     treatment: cells.word('treatment', readTreatment) ?? (isReverse ? 'domesticReverse' : null),
@@ -121,7 +124,7 @@ export function readRow(
     related,
     mayHideAdvance: cells.amount('advances') === null,
     isSettled: readState(cells.text('state')) === 'paid',
-    cancelled: readState(cells.text('state')) === 'cancelled',
+    cancelled: readState(cells.text('state') ?? cells.text('paidDate')) === 'cancelled',
     category: readCategory(cells.text('category')),
     claimVat: cells.flag('claimVat') !== 'no',
     privatePercent: Number(cells.rate('privatePercent')),

@@ -39,7 +39,7 @@ function isFooter(row: Row, { text }: Cells, { kind }: SheetMapping): boolean {
   if (/\d/.test(text('issueDate') ?? text('taxableDate') ?? ''))
     return row.cells.filter(Boolean).length === 1;
   const saysSum = row.cells.some(cell =>
-    /^(celkem|celkovy|soucet|suma|total|totals|sum|grand total|subtotal|mezisoucet|разом|всього|итого|всего)( |$)/.test(
+    /^(celkem|celkovy|spolu|soucet|suma|total|totals|sum|grand total|subtotal|mezisoucet|разом|всього|итого|всего)( |$)/.test(
       columnKey(cell),
     ),
   );
@@ -111,5 +111,5 @@ export function readSheet(
     const problem = 'problem' in entry ? undefined : unread.get(numberOf(entry));
     return problem ? { line: entry.line, problem } : entry;
   });
-  return { outline, entries: joinRows(whole, table) };
+  return { outline, entries: joinRows(whole, table, mapping.columns.total) };
 }

@@ -5,8 +5,11 @@ import {
   type SheetKind,
   type SheetMapping,
 } from '@haler/core/sheets';
-import { columnKey, currencyIn, findColumn, findColumns, type Table } from '../table';
-import { COLUMN_NAMES, CUSTOMER, PAID_NAMES, SUPPLIER } from './column-names';
+import { columnKey, currencyIn, findColumn, findColumns, looksLikeDay, type Table } from '../table';
+import { WITHOUT_YEAR } from './cells';
+import { COLUMN_NAMES, CUSTOMER, FOREIGN_TOTAL, PAID_NAMES, SUPPLIER } from './column-names';
+import { columnsByWords } from './column-words';
+import { correctByNeighbours, givesWay } from './vague-columns';
 
 /**
  * "Total (CZK)" and "Částka v Kč" are "total" and "castka". The sign in "DPH %" is kept as a word.
@@ -33,13 +36,21 @@ const KNOWN = new Set([...KEYS.values(), SUPPLIER_KEYS, CUSTOMER_KEYS].flat());
 /** The header has the most known names. A sheet in another language starts at its first full row. */
 export function headerScore(keys: string[]): number {
   const known = new Set(keys.map(nameKey).filter(key => KNOWN.has(key))).size;
-  return known >= 2 ? known * 10_000 : keys.filter(Boolean).length;
+  return known >= 2 ? known * 10_000 : keys.filter(key => /\p{L}/u.test(key)).length;
 }
 
-function kindOf(keys: string[], title: string): SheetKind {
+type ByWords = ReturnType<typeof columnsByWords>;
+
+function kindOf(keys: string[], title: string, byWords: ByWords): SheetKind {
   const has = (names: readonly string[] = []) => findColumn(keys, names) !== undefined;
   const hasField = (field: SheetField) => has(KEYS.get(field));
+  const number = keys[findColumn(keys, KEYS.get('number') ?? []) ?? byWords('number') ?? -1];
+  // A list of customers may have numbers, dates and sums too, but no invoice's number.
+  const listsInvoices =
+    /^(?!.*(zakazn|klient|customer|client)).*(fa|fv|inv|do[kc])/.test(number ?? '') ||
+    (byWords('dueDate') !== undefined && byWords('total') !== undefined);
   if (
+    !listsInvoices &&
     !hasField('total') &&
     !hasField('net') &&
     (hasField('name') || has(CUSTOMER_KEYS)) &&
@@ -55,19 +66,24 @@ function kindOf(keys: string[], title: string): SheetKind {
 function meaningOfPaid(cells: string[]): SheetField {
   const filled = cells.filter(Boolean);
   if (filled.every(cell => /^[01]$/.test(cell) || !/\d/.test(cell))) return 'state';
-  return filled.some(cell => /\d[-./] ?\w+[-./] ?\d{2,4}\b(?![.,]\d)/.test(cell))
+  return filled.some(cell => looksLikeDay(cell) || WITHOUT_YEAR.test(cell))
     ? 'paidDate'
     : 'paidAmount';
 }
 
-export function suggestMapping({ header, above, rows }: Table, fileName: string): SheetMapping {
+export function suggestMapping(table: Table, fileName: string): SheetMapping {
+  const { header, above, rows } = table;
   const keys = header.cells.map(nameKey);
+  const cellsOf = (column: number) => rows.map(row => row.cells[column] ?? '');
+  const byWords = columnsByWords(header.cells, column =>
+    rows.slice(0, 200).map(row => row.cells[column]?.slice(0, 60) ?? ''),
+  );
   const kind = kindOf(
     keys,
     [fileName.split('/').at(-1), ...above.slice(0, 3).flatMap(row => row.cells)].join(' '),
+    byWords,
   );
   const fields: readonly SheetField[] = FIELDS_OF_SHEET[kind];
-  const cellsOf = (column: number) => rows.map(row => row.cells[column] ?? '');
   const columns: SheetMapping['columns'] = {};
   const hasCurrencies = findColumn(keys, KEYS.get('currency') ?? []) !== undefined;
   for (const field of fields) {
@@ -82,6 +98,14 @@ export function suggestMapping({ header, above, rows }: Table, fileName: string)
 
   const paid = findColumn(keys, PAID_KEYS);
   if (paid !== undefined) columns[meaningOfPaid(cellsOf(paid))] ??= paid;
+
+  const taken = () => [paid, findColumn(table.keys, [FOREIGN_TOTAL]), ...Object.values(columns)];
+  for (const field of fields) {
+    const [named, column] = [columns[field], byWords(field, taken())];
+    if (column === undefined) continue;
+    if (named === undefined || givesWay(table, field, named, column)) columns[field] = column;
+  }
+  correctByNeighbours(table, columns);
   const { vat, dueDate, total } = columns;
   const vatCells = vat === undefined ? [] : cellsOf(vat).filter(Boolean);
   if (

@@ -3,6 +3,7 @@ import { decodeText } from '../text';
 import { XmlError, readXml } from '../xml';
 import { readCamt } from './camt';
 import { readFinsta } from './finsta';
+import { fioRows } from './fio-xml';
 import { isGpc, readGpc } from './gpc';
 import { isMt940, readMt940 } from './mt940';
 import { StatementError, type Statement } from './statement';
@@ -12,6 +13,7 @@ export {
   StatementError,
   joined,
   plainId,
+  symbolInWords,
   type Statement,
   type StatementErrorCode,
 } from './statement';
@@ -19,6 +21,7 @@ export {
 function readXmlStatement(bytes: Uint8Array): Statement {
   try {
     const root = readXml(bytes);
+    if (root.name === 'AccountStatement') return readTableStatement([fioRows(root)]);
     return root.name === 'FINSTA' ? readFinsta(root) : readCamt(root);
   } catch (error) {
     throw error instanceof XmlError ? new StatementError('statement_bad_xml') : error;

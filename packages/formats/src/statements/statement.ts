@@ -1,5 +1,5 @@
 import type { Minor } from '@haler/core';
-import type { BankEntry } from '@haler/core/matching';
+import { symbolInText, type BankEntry } from '@haler/core/matching';
 import { oneLine } from '../text';
 
 export interface Statement {
@@ -40,6 +40,12 @@ export class StatementError extends Error {
 /** The pieces as one short line; null if there is nothing in them. */
 export const joined = (...pieces: (string | null | undefined)[]): string | null =>
   oneLine([...new Set(pieces)].join(' ').slice(0, 500)) || null;
+
+/** The symbol in running text, where people and banks also spell its name out. */
+export const symbolInWords = (text: string) =>
+  symbolInText(
+    text.replace(/\bvar(?:iab\p{L}+|\.)? ?(?:symb\p{L}*\.?|sym\.|code)(?: platby)?/giu, 'VS'),
+  );
 
 /** Formats pad ids differently, and write zeros for none. */
 export const plainId = (id: string | null | undefined) => joined(id?.trim().replace(/^0+/, ''));

@@ -192,3 +192,60 @@ it('answers any bytes with a statement or a named refusal', () =>
     ),
     { numRuns: 300 },
   ));
+
+describe('the direction of money', () => {
+  it.each([
+    ['Datum;Platba/Vklad;Částka', 'Vklad;50', 'Platba;20'],
+    ['Datum;Znaménko;Částka', '+;50', '-;20'],
+    ['Datum;Pohyb;Částka', 'Připsáno;50', 'Odepsáno;20'],
+    ['Dat. zaúčt.;Příchozí platba;Odchozí platba', '50;', ';20'],
+    ['Posted;Amount out;Amount in', ';50', '20;'],
+    ['Date;Amount', '50.00 CR', '20.00 DR'],
+    ['Date;Gross;Fee;Net', '50;-1;49', '-20;0;-20'],
+  ])('is read under %s', async (header, ...rows) => {
+    const { entries } = await read(header, ...rows.map(row => `4.1.2027;${row}`));
+    expect(entries.map(one => one.amount)).toEqual([5000, -2000]);
+  });
+
+  it.each([
+    ['Datum;Částka;Zůstatek', '50;150', '20;130'],
+    ['Datum;Částka;Zůstatek', '20;130', '50;150', '10;100', '5;90', '7;85', '9;92'],
+    ['Datum;Částka;Typ', '50;Příchozí úhrada', '20;Platba kartou'],
+  ])('is not guessed under %s', (header, ...rows) =>
+    expect(read(header, ...rows.map(row => `4.1.2027;${row}`))).rejects.toThrow(
+      'statement_unknown_direction',
+    ),
+  );
+
+  it('is in where the balance only rises, newest row first', async () => {
+    const { entries } = await read('Datum;Částka;Zůstatek', '5.1.2027;20;170', '4.1.2027;20;150');
+    expect(entries.map(one => one.amount)).toEqual([2000, 2000]);
+  });
+});
+
+it('finds a symbol that is spelled out, or in a column of any name', async () => {
+  const { entries } = await read(
+    'Datum;Částka;Kód měny;Zpráva;Symboly;Plátce',
+    '4.1.2027;5;EUR;var. symbol 12;;',
+    '4.1.2027;5;EUR;;VS:13 KS:308;',
+    '4.1.2027;5;EUR;;;VS 2 s.r.o.',
+  );
+  expect(entries.map(one => `${one.currency} ${one.variableSymbol}`)).toEqual([
+    'EUR 12',
+    'EUR 13',
+    'EUR null',
+  ]);
+});
+
+it('reads Fio’s XML', async () => {
+  const cells = { Datum: '2027-01-04+01:00', Objem: '-12.50', Měna: 'CZK', VS: '07' };
+  const row = Object.entries(cells).map(
+    ([name, value]) => `<column name="${name}">${value}</column>`,
+  );
+  const statement = await read(
+    '<AccountStatement><Info><accountId>19</accountId><openingBalance>20.00</openingBalance><closingBalance>7.50</closingBalance></Info>',
+    `<TransactionList><Transaction>${row.join('')}</Transaction></TransactionList></AccountStatement>`,
+  );
+  expect(brief(statement)).toEqual([['2027-01-04', -1250, '7']]);
+  expect(statement).toMatchObject({ addsUp: true, entries: [{ ownAccount: '19' }] });
+});

@@ -1,13 +1,21 @@
 // CSV and Excel of any bank, read by the names of the columns.
-import { negate, type Minor } from '@haler/core';
+import type { Minor } from '@haler/core';
 import { plainSymbol, symbolInText, type BankEntry } from '@haler/core/matching';
 import { columnKey, currencyIn, dateReader, amountReader, findTable } from '../table';
 import type { Row, Table } from '../table';
-import { BOOKED, MONEY_IN, MONEY_OUT, NOT_BOOKED, type ColumnName } from './column-names';
-import { StatementError, balancesAgree, combine, joined, plainId } from './statement';
+import { BOOKED, NOT_BOOKED, type ColumnName } from './column-names';
+import {
+  StatementError,
+  balancesAgree,
+  combine,
+  joined,
+  plainId,
+  symbolInWords,
+} from './statement';
 import type { Statement, StatementErrorCode } from './statement';
 import { headerScore, mapColumns, missingHeader } from './table-columns';
 import { isRemark, readDetails } from './table-details';
+import { withSigns } from './table-signs';
 import { withOneAmount } from './wise-history';
 
 const refusal = (code: StatementErrorCode, row: Row, value: string) =>
@@ -60,13 +68,7 @@ function readTable(table: Table): Statement {
     return size(first) - Math.abs(size(debit));
   });
   const unsigned = !split && written.every(amount => amount >= 0);
-  function withSign(row: Row, amount: Minor): Minor {
-    if (!unsigned) return amount;
-    const direction = columnKey(cell(row, 'direction'));
-    if (MONEY_OUT.test(direction || columnKey(cell(row, 'kind')))) return negate(amount);
-    if (!direction || MONEY_IN.test(direction)) return amount;
-    throw refusal('statement_unknown_direction', row, cell(row, 'direction'));
-  }
+  const amounts = unsigned ? withSigns(booked, written, columns) : written;
 
   const inHeader = currencyIn(
     money(table.header)
@@ -87,9 +89,11 @@ function readTable(table: Table): Statement {
   function symbolOf(row: Row): string | null {
     if (columns.symbol.length > 0) return symbolInCell(cell(row, 'symbol'));
     const references = cells(row, 'reference');
-    const texts = [...cells(row, 'message'), ...cells(row, 'note')];
+    // Any other cell counts only if it starts with the symbol: a name may hold "VS 2" too.
+    const others = row.cells.filter(one => /^\/?VS(:|\d)/.test(one));
+    const texts = [...cells(row, 'message'), ...cells(row, 'note'), ...others];
     const symbols = references.map(typedReference ? symbolInCell : symbolInText);
-    return [...symbols, ...texts.map(symbolInText)].find(Boolean) ?? null;
+    return [...symbols, ...texts.map(symbolInWords)].find(Boolean) ?? null;
   }
 
   function counterAccountOf(row: Row): string | null {
@@ -101,7 +105,7 @@ function readTable(table: Table): Statement {
 
   const entries = booked.map((row, index): BankEntry => ({
     date: readDate(cell(row, dateName), row.line),
-    amount: withSign(row, written[index] ?? 0),
+    amount: amounts[index] ?? 0,
     currency: currencyOf(row),
     variableSymbol: symbolOf(row),
     // A spreadsheet rounds a long id, after which it tells nothing.

@@ -41,6 +41,12 @@ function unambiguous(text: string): Day {
   return american ? toDay(american[3], monthNumber(american[1]), american[2]) : '';
 }
 
+/** Whether a cell is spelled like a day. A bare number is not, though it may count days. */
+export function looksLikeDay(cell: string): boolean {
+  const text = tidy(cell);
+  return YEAR_LAST.test(text) || (/\D/.test(text.replace(/[.,]/, '')) && isDay(unambiguous(text)));
+}
+
 /**
  * Reads days in any usual spelling. Dots and dashes put the day first. Whether 01/02 does is
  * settled by the column's other cells, then by `dayFirst`, which the caller passes if it knows

@@ -1,5 +1,5 @@
 export { currencyIn } from './currency';
-export { dateReader } from './dates';
+export { dateReader, looksLikeDay } from './dates';
 export { TableError, type TableErrorCode } from './error';
 export { columnKey, findColumn, findColumns, findTable, type Table } from './header';
 export { amountReader, decimalReader, type CellReader } from './numbers';

@@ -18,6 +18,7 @@ function unsigned(cell: string) {
     .normalize('NFKC')
     .replace(CURRENCY_MARK, mark => (currencyIn(mark) ? '' : mark))
     .replace(/[−–]/g, '-')
+    .replace(/(?<=\d) *(CR|DR)$/, (_, side) => (side === 'DR' ? '-' : ''))
     .replace(/[.,]-+\s*$/, '')
     .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, '')
     .trim();
