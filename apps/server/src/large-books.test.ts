@@ -42,6 +42,7 @@ import { getRate } from './areas/rates';
 import { readVatEntries } from './areas/taxes';
 import { readReceipts } from './areas/taxes/books/income';
 import { readCrossBorder } from './areas/taxes/books/vat';
+import { analyzeGrownTables } from './platform';
 import { startTestServer } from './testing';
 import { openBooks } from './testing/books';
 
@@ -248,6 +249,14 @@ describe('more documents than are read at once', () => {
     issued = await all(readIssued(scope, { ...YEAR, by: 'issueDate' }));
     paid = await all(readPayments(scope, YEAR));
   }, 120_000);
+
+  test.runIf(server.platform.db.embedded)(
+    'tables that have doubled are analysed, once',
+    async () => {
+      expect(await analyzeGrownTables(server.platform)).toContain('documents');
+      expect(await analyzeGrownTables(server.platform)).toEqual([]);
+    },
+  );
 
   test('sums of any period', async () => {
     const sums = (rows, amount) =>

@@ -14,6 +14,7 @@ export * from './demo';
 export * from './errors';
 export * from './events';
 export * from './files/stored-files';
+export { analyzeGrownTables } from './housekeeping';
 export * from './http/handler';
 export * from './http/html';
 export * from './http/validate';

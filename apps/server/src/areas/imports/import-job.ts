@@ -1,5 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { defineJob, openScope, requirePermission, type Scope } from '../../platform';
+import {
+  analyzeGrownTables,
+  defineJob,
+  openScope,
+  requirePermission,
+  type Scope,
+} from '../../platform';
 import { imports, type ImportRow } from './tables';
 
 /** A job that acts as the user who uploaded the files, for as long as the import is in that state. */
@@ -29,5 +35,6 @@ export const defineImportJob = (
           );
         throw error;
       }
+      await analyzeGrownTables(platform);
     },
   });
