@@ -248,6 +248,8 @@ test.each([
   ['#;Invoice ref;Who;Date sent;Amount billed', '1;7;Ada;2.2.2026;1210'],
   ['Invoice;Date;Client;Price;Amount;To pay', '7;2.2.2026;Ada;5000;1210;0'],
   ['Číslo;Datum;Klient;Částka;Číslo původní faktury', '7;2.2.2026;Ada;1210;6'],
+  ['Invoice;Date;Client;Hours;Price;Total price', '7;2.2.2026;Ada;2;605;1210'],
+  ['Faktura;Kdy vystaveno;Klient;Částka;DPH;Výsledná cena', '7;46055;Ada;1000;210;1210'],
   ['Evid. číslo;Datum;Klient;Hodiny;Sazba;Celkem', '7;2.2.2026;Ada;2;605;1210'],
   ['№ рахунку;Дата рахунку;Клієнт;Сума, крон', '7;02.02.2026;Ada;1210'],
 ])('columns are known by the words in %s', async (header, row) =>
@@ -258,6 +260,7 @@ test.each([
 
 test.each([
   ['a price of one piece', 'Faktura;Datum;Počet;Cena\n7;2.2.2026;10;121'],
+  ['only the day when money came', 'Faktura;Datum přijetí peněz;Částka\n7;2.2.2026;121'],
   ['two equally likely totals', 'Faktura;Datum;Částka A;Částka B\n7;2.2.2026;10;121'],
   ['invoices without a known total', 'Faktura;Klient;Kolik\n7;Ada;121'],
 ])('the user chooses the columns for %s', async (_, text) =>

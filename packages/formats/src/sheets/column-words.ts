@@ -5,8 +5,11 @@ import { columnKey, looksLikeDay } from '../table';
 import { readState } from './read-row';
 
 type Holds = (cell: string) => boolean;
-const isAmount: Holds = cell => /^\D{0,5}\d[\d\s.,']*\D{0,6}$/.test(cell) && !looksDotted(cell);
+const isAmount: Holds = cell =>
+  /^\D{0,5}\d[\d\s.,']*(e[-+]?\d+)?\D{0,6}$/i.test(cell) && !looksDotted(cell);
 const looksDotted: Holds = cell => /^\d\d?\. ?\d\d?\./.test(cell);
+/** A day that lost its format in a spreadsheet, and shows as a count of days. */
+const isDayCount: Holds = cell => /^4\d{4}$/.test(cell);
 const isText: Holds = cell => /\p{L}/u.test(cell) && !/@/.test(cell);
 const isCode: Holds = cell => /\d/.test(cell) && !looksDotted(cell);
 const isCurrency: Holds = cell => /^(k[čc]|czk|eur|usd|gbp|[€$£])$/i.test(cell);
@@ -24,9 +27,10 @@ const RULES: [SheetField | null, RegExp, Holds][] = [
   ['dueDate', /splat|\bdue\b|pay by|deadline|falli/, looksLikeDay],
   ['paidDate', /uhra|zaplac|platb|paid|payment|оплат/, looksLikeDay],
   ['taxableDate', /duzp|uzp|plnen|dodan|supply|tax/, looksLikeDay],
-  [null, /zmen|uprav|updat|modif|upomin|remind|storn|cancel|objedn|order|obdob|period|export|start|\b(od|do|from|to|end)\b/, looksLikeDay],
+  [null, /zmen|uprav|updat|modif|upomin|remind|storn|cancel|objedn|order|prijet|prisl|receiv|obdob|period|export|start|\b(od|do|from|to|end)\b/, looksLikeDay],
   ['issueDate', /vyst|issu|fakt|invoic|billed|виставл|выставл/, looksLikeDay],
   ['issueDate', /dat|vytvor|creat|sent|odesl|kdy|when|\b(den|day)\b|дата/, looksLikeDay],
+  ['issueDate', /^(dat\w* )?(kdy )?(vyst\w*|issued?)( (dne|on|date|faktury|dokladu))?$/, isDayCount],
   [null, /ciz|foreign|orig|puvod|\bcm\b|home|domac|poplat|fee/, isCurrency],
   ['currency', /^/, isCurrency],
   ['type', /typ|druh|kind/, cell => readType(cell) !== null],

@@ -101,9 +101,10 @@ export function suggestMapping(table: Table, fileName: string): SheetMapping {
 
   const taken = () => [paid, findColumn(table.keys, [FOREIGN_TOTAL]), ...Object.values(columns)];
   for (const field of fields) {
-    const [named, column] = [columns[field], byWords(field, taken())];
+    const column = byWords(field, taken());
     if (column === undefined) continue;
-    if (named === undefined || givesWay(table, field, named, column)) columns[field] = column;
+    if (columns[field] === undefined || givesWay(table, columns, field, column))
+      columns[field] = column;
   }
   correctByNeighbours(table, columns);
   const { vat, dueDate, total } = columns;

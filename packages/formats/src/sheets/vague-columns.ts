@@ -7,33 +7,39 @@ import { TO_PAY, WITH_VAT } from './column-words';
 
 const QUANTITY = /^(pocet|mnoz|ks|kusu|hod\b|hodin|qty|quantity|hours|units)(?!.*(dni|dnu|upomin))/;
 
+type Columns = SheetMapping['columns'];
+
+/** Beside a quantity, a bare price is that of one piece. */
+const isUnitPrice = ({ keys }: Table, column = -1) =>
+  /^(cena|price)( \w{2,3})?$/.test(keys[column] ?? '') && keys.some(key => QUANTITY.test(key));
+
 /** "Č." that counts the rows is no invoice's number, and "Částka" below "K zaplacení" lacks its VAT. */
-export function givesWay({ keys, rows }: Table, field: SheetField, named: number, other: number) {
-  const filled = rows.filter(({ cells }) => cells[named] && cells[other]).map(row => row.cells);
-  const [name = '', otherName = ''] = [keys[named], keys[other]];
-  if (field === 'number')
-    return (
-      !/fakt|dokl|inv|doc/.test(name) &&
-      filled.every((cells, at) => Number(cells[named]) === at + 1)
-    );
+export function givesWay(table: Table, columns: Columns, field: SheetField, other: number) {
+  const named = columns[field] ?? -1;
+  const filled = table.rows.map(row => row.cells).filter(cells => cells[named] && cells[other]);
+  const [name = '', otherName = ''] = [table.keys[named], table.keys[other]];
+  if (field === 'number') {
+    const counts = filled.every((cells, at) => Number(cells[named]) === at + 1);
+    return counts && !/fakt|dokl|inv|doc/.test(name);
+  }
+  if (field !== 'total') return false;
+  if (isUnitPrice(table, named)) return true;
   const size = (cell = '') => Math.abs(parseAmount(cell.replace(/\p{L}|\p{Sc}/gu, '')) ?? NaN);
+  const saysWhole = TO_PAY.test(otherName) || WITH_VAT.test(otherName);
   return (
-    field === 'total' &&
     /^(castka|amount|cena|price|suma?)$/.test(name) &&
-    (TO_PAY.test(otherName) || WITH_VAT.test(otherName)) &&
     filled.every(cells => {
+      const [part, whole] = [size(cells[named]), size(cells[other])];
       // Less would be what is left to pay, and much more a conversion.
-      const ratio = size(cells[other]) / size(cells[named]);
-      return ratio >= 0.99 && ratio < 1.3;
+      const isNear = whole >= part * 0.99 && whole < part * 1.3;
+      return (saysWhole && isNear) || part + size(cells[columns.vat ?? -1] || '0') === whole;
     })
   );
 }
 
-export function correctByNeighbours({ keys, rows }: Table, columns: SheetMapping['columns']) {
-  const nameOf = (field: SheetField) => keys[columns[field] ?? -1] ?? '';
-  // Beside a quantity, a bare price is that of one piece.
-  if (/^(cena|price)( \w{2,3})?$/.test(nameOf('total')) && keys.some(key => QUANTITY.test(key)))
-    delete columns.total;
+export function correctByNeighbours(table: Table, columns: Columns) {
+  const { keys, rows } = table;
+  if (isUnitPrice(table, columns.total)) delete columns.total;
   const line = findColumn(keys, [LINE_TOTAL]);
   if (
     line !== undefined &&
@@ -43,7 +49,7 @@ export function correctByNeighbours({ keys, rows }: Table, columns: SheetMapping
     columns.total = line;
   // "Sazba" can also be the price of an hour.
   const isPrice = rows.some(row => /^\d ?\d\d/.test(row.cells[columns.vatRate ?? -1] ?? ''));
-  if (nameOf('vatRate') === 'sazba' && isPrice) delete columns.vatRate;
+  if (keys[columns.vatRate ?? -1] === 'sazba' && isPrice) delete columns.vatRate;
   const foreign = findColumn(keys, [FOREIGN_CURRENCY]);
   if (foreign !== undefined) columns.currency ??= foreign;
 }

@@ -43,7 +43,15 @@ function bookingDay(year: number, value: string, booked = value): Day {
 }
 
 function readDetails(lines: string[]) {
-  const text = lines.join('').slice(0, 2000);
+  // A line may end in the middle of a number, and an editor may pad it there.
+  const text = lines
+    .slice(0, 100)
+    .map((line, at) =>
+      /^\d/.test(lines[at + 1] ?? '') && /\d$/.test(line.trimEnd()) ? line.trimEnd() : line,
+    )
+    .join('')
+    .slice(0, 2000)
+    .replace(/\s/g, ' ');
   const [kind = '', ...rest] = text.split(/\?(?=\d\d)/);
   const parts = new Map(rest.map(part => [Number(part.slice(0, 2)), part.slice(2).trim()]));
   const pick = (...numbers: number[]) =>

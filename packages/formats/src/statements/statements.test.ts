@@ -249,3 +249,8 @@ it('reads Fio’s XML', async () => {
   expect(brief(statement)).toEqual([['2027-01-04', -1250, '7']]);
   expect(statement).toMatchObject({ addsUp: true, entries: [{ ownAccount: '19' }] });
 });
+
+it('joins an MT940 symbol that a padded line breaks', async () => {
+  const lines = [':25:19', ':61:270104C5,NTRF', ':86:ADA VS\u00a020  ', '27001'];
+  expect(brief(await read(...lines))).toEqual([['2027-01-04', 500, '2027001']]);
+});
