@@ -68,6 +68,7 @@ export async function findDocuments(
   const search = await searchCondition(tx, {
     companyId: scope.companyId,
     text: q ?? '',
+    customerId,
     narrowed,
     span,
     limit,

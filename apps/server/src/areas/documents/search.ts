@@ -36,9 +36,18 @@ async function completions(tx: Tx, companyId: string, term: string, countUpTo: n
   return rows;
 }
 
+async function hasFewDocuments(tx: Tx, customerId: string): Promise<boolean> {
+  const { rows } = await tx.execute(sql`
+    select 1 from ${documents} where customer_id = ${customerId}
+    order by issue_date, seq offset ${COUNT_UP_TO} limit 1`);
+  return rows.length === 0;
+}
+
 interface Search {
   companyId: string;
   text: string;
+  /** The customer that `narrowed` keeps to, if any. */
+  customerId?: string;
   narrowed: SQL | undefined;
   span: (table: Record<'issueDate' | 'seq', SQLWrapper>) => SQL | undefined;
   limit: number;
@@ -47,10 +56,12 @@ interface Search {
 /** The ids of the newest matches, read from the rarest term's words; or else a condition to filter by. */
 export async function searchCondition(
   tx: Tx,
-  { companyId, text, narrowed, span, limit }: Search,
+  { companyId, text, customerId, narrowed, span, limit }: Search,
 ): Promise<string[] | SQL | undefined> {
   const terms = searchTerms(text);
   const hasAll = and(...terms.map(term => like(documents.searchText, `% ${term}%`)));
+  // Reading one customer's few documents beats reading a common word's thousands.
+  if (customerId && hasAll && (await hasFewDocuments(tx, customerId))) return hasAll;
   let rarest: { words: string[]; count: number } | undefined;
   for (const term of terms) {
     const found = await completions(tx, companyId, term, terms.length > 1 ? COUNT_UP_TO : 0);
