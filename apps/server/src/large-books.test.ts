@@ -4,6 +4,7 @@ import { accountantRoutes } from '@haler/contract/accountant';
 import { companyRoutes } from '@haler/contract/companies';
 import { customerRoutes } from '@haler/contract/customers';
 import { deliveryRoutes } from '@haler/contract/delivery';
+import { documentRoutes } from '@haler/contract/documents';
 import { expenseFields, expenseRoutes } from '@haler/contract/expenses';
 import { ledgerRoutes } from '@haler/contract/ledger';
 import { overviewRoutes } from '@haler/contract/overview';
@@ -257,6 +258,32 @@ describe('more documents than are read at once', () => {
       expect(await analyzeGrownTables(server.platform)).toEqual([]);
     },
   );
+
+  test('a search for the start of many numbers finds what reading every document would', async () => {
+    const rows = await everyPage(owner, documentRoutes.list, { limit: 100 });
+    const words = new Map(issued.map(one => [one.id, one.searchText]));
+    for (const [q, state, limit] of [
+      ['f1', undefined, 30],
+      ['f3', undefined, 7],
+      ['f2', 'paid', 20],
+      ['f4', 'unpaid', 1],
+      ['1', undefined, 100],
+      ['f5 1', undefined, 10],
+    ]) {
+      const wanted = rows.filter(
+        one =>
+          q.split(' ').every(term => words.get(one.id)?.includes(` ${term}`)) &&
+          (!state || (state === 'paid') === (one.state === 'paid')),
+      );
+      const found = await everyPage(owner, documentRoutes.list, {
+        q,
+        limit,
+        ...(state && { state }),
+      });
+      expect(wanted.length).toBeGreaterThan(limit);
+      expect(found.map(one => one.id)).toEqual(wanted.map(one => one.id));
+    }
+  });
 
   test('sums of any period', async () => {
     const sums = (rows, amount) =>

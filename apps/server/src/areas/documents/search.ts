@@ -5,10 +5,12 @@ import { LONGEST_WORD } from './rows';
 import { documentWords, documents } from './tables';
 
 const MOST_TERMS = 6;
-/** A beginning shared by more words than this is common enough to meet soon in the list's own order. */
+/** A beginning shared by more words than this is read as one range of the index. */
 const MOST_COMPLETIONS = 40;
 /** Enough to tell a rare word from a common one. */
 const COUNT_UP_TO = 200;
+/** How many documents or words are tried before a wider search. */
+const SAMPLE = 400;
 const LAST_LETTER = '\u{10ffff}';
 
 export type Position = [issueDate: Day, seq: number];
@@ -53,15 +55,52 @@ interface Search {
   limit: number;
 }
 
-/** The ids of the newest matches, read from the rarest term's words; or else a condition to filter by. */
-export async function searchCondition(
+/**
+ * The newest matches of a term that begins many words. Either they are common, and fill a page at
+ * once, or they are numbers, which rise with time: the last ones then show how far back the page
+ * reaches, and the index skips all that is older. Null when neither holds.
+ */
+async function amongManyWords(
   tx: Tx,
-  { companyId, text, customerId, narrowed, span, limit }: Search,
-): Promise<string[] | SQL | undefined> {
+  { companyId, narrowed, span, limit }: Search,
+  term: string,
+  hasAll: SQL,
+): Promise<string[] | null> {
+  const { rows: common } = await tx.execute<{ id: string }>(sql`
+    select id from (
+      select id, search_text, issue_date, seq from ${documents} where ${and(narrowed, span(documents))}
+      order by issue_date desc, seq desc limit ${SAMPLE}) as ${documents}
+    where ${hasAll} order by issue_date desc, seq desc limit ${limit}`);
+  if (common.length === limit) return common.map(row => row.id);
+
+  const begin = and(
+    sql`company_id = ${companyId} and word >= ${term} and word < ${term + LAST_LETTER}`,
+    span(documentWords),
+  );
+  const newest = async (words: SQL) =>
+    (
+      await tx.execute<{ id: string; day: Day }>(sql`
+      select document.id, hit.issue_date::text as day
+      from (
+        select distinct issue_date, seq from (select issue_date, seq from ${documentWords} where ${words}) as entry
+        order by issue_date desc, seq desc) as hit, lateral (
+        select id from ${documents}
+        where issue_date = hit.issue_date and seq = hit.seq and ${and(narrowed, hasAll)} limit 1) as document
+      order by hit.issue_date desc, hit.seq desc limit ${limit}`)
+    ).rows;
+  const oldest = (await newest(sql`${begin} order by word desc limit ${SAMPLE}`))[limit - 1];
+  if (!oldest) return null;
+  return (await newest(sql`${begin} and issue_date >= ${oldest.day}::date`)).map(row => row.id);
+}
+
+/** The ids of the newest matches, read from the rarest term's words; or else a condition to filter by. */
+export async function searchCondition(tx: Tx, search: Search): Promise<string[] | SQL | undefined> {
+  const { companyId, text, customerId, narrowed, span, limit } = search;
   const terms = searchTerms(text);
   const hasAll = and(...terms.map(term => like(documents.searchText, `% ${term}%`)));
+  if (!hasAll) return undefined;
   // Reading one customer's few documents beats reading a common word's thousands.
-  if (customerId && hasAll && (await hasFewDocuments(tx, customerId))) return hasAll;
+  if (customerId && (await hasFewDocuments(tx, customerId))) return hasAll;
   let rarest: { words: string[]; count: number } | undefined;
   for (const term of terms) {
     const found = await completions(tx, companyId, term, terms.length > 1 ? COUNT_UP_TO : 0);
@@ -70,7 +109,10 @@ export async function searchCondition(
     if (found.length <= MOST_COMPLETIONS && count < (rarest?.count ?? Infinity))
       rarest = { words: found.map(one => one.word), count };
   }
-  if (!rarest) return hasAll;
+  if (!rarest) {
+    const longest = terms.reduce((one, other) => (other.length > one.length ? other : one));
+    return (await amongManyWords(tx, search, longest, hasAll)) ?? hasAll;
+  }
   const { rows } = await tx.execute<{ id: string }>(sql`
     select distinct hit.id, hit.issue_date, hit.seq
     from json_array_elements_text(${JSON.stringify(rarest.words)}::text::json) as wanted(word), lateral (
