@@ -9,7 +9,7 @@ export type MatchReason = (typeof MATCH_REASONS)[number];
 const WEIGHTS: Record<MatchReason, number> = { symbol: 8, number: 6, amount: 3, name: 2 };
 const LEGAL_FORMS = new Set(['spol', 'sro', 'ltd', 'gmbh', 'inc', 'llc', 'ing', 'mgr']);
 /** How far a payer's bank may stray from the official rate, fees included. */
-const EXCHANGE_TOLERANCE = 0.05;
+export const EXCHANGE_TOLERANCE = 0.05;
 
 interface Described extends Incoming {
   variableSymbol: string | null;
@@ -32,14 +32,22 @@ const nameWords = (name: string | null) =>
 export const coversInFull = (worth: Minor, remaining: Minor) =>
   Math.abs(worth - remaining) <= remaining * EXCHANGE_TOLERANCE;
 
+/** What a payment says of its document. One that shares none of it is likely only by its amount. */
+export function cluesOf(payment: Described) {
+  const words = foldedWords(payment.message ?? '');
+  const numbers = (words.join(' ').match(/\d{4,}/g) ?? []).flatMap(one => plainSymbol(one) ?? []);
+  return { words, numbers, payer: nameWords(payment.counterparty) };
+}
+
 /** Open documents with the likely ones first, each with why it is likely. */
 export function rankDocuments<Document extends Candidate>(
   payment: Described,
   open: readonly Document[],
 ): (Document & { reasons: MatchReason[] })[] {
-  const message = ` ${foldedWords(payment.message ?? '').join(' ')} `;
-  const numbers = new Set((message.match(/\d{4,}/g) ?? []).map(plainSymbol).filter(Boolean));
-  const payer = new Set(nameWords(payment.counterparty));
+  const clues = cluesOf(payment);
+  const message = ` ${clues.words.join(' ')} `;
+  const numbers = new Set<string | null>(clues.numbers);
+  const payer = new Set(clues.payer);
   const score = (reasons: MatchReason[]) => reasons.reduce((all, one) => all + WEIGHTS[one], 0);
 
   return open

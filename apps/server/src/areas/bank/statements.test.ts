@@ -2,6 +2,7 @@ import { bankRoutes } from '@haler/contract/bank';
 import { companyRoutes } from '@haler/contract/companies';
 import { documentRoutes } from '@haler/contract/documents';
 import { describe, expect, test } from 'vitest';
+import { openBooks } from '../../testing/books';
 import { getRate } from '../rates';
 import { csv, startBankTests } from './testing';
 
@@ -137,6 +138,29 @@ describe('matching by hand', () => {
     });
     expect(await bank.upload(file)).toMatchObject({ matched: 0 });
     expect(await bank.state(first)).toBe('issued');
+  });
+
+  test('each kind of likeness lifts an invoice over many older ones', async () => {
+    const bank = await open();
+    const older = [];
+    for (let at = 0; at < 21; at++) older.push(await bank.issued());
+    const other = await openBooks(bank.owner, { name: 'Žďárské pekárny s.r.o.' });
+    const name = await other.issued();
+    const amount = await bank.issued({ lines: [{ text: 'Work', unitPrice: 77_700 }] });
+    const symbol = await bank.issued({ variableSymbol: '0055501' });
+    const number = await bank.issued({ variableSymbol: '55502' });
+    await bank.upload(
+      `Datum;Částka;Název protiúčtu;Zpráva\n10.3.2027;777;ZDARSKE PEKARNY;faktury ${number.number} a 55501`,
+    );
+    const [payment] = await bank.list({ filter: 'unmatched' });
+    const suggested = async query =>
+      (await bank.owner.call(bankRoutes.suggestions, { ...bank.at(payment), query })).items.map(
+        one => one.documentId,
+      );
+    expect(await suggested({})).toEqual(
+      [symbol, number, amount, name, ...older.slice(0, 16)].map(one => one.id),
+    );
+    expect(await suggested({ search: 'pekár' })).toEqual([name.id]);
   });
 
   test('crowns for an invoice in euros wait for the user, and can settle it in full', async () => {
