@@ -15,7 +15,7 @@ export function addressLines(address: Address): string[] {
 }
 
 // prettier-ignore
-export const EU_COUNTRIES: readonly string[] = [
+const EU_COUNTRIES: readonly string[] = [
   'AT', 'BE', 'BG', 'CY', 'CZ', 'DE', 'DK', 'EE', 'ES', 'FI', 'FR', 'GR', 'HR', 'HU',
   'IE', 'IT', 'LT', 'LU', 'LV', 'MT', 'NL', 'PL', 'PT', 'RO', 'SE', 'SI', 'SK',
 ];

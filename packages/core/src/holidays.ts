@@ -16,7 +16,7 @@ export function easterSunday(year: number): Day {
   return addDays(makeDay(year, 3, 1), fullMoon + 6 - ((fullMoon - firstSunday) % 7));
 }
 
-export function isHoliday(day: Day): boolean {
+function isHoliday(day: Day): boolean {
   if (FIXED.includes(day.slice(5))) return true;
   const year = yearOf(day);
   const easter = easterSunday(year);

@@ -12,7 +12,7 @@ const PRO_FEATURES = [
 ] as const;
 const TEAM_FEATURES = ['ledger', 'payroll', 'stock', 'orders'] as const;
 
-export const PLAN_FEATURES = [...PRO_FEATURES, ...TEAM_FEATURES] as const;
+const PLAN_FEATURES = [...PRO_FEATURES, ...TEAM_FEATURES] as const;
 export type PlanFeature = (typeof PLAN_FEATURES)[number];
 
 export const PLAN_LIMITS = [

@@ -16,9 +16,9 @@ export const client = named.extend({
 });
 export type Client = z.infer<typeof client>;
 
-export const clientDocument = documentRow.extend({ client: named });
+const clientDocument = documentRow.extend({ client: named });
 export type ClientDocument = z.infer<typeof clientDocument>;
-export const clientLetter = letterRow.extend({ client: named });
+const clientLetter = letterRow.extend({ client: named });
 export type ClientLetter = z.infer<typeof clientLetter>;
 
 const list = <Path extends string, Item extends z.ZodType>(

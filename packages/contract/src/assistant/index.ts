@@ -4,7 +4,7 @@ import { COMPANY, route } from '../route';
 
 export const newAssistantToken = z.object({ name: requiredText(60) });
 
-export const assistantToken = z.object({
+const assistantToken = z.object({
   id,
   name: z.string(),
   createdAt: instant,

@@ -6,9 +6,9 @@ import { MAX_TABLE_UPLOAD_BYTES } from '../table';
 
 const BANK = `${COMPANY}/bank`;
 
-export const CONNECTION_STATES = ['working', 'failing', 'needsOwner'] as const;
+const CONNECTION_STATES = ['working', 'failing', 'needsOwner'] as const;
 
-export const bankAccountStatus = z.object({
+const bankAccountStatus = z.object({
   id,
   iban: z.string(),
   currency: z.string(),
@@ -19,7 +19,7 @@ export const bankAccountStatus = z.object({
 });
 export type BankAccountStatus = z.infer<typeof bankAccountStatus>;
 
-export const bankTransaction = z.object({
+const bankTransaction = z.object({
   id,
   accountId: id,
   date: day,
@@ -43,7 +43,7 @@ export const bankTransaction = z.object({
 });
 export type BankTransaction = z.infer<typeof bankTransaction>;
 
-export const matchSuggestion = z.object({
+const matchSuggestion = z.object({
   documentId: id,
   number: z.string(),
   customerName: z.string(),
@@ -55,7 +55,7 @@ export const matchSuggestion = z.object({
 });
 export type MatchSuggestion = z.infer<typeof matchSuggestion>;
 
-export const importResult = z.object({
+const importResult = z.object({
   imported: z.int(),
   /** Known already, from any route. */
   duplicates: z.int(),
@@ -81,7 +81,7 @@ export type Forwarding = z.infer<typeof forwarding>;
 
 const secret = requiredText(500).regex(/^[!-~]+$/, 'invalid_value');
 
-export const bankCredentials = z.discriminatedUnion('bank', [
+const bankCredentials = z.discriminatedUnion('bank', [
   z.object({ bank: z.literal('fio'), token: secret }),
   z.object({ bank: z.literal('moneta'), token: secret }),
   z.object({ bank: z.literal('creditas'), token: secret, accountId: secret }),
@@ -99,7 +99,7 @@ export type BankCredentials = z.output<typeof bankCredentials>;
 export const TRANSACTION_FILTERS = ['all', 'unmatched', 'matched'] as const;
 export type TransactionFilter = (typeof TRANSACTION_FILTERS)[number];
 
-export const newMatch = z.object({
+const newMatch = z.object({
   documentId: id,
   /** For money in another currency: how much of the document it settles. */
   settles: money.min(1).optional(),

@@ -5,7 +5,7 @@ import { MAX_SENTENCE } from '../sentences';
 
 export const MAX_BOT_FILES = 10;
 
-export const botButton = z.object({
+const botButton = z.object({
   /** Sent back as `button`. It works only while its message is the one waiting for an answer. */
   id: z.string(),
   label: z.string(),
@@ -16,7 +16,7 @@ export type BotButton = z.infer<typeof botButton>;
 const cardRow = z.object({ label: z.string(), value: z.string() });
 
 /** A summary, worded in the conversation's language. */
-export const botCard = z.object({
+const botCard = z.object({
   title: z.string(),
   subtitle: z.string(),
   badge: z.object({ label: z.string(), tone: z.enum(['good', 'warning']) }).optional(),
@@ -28,7 +28,7 @@ export const botCard = z.object({
 });
 export type BotCard = z.infer<typeof botCard>;
 
-export const botReply = z.object({
+const botReply = z.object({
   /** Says everything that the card does, and makes sense without buttons. */
   text: z.string(),
   card: botCard.optional(),
@@ -49,7 +49,7 @@ export const botReply = z.object({
 export type BotReply = z.infer<typeof botReply>;
 
 /** What the user sent and what the bot answered. A notice has no `said`. */
-export const botTurn = z.object({
+const botTurn = z.object({
   id,
   at: instant,
   said: z.object({ text: z.string(), files: z.array(z.string()) }).nullable(),
@@ -57,7 +57,7 @@ export const botTurn = z.object({
 });
 export type BotTurn = z.infer<typeof botTurn>;
 
-export const botMessage = z
+const botMessage = z
   .object({
     /** Repeating a message with the same id gives the same answer, and does nothing twice. */
     id: id.optional(),
@@ -72,7 +72,7 @@ export const botMessage = z
   });
 export type BotMessage = z.input<typeof botMessage>;
 
-export const botSettings = z.object({
+const botSettings = z.object({
   /** Whether payments and deadlines are announced in the user's chats. */
   notices: z.boolean(),
 });

@@ -5,7 +5,7 @@ import { COMPANY, route } from '../route';
 const GATEWAY = `${COMPANY}/card-gateway`;
 
 /** The keys are never sent back. */
-export const cardGateway = z.object({ merchantId: z.string().nullable() });
+const cardGateway = z.object({ merchantId: z.string().nullable() });
 export type CardGateway = z.infer<typeof cardGateway>;
 
 export const gatewayKeys = z.object({

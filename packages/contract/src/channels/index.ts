@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id, instant } from '../fields';
 import { route } from '../route';
 
-export const linkedChat = z.object({
+const linkedChat = z.object({
   id,
   channel: z.enum(['matrix', 'mail']),
   /** The user's Matrix account, or their personal address to write to. */
@@ -13,7 +13,7 @@ export const linkedChat = z.object({
 });
 export type LinkedChat = z.infer<typeof linkedChat>;
 
-export const chatOverview = z.object({
+const chatOverview = z.object({
   /** The bot's account and a `matrix:` link to it; null where the operator has set up none. */
   matrix: z.object({ address: z.string(), link: z.string() }).nullable(),
   /** Whether the server can receive and send e-mail. */
@@ -22,7 +22,7 @@ export const chatOverview = z.object({
 });
 export type ChatOverview = z.infer<typeof chatOverview>;
 
-export const linkCode = z.object({ code: z.string(), validSeconds: z.int() });
+const linkCode = z.object({ code: z.string(), validSeconds: z.int() });
 export type LinkCode = z.infer<typeof linkCode>;
 
 // A chat is the user's own, so an accountant may link one too; each turn checks the role.

@@ -18,7 +18,7 @@ import { COMPANY, route } from '../route';
 
 export const DEFAULT_DUE_DAYS = 14;
 export const DEFAULT_ACCENT_COLOR = '#1E5BAC';
-export const MAX_LOGO_BYTES = 5 * 1024 * 1024;
+const MAX_LOGO_BYTES = 5 * 1024 * 1024;
 
 export const dueDays = z.int().min(0).max(365);
 const vatChange = z.object({ from: day, status: z.enum(VAT_STATUSES) });
@@ -28,7 +28,7 @@ const bic = z
   .toUpperCase()
   .regex(/^[A-Z]{6}[A-Z0-9]{2}([A-Z0-9]{3})?$/, 'invalid_bic');
 
-export const companyAccount = z.object({
+const companyAccount = z.object({
   id,
   iban: z.string(),
   bic: z.string().nullable(),
@@ -120,7 +120,7 @@ export const newCompany = companyFields
   });
 export type NewCompany = z.output<typeof newCompany>;
 
-export const companyChanges = companyFields
+const companyChanges = companyFields
   .extend({ vatHistory: z.array(vatChange).max(50) })
   .partial()
   .extend({ version });

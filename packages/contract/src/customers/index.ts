@@ -72,7 +72,7 @@ export const newCustomer = customerFields
   .extend({ id: id.optional() });
 export type NewCustomer = z.output<typeof newCustomer>;
 
-export const customerChanges = customerFields.partial().extend({ version });
+const customerChanges = customerFields.partial().extend({ version });
 export type CustomerChanges = z.output<typeof customerChanges>;
 
 function readVatNumber(typed: string, country: string): string | null {

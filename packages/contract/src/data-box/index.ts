@@ -4,14 +4,14 @@ import { day, email, id, instant, money, page, pageQuery, requiredText, version 
 import { storedFile } from '../files';
 import { COMPANY, route } from '../route';
 
-export const LETTER_STATES = ['new', 'read', 'replied', 'done'] as const;
+const LETTER_STATES = ['new', 'read', 'replied', 'done'] as const;
 export type LetterState = (typeof LETTER_STATES)[number];
-export const MAX_LETTER_BYTES = 30 * 1024 * 1024;
-export const MAX_CERTIFICATE_BYTES = 64 * 1024;
+const MAX_LETTER_BYTES = 30 * 1024 * 1024;
+const MAX_CERTIFICATE_BYTES = 64 * 1024;
 
 export const boxId = z.string().trim().toLowerCase().refine(isBoxId, 'invalid_box_id');
 
-export const dataBoxSettings = z.object({
+const dataBoxSettings = z.object({
   connection: z
     .object({
       boxId: z.string(),
@@ -75,7 +75,7 @@ export const reply = z.object({
 });
 export type Reply = z.infer<typeof reply>;
 
-export const letterDetail = letterRow.extend({
+const letterDetail = letterRow.extend({
   version,
   /** Doručení: when it was legally delivered. */
   deliveredAt: instant.nullable(),
@@ -105,7 +105,7 @@ export const letterDetail = letterRow.extend({
 });
 export type LetterDetail = z.infer<typeof letterDetail>;
 
-export const letterTranslation = z.object({
+const letterTranslation = z.object({
   /** `phraseBook` is partial. */
   source: z.enum(['machine', 'phraseBook']),
   /** A model is at work; ask again shortly. */
@@ -115,20 +115,20 @@ export const letterTranslation = z.object({
 });
 export type LetterTranslation = z.infer<typeof letterTranslation>;
 
-export const letterChanges = z.object({
+const letterChanges = z.object({
   version,
   state: z.enum(LETTER_STATES).optional(),
   /** Null goes back to the date that we read. */
   deadline: day.nullable().optional(),
 });
-export const uploadedLetter = z.object({ arrivedOn: day.optional(), deliveredOn: day.optional() });
+const uploadedLetter = z.object({ arrivedOn: day.optional(), deliveredOn: day.optional() });
 export const replyNotes = z.object({ id: id.optional(), notesEn: requiredText(3000) });
 export const replyChanges = z.object({
   version,
   draftCs: requiredText(30_000),
   attachmentIds: z.array(id).max(20),
 });
-export const settingsChanges = z
+const settingsChanges = z
   .object({ autoFetch: z.boolean(), emailNotices: z.boolean(), accountantEmail: email.nullable() })
   .partial();
 

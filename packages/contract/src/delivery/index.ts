@@ -32,7 +32,7 @@ export const newMail = mailText.partial().extend({
 });
 export type NewMail = z.output<typeof newMail>;
 
-export const mailProposal = z.object({
+const mailProposal = z.object({
   to: z.array(z.string()),
   subject: z.string(),
   text: z.string(),
@@ -40,7 +40,7 @@ export const mailProposal = z.object({
 });
 export type MailProposal = z.infer<typeof mailProposal>;
 
-export const outgoingMail = z.object({
+const outgoingMail = z.object({
   id,
   kind: z.enum(MAIL_KINDS),
   /** `sent`: the mail server took it. `outbox`: there is no mail server, so nobody got it. */
@@ -52,7 +52,7 @@ export const outgoingMail = z.object({
 });
 export type OutgoingMail = z.infer<typeof outgoingMail>;
 
-export const deliverySettings = z.object({
+const deliverySettings = z.object({
   /** Takes effect on Pro and Team. */
   automaticReminders: z.boolean(),
   thankYou: z.boolean(),
@@ -60,7 +60,7 @@ export const deliverySettings = z.object({
 export type DeliverySettings = z.infer<typeof deliverySettings>;
 
 const textKey = z.object({ kind: z.enum(MAIL_KINDS), locale });
-export const savedText = mailText.extend({ ...textKey.shape, isDefault: z.boolean() });
+const savedText = mailText.extend({ ...textKey.shape, isDefault: z.boolean() });
 export type SavedText = z.infer<typeof savedText>;
 
 const DOCUMENT = `${COMPANY}/documents/:documentId` as const;

@@ -12,7 +12,7 @@ import { currency, day, id, instant, money, text, total, version } from '../fiel
 import { documentType, draftContent, draftOrigin } from './draft';
 
 /** Written by core and only ever sent by the server, so it is described and not checked again. */
-export const frozenDocument = z.unknown().meta({
+const frozenDocument = z.unknown().meta({
   type: 'object',
   description: 'Everything that the document prints',
 }) as z.ZodType<FrozenDocument>;
@@ -58,7 +58,7 @@ export const problem = z.object({
 });
 export type DraftProblem = z.infer<typeof problem>;
 
-export const draftReview = z.object({
+const draftReview = z.object({
   /** One plain sentence on why VAT is or is not charged, in the user's language. */
   treatmentReason: z.string(),
   allowedTreatments: z.array(z.enum(VAT_TREATMENTS)),
@@ -102,7 +102,7 @@ export const newPayment = z.object({
 });
 export type NewPayment = z.input<typeof newPayment>;
 
-export const HISTORY_KINDS = [
+const HISTORY_KINDS = [
   'created',
   'issued',
   'imported',
@@ -125,7 +125,7 @@ export const HISTORY_KINDS = [
 ] as const;
 export type HistoryKind = (typeof HISTORY_KINDS)[number];
 
-export const historyEntry = z.object({
+const historyEntry = z.object({
   id,
   kind: z.enum(HISTORY_KINDS),
   at: instant,
@@ -140,7 +140,7 @@ export const historyEntry = z.object({
 });
 export type HistoryEntry = z.infer<typeof historyEntry>;
 
-export const DOCUMENT_ACTIONS = [
+const DOCUMENT_ACTIONS = [
   'edit',
   'issue',
   'discard',
@@ -183,7 +183,7 @@ export const documentDetail = documentRow.extend({
 export type DocumentDetail = z.infer<typeof documentDetail>;
 
 /** `unpaid` is everything that waits for money, overdue or not. */
-export const STATE_FILTERS = [...DOCUMENT_STATES, 'unpaid'] as const;
+const STATE_FILTERS = [...DOCUMENT_STATES, 'unpaid'] as const;
 
 export const documentScope = z.object({
   type: documentType.optional(),

@@ -29,7 +29,7 @@ const DOCUMENT = `${DOCUMENTS}/:documentId` as const;
 /** The id of the draft to make, so that the call can be repeated. */
 const newId = z.object({ id: id.optional() });
 
-export const lineSuggestion = z.object({
+const lineSuggestion = z.object({
   text: z.string(),
   unit: z.string().nullable(),
   unitPrice: total,

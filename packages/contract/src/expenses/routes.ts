@@ -14,7 +14,7 @@ import {
 
 const EXPENSES = `${COMPANY}/expenses` as const;
 
-export const expenseFilter = z.object({
+const expenseFilter = z.object({
   from: day.optional(),
   to: day.optional(),
   /** Words of the supplier, number or description, or an amount. */
@@ -26,7 +26,7 @@ export const expenseFilter = z.object({
 export type ExpenseFilter = z.output<typeof expenseFilter>;
 
 /** What tells one purchase from another. */
-export const expenseLikeness = z.object({
+const expenseLikeness = z.object({
   supplierName: text(200).optional(),
   supplierIco: text(20).optional(),
   number: text(60).optional(),

@@ -93,7 +93,7 @@ export const expense = z.object({
 });
 export type Expense = z.output<typeof expense>;
 
-export const DOUBTABLE_FIELDS = [
+const DOUBTABLE_FIELDS = [
   'supplierName',
   'supplierIco',
   'supplierDic',

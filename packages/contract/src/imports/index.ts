@@ -29,7 +29,7 @@ export const importChoices = z.object({
 });
 export type ImportChoices = z.output<typeof importChoices>;
 
-export const importSheet = sheetMapping.extend({
+const importSheet = sheetMapping.extend({
   key: z.string(),
   file: z.string(),
   headers: z.array(z.object({ name: z.string(), example: z.string() })),
@@ -37,10 +37,10 @@ export const importSheet = sheetMapping.extend({
 export type ImportSheet = z.infer<typeof importSheet>;
 
 /** `known` is in the books already, or earlier in the same import. */
-export const RECORD_STATES = ['new', 'bad', 'known', 'imported'] as const;
+const RECORD_STATES = ['new', 'bad', 'known', 'imported'] as const;
 export type RecordState = (typeof RECORD_STATES)[number];
 
-export const importRecord = z.object({
+const importRecord = z.object({
   /** Its position in the import. */
   id: z.string(),
   file: z.string(),
@@ -80,7 +80,7 @@ export const importQuestions = z.object({
 });
 export type ImportQuestions = z.infer<typeof importQuestions>;
 
-export const dataImport = z.object({
+const dataImport = z.object({
   id,
   version,
   state: z.enum(['reading', 'preview', 'running', 'done', 'failed']),

@@ -5,7 +5,7 @@ import { COMPANY, route } from '../route';
 
 export * from './texts';
 
-export const accountCode = z
+const accountCode = z
   .string()
   .regex(/^[0-7]\d{2,5}$/, 'invalid_account_code')
   .meta({ example: '221' });
@@ -30,7 +30,7 @@ export const newEntry = z.object({
 });
 export type NewEntry = z.output<typeof newEntry>;
 
-export const ledgerEntry = z.object({
+const ledgerEntry = z.object({
   id,
   number: z.int(),
   kind: z.enum(ENTRY_KINDS),
@@ -47,8 +47,8 @@ const period = z.object({ from: day.default('1900-01-01'), to: day.default('9999
 const journalFilter = period.extend({ account: accountCode.optional() });
 export type JournalFilter = z.output<typeof journalFilter>;
 
-export const LEDGER_REPORTS = ['trialBalance', 'profitAndLoss', 'balanceSheet', 'journal'] as const;
-export const ledgerExport = journalFilter.extend({
+const LEDGER_REPORTS = ['trialBalance', 'profitAndLoss', 'balanceSheet', 'journal'] as const;
+const ledgerExport = journalFilter.extend({
   report: z.enum(LEDGER_REPORTS),
   format: z.enum(['csv', 'pdf']),
 });

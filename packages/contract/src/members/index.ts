@@ -17,7 +17,7 @@ export const person = z.object({
 });
 export type Person = z.infer<typeof person>;
 
-export const sentInvitation = z.object({
+const sentInvitation = z.object({
   id,
   email: z.string(),
   role,
@@ -26,7 +26,7 @@ export const sentInvitation = z.object({
 });
 export type SentInvitation = z.infer<typeof sentInvitation>;
 
-export const receivedInvitation = z.object({
+const receivedInvitation = z.object({
   id,
   companyName: z.string(),
   /** The inviter's address, which unlike a name is verified. */

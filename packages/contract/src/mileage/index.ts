@@ -86,7 +86,7 @@ export const trip = z.object({
 });
 export type Trip = z.infer<typeof trip>;
 
-export const tripMonth = z.object({ items: z.array(trip), km: z.string(), totals: allowance });
+const tripMonth = z.object({ items: z.array(trip), km: z.string(), totals: allowance });
 export type TripMonth = z.infer<typeof tripMonth>;
 
 const MILEAGE = `${COMPANY}/mileage` as const;

@@ -56,7 +56,7 @@ export const occasionalEntry = z.object({
 });
 export type OccasionalEntry = z.infer<typeof occasionalEntry>;
 
-export const newOccasionalEntry = occasionalEntry.partial({ id: true });
+const newOccasionalEntry = occasionalEntry.partial({ id: true });
 
 const OCCASIONAL = `${COMPANY}/occasional-income` as const;
 

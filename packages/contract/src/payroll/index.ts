@@ -48,7 +48,7 @@ export const PAY_FIGURES = Object.keys(PAY_FIGURE_NAMES) as (keyof PayFigures)[]
 
 const figures = z.record(z.enum(PAY_FIGURES), total);
 
-export const payrollRun = z.object({
+const payrollRun = z.object({
   id,
   month,
   wagesPaidOn: day.nullable(),
@@ -67,7 +67,7 @@ export const payrollRun = z.object({
 });
 export type PayrollRun = z.output<typeof payrollRun>;
 
-export const newRun = z.object({
+const newRun = z.object({
   month,
   /** One-off pay on top of the salary. */
   bonuses: z
@@ -77,7 +77,7 @@ export const newRun = z.object({
 });
 export type NewRun = z.output<typeof newRun>;
 
-export const runPaid = z.object({ what: z.enum(['wages', 'levies']), date: day.nullable() });
+const runPaid = z.object({ what: z.enum(['wages', 'levies']), date: day.nullable() });
 
 const PAYROLL = `${COMPANY}/payroll`;
 const RUN = `${PAYROLL}/runs/:runId`;

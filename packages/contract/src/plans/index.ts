@@ -20,7 +20,7 @@ export const planOfProduct = (productId: string) =>
 export const STORES = ['apple', 'google', 'fake'] as const;
 export type StoreName = (typeof STORES)[number];
 
-export const ownPlan = z.object({
+const ownPlan = z.object({
   plan: z.enum(PLANS),
   /** The stores whose receipts this server takes. */
   stores: z.array(z.enum(STORES)),
@@ -37,7 +37,7 @@ export const ownPlan = z.object({
 });
 export type OwnPlan = z.infer<typeof ownPlan>;
 
-export const planUsage = z.object({
+const planUsage = z.object({
   plan: z.enum(PLANS),
   /** Whether the caller's own subscription sets this company's plan. */
   isPayer: z.boolean(),

@@ -17,7 +17,7 @@ const timing = z.object({
   active: z.boolean(),
 });
 
-export const recurringRule = timing.extend({
+const recurringRule = timing.extend({
   id,
   version,
   /** The document that it was made from. */
@@ -32,13 +32,13 @@ export const recurringRule = timing.extend({
 export type RecurringRule = z.infer<typeof recurringRule>;
 
 /** The content is copied from `templateDocId`, a draft or an issued document, unless it is given. */
-export const newRule = timing
+const newRule = timing
   .partial()
   .required({ interval: true, nextDate: true })
   .extend({ id: id.optional(), templateDocId: id.optional(), content: draftContent.optional() });
 export type NewRule = z.output<typeof newRule>;
 
-export const ruleChanges = timing.extend({ content: draftContent }).partial().extend({ version });
+const ruleChanges = timing.extend({ content: draftContent }).partial().extend({ version });
 export type RuleChanges = z.output<typeof ruleChanges>;
 
 const RULES = `${COMPANY}/recurring` as const;

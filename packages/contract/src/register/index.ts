@@ -12,7 +12,7 @@ const outcome = z.enum(['found', 'notFound', 'unknown']);
 export type Outcome = z.infer<typeof outcome>;
 
 /** `warningText` words it. */
-export const registerWarning = z.object({ code: z.enum(WARNING_CODES), since: day.nullable() });
+const registerWarning = z.object({ code: z.enum(WARNING_CODES), since: day.nullable() });
 export type RegisterWarning = z.infer<typeof registerWarning>;
 
 export const registerHit = z.object({
@@ -29,7 +29,7 @@ export const registerHit = z.object({
 });
 export type RegisterHit = z.infer<typeof registerHit>;
 
-export const registerSearch = z.object({
+const registerSearch = z.object({
   /** `personalNumber` is a person's or a VAT group's DIČ, by which no register can be searched. */
   outcome: z.enum([...outcome.options, 'tooMany', 'tooShort', 'personalNumber']),
   hits: z.array(registerHit),
@@ -41,7 +41,7 @@ export const registerSearch = z.object({
 export type RegisterSearch = z.infer<typeof registerSearch>;
 
 /** Everything that the registers know of one business, ready to fill a form. */
-export const registerSubject = registerHit.omit({ town: true, country: true }).extend({
+const registerSubject = registerHit.omit({ town: true, country: true }).extend({
   address,
   /** The VAT number for documents; null for a business that is not registered for VAT. */
   dic: z.string().nullable(),
@@ -59,7 +59,7 @@ export const registerSubject = registerHit.omit({ town: true, country: true }).e
 });
 export type RegisterSubject = z.infer<typeof registerSubject>;
 
-export const registerCard = z.object({
+const registerCard = z.object({
   /** `noNumber`: there is no IČO or EU VAT number to ask about. */
   outcome: z.enum([...outcome.options, 'noNumber']),
   subject: registerSubject.nullable(),
@@ -80,7 +80,7 @@ const watched = z.object({
 export type WatchedDetails = z.infer<typeof watched>;
 
 /** What the register says differently from what is saved. Both sides hold the same fields. */
-export const registerChange = z.object({
+const registerChange = z.object({
   id,
   /** Null for the user's own company. */
   customerId: id.nullable(),

@@ -11,7 +11,7 @@ export const MAX_SENTENCE = 2000;
  * The saved draft. Its `origin` keeps the sentence, whether it was understood, the doubtful
  * fields and the repetition that it asked for.
  */
-export const sentenceDraft = documentDetail.extend({
+const sentenceDraft = documentDetail.extend({
   /** Saved customers that may be meant, while the draft has none. */
   candidates: z.array(customer),
   /** What the business register has under a name that is not saved. */

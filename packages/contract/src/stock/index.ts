@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { day, id, money, page, pageQuery, requiredText, text, total, version } from '../fields';
 import { COMPANY, route } from '../route';
 
-export const stockQty = z
+const stockQty = z
   .string()
   .regex(/^\d{1,9}(\.\d{1,3})?$/, 'invalid_number')
   .meta({ example: '2' });
@@ -18,7 +18,7 @@ export const stockItemFields = z.object({
 });
 export type StockItemFields = z.output<typeof stockItemFields>;
 
-export const stockItem = stockItemFields.extend({
+const stockItem = stockItemFields.extend({
   id,
   version,
   qty: z.string(),

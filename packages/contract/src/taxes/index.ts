@@ -9,7 +9,7 @@ export * from './profile';
 
 const year = z.object({ year: z.coerce.number<number>().int().min(2001).max(2098) });
 const period = z.string().regex(TAX_PERIOD, 'invalid_date');
-export const formKey = z.object({ form: z.enum(TAX_FORMS), period });
+const formKey = z.object({ form: z.enum(TAX_FORMS), period });
 export type FormKey = z.infer<typeof formKey>;
 
 /** Texts in these answers are in the user's language. A `blocking` note stops the XML and filing. */

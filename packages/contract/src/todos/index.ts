@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { day } from '../fields';
 import { COMPANY, route } from '../route';
 
-export const TODO_ICONS = [
+const TODO_ICONS = [
   'document',
   'payment',
   'expense',

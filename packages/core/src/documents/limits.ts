@@ -3,10 +3,10 @@ import { addWorkingDays } from '../holidays';
 import { sumBy, type Minor } from '../money';
 
 /** VAT Act §6: above the first a business is a payer from next year, above the second at once. */
-export const VAT_TURNOVER_LIMIT = 200_000_000;
-export const VAT_TURNOVER_UPPER_LIMIT = 253_650_000;
+const VAT_TURNOVER_LIMIT = 200_000_000;
+const VAT_TURNOVER_UPPER_LIMIT = 253_650_000;
 /** Income Tax Act §10(3)(a): exactly this much is still exempt; above it, all is taxed. */
-export const OCCASIONAL_INCOME_LIMIT = 5_000_000;
+const OCCASIONAL_INCOME_LIMIT = 5_000_000;
 
 export interface DayAmount {
   day: Day;

@@ -87,7 +87,7 @@ export const grossOfRates = (rates: readonly RateTotal[]) =>
   sumBy(rates, one => one.base + one.vat);
 
 /** §4(8): the base is converted, and the VAT in CZK is worked out from it. */
-export const ratesInCzk = (rates: readonly RateTotal[], fxRate: Decimal): RateTotal[] =>
+const ratesInCzk = (rates: readonly RateTotal[], fxRate: Decimal): RateTotal[] =>
   rates.map(({ rate, base, vat }) => {
     const baseCzk = scale(base, fxRate);
     return { rate, base: baseCzk, vat: vat === 0 ? 0 : percentOf(baseCzk, rate) };

@@ -16,7 +16,7 @@ export interface ChildClaim {
 }
 
 /** §35c. The list's order is the children's order. */
-export const childAmounts = (law: TaxParameters, children: readonly ChildClaim[]): Minor =>
+const childAmounts = (law: TaxParameters, children: readonly ChildClaim[]): Minor =>
   sum(
     children.map(
       ({ months, disabled }, at) =>

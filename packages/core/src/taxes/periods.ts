@@ -13,8 +13,8 @@ import {
 import { shiftToWorkingDay } from '../holidays';
 import type { TaxProfile } from './profile';
 
-export const VAT_FORMS = ['vatReturn', 'controlStatement', 'ecList'] as const;
-export const ANNUAL_FORMS = ['incomeTax', 'social', 'health', 'companyTax'] as const;
+const VAT_FORMS = ['vatReturn', 'controlStatement', 'ecList'] as const;
+const ANNUAL_FORMS = ['incomeTax', 'social', 'health', 'companyTax'] as const;
 export const TAX_FORMS = [...VAT_FORMS, ...ANNUAL_FORMS] as const;
 export type TaxForm = (typeof TAX_FORMS)[number];
 export type VatForm = (typeof VAT_FORMS)[number];

@@ -8,7 +8,7 @@ import {
 import { LABELS, phrase, type LabelKey, type Phrase } from './labels';
 
 /** "Daň odvede zákazník" is prescribed by §29(2), and its translations by each country's own act. */
-export const TREATMENT_WORDING: Record<Exclude<VatTreatment, 'domestic'>, Phrase> = {
+const TREATMENT_WORDING: Record<Exclude<VatTreatment, 'domestic'>, Phrase> = {
   nonPayer: phrase(
     'Dodavatel není plátcem DPH.',
     'The supplier is not registered for VAT.',

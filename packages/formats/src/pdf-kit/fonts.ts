@@ -30,7 +30,7 @@ interface Letter {
  * A font that is parsed once and shapes each letter and each kerning pair once. Shaping whole
  * words is most of pdfkit's time, and Latin and Cyrillic need no more than pairs.
  */
-export class Typeface {
+class Typeface {
   private readonly letters = new LRUCache<string, Letter>({ max: 5_000 });
   private readonly pairs = new LRUCache<number, number>({ max: 50_000 });
   /** What pdfkit is given: the parsed font with our `layout`. */

@@ -25,7 +25,7 @@ export interface Box {
 }
 
 const A4 = { short: 595.28, long: 841.89 };
-export const MARGIN = 44;
+const MARGIN = 44;
 /** Half the height of Inter's capitals, which centres them in a row. */
 const CAP_CENTRE = 0.364;
 

@@ -27,7 +27,7 @@ export const CORRECTION_REASON = 'Oprava údajů podle dodatečně doplněné ev
 export const whole = (amount: Minor) => amount / 100;
 export const wholeIfAny = (amount: Minor) => (amount === 0 ? null : whole(amount));
 export const epoDay = (day: Day) => day.split('-').reverse().join('.');
-export const bareDic = (dic: string | null) => dic?.replace(/^CZ/, '') ?? null;
+const bareDic = (dic: string | null) => dic?.replace(/^CZ/, '') ?? null;
 
 /** "Dlouhá 730/35a" is a street, a building's number and its number in the street. */
 export function addressParts({ street, city, postalCode }: Address) {

@@ -11,7 +11,7 @@ export interface XmlElement {
   text: string;
 }
 
-export const MAX_XML_DEPTH = 100;
+const MAX_XML_DEPTH = 100;
 
 export class XmlError extends Error {
   constructor(

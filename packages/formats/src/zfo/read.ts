@@ -3,7 +3,7 @@ import { XmlError, elementAt, elementsAt, readXml, textAt } from '../xml';
 import { readEnvelope, type Envelope } from './envelope';
 
 /** An ordinary message's 20 MB of attachments, after base64. */
-export const MAX_ZFO_BYTES = 30 * 1024 * 1024;
+const MAX_ZFO_BYTES = 30 * 1024 * 1024;
 // The system cuts the content into pieces of about a kilobyte.
 const MOST_PIECES = 100_000;
 

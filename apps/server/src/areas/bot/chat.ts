@@ -98,7 +98,7 @@ export class Chat {
   }
 }
 
-export function cardText({ title, subtitle, rows, total, warnings, footer }: BotCard): string {
+function cardText({ title, subtitle, rows, total, warnings, footer }: BotCard): string {
   const figures = [...rows, ...(total ? [total] : [])].map(
     ({ label, value }) => `${label}: ${value}`,
   );

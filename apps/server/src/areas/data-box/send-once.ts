@@ -22,7 +22,7 @@ const MOST_BYTES = 20_000_000;
 const SETTLING_MS = 10 * 60_000;
 const CLOCK_SLACK_MS = HOUR_MS;
 
-export const toDispatch = (row: DispatchRow): Dispatch => ({
+const toDispatch = (row: DispatchRow): Dispatch => ({
   state: row.state,
   messageId: row.messageId,
   sentAt: row.sentAt?.toISOString() ?? null,

@@ -8,7 +8,7 @@ import { found, readCursor, toPage, type Scope, type Tx } from '../../platform';
 import { listSeries } from '../documents';
 import { importRecords, imports, type ImportRow } from './tables';
 
-export const loadImport = async (tx: Tx, importId: string) =>
+const loadImport = async (tx: Tx, importId: string) =>
   found((await tx.select().from(imports).where(eq(imports.id, importId)))[0]);
 
 const headOf = ({ id, state, files }: ImportRow) => ({

@@ -7,7 +7,7 @@ const refusal = z
   .object({ errcode: z.string().optional(), session: z.string().optional() })
   .catch({});
 
-export class MatrixError extends Error {
+class MatrixError extends Error {
   constructor(
     readonly status: number,
     readonly answer: z.infer<typeof refusal>,

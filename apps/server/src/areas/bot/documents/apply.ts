@@ -10,7 +10,7 @@ export interface Draft {
 }
 
 /** Edits name lines by their place in the summary, so removals come last. */
-export function editLines(
+function editLines(
   before: DraftContent['lines'],
   edits: readonly LineEdit[],
   language: UiLanguage,
