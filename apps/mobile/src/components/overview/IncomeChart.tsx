@@ -50,7 +50,7 @@ export default function IncomeChart() {
             {t('chart.title')}
           </Text>
           <Text variant="small" color="muted" aria-live="polite">
-            {chosen ? format.month(chosen) : t('chart.period')}
+            {chosen ? format.monthTitle(chosen) : t('chart.period')}
           </Text>
         </Column>
         <IconButton

@@ -75,7 +75,7 @@ export function RunSheet({ employees, latest, onClose }: Props) {
         name="month"
         label={t('month')}
         hint={t('wholeMonth')}
-        options={months.map(value => ({ value, label: format.month(value) }))}
+        options={months.map(value => ({ value, label: format.monthTitle(value) }))}
       />
       {employees.map(
         (one, at) =>

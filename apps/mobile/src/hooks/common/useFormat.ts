@@ -54,6 +54,9 @@ export function useFormat() {
       shortDay: (day: Day) =>
         formatDay(day, language, { withYear: yearOf(day) !== yearOf(todayInPrague()) }),
       month: (month: Month) => formatMonth(month, language),
+      /** For a month that stands alone: Czech, Ukrainian and Russian write it small only in a sentence. */
+      monthTitle: (month: Month) =>
+        formatMonth(month, language).replace(/^./, first => first.toUpperCase()),
       shortMonth(month: Month) {
         const name = monthName(Number(month.slice(5, 7)), language);
         return SHORT_MONTHS[name] ?? name.slice(0, 3);

@@ -57,7 +57,7 @@ export default function MileageScreen() {
       <Row gap="xs">
         <IconButton icon={ChevronLeft} label={t('previous')} onPress={() => step(-1)} />
         <Text variant="heading" align="center" grow>
-          {format.month(month)}
+          {format.monthTitle(month)}
         </Text>
         <IconButton
           icon={ChevronRight}

@@ -62,7 +62,7 @@ export default function PayrollScreen() {
               {runs.map(({ id, month, totals, wagesPaidOn, leviesPaidOn }) => (
                 <ListRow
                   key={id}
-                  title={format.month(month)}
+                  title={format.monthTitle(month)}
                   subtitle={t('gross', {
                     amount: format.money(totals.gross, 'CZK', { short: true }),
                   })}

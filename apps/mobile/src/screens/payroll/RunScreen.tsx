@@ -42,7 +42,7 @@ export default function RunScreen() {
       destructive: true,
     })) && cancel.mutate({ params }, { onSuccess: go.back });
   return (
-    <Screen title={query.data ? format.month(query.data.month) : t('title')}>
+    <Screen title={query.data ? format.monthTitle(query.data.month) : t('title')}>
       <QueryView query={query}>
         {run => (
           <>
