@@ -47,7 +47,12 @@ export const changeBooks = <T>(
       return { number, date };
     };
     const result = await work(tx, post, books);
-    const stored = await insertRows(tx, ledgerEntries, rows, 'on conflict (id) do nothing returning 1');
+    const stored = await insertRows(
+      tx,
+      ledgerEntries,
+      rows,
+      'on conflict (id) do nothing returning 1',
+    );
     // The id belongs to another company, whose row we cannot see.
     if (stored.length < rows.length) throw new AppError('not_found');
     if (rows.length > 0)

@@ -109,7 +109,9 @@ export async function postChanged(scope: Scope, source: Source, ids: string[]) {
       )
       .returning();
     const before = new Map(old.map(one => [one.sourceId, one.posted]));
-    await insertRows(tx, ledgerSources,
+    await insertRows(
+      tx,
+      ledgerSources,
       due.map(({ sourceId, stamp, postings }) => ({
         sourceId,
         stamp,
