@@ -10,7 +10,7 @@ import { VAT_REGISTER } from '../apps/server/src/outside/vat-register/client';
 import { VIES } from '../apps/server/src/outside/vies/client';
 import { TEST_ADDRESS } from '../apps/server/src/testing';
 import { openBooks } from '../apps/server/src/testing/books';
-import { accessFaults, openApp } from './support/app';
+import { accessFaults, goOffline, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -215,8 +215,7 @@ test('offline work syncs once and in order, reaches a second device, and a refus
   const owner = await server.owner();
   await openApp(page, owner, '/customers');
   await expect(page.getByText('No customers yet')).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await goOffline(page);
   await addByHand(page, 'Twice Ltd', MADE_UP.nordCorp.ico);
   await addByHand(page, 'Good Ltd');
   await button(page, 'Back').click();

@@ -6,7 +6,7 @@ import { readQrCodes } from '@haler/formats/pictures';
 import sharp from 'sharp';
 import { openBooks } from '../apps/server/src/testing/books';
 import { TEST_IBAN } from '../apps/server/src/testing/test-server';
-import { accessFaults, openApp } from './support/app';
+import { accessFaults, goOffline, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const SENTENCE = 'Invoice Nord Corp CZK 12,400 for translation, due in 14 days';
@@ -272,8 +272,7 @@ test('offline, a draft is added up and kept, cannot be issued, and syncs once', 
   const { customer } = await openBooks(owner);
   await openApp(page, owner, `/documents/new?customerId=${customer.id}`);
   await expect(shown(page, customer.name)).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await goOffline(page);
   await addLine(page, 'On the train', '1210');
   await expect(page.getByTestId('totals')).toContainText('210.00 CZK');
   await button(page, 'Issue').click();

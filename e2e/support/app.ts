@@ -12,3 +12,16 @@ export async function openApp(page: Page, user: { token: string; url: string }, 
   await page.goto(user.url + link);
   await expect(page.getByRole('main')).toBeVisible();
 }
+
+/** Cuts the connection once the app has fetched the screens that work without one. */
+export async function goOffline(page: Page) {
+  await expect
+    .poll(() =>
+      page.evaluate(`(() => {
+    const scripts = [...document.querySelectorAll('link[rel=modulepreload]')].map(link => link.href);
+    return scripts.some(url => url.includes('NewCustomer')) && scripts.every(url => performance.getEntriesByName(url).length > 0);
+  })()`),
+    )
+    .toBe(true);
+  await page.context().setOffline(true);
+}
