@@ -88,7 +88,9 @@ const DATES = [
   [/\b(\d{1,2})\. ?(\d{1,2})\.(?: ?(20\d\d))?/, 1, 2, 3],
   [/\b(20\d\d)-(\d\d)-(\d\d)\b/, 3, 2, 1],
 ] as const;
-const AMOUNT = /(?:czk|kč) ?(\d(?:[\d ,.]*\d)?)|(\d(?:[\d ,.]*\d)?) ?(?:czk|kč|crowns)/;
+// A figure is tried from its first digit only, or a long one would be read again from each.
+const AMOUNT =
+  /(?:czk|kč) ?(\d(?:[\d ,.]*\d)?)|(?=\d)(?<!\d[ ,.]*)(\d(?:[\d ,.]*\d)?) ?(?:czk|kč|crowns)/;
 
 function takeDate(words: string, today: Day, past: boolean) {
   for (const [pattern, dateAt, monthAt, yearAt] of DATES) {
