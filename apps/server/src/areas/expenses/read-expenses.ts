@@ -42,53 +42,31 @@ export function expenseRowsIn(scope: Scope, period: Period, { withVoided = false
   );
 }
 
+const FOR_TAXES = {
+  id: expenses.id,
+  createdAt: expenses.createdAt,
+  date: expenses.date,
+  paidDate: expenses.paidDate,
+  number: expenses.number,
+  supplierName: expenses.supplierName,
+  supplierDic: expenses.supplierDic,
+  description: expenses.description,
+  category: expenses.category,
+  currency: expenses.currency,
+  totalGross: expenses.totalGross,
+  fxRate: expenses.fxRate,
+  vatRows: expenses.vatRows,
+  vatTreatment: expenses.vatTreatment,
+  reverseChargeRate: expenses.reverseChargeRate,
+  claimVat: expenses.claimVat,
+  privatePercent: expenses.privatePercent,
+};
+
 /** All that stand in a period, with only what tax figures need: a year may hold tens of thousands. */
 export async function readExpenses(scope: Scope, period: Period, by: By = 'date') {
-  const {
-    id,
-    createdAt,
-    date,
-    paidDate,
-    number,
-    supplierName,
-    supplierDic,
-    description,
-    category,
-  } = expenses;
-  const {
-    currency,
-    totalGross,
-    fxRate,
-    vatRows,
-    vatTreatment,
-    reverseChargeRate,
-    claimVat,
-    privatePercent,
-  } = expenses;
-  const named = {
-    id,
-    createdAt,
-    date,
-    paidDate,
-    number,
-    supplierName,
-    supplierDic,
-    description,
-    category,
-  };
-  const amounts = {
-    currency,
-    totalGross,
-    fxRate,
-    vatRows,
-    vatTreatment,
-    reverseChargeRate,
-    claimVat,
-    privatePercent,
-  };
   const batches = inBatches(scope, period, by, (tx, next, order) =>
     tx
-      .select({ ...named, ...amounts })
+      .select(FOR_TAXES)
       .from(expenses)
       .where(and(standing(scope), next))
       .orderBy(...order)
