@@ -1,4 +1,5 @@
 import { eq, getTableColumns } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { found, insertRows, lockKey, requirePermission, type Scope, type Tx } from '../../platform';
 import { bankTransactions, type Transaction } from './tables';
 
@@ -17,9 +18,8 @@ export function changeBank<T>(scope: Scope, work: (tx: Tx) => Promise<T>): Promi
 export const loadTransaction = async (tx: Tx, id: string): Promise<Transaction> =>
   found((await tx.select(columns).from(bankTransactions).where(eq(bankTransactions.id, id)))[0]);
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 const REPLACE_ALL = Object.keys(columns)
-  .map(snakeCase)
+  .map(toSnakeCase)
   .map(name => `"${name}" = excluded."${name}"`)
   .join();
 
