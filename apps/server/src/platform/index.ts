@@ -8,6 +8,7 @@ export type * from './area';
 export * from './clock';
 export { builtOnce } from './database/built-once';
 export { inChunks, lockKey, type Tx } from './database/database';
+export { inBatches } from './database/in-batches';
 export { insertRows } from './database/insert-rows';
 export { containsAll, pageOfMatches } from './database/find-matches';
 export * from './demo';

@@ -2,8 +2,8 @@
 import type { DocumentRow } from '@haler/contract/documents';
 import type { Period } from '@haler/core';
 import { symbolKey, type DocumentType } from '@haler/core/documents';
-import { and, between, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import { inChunks, systemScope, type Platform, type Scope } from '../../platform';
+import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
+import { found, inBatches, inChunks, systemScope, type Platform, type Scope } from '../../platform';
 import { ROW_COLUMNS, isIssued, toRow } from './rows';
 import { loadIssued, loadStored } from './store';
 import { documents, payments, type IssuedDocument, type StoredPayment } from './tables';
@@ -34,7 +34,7 @@ export function findOpenBySymbols(
 ): Promise<DocumentRow[]> {
   const today = scope.today();
   return scope.transact(async tx => {
-    const found: DocumentRow[] = [];
+    const open: DocumentRow[] = [];
     for (const keys of inChunks([...new Set(symbols.map(symbolKey))].filter(key => key !== ''))) {
       const rows = await tx
         .select(ROW_COLUMNS)
@@ -46,9 +46,9 @@ export function findOpenBySymbols(
             eq(documents.standing, 'open'),
           ),
         );
-      found.push(...rows.map(row => toRow(row, today)));
+      open.push(...rows.map(row => toRow(row, today)));
     }
-    return found;
+    return open;
   });
 }
 
@@ -86,62 +86,57 @@ export async function* readIssued(
   scope: Scope,
   { by, from, to, types }: Selection,
 ): AsyncGenerator<IssuedDocument[]> {
-  const date = documents[by];
-  for (let last: IssuedDocument | undefined; ;) {
-    const after =
-      last && sql`(${date}, ${documents.seq}) > (${last[by]}::date, ${last.seq}::bigint)`;
-    const rows = await scope.transact(tx =>
-      tx
-        .select()
-        .from(documents)
-        .where(
-          and(
-            eq(documents.companyId, scope.companyId),
-            between(date, last?.[by] ?? from, to),
-            after,
-            isNotNull(documents.number),
-            types && inArray(documents.type, types),
-          ),
-        )
-        .orderBy(date, documents.seq)
-        .limit(BATCH),
-    );
+  const batches = inBatches(
+    scope,
+    { from, to },
+    {
+      order: [documents[by], documents.seq],
+      size: BATCH,
+      select: (tx, { next, order, size }) =>
+        tx
+          .select()
+          .from(documents)
+          .where(
+            and(
+              eq(documents.companyId, scope.companyId),
+              next,
+              isNotNull(documents.number),
+              types && inArray(documents.type, types),
+            ),
+          )
+          .orderBy(...order)
+          .limit(size),
+      placeOf: row => [found(row[by]), row.seq],
+    },
+  );
+  for await (const rows of batches) {
     const batch = rows.filter(isIssued);
     if (batch.length > 0) yield batch;
-    if (batch.length < BATCH) return;
-    last = batch.at(-1);
   }
 }
 
 /** A period's payments that stand, oldest first, in batches. `movesMoney` tells which are income. */
 export async function* readPayments(
   scope: Scope,
-  { from, to }: Period,
+  period: Period,
 ): AsyncGenerator<{ payment: StoredPayment; document: IssuedDocument }[]> {
-  for (let last: StoredPayment | undefined; ;) {
-    const after =
-      last && sql`(${payments.date}, ${payments.id}) > (${last.date}::date, ${last.id}::uuid)`;
-    const rows = await scope.transact(tx =>
+  const batches = inBatches(scope, period, {
+    order: [payments.date, payments.id],
+    size: BATCH,
+    select: (tx, { next, order, size }) =>
       tx
         .select({ payment: payments, document: documents })
         .from(payments)
         .innerJoin(documents, eq(documents.id, payments.documentId))
-        .where(
-          and(
-            eq(payments.companyId, scope.companyId),
-            between(payments.date, last?.date ?? from, to),
-            after,
-            isNull(payments.undoneAt),
-          ),
-        )
-        .orderBy(payments.date, payments.id)
-        .limit(BATCH),
-    );
+        .where(and(eq(payments.companyId, scope.companyId), next, isNull(payments.undoneAt)))
+        .orderBy(...order)
+        .limit(size),
+    placeOf: ({ payment }) => [payment.date, payment.id],
+  });
+  for await (const rows of batches) {
     const batch = rows.flatMap(({ payment, document }) =>
       isIssued(document) ? [{ payment, document }] : [],
     );
     if (batch.length > 0) yield batch;
-    if (batch.length < BATCH) return;
-    last = batch.at(-1)?.payment;
   }
 }

@@ -1,50 +1,42 @@
 // A year holds tens of thousands of documents, so each form reads only the columns that it needs.
-import type { Day, Period } from '@haler/core';
-import { and, between, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
-import { found, type Scope } from '../../../platform';
+import type { Period } from '@haler/core';
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { found, inBatches, type Scope } from '../../../platform';
 import { isIssued } from '../../documents';
 import { documents, payments } from '../../documents/tables';
 
 const BATCH = 1000;
 
 /** A period's sales as they were issued, oldest first. Cancelled ones are among them. */
-export async function* readTaxable(scope: Scope, { from, to }: Period) {
+export async function* readTaxable(scope: Scope, period: Period) {
   const { seq, taxableDate: date, isSale, frozen } = documents;
-  let [since, after]: [Day, SQL?] = [from];
-  for (;;) {
-    const rows = await scope.transact(tx =>
+  const batches = inBatches(scope, period, {
+    order: [date, seq],
+    size: BATCH,
+    select: (tx, { next, order, size }) =>
       tx
         .select({ seq, date, isSale, frozen })
         .from(documents)
-        .where(
-          and(
-            eq(documents.companyId, scope.companyId),
-            between(date, since, to),
-            after,
-            isNotNull(documents.number),
-          ),
-        )
-        .orderBy(date, seq)
-        .limit(BATCH),
-    );
+        .where(and(eq(documents.companyId, scope.companyId), next, isNotNull(documents.number)))
+        .orderBy(...order)
+        .limit(size),
+    placeOf: row => [found(row.date), row.seq],
+  });
+  for await (const rows of batches)
     yield rows.map(row => ({ ...row, date: found(row.date), frozen: found(row.frozen) }));
-    const last = rows[BATCH - 1];
-    if (!last) return;
-    since = found(last.date);
-    after = sql`(${date}, ${seq}) > (${since}::date, ${last.seq}::bigint)`;
-  }
 }
 
 /** A period's payments that stand, oldest first, each with its document whole only if that is an advance. */
-export async function* readPaid(scope: Scope, { from, to }: Period) {
+export function readPaid(scope: Scope, period: Period) {
   const { id, date, kind, amount, receivedAmount, receivedCurrency, documentId } = payments;
   const { number, customerName, type, currency, totalVat, totalGross } = documents;
   const documentRate = sql<
     string | null
   >`case when ${receivedCurrency} <> 'CZK' then ${documents.frozen}->'exchangeRate'->>'rate' end`;
-  let [since, after]: [Day, SQL?] = [from];
-  for (;;) {
-    const batch = await scope.transact(async tx => {
+  return inBatches(scope, period, {
+    order: [date, id],
+    size: BATCH,
+    async select(tx, { next, order, size }) {
       const rows = await tx
         .select({
           id,
@@ -64,25 +56,14 @@ export async function* readPaid(scope: Scope, { from, to }: Period) {
         })
         .from(payments)
         .innerJoin(documents, eq(documents.id, documentId))
-        .where(
-          and(
-            eq(payments.companyId, scope.companyId),
-            between(date, since, to),
-            after,
-            isNull(payments.undoneAt),
-          ),
-        )
-        .orderBy(date, id)
-        .limit(BATCH);
+        .where(and(eq(payments.companyId, scope.companyId), next, isNull(payments.undoneAt)))
+        .orderBy(...order)
+        .limit(size);
       const advanceIds = rows.filter(row => row.type === 'advance').map(row => row.documentId);
       const advances = await tx.select().from(documents).where(inArray(documents.id, advanceIds));
       const byId = new Map(advances.filter(isIssued).map(advance => [advance.id, advance]));
       return rows.map(row => ({ ...row, advance: byId.get(row.documentId) }));
-    });
-    yield batch;
-    const last = batch[BATCH - 1];
-    if (!last) return;
-    since = last.date;
-    after = sql`(${date}, ${id}) > (${since}::date, ${last.id}::uuid)`;
-  }
+    },
+    placeOf: row => [row.date, row.id],
+  });
 }
